@@ -1,0 +1,42 @@
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day on the user's own calendar, as `2027-02-24`. Days sort as text. */
+export type Day = string;
+
+/** A moment, in milliseconds since 1970. */
+export type Instant = number;
+
+export const DAYS_IN_WEEK = 7;
+
+export function dayOf(instant: Instant | Date): Day {
+  return formatISO(instant, { representation: 'date' });
+}
+
+export function startOfDay(day: Day): Instant {
+  return parseISO(day).getTime();
+}
+
+export function addDays(day: Day, count: number): Day {
+  return dayOf(addDaysToDate(parseISO(day), count));
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** 1 for Monday to 7 for Sunday. */
+export function weekdayOf(day: Day): number {
+  return getISODay(parseISO(day));
+}
+
+export function mondayOf(day: Day): Day {
+  return addDays(day, 1 - weekdayOf(day));
+}
+
+export function yearOf(day: Day): number {
+  return parseISO(day).getFullYear();
+}

@@ -1,0 +1,44 @@
+import { format } from 'date-fns/format';
+import { startOfDay, type Day, type Instant } from './days';
+
+/** "Thu 7 Jan" */
+export function formatDay(day: Day): string {
+  return format(startOfDay(day), 'EEE d MMM');
+}
+
+/** "7 Jan" */
+export function formatShortDay(day: Day): string {
+  return format(startOfDay(day), 'd MMM');
+}
+
+/** "7 Jan 2027" */
+export function formatDayWithYear(day: Day): string {
+  return format(startOfDay(day), 'd MMM yyyy');
+}
+
+/** "Thursday" */
+export function formatWeekday(day: Day): string {
+  return format(startOfDay(day), 'EEEE');
+}
+
+/** "Thu" */
+export function formatShortWeekday(day: Day): string {
+  return format(startOfDay(day), 'EEE');
+}
+
+/** "January" */
+export function formatMonth(day: Day): string {
+  return format(startOfDay(day), 'MMMM');
+}
+
+/** "4–10 Jan", or "28 Dec – 3 Jan" */
+export function formatDayRange(first: Day, last: Day): string {
+  return formatMonth(first) === formatMonth(last)
+    ? `${format(startOfDay(first), 'd')}–${formatShortDay(last)}`
+    : `${formatShortDay(first)} – ${formatShortDay(last)}`;
+}
+
+/** "08:30" */
+export function formatTime(instant: Instant): string {
+  return format(instant, 'HH:mm');
+}

@@ -1,0 +1,51 @@
+import type { Day, Instant } from '../calendar/days';
+import type { Sport } from '../profile/profile';
+import type { TestResults } from './scoring';
+
+export const EQUIPMENT = ['bar', 'edge', 'step', 'pack'] as const;
+export type Equipment = (typeof EQUIPMENT)[number];
+
+export type CycleState = 'active' | 'paused' | 'completed' | 'abandoned';
+
+/** Something that changed the whole plan, as Cycle detail tells it. */
+export interface CycleChange {
+  /** For an assistant's proposal, the id of its message. */
+  id: string;
+  at: Instant;
+  kind: 'effort' | 'proposal' | 'shift' | 'resume' | 'days' | 'equipment';
+  /** "Eased to 90%" */
+  title: string;
+  /** "Your last three workouts averaged effort 9.3." */
+  reason: string;
+  /** "Hangs go from 22 s to 20 s." */
+  effect?: string;
+}
+
+export interface Cycle {
+  id: string;
+  createdAt: Instant;
+  state: CycleState;
+
+  // What the cycle was built for. These never change.
+  goal: string;
+  goalSport: Sport;
+  sports: Sport[];
+  targetDate?: Day;
+  level: number;
+  results: TestResults;
+  startDate: Day;
+  weeks: number;
+
+  // Applied whenever a planned workout is read.
+  intensityFactor: number;
+  equipment: Equipment[];
+  /** Three weekdays, 1 for Monday to 7 for Sunday. */
+  trainingDays: number[];
+  /** The day of each workout, in order. */
+  schedule: Day[];
+  nextReassessment: Day;
+  changes: CycleChange[];
+
+  pausedOn?: Day;
+  endedAt?: Instant;
+}

@@ -1,0 +1,75 @@
+import { array, object, string, type ObjectSchema } from 'yup';
+import type { Day, Instant } from '../calendar/days';
+import { measureSchema, type Measure } from '../units/measure';
+import type { Units } from '../units/quantities';
+
+export const SPORTS = [
+  'climbing',
+  'hiking',
+  'trailRunning',
+  'mountaineering',
+  'bivouac',
+] as const;
+export type Sport = (typeof SPORTS)[number];
+
+export const SPORT_LABELS: Record<Sport, string> = {
+  climbing: 'Climbing',
+  hiking: 'Hiking',
+  trailRunning: 'Trail running',
+  mountaineering: 'Mountaineering',
+  bivouac: 'Bivouac',
+};
+
+/** What the member fills in. */
+export interface ProfileDetails {
+  displayName: string;
+  birthYear: number;
+  sports: Sport[];
+  goal: string;
+  /** The one of `sports` that the goal is for. It leads the plan. */
+  goalSport: Sport;
+  targetDate?: Day;
+}
+
+export interface Profile extends ProfileDetails {
+  /** The member's uid. */
+  id: string;
+  units: Units;
+  createdAt: Instant;
+  /** When the member agreed to send training data to the language model. */
+  assistantConsentAt?: Instant;
+}
+
+export const MAX_NAME_LENGTH = 60;
+export const MAX_GOAL_LENGTH = 140;
+const YOUNGEST_AGE = 13;
+const OLDEST_AGE = 110;
+
+export function birthYearMeasure(thisYear: number): Measure {
+  return {
+    quantity: 'year',
+    min: thisYear - OLDEST_AGE,
+    max: thisYear - YOUNGEST_AGE,
+  };
+}
+
+export function profileSchema(thisYear: number): ObjectSchema<ProfileDetails> {
+  return object({
+    displayName: string()
+      .trim()
+      .required('Enter the name that others will see.')
+      .max(MAX_NAME_LENGTH, `Keep it to ${MAX_NAME_LENGTH} characters.`),
+    birthYear: measureSchema(birthYearMeasure(thisYear)).required(),
+    sports: array(string().oneOf(SPORTS).required())
+      .required()
+      .min(1, 'Choose at least one sport.'),
+    goal: string()
+      .trim()
+      .required('Say what you are training for.')
+      .max(MAX_GOAL_LENGTH, `Keep it to ${MAX_GOAL_LENGTH} characters.`),
+    goalSport: string()
+      .oneOf(SPORTS)
+      .required('Choose the sport that your goal is for.'),
+    targetDate: string().transform((day: Day | null) => day ?? undefined),
+  });
+}

@@ -1,0 +1,43 @@
+import { toShown, unitOf, type Quantity, type Units } from './quantities';
+
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
+
+/** "2,400" */
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+/** A stored value in the user's units: "2,140 m", or "7,021 ft". */
+export function formatQuantity(
+  stored: number,
+  quantity: Quantity,
+  units: Units,
+): string {
+  const unit = unitOf(quantity, units);
+  return `${formatNumber(toShown(stored, unit))} ${unit.symbol}`;
+}
+
+/** "1 save", or "48 saves" */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "50 min", "2 h", or "2 h 5 min" */
+export function formatMinutes(total: number): string {
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "1:30" for 90 seconds. */
+export function formatClock(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** "90%" for 0.9. */
+export function formatPercent(share: number): string {
+  return `${Math.round(share * 100)}%`;
+}

@@ -1,0 +1,271 @@
+rules_version = '2';
+
+// Whatever is not allowed below is denied. The limits repeat those in domain/.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // Who is asking
+
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // A deleted member's token stays valid for up to an hour.
+    function isNotDeleted() {
+      return !exists(/databases/$(database)/documents/deletions/$(request.auth.uid));
+    }
+
+    function isModerator() {
+      return request.auth != null
+        && request.auth.token.get('moderator', false) == true
+        && isNotDeleted();
+    }
+
+    // Values
+
+    function isText(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    function isInt(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isNumber(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function isList(value, min, max) {
+      return value is list && value.size() >= min && value.size() <= max;
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+    }
+
+    function isDay(value) {
+      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
+    // Milliseconds, from 1970 to the year 2200.
+    function isInstant(value) {
+      return isInt(value, 0, 7258118400000);
+    }
+
+    function hasGoal(data) {
+      return isText(data.goal, 1, 140)
+        && isList(data.sports, 1, 5)
+        && data.sports.hasOnly(['climbing', 'hiking', 'trailRunning', 'mountaineering', 'bivouac'])
+        && data.goalSport in data.sports
+        && (!('targetDate' in data) || isDay(data.targetDate));
+    }
+
+    function areResults(results) {
+      return results.keys().hasOnly(['pullUps', 'deadHangSec', 'plankSec', 'runM', 'recoveryBpm'])
+        && isInt(results.get('pullUps', 0), 0, 100)
+        && isInt(results.get('deadHangSec', 0), 0, 900)
+        && isInt(results.get('plankSec', 0), 0, 1800)
+        && isNumber(results.get('runM', 100), 100, 6000)
+        && isInt(results.get('recoveryBpm', 30), 30, 220);
+    }
+
+    // Records
+
+    function hasOnlyFields(data, fields) {
+      return data.keys().hasOnly(fields.concat(['updatedAt', 'syncedAt']));
+    }
+
+    function isDeletionMarker(data) {
+      return hasOnlyFields(data, ['deleted']) && data.get('deleted', false) == true;
+    }
+
+    function isProfile(data) {
+      return hasOnlyFields(data, ['displayName', 'birthYear', 'sports', 'goal', 'goalSport',
+          'targetDate', 'units', 'createdAt', 'assistantConsentAt'])
+        && isText(data.displayName, 1, 60)
+        && isInt(data.birthYear, 1900, request.time.year())
+        && hasGoal(data)
+        && data.units in ['metric', 'imperial']
+        && isInstant(data.createdAt)
+        && isInstant(data.get('assistantConsentAt', 0));
+    }
+
+    function isHealthCheck(data) {
+      return hasOnlyFields(data, ['answers', 'restingHr', 'weightKg', 'status', 'createdAt'])
+        && isList(data.answers, 7, 7)
+        && data.answers.hasOnly([true, false])
+        && isInt(data.get('restingHr', 30), 30, 220)
+        && isNumber(data.get('weightKg', 30), 30, 250)
+        && data.status == (true in data.answers ? 'advisory' : 'clear')
+        && isInstant(data.createdAt);
+    }
+
+    function isAssessment(data) {
+      return hasOnlyFields(data, ['takenAt', 'results', 'tested', 'axisScores', 'level'])
+        && isInstant(data.takenAt)
+        && areResults(data.results)
+        && isList(data.tested, 1, 5)
+        && data.tested.hasOnly(data.results.keys())
+        && data.axisScores.keys().hasOnly(['strength', 'finger', 'core', 'endurance', 'recovery'])
+        && isInt(data.axisScores.get('strength', 0), 0, 100)
+        && isInt(data.axisScores.get('finger', 0), 0, 100)
+        && isInt(data.axisScores.get('core', 0), 0, 100)
+        && isInt(data.axisScores.get('endurance', 0), 0, 100)
+        && isInt(data.axisScores.get('recovery', 0), 0, 100)
+        && isInt(data.level, 1, 5);
+    }
+
+    function isCycle(data) {
+      return hasOnlyFields(data, ['createdAt', 'state', 'goal', 'goalSport', 'sports', 'targetDate',
+          'level', 'results', 'startDate', 'weeks', 'intensityFactor', 'equipment', 'trainingDays',
+          'schedule', 'nextReassessment', 'changes', 'pausedOn', 'endedAt'])
+        && isInstant(data.createdAt)
+        && data.state in ['active', 'paused', 'completed', 'abandoned']
+        && hasGoal(data)
+        && isInt(data.level, 1, 5)
+        && areResults(data.results)
+        && isDay(data.startDate)
+        && isInt(data.weeks, 4, 12)
+        && isNumber(data.intensityFactor, 0.7, 1.3)
+        && isList(data.equipment, 0, 4)
+        && data.equipment.hasOnly(['bar', 'edge', 'step', 'pack'])
+        && isList(data.trainingDays, 3, 3)
+        && data.trainingDays.hasOnly([1, 2, 3, 4, 5, 6, 7])
+        && isList(data.schedule, 12, 36)
+        && isDay(data.nextReassessment)
+        && isList(data.changes, 0, 200)
+        && (!('pausedOn' in data) || isDay(data.pausedOn))
+        && isInstant(data.get('endedAt', 0));
+    }
+
+    function isWorkout(data) {
+      return hasOnlyFields(data, ['cycleId', 'week', 'day', 'title', 'focus', 'exercises', 'state',
+          'sessionId', 'finishedAt', 'rpe'])
+        && isId(data.cycleId)
+        && isInt(data.week, 1, 12)
+        && isInt(data.day, 1, 3)
+        && isText(data.title, 1, 80)
+        && data.get('focus', 'core') in ['strength', 'finger', 'core', 'endurance', 'recovery']
+        && isList(data.exercises, 0, 60)
+        && data.state in ['planned', 'done', 'skipped']
+        && (!('sessionId' in data) || isId(data.sessionId))
+        && isInstant(data.get('finishedAt', 0))
+        && isInt(data.get('rpe', 1), 1, 10);
+    }
+
+    function isSession(data) {
+      return hasOnlyFields(data, ['type', 'startedAt', 'durationMin', 'distanceKm', 'elevationGainM',
+          'rpe', 'notes', 'placeId', 'placeName', 'photoIds', 'workoutId', 'workoutTitle'])
+        && data.type in ['training', 'climb', 'hike', 'run', 'bivouac', 'discovery']
+        && isInstant(data.startedAt)
+        && isInt(data.durationMin, 1, 14400)
+        && isNumber(data.get('distanceKm', 0), 0, 1000)
+        && isNumber(data.get('elevationGainM', 0), 0, 40000)
+        && isInt(data.rpe, 1, 10)
+        && isText(data.notes, 0, 2000)
+        && (!('placeId' in data) || isId(data.placeId))
+        && isText(data.get('placeName', ''), 0, 60)
+        && isList(data.photoIds, 0, 4)
+        && data.photoIds.join('').matches('[A-Za-z0-9_-]{0,512}')
+        && (!('workoutId' in data) || isId(data.workoutId))
+        && isText(data.get('workoutTitle', ''), 0, 80);
+    }
+
+    function isSave(data) {
+      return hasOnlyFields(data, ['placeId', 'savedAt']) && isInstant(data.savedAt);
+    }
+
+    function isBadge(key, data) {
+      return key in ['firstSession', 'tenSessions', 'firstPlace', 'elevationWeek',
+          'cycleCompleted', 'levelUp']
+        && hasOnlyFields(data, ['earnedAt'])
+        && isInstant(data.earnedAt);
+    }
+
+    // A member's own data
+
+    match /users/{uid} {
+      function incoming() {
+        return request.resource.data;
+      }
+
+      // Only the owner writes, and of two revisions the newer one wins.
+      function isOwnersNewerRevision(id) {
+        return isUser(uid)
+          && isId(id)
+          && isInstant(incoming().updatedAt)
+          && incoming().syncedAt == request.time
+          && (resource == null || incoming().updatedAt > resource.data.updatedAt)
+          && isNotDeleted();
+      }
+
+      allow get: if isUser(uid);
+      allow create, update: if isOwnersNewerRevision(uid) && isProfile(incoming());
+
+      // This covers chatMessages, summaries and usage, which only the server writes.
+      match /{collection}/{id} {
+        allow read: if isUser(uid);
+      }
+
+      match /healthChecks/{id} {
+        allow create, update: if isOwnersNewerRevision(id) && isHealthCheck(incoming());
+      }
+
+      match /assessments/{id} {
+        allow create, update: if isOwnersNewerRevision(id) && isAssessment(incoming());
+      }
+
+      match /cycles/{id} {
+        allow create, update: if isOwnersNewerRevision(id) && isCycle(incoming());
+      }
+
+      match /workouts/{id} {
+        allow create, update: if isOwnersNewerRevision(id) && isWorkout(incoming());
+      }
+
+      match /sessions/{id} {
+        allow create, update: if isOwnersNewerRevision(id)
+          && (isDeletionMarker(incoming()) || isSession(incoming()));
+      }
+
+      match /saves/{placeId} {
+        allow create, update: if isOwnersNewerRevision(placeId)
+          && (isDeletionMarker(incoming()) || (isSave(incoming()) && incoming().placeId == placeId));
+      }
+
+      match /badges/{key} {
+        allow create: if isOwnersNewerRevision(key) && isBadge(key, incoming());
+      }
+    }
+
+    // The shared map. Only functions write places, so no check can be skipped.
+
+    match /places/{id} {
+      allow read: if resource.data.state == 'visible'
+        || isUser(resource.data.authorId)
+        || isModerator();
+    }
+
+    match /mapCells/{geohash} {
+      allow read: if true;
+    }
+
+    match /reports/{id} {
+      function isReport(data) {
+        return data.keys().hasOnly(['placeId', 'reporterId', 'reason', 'createdAt'])
+          && isId(data.placeId)
+          && id == data.placeId + '_' + data.reporterId
+          && data.reason in ['wrong', 'unsafe', 'private', 'offensive']
+          && data.createdAt == request.time
+          && get(/databases/$(database)/documents/places/$(data.placeId)).data.state == 'visible';
+      }
+
+      // By its id, so that a member can also learn that they have not reported yet.
+      allow get: if isUser(id.split('_')[id.split('_').size() - 1]);
+      allow read: if isModerator();
+      allow create: if isUser(request.resource.data.reporterId)
+        && isReport(request.resource.data)
+        && isNotDeleted();
+    }
+  }
+}

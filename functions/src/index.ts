@@ -1,0 +1,5 @@
+export * from './account';
+export * from './assistant';
+export * from './geo';
+export * from './photos';
+export * from './places';

@@ -1,0 +1,105 @@
+import { doc, getDoc } from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Network, Unsubscribe } from '../services/core';
+import { gotNoAnswer, OfflineError } from './errors';
+import type { FirebaseConnection } from './firebase';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 30_000;
+const PROBE_INTERVAL_MS = 5_000;
+
+/** Firebase, with a time limit on each request and a record of its reach. */
+export interface Server extends FirebaseConnection {
+  /** Online means that there is a signal and the last request got an answer. */
+  status: StoreApi<{ isOnline: boolean }>;
+  /** Runs a request. With no answer in time it throws `OfflineError`. */
+  request<Result>(
+    send: () => Promise<Result>,
+    timeoutMs?: number,
+  ): Promise<Result>;
+  /** Calls one of our functions, as a `request`. */
+  call<Result>(
+    name: string,
+    input: object,
+    timeoutMs?: number,
+  ): Promise<Result>;
+  /** Follows the signal, and looks for the server while it is out of reach. */
+  watch(): Unsubscribe;
+}
+
+export function createServer(
+  firebase: FirebaseConnection,
+  network: Network,
+): Server {
+  const status = createStore<{ isOnline: boolean }>(() => ({ isOnline: true }));
+  let hasSignal = true;
+
+  function setOnline(isOnline: boolean): void {
+    if (isOnline !== status.getState().isOnline) {
+      status.setState({ isOnline });
+    }
+  }
+
+  async function request<Result>(
+    send: () => Promise<Result>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<Result> {
+    if (!hasSignal) {
+      throw new OfflineError();
+    }
+    try {
+      const result = await withTimeLimit(send(), timeoutMs);
+      setOnline(hasSignal);
+      return result;
+    } catch (error) {
+      const wasAnswered = !gotNoAnswer(error);
+      setOnline(hasSignal && wasAnswered);
+      throw wasAnswered ? error : new OfflineError();
+    }
+  }
+
+  async function call<Result>(
+    name: string,
+    input: object,
+    timeoutMs = CALL_TIMEOUT_MS,
+  ): Promise<Result> {
+    // The SDK's own limit comes later, so that ours decides.
+    const callable = httpsCallable<object, Result>(firebase.functions, name, {
+      timeout: 2 * timeoutMs,
+    });
+    const reply = await request(() => callable(input), timeoutMs);
+    return reply.data;
+  }
+
+  function probe(): void {
+    if (hasSignal && !status.getState().isOnline) {
+      // Only whether there is an answer matters, and `request` notes that.
+      request(() => getDoc(doc(firebase.db, 'mapCells/world'))).catch(() => {});
+    }
+  }
+
+  function watch(): Unsubscribe {
+    const timer = setInterval(probe, PROBE_INTERVAL_MS);
+    const stopWatching = network.watch(isConnected => {
+      hasSignal = isConnected;
+      setOnline(isConnected);
+    });
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }
+
+  return { ...firebase, status, request, call, watch };
+}
+
+function withTimeLimit<Result>(
+  work: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new OfflineError()), timeoutMs);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

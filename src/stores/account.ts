@@ -1,0 +1,54 @@
+import type { Instant } from '../../domain/calendar/days';
+import type { Server } from '../api/server';
+import type { CoreServices, KeyValueStore } from '../services/core';
+import { openLedger } from '../sync/ledger';
+import { noteEmptyServer } from '../sync/pull';
+import { startSync, type Sync } from '../sync/sync';
+import { createRecordStore, type RecordStore } from './records';
+
+export interface Identity {
+  uid: string;
+  email: string;
+}
+
+/** One member's data on this phone. Every store action takes it first. */
+export interface Account extends Identity {
+  records: RecordStore;
+  sync: Sync;
+  /** Also holds the drafts and preferences that stay on this phone. */
+  storage: KeyValueStore;
+  server: Server;
+  now: () => Instant;
+  newId: () => string;
+  /** Aborted at sign-out. Check it before keeping a reply from the server. */
+  closed: AbortSignal;
+  close(): void;
+}
+
+export function openAccount(
+  { openStorage, now, newId }: CoreServices,
+  server: Server,
+  { uid, email }: Identity,
+  { isNew }: { isNew: boolean },
+): Account {
+  const storage = openStorage(`account-${uid}`);
+  if (isNew) {
+    noteEmptyServer(storage);
+  }
+  const ledger = openLedger(storage);
+  const closing = new AbortController();
+  const closed = closing.signal;
+
+  return {
+    uid,
+    email,
+    records: createRecordStore(ledger, now),
+    sync: startSync({ uid, server, ledger, storage, now, closed }),
+    storage,
+    server,
+    now,
+    newId,
+    closed,
+    close: () => closing.abort(),
+  };
+}

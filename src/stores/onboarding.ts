@@ -1,0 +1,28 @@
+import { readJson, writeJson } from '../sync/storedJson';
+import type { Account } from './account';
+
+const ASSESSMENT_OFFERED_KEY = 'onboarding/isAssessmentOffered';
+
+export type FirstScreen = 'ProfileForm' | 'HealthCheck' | 'Assessment' | 'Tabs';
+
+/** Where a member left off: the first step of onboarding not done, or Home. */
+export function firstScreen({ records, storage }: Account): FirstScreen {
+  const { profile, healthChecks, assessments } = records.lists.getState();
+  if (profile.length === 0) {
+    return 'ProfileForm';
+  }
+  if (healthChecks.length === 0) {
+    return 'HealthCheck';
+  }
+  const isOffered = readJson<boolean>(storage, ASSESSMENT_OFFERED_KEY);
+  return isOffered && assessments.length === 0 ? 'Assessment' : 'Tabs';
+}
+
+export function offerFirstAssessment({ storage }: Account): void {
+  writeJson(storage, ASSESSMENT_OFFERED_KEY, true);
+}
+
+/** The tests need time and space, so they can wait. Home then offers them. */
+export function postponeFirstAssessment({ storage }: Account): void {
+  storage.remove(ASSESSMENT_OFFERED_KEY);
+}

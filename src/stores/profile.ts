@@ -1,0 +1,65 @@
+import type { Assessment } from '../../domain/coach/assessment';
+import { maxBy } from '../../domain/lists';
+import {
+  healthStatus,
+  type HealthAnswers,
+  type HealthCheck,
+} from '../../domain/profile/healthCheck';
+import type { Profile, ProfileDetails } from '../../domain/profile/profile';
+import type { Account } from './account';
+import type { RecordLists } from './records';
+
+export function selectProfile(lists: RecordLists): Profile | undefined {
+  return lists.profile[0];
+}
+
+export function selectLatestHealthCheck(
+  lists: RecordLists,
+): HealthCheck | undefined {
+  return maxBy(lists.healthChecks, check => check.createdAt);
+}
+
+export function selectLatestAssessment(
+  lists: RecordLists,
+): Assessment | undefined {
+  return maxBy(lists.assessments, assessment => assessment.takenAt);
+}
+
+export function saveProfileDetails(
+  { records, uid, now }: Account,
+  details: ProfileDetails,
+): void {
+  records.save('profile', {
+    id: uid,
+    units: 'metric',
+    createdAt: now(),
+    ...selectProfile(records.lists.getState()),
+    // A target that was cleared is absent from the details.
+    targetDate: undefined,
+    ...details,
+  });
+}
+
+export function updateProfile(
+  { records }: Account,
+  change: Partial<Profile>,
+): void {
+  const profile = selectProfile(records.lists.getState());
+  if (profile) {
+    records.save('profile', { ...profile, ...change });
+  }
+}
+
+export function saveHealthCheck(
+  { records, now, newId }: Account,
+  answers: HealthAnswers,
+): void {
+  // A retake replaces the last check, even on a clock that runs behind.
+  const last = selectLatestHealthCheck(records.lists.getState());
+  records.save('healthChecks', {
+    ...answers,
+    id: newId(),
+    status: healthStatus(answers.answers),
+    createdAt: Math.max(now(), (last?.createdAt ?? 0) + 1),
+  });
+}

@@ -1,0 +1,92 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Instant } from '../../domain/calendar/days';
+import type { Collection, Records } from '../../domain/records';
+import type { Entry, Ledger, SyncMark } from '../sync/ledger';
+
+interface Stamp extends SyncMark {
+  updatedAt: Instant;
+}
+
+/** A record as screens read it: its own fields, and how it stands with sync. */
+export type Saved<Fields> = Fields & Stamp;
+
+/** Each collection's records, in no set order, without the deleted ones. */
+export type RecordLists = {
+  [Name in Collection]: readonly Saved<Records[Name]>[];
+};
+
+export interface RecordStore {
+  lists: StoreApi<RecordLists>;
+  /** Writes to the phone and returns. Sync follows by itself. */
+  save<Name extends Collection>(
+    collection: Name,
+    ...records: Records[Name][]
+  ): void;
+  remove(collection: Collection, id: string): void;
+}
+
+export const NO_RECORDS: RecordLists = {
+  profile: [],
+  healthChecks: [],
+  assessments: [],
+  cycles: [],
+  workouts: [],
+  sessions: [],
+  saves: [],
+  badges: [],
+};
+
+export function createRecordStore(
+  ledger: Ledger,
+  now: () => Instant,
+): RecordStore {
+  const lists = createStore(() => withEntries(NO_RECORDS, ledger.all()));
+  ledger.onPut(entries => lists.setState(held => withEntries(held, entries)));
+
+  function revise(
+    collection: Collection,
+    id: string,
+    fields: object | null,
+  ): Entry {
+    // An edit is later than what it changed, even on a clock that runs behind.
+    const replaced = ledger.get(collection, id)?.updatedAt ?? 0;
+    const updatedAt = Math.max(now(), replaced + 1);
+    return { collection, id, updatedAt, fields, syncState: 'local' };
+  }
+
+  return {
+    lists,
+    save: (collection, ...records) =>
+      ledger.put(
+        records.map(record => revise(collection, record.id, fieldsOf(record))),
+      ),
+    remove: (collection, id) => ledger.put([revise(collection, id, null)]),
+  };
+}
+
+const NOT_FIELDS = ['id', 'updatedAt', 'syncState', 'refusal'];
+
+function fieldsOf(record: object): object {
+  return Object.fromEntries(
+    Object.entries(record).filter(([name]) => !NOT_FIELDS.includes(name)),
+  );
+}
+
+/** Collections that the entries don't touch keep their list, so they don't render. */
+function withEntries(lists: RecordLists, entries: Entry[]): RecordLists {
+  let updated = lists;
+  for (const collection of new Set(entries.map(entry => entry.collection))) {
+    const changed = entries.filter(entry => entry.collection === collection);
+    const changedIds = new Set(changed.map(entry => entry.id));
+    const held: readonly { id: string }[] = lists[collection];
+    const kept = held.filter(record => !changedIds.has(record.id));
+    const added = changed.filter(entry => entry.fields !== null).map(toSaved);
+    updated = { ...updated, [collection]: kept.concat(added) };
+  }
+  return updated;
+}
+
+function toSaved(entry: Entry): Saved<{ id: string }> {
+  const { id, updatedAt, syncState, refusal } = entry;
+  return { id, updatedAt, syncState, refusal, ...entry.fields };
+}

@@ -1,0 +1,30 @@
+import { createServer, type Server } from '../api/server';
+import type { CoreServices, KeyValueStore } from '../services/core';
+import { createMembership, type Membership } from './membership';
+
+/** The running app, without its screens. */
+export interface Runtime {
+  server: Server;
+  membership: Membership;
+  /** For what belongs to the phone and not to one account. */
+  phoneStorage: KeyValueStore;
+  stop(): void;
+}
+
+export function startRuntime(services: CoreServices): Runtime {
+  const phoneStorage = services.openStorage('phone');
+  const server = createServer(services.firebase, services.network);
+  const membership = createMembership(services, server, phoneStorage);
+  const stopServer = server.watch();
+  const stopMembership = membership.resume();
+
+  return {
+    server,
+    membership,
+    phoneStorage,
+    stop() {
+      stopMembership();
+      stopServer();
+    },
+  };
+}
