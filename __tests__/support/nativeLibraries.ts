@@ -1,0 +1,18 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+// These libraries draw natively, and each ships its own double for Jest.
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// The emulators answer when they please, so updates cannot be wrapped in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

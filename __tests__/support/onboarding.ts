@@ -1,0 +1,35 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { unusedLogin } from '../../dev/seed/member';
+import { tap, type } from './app';
+
+/** From the sign-in screen. */
+export async function createAccount(login = unusedLogin()) {
+  await tap('I’m new here');
+  await type('Email', login.email);
+  await type('Password', login.password);
+  await tap('Create account');
+  return login;
+}
+
+export async function fillInProfile() {
+  await type('Display name', 'Test member');
+  await type('Birth year', '1990');
+  await type('Your goal', 'First alpine ridge');
+  await tap('Mountaineering');
+  await tap('Continue');
+}
+
+export async function answerNoToEveryHealthQuestion() {
+  for (const no of await screen.findAllByRole('radio', { name: 'No' })) {
+    fireEvent.press(no);
+  }
+}
+
+/** From the sign-in screen to the assessment, which is the third step. */
+export async function joinUpToAssessment() {
+  const login = await createAccount();
+  await fillInProfile();
+  await answerNoToEveryHealthQuestion();
+  await tap('Continue');
+  return login;
+}

@@ -1,0 +1,18 @@
+import { NativeModules } from 'react-native';
+import App from '../App';
+import { createDeviceServices } from '../src/device';
+import { launch } from '../src/device/launch';
+import { DEMO_FIREBASE, pointAtEmulators } from './emulators/connection';
+
+// Debug builds start here: the real phone, and the emulators on Metro's computer.
+launch(App, async () => {
+  const services = await createDeviceServices({
+    firebase: DEMO_FIREBASE,
+    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
+  });
+  const metro = new URL(NativeModules.SourceCode.getConstants().scriptURL);
+  return {
+    ...services,
+    firebase: pointAtEmulators(services.firebase, metro.hostname),
+  };
+});

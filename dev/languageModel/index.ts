@@ -1,0 +1,3 @@
+export async function startLanguageModel(): Promise<() => void> {
+  return () => {}; // UNBUILT
+}

@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
+import App from '../../App';
+import type { Services } from '../../src/services';
+import { coreStandIns } from '../standIns/core';
+import { phoneStandIns } from '../standIns/phone';
+import { storesByName } from '../standIns/storage';
+import { browserStore, confirmInDialog, downloadJsonFile } from './browser';
+import { browserMapServices } from './map';
+import { browserPhotoServices } from './photos';
+
+const core = coreStandIns({
+  persistence: browserLocalPersistence,
+  appName: 'preview',
+});
+window.addEventListener('online', () => core.setSignal(true));
+window.addEventListener('offline', () => core.setSignal(false));
+
+const services: Services = {
+  ...core,
+  ...phoneStandIns(),
+  ...browserMapServices(),
+  ...browserPhotoServices(),
+  openStorage: storesByName(browserStore),
+  confirm: confirmInDialog,
+  shareJsonFile: downloadJsonFile,
+};
+
+registerRootComponent(() => <App services={services} />);

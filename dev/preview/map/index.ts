@@ -1,0 +1,5 @@
+import type { MapServices } from '../../../src/services/map';
+
+export function browserMapServices(): MapServices {
+  return {}; // UNBUILT
+}

@@ -1,0 +1,62 @@
+import { inMemoryPersistence, type Persistence } from 'firebase/auth';
+import type { Instant } from '../../domain/calendar/days';
+import { connectFirebase } from '../../src/api/firebase';
+import type { CoreServices } from '../../src/services/core';
+import {
+  DEMO_FIREBASE,
+  EMULATOR_PORTS,
+  LOCALHOST,
+  pointAtEmulators,
+} from '../emulators/connection';
+import { memoryStore, storesByName } from './storage';
+
+/** A phone without a screen, connected to the emulators. */
+export interface CoreStandIns extends CoreServices {
+  /** False is airplane mode. */
+  setSignal(hasSignal: boolean): void;
+  /** The clock runs on from this moment. */
+  setClock(instant: Instant): void;
+}
+
+export interface CoreOptions {
+  /** To put something between the phone and an emulator. */
+  ports?: Partial<typeof EMULATOR_PORTS>;
+  persistence?: Persistence;
+  /** Firebase keeps a sign-in under its app's name. */
+  appName?: string;
+}
+
+export function coreStandIns({
+  ports,
+  persistence = inMemoryPersistence,
+  appName = crypto.randomUUID(),
+}: CoreOptions = {}): CoreStandIns {
+  const firebase = connectFirebase(DEMO_FIREBASE, persistence, appName);
+  const listeners = new Set<(hasSignal: boolean) => void>();
+  let isConnected = true;
+  let clockOffset = 0;
+
+  return {
+    firebase: pointAtEmulators(firebase, LOCALHOST, {
+      ...EMULATOR_PORTS,
+      ...ports,
+    }),
+    openStorage: storesByName(() => memoryStore()),
+    newId: () => crypto.randomUUID(),
+    now: () => Date.now() + clockOffset,
+    setClock(instant) {
+      clockOffset = instant - Date.now();
+    },
+    network: {
+      watch(listener) {
+        listeners.add(listener);
+        listener(isConnected);
+        return () => listeners.delete(listener);
+      },
+    },
+    setSignal(hasSignal) {
+      isConnected = hasSignal;
+      listeners.forEach(listener => listener(hasSignal));
+    },
+  };
+}

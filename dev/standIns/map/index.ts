@@ -1,0 +1,5 @@
+import type { MapServices } from '../../../src/services/map';
+
+export function mapStandIns(): MapServices {
+  return {}; // UNBUILT
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function PlacesProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return children; // UNBUILT
+}

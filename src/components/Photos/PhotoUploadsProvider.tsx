@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function PhotoUploadsProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return children; // UNBUILT
+}

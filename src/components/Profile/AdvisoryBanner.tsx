@@ -1,0 +1,18 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import type { ReactNode } from 'react';
+import { useHasAdvisory } from '../../hooks/useProfile';
+import { Notice } from '../ui';
+
+/** Shows until the health check is retaken with every answer "no". */
+export function AdvisoryBanner(): ReactNode {
+  return (
+    useHasAdvisory() && (
+      <Notice
+        tone="amber"
+        icon={HeartPulse}
+        title="Health advisory"
+        message="Talk to a doctor before you train hard, and stop if you feel unwell."
+      />
+    )
+  );
+}

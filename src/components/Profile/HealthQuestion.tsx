@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { HealthAnswers } from '../../../domain/profile/healthCheck';
+import { space } from '../../theme';
+import { Chip, Text } from '../ui';
+
+interface Props {
+  control: Control<HealthAnswers>;
+  index: number;
+  question: string;
+}
+
+export function HealthQuestion({ control, index, question }: Props): ReactNode {
+  const { field, fieldState } = useController({
+    control,
+    name: `answers.${index}`,
+  });
+
+  return (
+    <View role="radiogroup" aria-label={question} style={styles.row}>
+      <View style={styles.words}>
+        <Text>{question}</Text>
+        {fieldState.error && (
+          <Text variant="meta" color="danger">
+            {fieldState.error.message}
+          </Text>
+        )}
+      </View>
+      <Chip
+        label="Yes"
+        isSelected={field.value === true}
+        onPress={() => field.onChange(true)}
+      />
+      <Chip
+        label="No"
+        isSelected={field.value === false}
+        onPress={() => field.onChange(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, marginHorizontal: space.xs },
+});

@@ -1,0 +1,11 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Network } from '../services/core';
+
+// NetInfo would test the connection against a Google address. Our own
+// requests already show whether the server answers.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const network: Network = {
+  watch: listener =>
+    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+};

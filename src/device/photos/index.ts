@@ -1,0 +1,3 @@
+import type { PhotoServices } from '../../services/photos';
+
+export const photoServices: PhotoServices = {}; // UNBUILT

@@ -1,0 +1,18 @@
+import type { Profile } from '../../domain/profile/profile';
+import type { Units } from '../../domain/units/quantities';
+import { selectLatestHealthCheck, selectProfile } from '../stores/profile';
+import { useRecords } from './useAccount';
+
+export function useProfile(): Profile | undefined {
+  return useRecords(selectProfile);
+}
+
+export function useUnits(): Units {
+  return useRecords(lists => selectProfile(lists)?.units ?? 'metric');
+}
+
+export function useHasAdvisory(): boolean {
+  return useRecords(
+    lists => selectLatestHealthCheck(lists)?.status === 'advisory',
+  );
+}

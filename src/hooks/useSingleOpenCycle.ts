@@ -1,0 +1,3 @@
+export function useSingleOpenCycle(): void {
+  // UNBUILT
+}

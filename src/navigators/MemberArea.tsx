@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { BadgeCelebration } from '../components/Badges/BadgeCelebration';
+import { PhotoUploadsProvider } from '../components/Photos/PhotoUploadsProvider';
+import { useAccount } from '../hooks/useAccount';
+import { useKeepDiscoverySession } from '../hooks/useKeepDiscoverySession';
+import { useOnForeground } from '../hooks/useOnForeground';
+import { useSingleOpenCycle } from '../hooks/useSingleOpenCycle';
+import { FirstSync } from '../screens/Auth/FirstSync';
+import { MemberNavigator } from './MemberNavigator';
+
+/** A member's screens, and the work that goes on behind all of them. */
+export function MemberArea(): ReactNode {
+  const { sync } = useAccount();
+  const hasPulled = useStore(sync.status, status => status.hasPulled);
+  useOnForeground(sync.run);
+  useKeepDiscoverySession();
+  useSingleOpenCycle();
+
+  if (!hasPulled) {
+    return <FirstSync />;
+  }
+  return (
+    <PhotoUploadsProvider>
+      <MemberNavigator />
+      <BadgeCelebration />
+    </PhotoUploadsProvider>
+  );
+}

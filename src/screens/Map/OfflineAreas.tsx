@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OfflineAreas(): ReactNode {
+  return null; // UNBUILT
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ModerationQueue(): ReactNode {
+  return null; // UNBUILT
+}

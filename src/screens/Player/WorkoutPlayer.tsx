@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function WorkoutPlayer(): ReactNode {
+  return null; // UNBUILT
+}
