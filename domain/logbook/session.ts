@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar/days';
+import { sortBy } from '../lists';
 import type { Measure } from '../units/measure';
 
 export const SESSION_TYPES = [
@@ -10,6 +11,15 @@ export const SESSION_TYPES = [
   'discovery',
 ] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
+
+export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
+  hike: 'Hike',
+  climb: 'Climb',
+  run: 'Run',
+  bivouac: 'Bivouac',
+  training: 'Training',
+  discovery: 'Discovery session',
+};
 
 export interface Session {
   id: string;
@@ -37,3 +47,18 @@ export const ELEVATION_GAIN: Measure = {
 };
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_SESSION_PHOTOS = 4;
+
+/** "Pull and mountain legs", "Hike at Lake Ridge", or "Run" */
+export function sessionTitle(session: Session): string {
+  const label = SESSION_TYPE_LABELS[session.type];
+  return (
+    session.workoutTitle ??
+    (session.placeName ? `${label} at ${session.placeName}` : label)
+  );
+}
+
+export function newestFirst<Item extends Session>(
+  sessions: readonly Item[],
+): Item[] {
+  return sortBy(sessions, session => -session.startedAt);
+}

@@ -1,0 +1,23 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SyncMark } from '../../sync/ledger';
+import { colors } from '../../theme';
+import { Pill } from '../ui';
+
+/** Whether a record is only on this phone, or on the server too. */
+export function SyncSign({ mark }: { mark: SyncMark }): ReactNode {
+  if (mark.refusal) {
+    return <Pill tone="red" icon={CircleAlert} label="Refused" />;
+  }
+  if (mark.syncState === 'local') {
+    return <Pill tone="amber" icon={CloudOff} label="Local" />;
+  }
+  return (
+    <View role="img" aria-label="Synced">
+      <CloudCheck size={18} color={colors.meta} />
+    </View>
+  );
+}
