@@ -1,0 +1,56 @@
+import type { Sport } from '../profile/profile';
+import { fold } from '../text/fold';
+import type { PlaceKind } from './place';
+
+/** What the place form offers. Discovery understands most of them. */
+export const SUGGESTED_TAGS: Record<PlaceKind, string[]> = {
+  spot: [
+    'crag',
+    'boulder',
+    'trail',
+    'hill',
+    'summit',
+    'ridge',
+    'glacier',
+    'lake',
+    'viewpoint',
+  ],
+  session: ['hill', 'trail', 'pull-up bar', 'crag', 'stairs', 'track', 'loop'],
+  bivouac: [
+    'water',
+    'shelter',
+    'room for tents',
+    'permit',
+    'lake',
+    'viewpoint',
+  ],
+};
+
+/** The tags that say what ground a place offers for a workout. */
+export const TERRAIN_TAGS = {
+  hill: ['hill', 'hill repeat', 'uphill', 'stair', 'vertical kilometre'],
+  trail: ['trail', 'trail running', 'path', 'track', 'loop'],
+  bar: ['bar', 'pull-up bar', 'outdoor gym', 'hangboard'],
+  crag: ['crag', 'boulder', 'bouldering', 'sport climbing', 'multi-pitch'],
+};
+
+export const SPORT_TAGS: Record<Sport, string[]> = {
+  climbing: [...TERRAIN_TAGS.crag, 'climbing', 'trad', 'via ferrata'],
+  hiking: ['hiking', 'hike', 'trail', 'path', 'lake', 'viewpoint'],
+  trailRunning: [...TERRAIN_TAGS.trail, ...TERRAIN_TAGS.hill, 'run', 'running'],
+  mountaineering: ['mountaineering', 'alpine', 'summit', 'ridge', 'glacier'],
+  bivouac: ['bivouac', 'room for tents'],
+};
+
+/** Whole tags match, whatever their case, spacing or plural: "no trail" is no trail. */
+export function hasAnyTag(
+  tags: readonly string[],
+  wanted: readonly string[],
+): boolean {
+  const keys = wanted.map(tagKey);
+  return tags.some(tag => keys.includes(tagKey(tag)));
+}
+
+export function tagKey(tag: string): string {
+  return fold(tag).replace(/s$/, '');
+}
