@@ -14,6 +14,9 @@ export interface Position {
   lng: number;
 }
 
+/** Each one hides a place until it is lifted, whatever the others do. */
+export type Hider = 'author' | 'reports' | 'moderator';
+
 export interface Place extends Position {
   id: string;
   /** Absent for an imported place, and for one that was anonymized. */
@@ -33,8 +36,11 @@ export interface Place extends Position {
   /** The photos that the server holds. */
   photoIds: string[];
   saves: number;
+  /** The reports that no moderator has decided on yet. */
   reportCount: number;
   state: 'visible' | 'hidden';
+  /** Why it is hidden. Absent while it is visible. */
+  hiddenBy?: Hider[];
   createdAt: Instant;
   updatedAt: Instant;
 }

@@ -1,0 +1,80 @@
+import { doc, getDoc } from 'firebase/firestore/lite';
+import { accountOf, onboard, unusedLogin } from '../../dev/seed/member';
+import { makeModerator } from '../../dev/seed/moderator';
+import { reportPlace } from '../../src/api/reports.api';
+import { backstage } from './backstage';
+import { eventually } from './eventually';
+import { visitorsPhone } from './phones';
+
+/** A new, onboarded member: their login, uid, account and server, without screens. */
+export async function aMember(profile?) {
+  const login = unusedLogin();
+  const runtime = visitorsPhone();
+  await runtime.membership.createAccount(login);
+  const account = accountOf(runtime);
+  onboard(account, profile);
+  await account.sync.run();
+  return { ...login, uid: account.uid, account, server: runtime.server };
+}
+
+export async function aModerator() {
+  const member = await aMember();
+  await makeModerator(member.uid);
+  await member.server.auth.currentUser.getIdToken(true);
+  return member;
+}
+
+/** A point in the South Pacific, far from that of any other test. */
+export function somewhereRemote() {
+  return { lat: -60 + 40 * Math.random(), lng: -170 + 80 * Math.random() };
+}
+
+export function metresNorthOf({ lat, lng }, metres) {
+  return { lat: lat + metres / 111_195, lng };
+}
+
+/** What `publishPlace` takes. */
+export function placeDetails(details = {}) {
+  return {
+    id: crypto.randomUUID(),
+    kind: 'bivouac',
+    name: 'Lake Ridge',
+    description: 'A flat shelf out of the wind.',
+    difficulty: 2,
+    tags: ['water'],
+    elevationM: 2140,
+    ...somewhereRemote(),
+    ...details,
+  };
+}
+
+/** Publishes as this member, and gives the place as the server holds it. */
+export async function publishAs({ server }, details?) {
+  const { id } = await server.call('publishPlace', placeDetails(details));
+  return storedPlace(id);
+}
+
+export async function storedPlace(id) {
+  return (await getDoc(doc(backstage, 'places', id))).data();
+}
+
+/** Waits until the triggers have given the place these fields. */
+export function expectPlaceToBecome({ id }, fields) {
+  return eventually(async () =>
+    expect(await storedPlace(id)).toMatchObject(fields),
+  );
+}
+
+export function reportAs({ server, uid }, place, reason = 'wrong') {
+  return reportPlace(server, uid, place.id, reason);
+}
+
+/** Three new members report the place, which hides it. Gives those members. */
+export async function reportUntilHidden(place) {
+  const reporters = await Promise.all([aMember(), aMember(), aMember()]);
+  for (const [index, reporter] of reporters.entries()) {
+    await reportAs(reporter, place);
+    await expectPlaceToBecome(place, { reportCount: index + 1 });
+  }
+  return reporters;
+}

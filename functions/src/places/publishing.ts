@@ -1,0 +1,64 @@
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import {
+  MAX_PLACES_PER_AUTHOR,
+  placeDetailsSchema,
+  type PlaceDetails,
+} from '../../../domain/places/details';
+import { newPlace, withDetails } from '../../../domain/places/editing';
+import { readInput, requireMember, type Member } from '../requests';
+import { displayNameOf, placesOf } from './authors';
+import { DuplicateError } from './names';
+import { changePlace, findPlace } from './store';
+
+/** Adds a place or edits it. The phone makes the id, so a retry makes one place. */
+export const publishPlace = onCall(async request => {
+  const member = await requireMember(request);
+  const details = readInput(request, placeDetailsSchema);
+  try {
+    await publish(member.uid, details);
+  } catch (error) {
+    throw error instanceof DuplicateError
+      ? await explainDuplicate(error, member)
+      : error;
+  }
+  return { id: details.id };
+});
+
+function publish(authorId: string, details: PlaceDetails): Promise<void> {
+  return changePlace(details.id, async (place, transaction) => {
+    if (!place) {
+      await requireRoomForOneMore(authorId);
+      const authorName = await displayNameOf(authorId, transaction);
+      return { ...newPlace(details, Date.now()), authorId, authorName };
+    }
+    if (place.authorId !== authorId) {
+      throw new HttpsError(
+        'permission-denied',
+        'Only its author can edit a place.',
+      );
+    }
+    return withDetails(place, details, Date.now());
+  });
+}
+
+async function requireRoomForOneMore(authorId: string): Promise<void> {
+  const shared = await placesOf(authorId).count().get();
+  if (shared.data().count >= MAX_PLACES_PER_AUTHOR) {
+    throw new HttpsError(
+      'resource-exhausted',
+      `You can share up to ${MAX_PLACES_PER_AUTHOR} places. Delete one to add another.`,
+    );
+  }
+}
+
+async function explainDuplicate(
+  { message, twinId }: DuplicateError,
+  { uid, isModerator }: Member,
+): Promise<HttpsError> {
+  const twin = await findPlace(twinId);
+  const maySee =
+    twin?.state === 'visible' || twin?.authorId === uid || isModerator;
+  return maySee
+    ? new HttpsError('already-exists', message, { placeId: twinId })
+    : new HttpsError('already-exists', `${message} It is hidden for now.`);
+}

@@ -1,0 +1,64 @@
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { boolean, object, string } from 'yup';
+import { placeIdSchema } from '../../../domain/places/details';
+import {
+  DECISIONS,
+  withDecision,
+  withHiding,
+} from '../../../domain/places/moderation';
+import { readInput, requireMember, requireModerator } from '../requests';
+import { openReportsOn } from './reports';
+import { changePlace, PlaceGoneError } from './store';
+
+const targetSchema = object({ id: placeIdSchema });
+const hidingSchema = targetSchema.shape({ isHidden: boolean().required() });
+const decisionSchema = targetSchema.shape({
+  decision: string().oneOf(DECISIONS).required(),
+});
+
+/** The author's own hiding. It neither adds to moderation's nor lifts it. */
+export const setPlaceHidden = onCall(async request => {
+  const { uid } = await requireMember(request);
+  const { id, isHidden } = readInput(request, hidingSchema);
+  await changePlace(id, place => {
+    if (!place) {
+      throw new PlaceGoneError();
+    }
+    if (place.authorId !== uid) {
+      throw new HttpsError(
+        'permission-denied',
+        'Only its author can do this to a place.',
+      );
+    }
+    return { ...withHiding(place, 'author', isHidden), updatedAt: Date.now() };
+  });
+});
+
+export const moderatePlace = onCall(async request => {
+  await requireModerator(request);
+  const { id, decision } = readInput(request, decisionSchema);
+  await changePlace(id, async (place, transaction) => {
+    if (!place) {
+      throw new PlaceGoneError();
+    }
+    // Reports are kept, since a member can report a place only once.
+    for (const report of await openReportsOn(id)) {
+      transaction.update(report.ref, { isReviewed: true });
+    }
+    return { ...withDecision(place, decision), updatedAt: Date.now() };
+  });
+});
+
+export const deletePlace = onCall(async request => {
+  const { uid, isModerator } = await requireMember(request);
+  const { id } = readInput(request, targetSchema);
+  await changePlace(id, place => {
+    if (place && place.authorId !== uid && !isModerator) {
+      throw new HttpsError(
+        'permission-denied',
+        'Only its author or a moderator can delete a place.',
+      );
+    }
+    return undefined;
+  });
+});
