@@ -1,9 +1,24 @@
-import type { ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { usePhotoCache } from '../../hooks/usePhotoCache';
+import { PhotoQueueContext } from '../../hooks/usePhotoQueue';
+import { createPhotoQueue } from '../../stores/photoQueue';
 
+/** Works through the member's photo queue for as long as they are signed in. */
 export function PhotoUploadsProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  return children; // UNBUILT
+  const account = useAccount();
+  const cache = usePhotoCache();
+  const queue = useMemo(
+    () => createPhotoQueue(account, cache, async () => {}), // UNBUILT
+    [account, cache],
+  );
+  useEffect(() => queue.watch(), [queue]);
+  useOnForeground(queue.flush);
+
+  return <PhotoQueueContext value={queue}>{children}</PhotoQueueContext>;
 }

@@ -1,0 +1,44 @@
+import { useImperativeHandle, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  CommonResolutions,
+  useCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+import type { ViewfinderProps } from '../../services/photos';
+
+export function Viewfinder({
+  ref,
+  onReady,
+  onError,
+}: ViewfinderProps): ReactNode {
+  const device = useCameraDevice('back');
+  const output = usePhotoOutput({
+    targetResolution: CommonResolutions.QHD_4_3,
+    containerFormat: 'jpeg',
+  });
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const { filePath } = await output.capturePhotoToFile({}, {});
+      return `file://${filePath}`;
+    },
+  }));
+
+  return (
+    device && (
+      <Camera
+        isActive
+        device={device}
+        outputs={[output]}
+        resizeMode="contain"
+        enableNativeZoomGesture
+        enableNativeTapToFocusGesture
+        onStarted={onReady}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+    )
+  );
+}

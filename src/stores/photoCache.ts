@@ -1,0 +1,60 @@
+import { sortBy } from '../../domain/lists';
+import { PHOTO_SIZES, type PhotoSize } from '../../domain/photos/photo';
+import { fetchPhoto } from '../api/photos.api';
+import type { Server } from '../api/server';
+import type { PhotoFolder } from '../services/photos';
+
+/** Files that are on the phone only because they were shown. */
+export const MAX_RECENT_FILES = 300;
+
+/** One user's photo files: those that wait to upload, and those downloaded. */
+export interface PhotoCache {
+  uriOf(id: string, size: PhotoSize): string | undefined;
+  /** Keeps a photo that was just taken or chosen. */
+  add(id: string, jpeg: Uint8Array): void;
+  readBase64(id: string): Promise<string>;
+  /** Downloads it unless it is here, and tells whether it now is. */
+  obtain(id: string, size: PhotoSize): Promise<boolean>;
+  forget(ids: readonly string[]): void;
+  /** Drops the oldest files, other than those of these photos. */
+  trim(neededIds: readonly string[]): void;
+}
+
+export function openPhotoCache(
+  folder: PhotoFolder,
+  server: Server,
+  closed?: AbortSignal,
+): PhotoCache {
+  return {
+    uriOf: (id, size) => folder.uriOf(fileName(id, size)),
+    add: (id, jpeg) => folder.write(fileName(id, 'full'), jpeg),
+    readBase64: id => folder.readBase64(fileName(id, 'full')),
+    async obtain(id, size) {
+      if (folder.uriOf(fileName(id, size))) {
+        return true;
+      }
+      const jpeg = await fetchPhoto(server, id, size);
+      if (!jpeg || closed?.aborted) {
+        return false;
+      }
+      folder.write(fileName(id, size), jpeg);
+      return true;
+    },
+    forget: ids => fileNames(ids).forEach(folder.remove),
+    trim(neededIds) {
+      const needed = new Set(fileNames(neededIds));
+      const others = folder.list().filter(file => !needed.has(file.name));
+      sortBy(others, file => -file.writtenAt)
+        .slice(MAX_RECENT_FILES)
+        .forEach(file => folder.remove(file.name));
+    },
+  };
+}
+
+function fileName(id: string, size: PhotoSize): string {
+  return `${id}.${size}.jpg`;
+}
+
+function fileNames(ids: readonly string[]): string[] {
+  return ids.flatMap(id => PHOTO_SIZES.map(size => fileName(id, size)));
+}

@@ -1,0 +1,67 @@
+import type { Attachment, RecordWithPhotos } from '../../domain/photos/photo';
+import type { KeyValueStore } from '../services/core';
+import { readJson, writeJson } from '../sync/storedJson';
+
+export const PHOTO_TASKS_KEY = 'photos/tasks';
+
+/** What the server has yet to be told about one photo. */
+export interface PhotoTask extends Attachment {
+  action: 'upload' | 'remove';
+  /** Why the last try failed, in words for the user. */
+  failure?: string;
+}
+
+export function readPhotoTasks(storage: KeyValueStore): PhotoTask[] {
+  return readJson<PhotoTask[]>(storage, PHOTO_TASKS_KEY) ?? [];
+}
+
+/** A photo has one task at most, so a removal takes the place of its upload. */
+export function addPhotoTasks(
+  storage: KeyValueStore,
+  added: PhotoTask[],
+): void {
+  const others = readPhotoTasks(storage).filter(
+    task => !added.some(({ photoId }) => photoId === task.photoId),
+  );
+  writeJson(storage, PHOTO_TASKS_KEY, [...others, ...added]);
+}
+
+export function isStillQueued(storage: KeyValueStore, task: PhotoTask): boolean {
+  return readPhotoTasks(storage).some(held => isSame(held, task));
+}
+
+export function endPhotoTask(storage: KeyValueStore, task: PhotoTask): void {
+  const others = readPhotoTasks(storage).filter(held => !isSame(held, task));
+  writeJson(storage, PHOTO_TASKS_KEY, others);
+}
+
+export function notePhotoFailure(
+  storage: KeyValueStore,
+  task: PhotoTask,
+  failure: string,
+): void {
+  const tasks = readPhotoTasks(storage).map(held =>
+    isSame(held, task) ? { ...held, failure } : held,
+  );
+  writeJson(storage, PHOTO_TASKS_KEY, tasks);
+}
+
+/** The photos that a record will have once the tasks are done. */
+export function photoIdsAfter(
+  tasks: readonly PhotoTask[],
+  record: RecordWithPhotos,
+): string[] {
+  const ids = new Set(record.photoIds);
+  for (const task of tasks.filter(({ recordId }) => recordId === record.id)) {
+    if (task.action === 'upload') {
+      ids.add(task.photoId);
+    } else {
+      ids.delete(task.photoId);
+    }
+  }
+  return [...ids];
+}
+
+function isSame(one: PhotoTask, other: PhotoTask): boolean {
+  return one.photoId === other.photoId && one.action === other.action;
+}
