@@ -26,7 +26,10 @@ export function addPhotoTasks(
   writeJson(storage, PHOTO_TASKS_KEY, [...others, ...added]);
 }
 
-export function isStillQueued(storage: KeyValueStore, task: PhotoTask): boolean {
+export function isStillQueued(
+  storage: KeyValueStore,
+  task: PhotoTask,
+): boolean {
   return readPhotoTasks(storage).some(held => isSame(held, task));
 }
 

@@ -28,7 +28,9 @@ async function blend(
 ): Promise<number> {
   const below = Math.floor(at);
   const share = at - below;
-  return (await valueAt(below)) * (1 - share) + (await valueAt(below + 1)) * share;
+  return (
+    (await valueAt(below)) * (1 - share) + (await valueAt(below + 1)) * share
+  );
 }
 
 async function pixel(column: number, row: number): Promise<number> {

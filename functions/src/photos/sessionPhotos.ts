@@ -6,7 +6,11 @@ import { createPhoto, deletePhotos, findSessionPhotoIds } from './store';
 
 /** A session lists its photos before they arrive, and the rules hold it to four. */
 export async function addSessionPhoto(
-  { id, ownerId, sessionId }: { id: string; ownerId: string; sessionId: string },
+  {
+    id,
+    ownerId,
+    sessionId,
+  }: { id: string; ownerId: string; sessionId: string },
   upload: Buffer,
 ): Promise<void> {
   const jpegs = await toJpegs(upload);
@@ -14,7 +18,10 @@ export async function addSessionPhoto(
   await db.runTransaction(async transaction => {
     const listed = await listedPhotoIds(transaction, ownerId, sessionId);
     if (!listed.includes(id)) {
-      throw new HttpsError('not-found', 'None of your sessions has this photo.');
+      throw new HttpsError(
+        'not-found',
+        'None of your sessions has this photo.',
+      );
     }
     const stored = await findSessionPhotoIds(transaction, ownerId, sessionId);
     if (!stored.includes(id)) {

@@ -6,7 +6,8 @@ import { db } from '../firebase';
 // Only this file knows that photos are bytes in Firestore.
 
 /** A place's photo names no member, so it says nothing once that is anonymized. */
-export type Parent = { placeId: string } | { ownerId: string; sessionId: string };
+export type Parent =
+  { placeId: string } | { ownerId: string; sessionId: string };
 
 export type Jpegs = Record<PhotoSize, Buffer>;
 
