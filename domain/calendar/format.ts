@@ -42,3 +42,13 @@ export function formatDayRange(first: Day, last: Day): string {
 export function formatTime(instant: Instant): string {
   return format(instant, 'HH:mm');
 }
+
+/** Monday first, as `weekdayOf` counts them. */
+export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** "Tue, Thu, Sat" for 2, 4 and 6. */
+export function formatWeekdays(weekdays: number[]): string {
+  return WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)).join(
+    ', ',
+  );
+}

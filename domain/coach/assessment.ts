@@ -1,5 +1,14 @@
 import type { Instant } from '../calendar/days';
-import type { Scores, TestKey, TestResults } from './scoring';
+import {
+  AXES,
+  levelOf,
+  scoreAssessment,
+  TEST_OF_AXIS,
+  type Axis,
+  type Scores,
+  type TestKey,
+  type TestResults,
+} from './scoring';
 
 export interface Assessment extends Scores {
   id: string;
@@ -8,4 +17,44 @@ export interface Assessment extends Scores {
   results: TestResults;
   /** The tests that were taken this time. */
   tested: TestKey[];
+}
+
+/** Scores new results. A test that was left out keeps its last result. */
+export function assess(
+  entered: TestResults,
+  previous: Assessment | undefined,
+): Omit<Assessment, 'id' | 'takenAt'> {
+  const results = { ...previous?.results, ...entered };
+  const tested = Object.values(TEST_OF_AXIS).filter(test => test in entered);
+  return { results, tested, ...scoreAssessment(results) };
+}
+
+export function isProvisional({ axisScores }: Scores): boolean {
+  return AXES.some(axis => axisScores[axis] === undefined);
+}
+
+export function hasLevelledUp(before: Scores, after: Scores): boolean {
+  return levelsGained(before, after) > 0;
+}
+
+/** Judged on the axes that both have, so that taking a new test gains nothing. */
+export function levelsGained(before: Scores, after: Scores): number {
+  const shared = scoreChanges(before, after).map(({ axis }) => axis);
+  const levelOnShared = ({ axisScores }: Scores): number =>
+    levelOf(Object.fromEntries(shared.map(axis => [axis, axisScores[axis]])));
+  return levelOnShared(after) - levelOnShared(before);
+}
+
+/** The points gained or lost on each axis that both have. */
+export function scoreChanges(
+  before: Scores,
+  after: Scores,
+): { axis: Axis; points: number }[] {
+  return AXES.flatMap(axis => {
+    const was = before.axisScores[axis];
+    const is = after.axisScores[axis];
+    return was === undefined || is === undefined
+      ? []
+      : [{ axis, points: is - was }];
+  });
 }

@@ -5,6 +5,13 @@ import type { TestResults } from './scoring';
 export const EQUIPMENT = ['bar', 'edge', 'step', 'pack'] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  bar: 'Pull-up bar',
+  edge: 'Hangboard edge',
+  step: 'Step or box',
+  pack: 'Backpack',
+};
+
 export type CycleState = 'active' | 'paused' | 'completed' | 'abandoned';
 
 /** Something that changed the whole plan, as Cycle detail tells it. */
@@ -17,7 +24,7 @@ export interface CycleChange {
   title: string;
   /** "Your last three workouts averaged effort 9.3." */
   reason: string;
-  /** "Hangs go from 22 s to 20 s." */
+  /** "Bar hang: from 4 × 22 s to 4 × 20 s." */
   effect?: string;
 }
 
@@ -48,4 +55,14 @@ export interface Cycle {
 
   pausedOn?: Day;
   endedAt?: Instant;
+}
+
+const MAX_CHANGES = 200;
+
+export function isOpen(cycle: Cycle): boolean {
+  return cycle.state === 'active' || cycle.state === 'paused';
+}
+
+export function withChange(cycle: Cycle, change: CycleChange): Cycle {
+  return { ...cycle, changes: [...cycle.changes, change].slice(-MAX_CHANGES) };
 }

@@ -77,6 +77,11 @@ export function rankAxes(axisScores: AxisScores): Axis[] {
   return sortBy(tested, axis => axisScores[axis] ?? 0);
 }
 
+/** The two weakest axes, which a cycle trains. */
+export function focusAxes(axisScores: AxisScores): Axis[] {
+  return rankAxes(axisScores).slice(0, 2);
+}
+
 function scoreAxis(axis: Axis, result: number): number {
   const { zero, full } = SCALES[axis];
   // Multiplying first keeps a 69 s hang at 57.5, which rounds up.

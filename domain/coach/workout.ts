@@ -1,22 +1,18 @@
 import type { Instant } from '../calendar/days';
+import type { ExerciseId } from './library';
 import type { Axis } from './scoring';
 
 export type WorkoutPart = 'warmUp' | 'main' | 'coolDown';
 
 /** One exercise with its dose. A set has either `reps` or `durationSec`. */
 export interface WorkoutExercise {
-  /** Its key in the exercise library. */
-  exerciseId: string;
+  exerciseId: ExerciseId;
   name: string;
   part: WorkoutPart;
   sets: number;
   reps?: number;
   durationSec?: number;
   restSec: number;
-  /** Each set is done on the left, then on the right. */
-  isPerSide?: boolean;
-  /** Each rep is timed, as in repeaters: 7 s on, 3 s off. */
-  interval?: { onSec: number; offSec: number };
   paceSecPerKm?: { fastest: number; slowest: number };
 }
 

@@ -1,6 +1,6 @@
 import type { Profile } from '../../domain/profile/profile';
 import type { Units } from '../../domain/units/quantities';
-import { selectLatestHealthCheck, selectProfile } from '../stores/profile';
+import { selectHasAdvisory, selectProfile } from '../stores/profile';
 import { useRecords } from './useAccount';
 
 export function useProfile(): Profile | undefined {
@@ -12,7 +12,5 @@ export function useUnits(): Units {
 }
 
 export function useHasAdvisory(): boolean {
-  return useRecords(
-    lists => selectLatestHealthCheck(lists)?.status === 'advisory',
-  );
+  return useRecords(selectHasAdvisory);
 }

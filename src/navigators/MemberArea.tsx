@@ -5,7 +5,7 @@ import { PhotoUploadsProvider } from '../components/Photos/PhotoUploadsProvider'
 import { useAccount } from '../hooks/useAccount';
 import { useKeepDiscoverySession } from '../hooks/useKeepDiscoverySession';
 import { useOnForeground } from '../hooks/useOnForeground';
-import { useSingleOpenCycle } from '../hooks/useSingleOpenCycle';
+import { useReconciledCycles } from '../hooks/useReconciledCycles';
 import { FirstSync } from '../screens/Auth/FirstSync';
 import { MemberNavigator } from './MemberNavigator';
 
@@ -15,7 +15,7 @@ export function MemberArea(): ReactNode {
   const hasPulled = useStore(sync.status, status => status.hasPulled);
   useOnForeground(sync.run);
   useKeepDiscoverySession();
-  useSingleOpenCycle();
+  useReconciledCycles();
 
   if (!hasPulled) {
     return <FirstSync />;

@@ -19,6 +19,10 @@ export function selectLatestHealthCheck(
   return maxBy(lists.healthChecks, check => check.createdAt);
 }
 
+export function selectHasAdvisory(lists: RecordLists): boolean {
+  return selectLatestHealthCheck(lists)?.status === 'advisory';
+}
+
 export function selectLatestAssessment(
   lists: RecordLists,
 ): Assessment | undefined {

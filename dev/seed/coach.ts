@@ -1,0 +1,82 @@
+import { addDays, dayOf, startOfDay } from '../../domain/calendar/days';
+import type { TestResults } from '../../domain/coach/scoring';
+import type { Account } from '../../src/stores/account';
+import { saveAssessment } from '../../src/stores/assessments';
+import { buildCycle } from '../../src/stores/cycles';
+import { currentPlan } from '../../src/stores/plan';
+import { finishWorkout } from '../../src/stores/workouts';
+import type { CoreStandIns } from '../standIns/core';
+import { onboard } from './member';
+
+const EVENING_MS = 18 * 3_600_000;
+const FIRST_RESULTS: TestResults = {
+  pullUps: 5,
+  deadHangSec: 30,
+  plankSec: 80,
+  runM: 1900,
+  recoveryBpm: 146,
+};
+export const DEMO_RESULTS: TestResults = {
+  pullUps: 10,
+  deadHangSec: 45,
+  plankSec: 150,
+  runM: 2400,
+  recoveryBpm: 125,
+};
+
+/** Tested yesterday, with the first workout today. */
+export function startCycle(account: Account, phone: CoreStandIns): void {
+  const now = phone.now();
+  setEvening(phone, -1);
+  onboard(account);
+  saveAssessment(account, DEMO_RESULTS);
+  phone.setClock(now);
+  buildCycle(account);
+}
+
+/** One cycle completed, and the next in its second week, with a workout today. */
+export function reachMidCycle(account: Account, phone: CoreStandIns): void {
+  const now = phone.now();
+  setEvening(phone, -53);
+  onboard(account);
+  saveAssessment(account, FIRST_RESULTS);
+  buildCycle(account);
+  playWorkouts(
+    account,
+    phone,
+    [6, 7, 7, 6, 7, 8, 7, 8, 8, 5, 6, 6, 7, 7, 8, 7, 8, 7],
+  );
+
+  phone.setClock(now);
+  setEvening(phone, -10);
+  saveAssessment(account, DEMO_RESULTS);
+  buildCycle(account);
+  playWorkouts(account, phone, [9, 10, 9, 7]);
+  phone.setClock(now);
+}
+
+/** Finishes the next workouts, each on its own evening, with these efforts. */
+export function playWorkouts(
+  account: Account,
+  phone: CoreStandIns,
+  efforts: number[],
+): void {
+  for (const rpe of efforts) {
+    const workout = currentPlan(account)?.next;
+    if (workout) {
+      const startedAt = startOfDay(workout.date) + EVENING_MS;
+      phone.setClock(startedAt + workout.minutes * 60_000);
+      const outcome = {
+        exercises: workout.exercises,
+        startedAt,
+        durationMin: workout.minutes,
+      };
+      finishWorkout(account, workout, outcome, rpe);
+    }
+  }
+}
+
+/** Moves the phone's clock by whole days, to that day's evening. */
+export function setEvening(phone: CoreStandIns, days: number): void {
+  phone.setClock(startOfDay(addDays(dayOf(phone.now()), days)) + EVENING_MS);
+}

@@ -1,0 +1,75 @@
+import { DAYS_IN_WEEK, daysBetween, type Day } from '../calendar/days';
+import type { Cycle } from './cycle';
+import type { Load } from './dose';
+import { demands } from './library';
+import { isDeload, modelWeek, volumeOf } from './weeks';
+import type { Workout } from './workout';
+
+/** A reason for which a workout is lighter than its week would make it. */
+export type Easing =
+  'deload' | 'taper' | 'afterTarget' | 'comeback' | 'fingers';
+
+export const EASING_NOTES: Record<Easing, string> = {
+  deload:
+    'A deload week: the same exercises with less work, so that you absorb the training.',
+  taper: 'Half the usual work, so that you reach your target fresh.',
+  afterTarget: 'Easy exercises and half the work, to recover from your target.',
+  comeback: 'Your first workout after time off, at 70% of the usual work.',
+  fingers:
+    'The finger work is easy, because a hard finger day is close before it.',
+};
+
+const DAYS_OFF_FOR_COMEBACK = 10;
+const COMEBACK_SHARE = 0.7;
+const HALF = 0.5;
+const FINGER_REST_DAYS = 2;
+const HARD_FINGER_DAYS_IN_WEEK = 2;
+
+/** The easings that follow from the calendar alone. */
+export function calendarEasings(
+  week: number,
+  date: Day,
+  { targetDate }: Cycle,
+): Easing[] {
+  const daysToTarget = targetDate ? daysBetween(date, targetDate) : Infinity;
+  if (daysToTarget < 0 && daysToTarget >= -DAYS_IN_WEEK) {
+    return ['afterTarget'];
+  }
+  if (isDeload(week)) {
+    return ['deload'];
+  }
+  return daysToTarget >= 0 && daysToTarget <= DAYS_IN_WEEK ? ['taper'] : [];
+}
+
+export function isComeback(lastTrainedOn: Day, date: Day): boolean {
+  return daysBetween(lastTrainedOn, date) >= DAYS_OFF_FOR_COMEBACK;
+}
+
+export function loadOf(
+  week: number,
+  intensityFactor: number,
+  easings: Easing[],
+): Load {
+  const isHalved = easings.includes('taper') || easings.includes('afterTarget');
+  const eased =
+    (isHalved ? HALF : 1) * (easings.includes('comeback') ? COMEBACK_SHARE : 1);
+  return {
+    share: volumeOf(modelWeek(week)) * intensityFactor * eased,
+    isDeload: easings.includes('deload'),
+  };
+}
+
+export function isHardOnFingers({
+  exercises,
+}: Pick<Workout, 'exercises'>): boolean {
+  return exercises.some(({ exerciseId }) => demands(exerciseId, 'hardFingers'));
+}
+
+export function needsFingerRest(hardFingerDays: Day[], date: Day): boolean {
+  const gaps = hardFingerDays.map(day => daysBetween(day, date));
+  const inLastWeek = gaps.filter(gap => gap >= 0 && gap < DAYS_IN_WEEK);
+  return (
+    inLastWeek.length >= HARD_FINGER_DAYS_IN_WEEK ||
+    inLastWeek.some(gap => gap < FINGER_REST_DAYS)
+  );
+}

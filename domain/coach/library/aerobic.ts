@@ -1,0 +1,111 @@
+import type { Exercise } from './exercise';
+
+export const AEROBIC = {
+  easyWalk: {
+    name: 'Easy walk',
+    instructions:
+      'Walk on gentle ground, slowly enough to breathe through your nose.',
+    cue: 'Loose shoulders, long breaths.',
+    terrain: 'trail',
+    unit: 'seconds',
+    sets: 1,
+    amount: 1500,
+    restSec: 0,
+  },
+  briskWalk: {
+    name: 'Brisk walk',
+    instructions:
+      'Walk fast enough to feel warm and breathe deeper, while you can still talk in sentences.',
+    cue: 'Quick steps, arms swinging.',
+    terrain: 'trail',
+    unit: 'seconds',
+    sets: 1,
+    amount: 1500,
+    restSec: 0,
+  },
+  runWalk: {
+    name: 'Run-walk',
+    instructions: 'Jog very gently for each set, and walk through each rest.',
+    cue: 'Slow enough to talk.',
+    terrain: 'trail',
+    unit: 'seconds',
+    sets: 8,
+    amount: 75,
+    restSec: 90,
+  },
+  easyRun: {
+    name: 'Easy run',
+    instructions:
+      'Run on flat or rolling ground at a pace that lets you talk. Walk whenever you can’t.',
+    cue: 'Finish feeling that you could go on.',
+    terrain: 'trail',
+    speed: { least: 0.65, most: 0.75 },
+    unit: 'seconds',
+    sets: 1,
+    amount: 1500,
+    restSec: 0,
+  },
+  trailRun: {
+    name: 'Hilly trail run',
+    instructions:
+      'Run on ground like your goal’s. Hike the steep climbs, and practise drinking and eating on the move.',
+    cue: 'Even effort, whatever the pace.',
+    terrain: 'hill',
+    needs: { test: 'runM', atLeast: 1600 },
+    unit: 'seconds',
+    sets: 1,
+    amount: 1800,
+    restSec: 0,
+  },
+  hillRepeats: {
+    name: 'Hill repeats',
+    instructions:
+      'Run up a steady slope, hard but under control. Walk back down during the rest.',
+    cue: 'Short steps, chest up.',
+    terrain: 'hill',
+    demands: ['intervals'],
+    needs: { test: 'runM', atLeast: 1600 },
+    unit: 'seconds',
+    sets: 6,
+    amount: 75,
+    restSec: 120,
+  },
+  longIntervals: {
+    name: 'Long intervals',
+    instructions:
+      'Run each set on flat ground, just under your test pace. Walk or jog through the rests.',
+    cue: 'The last one as fast as the first.',
+    terrain: 'trail',
+    demands: ['intervals'],
+    needs: { test: 'runM', atLeast: 1600 },
+    speed: { least: 0.93, most: 0.97 },
+    unit: 'seconds',
+    sets: 4,
+    amount: 240,
+    restSec: 180,
+  },
+  hillWalk: {
+    name: 'Hill walk',
+    instructions:
+      'Walk up and down a hill, or flights of stairs, at a pace that you could hold for hours.',
+    cue: 'Shorten your step as it steepens.',
+    terrain: 'hill',
+    unit: 'seconds',
+    sets: 1,
+    amount: 1800,
+    restSec: 0,
+  },
+  packUphill: {
+    name: 'Uphill with a pack',
+    instructions:
+      'Carry about a tenth of your weight up a long hill, or in laps of a short one, and come down gently.',
+    cue: 'A pace that needs no stops.',
+    equipment: ['pack'],
+    terrain: 'hill',
+    demands: ['addedLoad'],
+    unit: 'seconds',
+    sets: 1,
+    amount: 1800,
+    restSec: 0,
+  },
+} satisfies Record<string, Exercise>;

@@ -1,0 +1,33 @@
+import type { Instant } from '../../calendar/days';
+import { sumBy } from '../../lists';
+import type { WorkoutExercise } from '../workout';
+import type { Run } from './run';
+
+/** What a run came to. With no exercises, everything was skipped. */
+export interface Outcome {
+  exercises: WorkoutExercise[];
+  startedAt: Instant;
+  durationMin: number;
+}
+
+export function outcomeOf(run: Run): Outcome {
+  const exercises = run.exercises.flatMap((exercise, index) => {
+    const sets = run.done.filter(set => set.exercise === index);
+    if (sets.length === 0) {
+      return [];
+    }
+    const meanSeconds = Math.round(
+      sumBy(sets, ({ seconds = 0 }) => seconds) / sets.length,
+    );
+    return [
+      {
+        ...exercise,
+        sets: sets.length,
+        durationSec: exercise.durationSec && meanSeconds,
+      },
+    ];
+  });
+
+  const durationMin = Math.max(1, Math.round(run.spentMs / 60_000));
+  return { exercises, startedAt: run.startedAt, durationMin };
+}

@@ -1,0 +1,152 @@
+import type { Instant } from '../../calendar/days';
+import { isAerobic } from '../library';
+import type { WorkoutExercise } from '../workout';
+import { stepsOf, type Step } from './steps';
+
+/** A step that ended longer ago than this ended while nobody was watching. */
+const UNWATCHED_AFTER_MS = 2000;
+/** A set of reps that was left open counts for no more than this. */
+const LONGEST_UNTIMED_STEP_MS = 5 * 60_000;
+/** A timed set that is cut shorter than this was skipped, not done. */
+const SHORTEST_COUNTED_SEC = 5;
+
+export interface DoneSet {
+  exercise: number;
+  set: number;
+  /** How long a timed set lasted. */
+  seconds?: number;
+}
+
+/** A workout in progress. It is plain data, and times come from the clock. */
+export interface Run {
+  exercises: WorkoutExercise[];
+  startedAt: Instant;
+  /** Past the last exercise, the run is over. */
+  exercise: number;
+  step: number;
+  /** Moves later with each pause, so that `now` less this is the time in the step. */
+  stepStartedAt: Instant;
+  pausedAt?: Instant;
+  /** What the user added to this rest, or took off it. */
+  extraSec: number;
+  spentMs: number;
+  done: DoneSet[];
+}
+
+export function startRun(exercises: WorkoutExercise[], now: Instant): Run {
+  return {
+    exercises,
+    startedAt: now,
+    exercise: 0,
+    step: 0,
+    stepStartedAt: now,
+    extraSec: 0,
+    spentMs: 0,
+    done: [],
+  };
+}
+
+/** Nothing once the run is over. */
+export function currentStep(run: Run): Step | undefined {
+  return stepsOf(run.exercises, run.exercise)[run.step];
+}
+
+export function stepLengthMs(run: Run): number | undefined {
+  const seconds = currentStep(run)?.seconds;
+  return seconds === undefined ? undefined : (seconds + run.extraSec) * 1000;
+}
+
+export function elapsedMs(run: Run, now: Instant): number {
+  return Math.max(0, (run.pausedAt ?? now) - run.stepStartedAt);
+}
+
+/** Nothing while the step is paused or waits for the user. */
+export function stepEndsAt(run: Run): Instant | undefined {
+  const lengthMs = stepLengthMs(run);
+  return lengthMs === undefined || run.pausedAt !== undefined
+    ? undefined
+    : run.stepStartedAt + lengthMs;
+}
+
+export function secondsLeft(run: Run, now: Instant): number {
+  return Math.max(
+    0,
+    Math.ceil(((stepLengthMs(run) ?? 0) - elapsedMs(run, now)) / 1000),
+  );
+}
+
+/** Leaves the current step for another, and adds its time to the total. */
+export function moveTo(
+  run: Run,
+  exercise: number,
+  step: number,
+  now: Instant,
+): Run {
+  const limitMs = stepLengthMs(run) ?? LONGEST_UNTIMED_STEP_MS;
+  const spentMs = run.spentMs + Math.min(elapsedMs(run, now), limitMs);
+  return {
+    ...run,
+    exercise,
+    step,
+    stepStartedAt: now,
+    pausedAt: undefined,
+    extraSec: 0,
+    spentMs,
+  };
+}
+
+/** Ends the current step. A timed set that ends early counts for what it lasted. */
+export function endStep(run: Run, now: Instant): Run {
+  const counted = { ...run, done: [...run.done, ...setEndedBy(run, now)] };
+  const isLastStep =
+    run.step + 1 >= stepsOf(run.exercises, run.exercise).length;
+  return isLastStep
+    ? moveTo(counted, run.exercise + 1, 0, now)
+    : moveTo(counted, run.exercise, run.step + 1, now);
+}
+
+/**
+ * Ends every step whose time is up. Walks and runs carry on in a pocket, but
+ * a hang or a hold that nobody saw start waits for the user.
+ */
+export function catchUp(run: Run, now: Instant): Run {
+  const endsAt = stepEndsAt(run);
+  if (endsAt === undefined || endsAt > now) {
+    return run;
+  }
+  const next = endStep(run, endsAt);
+  const wasUnwatched = now - endsAt > UNWATCHED_AFTER_MS;
+  return wasUnwatched && isTimedHold(next)
+    ? { ...next, pausedAt: endsAt }
+    : catchUp(next, now);
+}
+
+/** Timed work that is done beside the phone, not with it in a pocket. */
+export function isTimedHold(run: Run): boolean {
+  const step = currentStep(run);
+  const exercise = run.exercises[run.exercise];
+  return (
+    exercise !== undefined &&
+    step?.kind === 'work' &&
+    step.seconds !== undefined &&
+    !isAerobic(exercise.exerciseId)
+  );
+}
+
+function setEndedBy(run: Run, now: Instant): DoneSet[] {
+  const step = currentStep(run);
+  if (!step?.endsSet) {
+    return [];
+  }
+  const set = { exercise: run.exercise, set: step.set };
+  if (step.seconds === undefined) {
+    return [set];
+  }
+  const seconds = Math.min(
+    step.seconds,
+    Math.round(elapsedMs(run, now) / 1000),
+  );
+  return seconds >= Math.min(step.seconds, SHORTEST_COUNTED_SEC)
+    ? [{ ...set, seconds }]
+    : [];
+}

@@ -1,0 +1,60 @@
+import type { Athlete } from '../athlete';
+import { prescribe, type Block, type Load } from '../dose';
+import type { Easing } from '../easing';
+import { easyRung } from '../ladders';
+import { demands } from '../library';
+import { focusAxes, scoreAssessment } from '../scoring';
+import { modelWeek, phaseOf } from '../weeks';
+import type { Workout } from '../workout';
+import { coolDownFor, warmUpFor } from './bookends';
+import { FOCUS_DAYS } from './focusDays';
+import { sportDay } from './sportDay';
+
+export interface Slot {
+  week: number;
+  weeks: number;
+  day: number;
+  load: Load;
+  easings: Easing[];
+}
+
+/** Writes one workout. The same athlete and slot always give the same one. */
+export function composeWorkout(
+  athlete: Athlete,
+  { week, weeks, day, load, easings }: Slot,
+): Pick<Workout, 'title' | 'focus' | 'exercises'> {
+  const weakest = focusAxes(scoreAssessment(athlete.results).axisScores);
+  const focus = weakest[day - 1];
+  const phase = phaseOf(week, weeks);
+  const { title, blocks } = focus
+    ? FOCUS_DAYS[focus](athlete, phase)
+    : sportDay(athlete, phase, modelWeek(week), weakest);
+
+  const isRecovering = easings.includes('afterTarget');
+  const restsFingers = easings.includes('fingers');
+  const main = withoutRepeats(
+    blocks.map(block => {
+      const isEased =
+        isRecovering || (restsFingers && demands(block.id, 'hardFingers'));
+      return isEased ? { ...block, id: easyRung(block.id, athlete) } : block;
+    }),
+  );
+  const ids = main.map(({ id }) => id);
+
+  return {
+    title: isRecovering ? 'Easy recovery session' : title,
+    focus,
+    exercises: [
+      ...warmUpFor(ids, athlete),
+      ...main.map(block => prescribe(block, athlete, load)),
+      ...coolDownFor(ids),
+    ],
+  };
+}
+
+/** Two exercises can step down to the same rung. */
+function withoutRepeats(blocks: Block[]): Block[] {
+  return blocks.filter(
+    (block, index) => blocks.findIndex(({ id }) => id === block.id) === index,
+  );
+}

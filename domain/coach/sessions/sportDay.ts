@@ -1,0 +1,111 @@
+import type { Sport } from '../../profile/profile';
+import { isAllowed, type Athlete } from '../athlete';
+import type { Block } from '../dose';
+import type { Axis } from '../scoring';
+import type { Phase } from '../weeks';
+import { brief, nameOf, outline, type Outline } from './outline';
+import {
+  canRun,
+  coreFor,
+  easyAerobicFor,
+  eitherOf,
+  gripFor,
+  outing,
+  pullsFor,
+} from './rungs';
+
+/** The week's third workout. It keeps up the other axes, in the form of a sport. */
+export function sportDay(
+  athlete: Athlete,
+  phase: Phase,
+  week: number,
+  focus: Axis[],
+): Outline {
+  const sport = sportOfWeek(athlete, phase, week);
+  if (sport === 'climbing') {
+    return climbingDay(athlete, phase, focus);
+  }
+  const { title, blocks } =
+    sport === 'trailRunning'
+      ? runningDay(athlete, phase, week)
+      : walkingDay(athlete, phase, sport);
+  return outline(title, ...upkeep(athlete, focus), ...blocks);
+}
+
+/** Other sports take every second week, until the goal is near. */
+function sportOfWeek(
+  { sports, goalSport }: Athlete,
+  phase: Phase,
+  week: number,
+): Sport {
+  const others = sports.filter(sport => sport !== goalSport);
+  if (phase === 'specific' || week % 2 === 1) {
+    return goalSport;
+  }
+  return others[(week / 2 - 1) % others.length] ?? goalSport;
+}
+
+function upkeep(athlete: Athlete, focus: Axis[]): Block[] {
+  const work = [
+    { axis: 'finger', id: gripFor(athlete) },
+    { axis: 'strength', id: pullsFor(athlete)[0] },
+    { axis: 'core', id: coreFor(athlete)[0] },
+  ] as const;
+  return work
+    .filter(({ axis }) => !focus.includes(axis))
+    .map(({ id }) => brief(id));
+}
+
+function climbingDay(athlete: Athlete, phase: Phase, focus: Axis[]): Outline {
+  const climbing =
+    phase === 'specific'
+      ? eitherOf('routeLaps', 'easyTraverse', athlete)
+      : 'easyTraverse';
+  const title = climbing === 'routeLaps' ? 'Route laps' : 'Climbing mileage';
+
+  const hasAerobicDay =
+    focus.includes('endurance') || focus.includes('recovery');
+  const aerobic = hasAerobicDay
+    ? []
+    : [outing(easyAerobicFor(athlete), 20, athlete)];
+  return outline(title, ...upkeep(athlete, focus), climbing, ...aerobic);
+}
+
+function runningDay(athlete: Athlete, phase: Phase, week: number): Outline {
+  if (!canRun(athlete)) {
+    const walk = phase === 'base' ? 'briskWalk' : 'hillWalk';
+    return outline('Time on your feet', outing(walk, 20, athlete), 'runWalk');
+  }
+  if (phase === 'specific') {
+    return isAllowed('hillRepeats', athlete) && week % 2 === 1
+      ? outline(
+          'Trail run with hill repeats',
+          outing('trailRun', 32, athlete),
+          'hillRepeats',
+        )
+      : outline('Long trail run', outing('trailRun', 46, athlete));
+  }
+  return phase === 'build' &&
+    isAllowed('longIntervals', athlete) &&
+    week % 2 === 1
+    ? outline(
+        'Run with long intervals',
+        outing('easyRun', 26, athlete),
+        'longIntervals',
+      )
+    : outline('Long easy run', outing('easyRun', 46, athlete));
+}
+
+function walkingDay(athlete: Athlete, phase: Phase, sport: Sport): Outline {
+  const loaded = eitherOf('packUphill', 'hillWalk', athlete);
+  // Mountaineers and bivouackers carry more, so they take the pack sooner.
+  const walks =
+    sport === 'hiking'
+      ? ({ base: 'briskWalk', build: 'hillWalk', specific: loaded } as const)
+      : ({ base: 'hillWalk', build: loaded, specific: loaded } as const);
+  const walk = walks[phase];
+  return outline(
+    walk === 'briskWalk' ? 'Long walk' : nameOf(walk),
+    outing(walk, 44, athlete),
+  );
+}

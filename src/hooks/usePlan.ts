@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { Cycle } from '../../domain/coach/cycle';
+import { readPlan, type Plan } from '../../domain/coach/plan';
+import { selectCondition, selectOpenCycle } from '../stores/plan';
+import { useRecords } from './useAccount';
+import { useToday } from './useToday';
+
+/** The open cycle as it stands today. A visitor has none. */
+export function usePlan(): Plan | undefined {
+  return usePlanOf(useRecords(selectOpenCycle));
+}
+
+export function usePlanOf(cycle: Cycle | undefined): Plan | undefined {
+  const today = useToday();
+  const workouts = useRecords(lists => lists.workouts);
+  const condition = useRecords(
+    useShallow(lists => selectCondition(lists, today)),
+  );
+
+  return useMemo(
+    () => cycle && readPlan(cycle, workouts, condition, today),
+    [cycle, workouts, condition, today],
+  );
+}
