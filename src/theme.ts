@@ -54,6 +54,7 @@ export const artColors = {
   nearRidge: '#24336F',
   snow: '#C9D1F2',
   gear: '#6674AE',
+  farLimb: '#A3ADD6',
 };
 
 export const fonts = {

@@ -6,6 +6,8 @@ Object.assign(process.env, {
   GCLOUD_PROJECT: DEMO_FIREBASE.projectId,
   FIREBASE_AUTH_EMULATOR_HOST: `${LOCALHOST}:${EMULATOR_PORTS.auth}`,
   FIRESTORE_EMULATOR_HOST: `${LOCALHOST}:${EMULATOR_PORTS.firestore}`,
+  // Each call that runs at once gets a process of its own.
+  FUNCTIONS_EMULATOR_PARALLEL: '6',
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',

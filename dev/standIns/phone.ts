@@ -41,6 +41,7 @@ export function phoneStandIns(): PhoneStandIns {
     async openSystemSettings() {
       wereSettingsOpened = true;
     },
+    clearSharedFiles: () => sharedFiles.splice(0),
     async shareJsonFile(fileName, json) {
       sharedFiles.push({ fileName, json });
     },

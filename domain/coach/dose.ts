@@ -95,7 +95,10 @@ function stepFor(id: ExerciseId, usual: Size): number {
   if (isSteady(id)) {
     return 60;
   }
-  return usual.amount >= 60 ? 5 : 1;
+  if (usual.amount >= 180) {
+    return 10;
+  }
+  return usual.amount > 30 ? 5 : 1;
 }
 
 function paceFor(

@@ -10,7 +10,7 @@ const WEEKS_IN_BLOCK = 4;
 const VOLUME_PERCENT = [90, 95, 100, 70, 100, 105, 110, 77, 110, 115, 120, 84];
 
 /** A cycle moves from general work to work that is like the goal. */
-export type Phase = 'base' | 'build' | 'specific';
+export type Phase = 'base' | 'build' | 'specific' | 'taper';
 
 export function cycleWeeks(
   startDate: Day,

@@ -11,7 +11,7 @@ import { createMapServices } from './map';
 import { network } from './network';
 import { notifications } from './notifications';
 import { photoServices } from './photos';
-import { shareJsonFile } from './share';
+import { clearSharedFiles, shareJsonFile } from './share';
 import { signInPersistence } from './signInPersistence';
 import { playSound } from './sounds';
 import { unlockStorage } from './storage';
@@ -39,6 +39,7 @@ export async function createDeviceServices(
     notifications,
     openSystemSettings: () => Linking.openSettings(),
     shareJsonFile,
+    clearSharedFiles,
     ...createMapServices(settings.mapboxToken),
     ...photoServices,
   };

@@ -1,14 +1,16 @@
 import { formatCount } from '../../domain/units/format';
 import { useAccount } from './useAccount';
+import { usePhotoQueue } from './usePhotoQueue';
 import { useRuntime } from './useRuntime';
 
 /** Uploads what is waiting, and asks first if some of it could not be sent. */
 export function useSignOut(): () => Promise<void> {
   const { membership, services } = useRuntime();
   const { sync } = useAccount();
+  const photos = usePhotoQueue();
 
   return async () => {
-    const { unsent } = await sync.run();
+    const unsent = (await sync.run()).unsent + (await photos.flush()).unsent;
     const mayLeave =
       unsent === 0 ||
       (await services.confirm({
@@ -19,6 +21,7 @@ export function useSignOut(): () => Promise<void> {
         isDestructive: true,
       }));
     if (mayLeave) {
+      services.clearSharedFiles();
       await membership.signOut();
     }
   };

@@ -17,13 +17,10 @@ export function MemberArea(): ReactNode {
   useKeepDiscoverySession();
   useReconciledCycles();
 
-  if (!hasPulled) {
-    return <FirstSync />;
-  }
   return (
     <PhotoUploadsProvider>
-      <MemberNavigator />
-      <BadgeCelebration />
+      {hasPulled ? <MemberNavigator /> : <FirstSync />}
+      {hasPulled && <BadgeCelebration />}
     </PhotoUploadsProvider>
   );
 }

@@ -59,4 +59,6 @@ export interface PhoneServices {
   notifications: Notifications;
   openSystemSettings: () => Promise<void>;
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Removes the phone's copies of what was shared. */
+  clearSharedFiles: () => void;
 }

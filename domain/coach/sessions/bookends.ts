@@ -8,10 +8,18 @@ import {
   worksLegs,
   type ExerciseId,
 } from '../library';
+import type { Axis } from '../scoring';
 import type { WorkoutExercise } from '../workout';
 
 const OPENING_WALK_SEC = 240;
 const GENTLE_START_EXTRA_SEC = 60;
+const MOBILITY_ROUTINE: ExerciseId[] = [
+  'calfStretch',
+  'hipStretch',
+  'gluteBridge',
+  'catCow',
+  'childsPose',
+];
 const WARM_UP_HANGS = { sets: 2, amount: 15 };
 
 /** Raises the pulse, then readies the parts that the main work uses. */
@@ -49,10 +57,14 @@ export function warmUpFor(
   return warmUp;
 }
 
-export function coolDownFor(main: ExerciseId[]): WorkoutExercise[] {
+export function coolDownFor(
+  main: ExerciseId[],
+  focus?: Axis,
+): WorkoutExercise[] {
   const stretches: ExerciseId[] = [
     main.some(worksArms) ? 'forearmStretch' : 'hipStretch',
     main.some(worksLegs) ? 'calfStretch' : 'childsPose',
   ];
-  return stretches.map(id => withSize(id, 'coolDown', EXERCISES[id]));
+  const routine = focus === 'recovery' ? MOBILITY_ROUTINE : stretches;
+  return routine.map(id => withSize(id, 'coolDown', EXERCISES[id]));
 }

@@ -25,7 +25,7 @@ export function composeWorkout(
 ): Pick<Workout, 'title' | 'focus' | 'exercises'> {
   const weakest = focusAxes(scoreAssessment(athlete.results).axisScores);
   const focus = weakest[day - 1];
-  const phase = phaseOf(week, weeks);
+  const phase = easings.includes('taper') ? 'taper' : phaseOf(week, weeks);
   const { title, blocks } = focus
     ? FOCUS_DAYS[focus](athlete, phase)
     : sportDay(athlete, phase, modelWeek(week), weakest);
@@ -47,7 +47,7 @@ export function composeWorkout(
     exercises: [
       ...warmUpFor(ids, athlete),
       ...main.map(block => prescribe(block, athlete, load)),
-      ...coolDownFor(ids),
+      ...coolDownFor(ids, focus),
     ],
   };
 }

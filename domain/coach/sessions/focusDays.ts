@@ -48,7 +48,9 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
       );
     case 'mountaineering':
       return outline(
-        'Pull and mountain legs',
+        phase === 'specific'
+          ? 'Pull and descent legs'
+          : 'Pull and mountain legs',
         pull,
         loadedStepUp,
         legs,
@@ -56,16 +58,7 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
         brief(push),
       );
     case 'trailRunning':
-      return outline(
-        phase === 'base'
-          ? 'Uphill legs and a pull'
-          : 'Downhill legs and a pull',
-        squat,
-        stepUp,
-        ...(phase === 'base' ? [] : ['slowStepDown' as const]),
-        'calfRaise',
-        pull,
-      );
+      return runnersStrengthDay(athlete, phase);
     case 'hiking':
     case 'bivouac':
       return outline(
@@ -77,6 +70,25 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
         brief(ankleWorkFor(athlete)),
       );
   }
+}
+
+/** Mostly legs, with one pull. Step-downs leave legs sore, so a taper has none. */
+function runnersStrengthDay(athlete: Athlete, phase: Phase): Outline {
+  const pulls = pullsFor(athlete);
+  const startsWithNegatives =
+    phase === 'base' && pulls.includes('negativePullUp');
+  const pull = startsWithNegatives ? 'negativePullUp' : pulls[0];
+  const legs = [squatFor(athlete), stepUpFor(athlete)];
+
+  return phase === 'build' || phase === 'specific'
+    ? outline(
+        'Downhill legs and a pull',
+        ...legs,
+        'slowStepDown',
+        'calfRaise',
+        pull,
+      )
+    : outline('Uphill legs and a pull', ...legs, 'calfRaise', pull);
 }
 
 function fingerDay(athlete: Athlete, phase: Phase): Outline {
@@ -105,7 +117,7 @@ function fingerDay(athlete: Athlete, phase: Phase): Outline {
 function coreDay(athlete: Athlete, phase: Phase): Outline {
   const core = coreFor(athlete);
   if (athlete.goalSport === 'climbing') {
-    const movement = phase === 'specific' ? 'easyTraverse' : 'footworkDrill';
+    const movement = phase === 'base' ? 'footworkDrill' : 'easyTraverse';
     return outline(
       'Body tension and footwork',
       movement,
@@ -148,17 +160,13 @@ const RECOVERY_MINUTES: Record<Phase, number> = {
   base: 32,
   build: 36,
   specific: 40,
+  taper: 40,
 };
 
 function recoveryDay(athlete: Athlete, phase: Phase): Outline {
-  const aerobic =
-    athlete.goalSport === 'trailRunning'
-      ? easyAerobicFor(athlete)
-      : 'briskWalk';
+  const aerobic = easyAerobicFor(athlete);
   return outline(
     `${nameOf(aerobic)} and mobility`,
     outing(aerobic, RECOVERY_MINUTES[phase], athlete),
-    'catCow',
-    'gluteBridge',
   );
 }

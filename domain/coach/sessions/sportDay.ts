@@ -29,7 +29,7 @@ export function sportDay(
     sport === 'trailRunning'
       ? runningDay(athlete, phase, week)
       : walkingDay(athlete, phase, sport);
-  return outline(title, ...upkeep(athlete, focus), ...blocks);
+  return outline(title, ...blocks, ...upkeep(athlete, focus));
 }
 
 /** Other sports take every second week, until the goal is near. */
@@ -76,6 +76,9 @@ function runningDay(athlete: Athlete, phase: Phase, week: number): Outline {
     const walk = phase === 'base' ? 'briskWalk' : 'hillWalk';
     return outline('Time on your feet', outing(walk, 20, athlete), 'runWalk');
   }
+  if (phase === 'taper') {
+    return outline('Short trail run', outing('trailRun', 36, athlete));
+  }
   if (phase === 'specific') {
     return isAllowed('hillRepeats', athlete) && week % 2 === 1
       ? outline(
@@ -97,13 +100,12 @@ function runningDay(athlete: Athlete, phase: Phase, week: number): Outline {
 }
 
 function walkingDay(athlete: Athlete, phase: Phase, sport: Sport): Outline {
-  const loaded = eitherOf('packUphill', 'hillWalk', athlete);
   // Mountaineers and bivouackers carry more, so they take the pack sooner.
-  const walks =
-    sport === 'hiking'
-      ? ({ base: 'briskWalk', build: 'hillWalk', specific: loaded } as const)
-      : ({ base: 'hillWalk', build: loaded, specific: loaded } as const);
-  const walk = walks[phase];
+  const takesPack =
+    phase === 'specific' || (phase === 'build' && sport !== 'hiking');
+  const unloaded =
+    phase === 'base' && sport === 'hiking' ? 'briskWalk' : 'hillWalk';
+  const walk = takesPack ? eitherOf('packUphill', unloaded, athlete) : unloaded;
   return outline(
     walk === 'briskWalk' ? 'Long walk' : nameOf(walk),
     outing(walk, 44, athlete),

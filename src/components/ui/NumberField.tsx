@@ -45,7 +45,7 @@ export function NumberField<Values extends FieldValues>({
   const text = Object.is(valueOf(typed), value) ? typed : textOf(value, unit);
   const reading = readNumber(text, measure, units);
   const problem =
-    'problem' in reading ? reading.problem : askForRange(measure, units);
+    'problem' in reading ? reading.problem : fieldState.error?.message;
 
   return (
     <Field
