@@ -1,6 +1,5 @@
 import {
   array,
-  boolean,
   number,
   object,
   string,
@@ -16,9 +15,17 @@ const MIN_PLACE_NAME_LENGTH = 3;
 export const MAX_PLACE_NAME_LENGTH = 60;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 export const MAX_TAGS = 10;
-export const MAX_TAG_LENGTH = 24;
-export const MAX_PLACE_PHOTOS = 6;
+const MAX_TAG_LENGTH = 24;
 export const MAX_PLACES_PER_AUTHOR = 500;
+
+/** For the difficulties 1 to 5. */
+export const DIFFICULTY_WORDS = [
+  'Easy',
+  'Moderate',
+  'Demanding',
+  'Hard',
+  'Expert',
+];
 
 /** From the shore of the Dead Sea to above Everest. */
 export const ELEVATION: Measure = {
@@ -39,7 +46,6 @@ export type PlaceDetails = Pick<
   | 'difficulty'
   | 'tags'
   | 'elevationM'
-  | 'isElevationEstimate'
 >;
 
 export const placeIdSchema = string()
@@ -79,15 +85,13 @@ export const placeDetailsSchema: ObjectSchema<PlaceDetails> = object({
   difficulty: number()
     .oneOf([1, 2, 3, 4, 5], 'Choose a difficulty from 1 to 5.')
     .required('Choose a difficulty from 1 to 5.'),
-  tags: array(
-    string()
-      .defined()
-      .max(MAX_TAG_LENGTH, `Keep each tag to ${MAX_TAG_LENGTH} characters.`),
-  )
+  tags: array(string().defined())
     .default([])
-    .max(MAX_TAGS, `Choose up to ${MAX_TAGS} tags.`),
+    .max(MAX_TAGS, `Choose up to ${MAX_TAGS} tags.`)
+    .test('are-short', `Keep each tag to ${MAX_TAG_LENGTH} characters.`, tags =>
+      tags.every(tag => String(tag).trim().length <= MAX_TAG_LENGTH),
+    ),
   elevationM: measureSchema(ELEVATION),
-  isElevationEstimate: boolean().transform(value => value ?? undefined),
 });
 
 function degreesSchema(name: string, limit: number): NumberSchema<number> {

@@ -3,7 +3,10 @@ import type { Instant } from '../calendar/days';
 import { tidyTags, type PlaceDetails } from './details';
 import type { Place } from './place';
 
-export function newPlace(details: PlaceDetails, now: Instant): Place {
+/** Where no height was given, the server fills in an estimate. */
+export type FilledDetails = PlaceDetails & Pick<Place, 'isElevationEstimate'>;
+
+export function newPlace(details: FilledDetails, now: Instant): Place {
   return {
     ...storedDetails(details),
     photoIds: [],
@@ -18,15 +21,15 @@ export function newPlace(details: PlaceDetails, now: Instant): Place {
 /** An edit leaves the place's state, reports, saves and photos as they are. */
 export function withDetails(
   place: Place,
-  details: PlaceDetails,
+  details: FilledDetails,
   now: Instant,
 ): Place {
   return { ...place, ...storedDetails(details), updatedAt: now };
 }
 
 function storedDetails(
-  details: PlaceDetails,
-): PlaceDetails & Pick<Place, 'geohash'> {
+  details: FilledDetails,
+): FilledDetails & Pick<Place, 'geohash'> {
   return {
     ...details,
     tags: tidyTags(details.tags),

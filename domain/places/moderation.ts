@@ -15,16 +15,7 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   offensive: 'Offensive',
 };
 
-export const REPORTS_TO_HIDE = 3;
-
-export interface Report {
-  placeId: string;
-  /** Absent once the reporter's account is deleted. */
-  reporterId?: string;
-  reason: ReportReason;
-  /** A moderator has decided on it, so it no longer counts. */
-  isReviewed?: boolean;
-}
+const REPORTS_TO_HIDE = 3;
 
 /** To restore a place that a moderator hid is to dismiss. */
 export const DECISIONS = ['hide', 'dismiss'] as const;
@@ -60,4 +51,10 @@ export function withReportCount(place: Place, reportCount: number): Place {
 export function withDecision(place: Place, decision: Decision): Place {
   const settled = withHiding({ ...place, reportCount: 0 }, 'reports', false);
   return withHiding(settled, 'moderator', decision === 'hide');
+}
+
+/** Of all that hide the place, the one that is hardest to lift. */
+export function mainHider(place: Place): Hider | undefined {
+  const hiders: Hider[] = ['moderator', 'reports', 'author'];
+  return hiders.find(hider => isHiddenBy(place, hider));
 }

@@ -4,7 +4,12 @@ import {
   placeDetailsSchema,
   type PlaceDetails,
 } from '../../../domain/places/details';
-import { newPlace, withDetails } from '../../../domain/places/editing';
+import {
+  newPlace,
+  withDetails,
+  type FilledDetails,
+} from '../../../domain/places/editing';
+import { elevationAt } from '../geo/elevation';
 import { readInput, requireMember, type Member } from '../requests';
 import { displayNameOf, placesOf } from './authors';
 import { DuplicateError } from './names';
@@ -13,7 +18,7 @@ import { changePlace, findPlace } from './store';
 /** Adds a place or edits it. The phone makes the id, so a retry makes one place. */
 export const publishPlace = onCall(async request => {
   const member = await requireMember(request);
-  const details = readInput(request, placeDetailsSchema);
+  const details = await withElevation(readInput(request, placeDetailsSchema));
   try {
     await publish(member.uid, details);
   } catch (error) {
@@ -24,7 +29,17 @@ export const publishPlace = onCall(async request => {
   return { id: details.id };
 });
 
-function publish(authorId: string, details: PlaceDetails): Promise<void> {
+export async function withElevation(
+  details: PlaceDetails,
+): Promise<FilledDetails> {
+  if (details.elevationM !== undefined) {
+    return details;
+  }
+  const elevationM = await elevationAt(details);
+  return { ...details, elevationM, isElevationEstimate: true };
+}
+
+function publish(authorId: string, details: FilledDetails): Promise<void> {
   return changePlace(details.id, async (place, transaction) => {
     if (!place) {
       await requireRoomForOneMore(authorId);

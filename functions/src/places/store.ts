@@ -1,7 +1,9 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { Place } from '../../../domain/places/place';
+import { placeTerms } from '../../../domain/search/placeTerms';
 import { db } from '../firebase';
+import { deletePhotos } from '../photos/store';
 import { updateCellCounts } from './cellCounts';
 import { updateNamesakes } from './names';
 
@@ -42,7 +44,8 @@ export function changePlace(id: string, change: Change): Promise<void> {
     await updateNamesakes(transaction, before, after);
     updateCellCounts(transaction, before, after);
     if (after) {
-      transaction.set(places.doc(id), after);
+      const searchTerms = placeTerms(after);
+      transaction.set(places.doc(id), { ...after, searchTerms });
     } else if (before) {
       await erase(transaction, before);
     }
@@ -51,7 +54,7 @@ export function changePlace(id: string, change: Change): Promise<void> {
 
 async function erase(
   transaction: Transaction,
-  { id }: Place,
+  { id, photoIds }: Place,
 ): Promise<void> {
   // A report that arrives after this query is removed by its own trigger.
   const reports = await db
@@ -59,6 +62,7 @@ async function erase(
     .where('placeId', '==', id)
     .get();
   reports.forEach(report => transaction.delete(report.ref));
+  deletePhotos(transaction, photoIds);
   transaction.delete(places.doc(id));
   transaction.set(deletedPlaces.doc(id), {});
 }
