@@ -1,4 +1,5 @@
 import { MAX_SESSION_PHOTOS } from '../logbook/session';
+import { MAX_PLACE_PHOTOS } from '../places/details';
 
 export const PHOTO_SIZES = ['thumb', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -6,14 +7,12 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 /** In pixels. */
 export const LONG_EDGE: Record<PhotoSize, number> = { thumb: 640, full: 1600 };
 
-export const MAX_UPLOAD_MB = 5;
-
 /** What a photo can belong to. */
 export const RECORD_KINDS = ['place', 'session'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export const MAX_PHOTOS: Record<RecordKind, number> = {
-  place: 6,
+  place: MAX_PLACE_PHOTOS,
   session: MAX_SESSION_PHOTOS,
 };
 

@@ -1,1 +1,3 @@
-export {};
+export { removePlacePhoto, uploadPhoto } from './changes';
+export { photo } from './serving';
+export { deleteUnlistedPhotos } from './sessionPhotos';

@@ -1,57 +1,70 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { isDeepStrictEqual } from 'node:util';
 import { db } from '../firebase';
 import { toJpegs } from './jpegs';
-import { createPhoto, deletePhotos, findSessionPhotoIds } from './store';
+import { idSchema } from './schemas';
+import {
+  createPhoto,
+  deletePhotos,
+  readParent,
+  type SessionParent,
+} from './store';
 
 /** A session lists its photos before they arrive, and the rules hold it to four. */
 export async function addSessionPhoto(
-  {
-    id,
-    ownerId,
-    sessionId,
-  }: { id: string; ownerId: string; sessionId: string },
+  id: string,
+  session: SessionParent,
   upload: Buffer,
 ): Promise<void> {
   const jpegs = await toJpegs(upload);
-
   await db.runTransaction(async transaction => {
-    const listed = await listedPhotoIds(transaction, ownerId, sessionId);
-    if (!listed.includes(id)) {
+    if (!(await isListed(transaction, id, session))) {
       throw new HttpsError(
         'not-found',
         'None of your sessions has this photo.',
       );
     }
-    const stored = await findSessionPhotoIds(transaction, ownerId, sessionId);
-    if (!stored.includes(id)) {
-      await createPhoto(transaction, id, { ownerId, sessionId }, jpegs);
+    await createPhoto(transaction, id, session, jpegs);
+  });
+}
+
+/** Deleting a session is an update too: it leaves a marker with no photos. */
+export const deleteUnlistedPhotos = onDocumentUpdated(
+  { document: 'users/{ownerId}/sessions/{sessionId}', retry: true },
+  async ({ data, params: { ownerId, sessionId } }) => {
+    const before: string[] = data?.before.get('photoIds') ?? [];
+    const after: string[] = data?.after.get('photoIds') ?? [];
+    for (const id of before.filter(held => !after.includes(held))) {
+      await deleteIfUnlisted(id, { ownerId, sessionId });
+    }
+  },
+);
+
+/** A session can list any id, even another member's, and can list one again. */
+async function deleteIfUnlisted(
+  id: string,
+  session: SessionParent,
+): Promise<void> {
+  if (!idSchema.isValidSync(id)) {
+    return;
+  }
+  await db.runTransaction(async transaction => {
+    const isOwn = isDeepStrictEqual(await readParent(transaction, id), session);
+    if (isOwn && !(await isListed(transaction, id, session))) {
+      deletePhotos(transaction, [id]);
     }
   });
 }
 
-/** It reads the session as it is now, so it is safe to run late or twice. */
-export function deleteUnlistedPhotos(
-  ownerId: string,
-  sessionId: string,
-): Promise<void> {
-  return db.runTransaction(async transaction => {
-    const listed = await listedPhotoIds(transaction, ownerId, sessionId);
-    const stored = await findSessionPhotoIds(transaction, ownerId, sessionId);
-    deletePhotos(
-      transaction,
-      stored.filter(id => !listed.includes(id)),
-    );
-  });
-}
-
-async function listedPhotoIds(
+async function isListed(
   transaction: Transaction,
-  ownerId: string,
-  sessionId: string,
-): Promise<string[]> {
+  id: string,
+  { ownerId, sessionId }: SessionParent,
+): Promise<boolean> {
   const session = await transaction.get(
     db.doc(`users/${ownerId}/sessions/${sessionId}`),
   );
-  return session.get('photoIds') ?? [];
+  return session.get('photoIds')?.includes(id) ?? false;
 }

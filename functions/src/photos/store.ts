@@ -1,13 +1,18 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { isDeepStrictEqual } from 'node:util';
 import type { PhotoSize } from '../../../domain/photos/photo';
 import { db } from '../firebase';
 
 // Only this file knows that photos are bytes in Firestore.
 
+export interface SessionParent {
+  ownerId: string;
+  sessionId: string;
+}
+
 /** A place's photo names no member, so it says nothing once that is anonymized. */
-export type Parent =
-  { placeId: string } | { ownerId: string; sessionId: string };
+export type Parent = { placeId: string } | SessionParent;
 
 export type Jpegs = Record<PhotoSize, Buffer>;
 
@@ -20,20 +25,29 @@ export const MAX_STORED_BYTES: Record<PhotoSize, number> = {
 const PARENT_FIELDS = ['placeId', 'ownerId', 'sessionId'];
 const photos = db.collection('photos');
 
-/** It reads before it writes: ids are made on phones, so one may be taken. */
+/** Safe to repeat. Ids are made on phones, so it first reads whose this one is. */
 export async function createPhoto(
   transaction: Transaction,
   id: string,
   parent: Parent,
   jpegs: Jpegs,
 ): Promise<void> {
-  const [other] = await transaction.getAll(photos.doc(id), {
-    fieldMask: PARENT_FIELDS,
-  });
-  if (other?.exists) {
+  const held = await readParent(transaction, id);
+  if (!held) {
+    transaction.create(photos.doc(id), { ...parent, ...jpegs });
+  } else if (!isDeepStrictEqual(held, parent)) {
     throw new HttpsError('already-exists', 'This photo belongs elsewhere.');
   }
-  transaction.create(photos.doc(id), { ...parent, ...jpegs });
+}
+
+export async function readParent(
+  transaction: Transaction,
+  id: string,
+): Promise<Parent | undefined> {
+  const [photo] = await transaction.getAll(photos.doc(id), {
+    fieldMask: PARENT_FIELDS,
+  });
+  return photo?.exists ? parentOf(photo) : undefined;
 }
 
 export async function readPhoto(
@@ -43,29 +57,9 @@ export async function readPhoto(
   const [photo] = await db.getAll(photos.doc(id), {
     fieldMask: [...PARENT_FIELDS, size],
   });
-  const fields = photo?.data();
-  if (!fields) {
-    return undefined;
-  }
-  const { placeId, ownerId, sessionId } = fields;
-  return {
-    parent: placeId ? { placeId } : { ownerId, sessionId },
-    jpeg: fields[size],
-  };
-}
-
-export async function findSessionPhotoIds(
-  transaction: Transaction,
-  ownerId: string,
-  sessionId: string,
-): Promise<string[]> {
-  const found = await transaction.get(
-    photos
-      .where('ownerId', '==', ownerId)
-      .where('sessionId', '==', sessionId)
-      .select(),
-  );
-  return found.docs.map(photo => photo.id);
+  return photo?.exists
+    ? { parent: parentOf(photo), jpeg: photo.get(size) }
+    : undefined;
 }
 
 export function deletePhotos(
@@ -80,4 +74,9 @@ export async function deleteSessionPhotosOf(ownerId: string): Promise<void> {
   const writer = db.bulkWriter();
   const deletions = found.docs.map(photo => writer.delete(photo.ref));
   await Promise.all([...deletions, writer.close()]);
+}
+
+function parentOf(photo: DocumentSnapshot): Parent {
+  const { placeId, ownerId, sessionId } = photo.data() ?? {};
+  return placeId ? { placeId } : { ownerId, sessionId };
 }

@@ -1,0 +1,67 @@
+import { HttpsError } from 'firebase-functions/v2/https';
+import { MAX_PLACE_PHOTOS } from '../../../domain/places/details';
+import type { Place } from '../../../domain/places/place';
+import { changePlace, PlaceGoneError } from '../places/store';
+import { toJpegs } from './jpegs';
+import { createPhoto, deletePhotos } from './store';
+
+interface PlacePhoto {
+  id: string;
+  placeId: string;
+  /** Who asks for the change. */
+  authorId: string | undefined;
+}
+
+export async function addPlacePhoto(
+  { id, placeId, authorId }: PlacePhoto,
+  upload: Buffer,
+): Promise<void> {
+  const jpegs = await toJpegs(upload);
+  await changePlace(placeId, async (found, transaction) => {
+    const place = requireOwn(found, authorId);
+    if (place.photoIds.includes(id)) {
+      return place;
+    }
+    if (place.photoIds.length >= MAX_PLACE_PHOTOS) {
+      throw new HttpsError(
+        'failed-precondition',
+        `A place holds up to ${MAX_PLACE_PHOTOS} photos. Remove one to make room.`,
+      );
+    }
+    await createPhoto(transaction, id, { placeId }, jpegs);
+    return withPhotos(place, [...place.photoIds, id]);
+  });
+}
+
+export function deletePlacePhoto({
+  id,
+  placeId,
+  authorId,
+}: PlacePhoto): Promise<void> {
+  return changePlace(placeId, (found, transaction) => {
+    const place = requireOwn(found, authorId);
+    if (!place.photoIds.includes(id)) {
+      return place;
+    }
+    deletePhotos(transaction, [id]);
+    const others = place.photoIds.filter(other => other !== id);
+    return withPhotos(place, others);
+  });
+}
+
+function requireOwn(place: Place | undefined, authorId?: string): Place {
+  if (!place) {
+    throw new PlaceGoneError();
+  }
+  if (place.authorId !== authorId) {
+    throw new HttpsError(
+      'permission-denied',
+      'Only its author can change a place’s photos.',
+    );
+  }
+  return place;
+}
+
+function withPhotos(place: Place, photoIds: string[]): Place {
+  return { ...place, photoIds, updatedAt: Date.now() };
+}
