@@ -10,7 +10,9 @@ const UNCOMPILED_PACKAGES = [
   '@notifee',
   '@rnmapbox',
   '@shopify/flash-list',
+  'kdbush',
   'lucide-react-native',
+  'supercluster',
   'standard-navigation',
 ];
 

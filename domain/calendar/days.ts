@@ -40,3 +40,18 @@ export function mondayOf(day: Day): Day {
 export function yearOf(day: Day): number {
   return parseISO(day).getFullYear();
 }
+
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
+export function timeOfDay(instant: Instant): TimeOfDay {
+  const date = new Date(instant);
+  return { hours: date.getHours(), minutes: date.getMinutes() };
+}
+
+/** By the wall clock, so 08:00 is 08:00 on the day that the clocks change too. */
+export function atTimeOfDay(day: Day, { hours, minutes }: TimeOfDay): Instant {
+  return parseISO(day).setHours(hours, minutes);
+}

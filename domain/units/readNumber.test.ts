@@ -23,6 +23,12 @@ describe('readNumber', () => {
     },
   );
 
+  it('reads a minus sign where the range goes below zero', () => {
+    expect(readNumber('−86', { ...ascent, min: -500 }, 'metric')).toEqual({
+      value: -86,
+    });
+  });
+
   it('reads minutes and seconds', () => {
     expect(readNumber('2:05', plank, 'metric')).toEqual({ value: 125 });
   });

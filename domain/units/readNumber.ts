@@ -4,6 +4,7 @@ import { toStored, unitOf, type Unit, type Units } from './quantities';
 
 export type Reading = { value: number } | { problem: string };
 
+const NEGATIVE = /^[-−–]\d/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS = /^([1-9]\d{0,2})[\s.,'’](\d{3})$/;
 const CLOCK = /^(\d+):([0-5]\d)$/;
@@ -53,6 +54,10 @@ function possibleMeanings(typed: string, unit: Unit): number[] {
     .toLowerCase()
     .replace(new RegExp(`${unit.symbol}$`), '')
     .trimEnd();
+
+  if (NEGATIVE.test(text)) {
+    return possibleMeanings(text.slice(1), unit).map(size => 0 - size);
+  }
 
   const clock = CLOCK.exec(text) ?? (unit.symbol === 'min' && HOURS.exec(text));
   if (clock && unit.readsClock) {

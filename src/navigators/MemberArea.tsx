@@ -6,6 +6,7 @@ import { useAccount } from '../hooks/useAccount';
 import { useKeepDiscoverySession } from '../hooks/useKeepDiscoverySession';
 import { useOnForeground } from '../hooks/useOnForeground';
 import { useReconciledCycles } from '../hooks/useReconciledCycles';
+import { useScheduledReminders } from '../hooks/useReminders';
 import { FirstSync } from '../screens/Auth/FirstSync';
 import { MemberNavigator } from './MemberNavigator';
 
@@ -16,6 +17,7 @@ export function MemberArea(): ReactNode {
   useOnForeground(sync.run);
   useKeepDiscoverySession();
   useReconciledCycles();
+  useScheduledReminders();
 
   return (
     <PhotoUploadsProvider>

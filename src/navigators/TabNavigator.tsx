@@ -10,6 +10,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../components/ui';
+import { useReminderTaps } from '../hooks/useReminderTaps';
 import { useReturnToPlace } from '../hooks/useReturnToPlace';
 import { useReturnToWorkout } from '../hooks/useReturnToWorkout';
 import type { TabRoutes } from '../routes';
@@ -28,6 +29,7 @@ const LARGEST_LABEL_SCALE = 1.2;
 
 export function TabNavigator(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  useReminderTaps();
   useReturnToPlace();
   useReturnToWorkout();
 

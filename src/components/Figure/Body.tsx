@@ -10,6 +10,8 @@ import {
 } from './pose';
 
 const HEAD_RADIUS = 8;
+/** From the side, an outline sets the near arm off from the trunk. */
+const ARM_OUTLINE_WIDTH = 10;
 const ARM = { parts: ['upperArms', 'forearms'], width: 7, spread: 7 } as const;
 const LEG = { parts: ['thighs', 'shins'], width: 8.5, spread: 4.5 } as const;
 
@@ -61,6 +63,14 @@ export function Body({ pose }: { pose: Pose }): ReactNode {
       />
       <Circle cx={head.x} cy={head.y} r={HEAD_RADIUS} fill={colors.white} />
       {draw(LEG, hip, legs[0], false)}
+      {!isFromFront && (
+        <Path
+          d={`M${shoulder}L${arms[0]}`}
+          stroke={colors.navyLight}
+          strokeWidth={ARM_OUTLINE_WIDTH}
+          strokeLinecap="butt"
+        />
+      )}
       {draw(ARM, shoulder, arms[0], false)}
       {isFromFront && draw(ARM, shoulder, arms[1], true)}
     </G>

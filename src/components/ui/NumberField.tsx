@@ -58,7 +58,7 @@ export function NumberField<Values extends FieldValues>({
         aria-label={label}
         accessibilityHint={askForRange(measure, units)}
         placeholder={isOptional ? 'Optional' : undefined}
-        keyboardType={keypadFor(unit)}
+        keyboardType={keypadFor(unit, measure)}
         autoCorrect={false}
         value={text}
         onChangeText={next => {
@@ -79,8 +79,8 @@ function textOf(value: number | null, unit: Unit): string {
     : String(toShown(value, unit));
 }
 
-function keypadFor(unit: Unit): KeyboardTypeOptions {
-  if (unit.readsClock) {
+function keypadFor(unit: Unit, { min }: Measure): KeyboardTypeOptions {
+  if (unit.readsClock || min < 0) {
     return 'numbers-and-punctuation';
   }
   return unit.decimals > 0 ? 'decimal-pad' : 'number-pad';

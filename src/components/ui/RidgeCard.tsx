@@ -15,7 +15,7 @@ export function RidgeCard({ style, children, ...props }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    gap: space.xs,
+    gap: space.gutter,
     padding: space.gutter,
     backgroundColor: colors.navy,
     borderRadius: radius.card,

@@ -1,5 +1,110 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Info from 'lucide-react-native/icons/info';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
+import { ConsentRow } from '../../components/Settings/ConsentRow';
+import { ProfileCard } from '../../components/Settings/ProfileCard';
+import { SyncRow } from '../../components/Settings/SyncRow';
+import { UnitsRow } from '../../components/Settings/UnitsRow';
+import {
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  TopBar,
+} from '../../components/ui';
+import { useExportData } from '../../hooks/useExportData';
+import { useIsModerator } from '../../hooks/useIsModerator';
+import { useHasAdvisory, useProfile } from '../../hooks/useProfile';
+import { useSignOut } from '../../hooks/useSignOut';
+import type { ScreenProps } from '../../routes';
 
-export function Settings(): ReactNode {
-  return null; // UNBUILT
+export function Settings({
+  navigation: { navigate },
+}: ScreenProps<'Settings'>): ReactNode {
+  const hasAdvisory = useHasAdvisory();
+  const hasConsented = useProfile()?.assistantConsentAt !== undefined;
+  const isModerator = useIsModerator();
+  const exportData = useExportData();
+  const signOut = useSignOut();
+
+  return (
+    <Screen>
+      <TopBar title="Settings" exit="back" />
+      <OfflineBanner />
+      <ScrollBody>
+        <ProfileCard />
+        <RowGroup title="You">
+          <Row
+            icon={User}
+            title="Edit profile"
+            onPress={() => navigate('ProfileForm')}
+          />
+          <Row
+            icon={HeartPulse}
+            title="Retake the health check"
+            detail={hasAdvisory ? 'Last time: advisory' : 'Last time: clear'}
+            onPress={() => navigate('HealthCheck')}
+          />
+          <Row
+            icon={Bell}
+            title="Reminders"
+            onPress={() => navigate('Reminders')}
+          />
+          <UnitsRow />
+        </RowGroup>
+        <RowGroup title="Map">
+          <Row
+            icon={MapPinned}
+            title="My places"
+            onPress={() => navigate('MyPlaces')}
+          />
+          <Row
+            icon={CloudDownload}
+            title="Offline areas"
+            onPress={() => navigate('OfflineAreas')}
+          />
+          {isModerator && (
+            <Row
+              icon={ShieldCheck}
+              title="Moderation queue"
+              onPress={() => navigate('ModerationQueue')}
+            />
+          )}
+        </RowGroup>
+        <RowGroup title="Your data">
+          <SyncRow />
+          {hasConsented && <ConsentRow />}
+          <Row
+            icon={Share}
+            title="Export my data"
+            detail="One JSON file"
+            onPress={exportData}
+          />
+          <Row
+            icon={Info}
+            title="About Ridgeward"
+            onPress={() => navigate('About')}
+          />
+        </RowGroup>
+        <RowGroup title="Account">
+          <Row icon={LogOut} title="Sign out" onPress={signOut} />
+          <Row
+            icon={Trash}
+            title="Delete account"
+            isDestructive
+            onPress={() => navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
 }

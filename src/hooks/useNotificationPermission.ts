@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useOnForeground } from './useOnForeground';
+import { useServices } from './useRuntime';
+
+/** Follows the permission, which the user can change in the phone's settings. */
+export function useNotificationPermission(): {
+  isAllowed: boolean;
+  request: () => Promise<boolean>;
+} {
+  const { notifications } = useServices();
+  const [isAllowed, setIsAllowed] = useState(true);
+
+  const check = useCallback(() => {
+    notifications.isAllowed().then(setIsAllowed);
+  }, [notifications]);
+  useEffect(check, [check]);
+  useOnForeground(check);
+
+  async function request(): Promise<boolean> {
+    const isGranted = await notifications.requestPermission();
+    setIsAllowed(isGranted);
+    return isGranted;
+  }
+
+  return { isAllowed, request };
+}
