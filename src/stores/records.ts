@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/calendar/days';
 import type { Collection, Records } from '../../domain/records';
+import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
 
 interface Stamp extends SyncMark {
@@ -22,7 +23,11 @@ export interface RecordStore {
     collection: Name,
     ...records: Records[Name][]
   ): void;
+  /** The same, but whatever another phone did to the record meanwhile wins. */
+  saveYielding: RecordStore['save'];
   remove(collection: Collection, id: string): void;
+  /** Gives only the records that were just written, here or by sync. */
+  onWritten(listener: (written: RecordLists) => void): Unsubscribe;
 }
 
 export const NO_RECORDS: RecordLists = {
@@ -47,10 +52,11 @@ export function createRecordStore(
     collection: Collection,
     id: string,
     fields: object | null,
+    earliest = now(),
   ): Entry {
     // An edit is later than what it changed, even on a clock that runs behind.
     const replaced = ledger.get(collection, id)?.updatedAt ?? 0;
-    const updatedAt = Math.max(now(), replaced + 1);
+    const updatedAt = Math.max(earliest, replaced + 1);
     return { collection, id, updatedAt, fields, syncState: 'local' };
   }
 
@@ -60,7 +66,15 @@ export function createRecordStore(
       ledger.put(
         records.map(record => revise(collection, record.id, fieldsOf(record))),
       ),
+    saveYielding: (collection, ...records) =>
+      ledger.put(
+        records.map(record =>
+          revise(collection, record.id, fieldsOf(record), 0),
+        ),
+      ),
     remove: (collection, id) => ledger.put([revise(collection, id, null)]),
+    onWritten: listener =>
+      ledger.onPut(entries => listener(withEntries(NO_RECORDS, entries))),
   };
 }
 

@@ -23,3 +23,11 @@ export function asSynced({
 }: Revision): Entry {
   return { collection, id, updatedAt, fields, syncState: 'synced' };
 }
+
+/**
+ * Whether the server's revision replaces one that the phone has yet to send.
+ * A badge is written once, so the first to arrive stays.
+ */
+export function serverWins(theirs: Revision, ours: Revision): boolean {
+  return ours.collection === 'badges' || theirs.updatedAt >= ours.updatedAt;
+}

@@ -2,7 +2,7 @@ import { inChunks } from '../../domain/lists';
 import { hasCode } from '../api/errors';
 import { fetchRevision, uploadRevision } from '../api/records.api';
 import type { Entry } from './ledger';
-import { asSynced, type Link } from './link';
+import { asSynced, serverWins, type Link } from './link';
 
 const UPLOADS_AT_ONCE = 10;
 const REFUSAL =
@@ -49,9 +49,7 @@ async function settleRefusal(
   entry: Entry,
 ): Promise<Entry> {
   const theirs = await fetchRevision(server, uid, entry.collection, entry.id);
-  const isWrittenOnce = entry.collection === 'badges';
-
-  return theirs && (isWrittenOnce || theirs.updatedAt >= entry.updatedAt)
+  return theirs && serverWins(theirs, entry)
     ? asSynced(theirs)
     : { ...entry, refusal: REFUSAL };
 }

@@ -1,0 +1,41 @@
+import type { Instant } from '../../domain/calendar/days';
+import type { Collection } from '../../domain/records';
+import type { ServerRevision } from '../api/records.api';
+
+/** A write can become visible a moment after the time that it was given. */
+const OVERLAP_MS = 10_000;
+
+/** How far a phone has read. The phone's clock only measures time gone by. */
+export interface Bookmark {
+  /** The server's time on the newest record seen in each collection. */
+  newest: Partial<Record<Collection, Instant>>;
+  /** The phone's time when the newest of them all arrived. */
+  arrivedAt: Instant;
+  /** The server's time when the last pull began, at the earliest. */
+  pulledAt: Instant;
+}
+
+export const START: Bookmark = { newest: {}, arrivedAt: 0, pulledAt: 0 };
+
+/** The overlap runs back from the last pull, so an idle phone soon reads nothing twice. */
+export function resumeAt(last: Bookmark, collection: Collection): Instant {
+  return Math.min(last.newest[collection] ?? 0, last.pulledAt - OVERLAP_MS);
+}
+
+export function advance(
+  last: Bookmark,
+  revisions: ServerRevision[],
+  { startedAt, endedAt }: { startedAt: Instant; endedAt: Instant },
+): Bookmark {
+  const newest = { ...last.newest };
+  for (const { collection, syncedAt } of revisions) {
+    newest[collection] = syncedAt;
+  }
+  const latest = latestOf(newest);
+  const arrivedAt = latest > latestOf(last.newest) ? endedAt : last.arrivedAt;
+  return { newest, arrivedAt, pulledAt: latest + (startedAt - arrivedAt) };
+}
+
+function latestOf(newest: Bookmark['newest']): Instant {
+  return Math.max(0, ...Object.values(newest));
+}
