@@ -7,10 +7,11 @@ import {
   startOfDay,
   type Day,
 } from '../../domain/calendar/days';
-import type { Session } from '../../domain/logbook/session';
+import { newestFirst, type Session } from '../../domain/logbook/session';
 import { roundTo } from '../../domain/units/quantities';
 import type { Account } from '../../src/stores/account';
 import { seededRandom } from '../random';
+import type { CoreStandIns } from '../standIns/core';
 
 const WEEKS_OF_HISTORY = 18;
 const WEEK_OFF = 5;
@@ -95,7 +96,16 @@ function toSession(outing: Outing, monday: Day, size: number): Session {
   };
 }
 
-/** Adds four months of outings to an onboarded member. */
-export function logMonthsOfHistory({ records, now }: Account): void {
-  records.save('sessions', ...demoSessions(dayOf(now()), WEEKS_OF_HISTORY));
+/** Logs four months of outings, each on its own day, so that badges get their dates. */
+export function logMonthsOfHistory(
+  account: Account,
+  phone: CoreStandIns,
+): void {
+  const now = phone.now();
+  const sessions = demoSessions(dayOf(now), WEEKS_OF_HISTORY);
+  for (const session of newestFirst(sessions).reverse()) {
+    phone.setClock(session.startedAt);
+    account.records.save('sessions', session);
+  }
+  phone.setClock(now);
 }

@@ -4,6 +4,7 @@ import type { CoreServices, KeyValueStore } from '../services/core';
 import { openLedger } from '../sync/ledger';
 import { noteEmptyServer } from '../sync/pull';
 import { startSync, type Sync } from '../sync/sync';
+import { awardBadgesAsEarned } from './badges';
 import { createRecordStore, type RecordStore } from './records';
 
 export interface Identity {
@@ -39,7 +40,7 @@ export function openAccount(
   const closing = new AbortController();
   const closed = closing.signal;
 
-  return {
+  const account: Account = {
     uid,
     email,
     records: createRecordStore(ledger, now),
@@ -51,4 +52,6 @@ export function openAccount(
     closed,
     close: () => closing.abort(),
   };
+  awardBadgesAsEarned(account);
+  return account;
 }

@@ -1,4 +1,5 @@
-import type { BadgeKey } from '../../domain/logbook/badges';
+import { dueBadges, type BadgeKey } from '../../domain/logbook/badges';
+import type { Session } from '../../domain/logbook/session';
 import { readJson, writeJson } from '../sync/storedJson';
 import type { Account } from './account';
 
@@ -16,4 +17,26 @@ export function awardBadge(
   const waiting = readJson<BadgeKey[]>(storage, UNCELEBRATED_KEY) ?? [];
   writeJson(storage, UNCELEBRATED_KEY, [...waiting, key]);
   records.save('badges', { id: key, earnedAt: now() });
+}
+
+/** Checks the badges' rules now and after every write, until the account closes. */
+export function awardBadgesAsEarned(account: Account): void {
+  const { records, sync, closed } = account;
+
+  function check(newSessions: readonly Session[]): void {
+    // Before its first pull, a phone can't tell which badges the member has.
+    if (sync.status.getState().hasPulled && !closed.aborted) {
+      for (const key of dueBadges(records.lists.getState(), newSessions)) {
+        awardBadge(account, key);
+      }
+    }
+  }
+
+  check(records.lists.getState().sessions);
+  records.onWritten(written => check(written.sessions));
+  sync.status.subscribe((_status, before) => {
+    if (!before.hasPulled) {
+      check(records.lists.getState().sessions);
+    }
+  });
 }

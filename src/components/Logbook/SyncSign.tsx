@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SyncMark } from '../../sync/ledger';
 import { colors } from '../../theme';
-import { Pill } from '../ui';
+import { Pill, Row } from '../ui';
 
 /** Whether a record is only on this phone, or on the server too. */
 export function SyncSign({ mark }: { mark: SyncMark }): ReactNode {
@@ -19,5 +19,14 @@ export function SyncSign({ mark }: { mark: SyncMark }): ReactNode {
     <View role="img" aria-label="Synced">
       <CloudCheck size={18} color={colors.meta} />
     </View>
+  );
+}
+
+/** The same, with what it means. */
+export function SyncRow({ mark }: { mark: SyncMark }): ReactNode {
+  return mark.syncState === 'synced' ? (
+    <Row icon={CloudCheck} title="Synced" detail="Kept in your account." />
+  ) : (
+    <Row icon={CloudOff} title="Local" detail="Only on this phone so far." />
   );
 }

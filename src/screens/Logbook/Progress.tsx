@@ -1,5 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { BadgeGrid } from '../../components/Badges/BadgeGrid';
+import { History } from '../../components/Logbook/History';
+import { SummaryList } from '../../components/Summaries/SummaryList';
+import {
+  IconButton,
+  OfflineBanner,
+  Screen,
+  Segmented,
+  TopBar,
+} from '../../components/ui';
+import type { ProgressSection, TabRoutes } from '../../routes';
 
-export function Progress(): ReactNode {
-  return null; // UNBUILT
+const SECTIONS: { value: ProgressSection; label: string }[] = [
+  { value: 'history', label: 'History' },
+  { value: 'summaries', label: 'Summaries' },
+  { value: 'badges', label: 'Badges' },
+];
+
+export function Progress({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, 'Progress'>): ReactNode {
+  const { navigate } = useNavigation();
+  const section = route.params?.section ?? 'history';
+
+  return (
+    <Screen>
+      <TopBar
+        title="Progress"
+        action={
+          <IconButton
+            icon={Plus}
+            label="Log a session"
+            onPress={() => navigate('SessionForm')}
+          />
+        }
+      >
+        <Segmented
+          options={SECTIONS}
+          value={section}
+          onChange={chosen => navigation.setParams({ section: chosen })}
+        />
+      </TopBar>
+      {section === 'summaries' ? (
+        <SummaryList />
+      ) : (
+        <>
+          <OfflineBanner />
+          {section === 'history' ? <History /> : <BadgeGrid />}
+        </>
+      )}
+    </Screen>
+  );
 }

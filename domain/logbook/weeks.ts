@@ -1,0 +1,64 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import {
+  addDays,
+  dayOf,
+  DAYS_IN_WEEK,
+  mondayOf,
+  startOfDay,
+  type Day,
+} from '../calendar/days';
+import { newestFirst, type Session } from './session';
+
+/** Weeks start on Monday everywhere. A session counts in the week it began. */
+export interface WeekTotals {
+  monday: Day;
+  minutes: number;
+  elevationM: number;
+}
+
+export function weekOf(sessions: readonly Session[], day: Day): WeekTotals {
+  const [week] = totalsByWeek(sessionsInWeeks(sessions, day, day));
+  return week ?? { monday: mondayOf(day), minutes: 0, elevationM: 0 };
+}
+
+/** The weeks that have a session, newest first. */
+export function totalsByWeek(sessions: readonly Session[]): WeekTotals[] {
+  const weeks: WeekTotals[] = [];
+  let week: WeekTotals | undefined;
+  let weekStart = Infinity;
+  for (const session of newestFirst(sessions)) {
+    if (!week || session.startedAt < weekStart) {
+      weekStart = startOfISOWeek(session.startedAt).getTime();
+      week = { monday: dayOf(weekStart), minutes: 0, elevationM: 0 };
+      weeks.push(week);
+    }
+    week.minutes += session.durationMin;
+    week.elevationM += session.elevationGainM ?? 0;
+  }
+  return weeks;
+}
+
+/** `count` weeks in a row, oldest first, the empty ones included. */
+export function weeksEndingWith(
+  sessions: readonly Session[],
+  lastDay: Day,
+  count: number,
+): WeekTotals[] {
+  return Array.from({ length: count }, (_, index) => {
+    const weeksBack = count - 1 - index;
+    return weekOf(sessions, addDays(lastDay, -weeksBack * DAYS_IN_WEEK));
+  });
+}
+
+/** The sessions from the week of one day through the week of another. */
+export function sessionsInWeeks(
+  sessions: readonly Session[],
+  firstDay: Day,
+  lastDay: Day,
+): Session[] {
+  const from = startOfDay(mondayOf(firstDay));
+  const until = startOfDay(addDays(mondayOf(lastDay), DAYS_IN_WEEK));
+  return sessions.filter(
+    ({ startedAt }) => startedAt >= from && startedAt < until,
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { inChunks } from '../../../domain/lists';
+import { badgeProgress } from '../../../domain/logbook/badgeGoals';
+import { BADGE_KEYS } from '../../../domain/logbook/badges';
+import { useRecords } from '../../hooks/useAccount';
+import { usePlan } from '../../hooks/usePlan';
+import { useUnits } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
+import { selectLatestAssessment } from '../../stores/profile';
+import { Columns, ScrollBody, Text } from '../ui';
+import { BadgeTile } from './BadgeTile';
+
+const BADGES_IN_ROW = 2;
+
+export function BadgeGrid(): ReactNode {
+  const earnedCount = useRecords(lists => lists.badges.length);
+  const progress = badgeProgress({
+    sessions: useRecords(lists => lists.sessions),
+    workouts: usePlan()?.workouts ?? [],
+    level: useRecords(selectLatestAssessment)?.level,
+    today: useToday(),
+    units: useUnits(),
+  });
+
+  return (
+    <ScrollBody>
+      <Text role="heading" variant="overline" color="meta">
+        {earnedCount} of {BADGE_KEYS.length} earned
+      </Text>
+      {inChunks(BADGE_KEYS, BADGES_IN_ROW).map(row => (
+        <Columns key={row[0]}>
+          {row.map(key => (
+            <BadgeTile key={key} badge={key} progress={progress[key]} />
+          ))}
+        </Columns>
+      ))}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,141 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChartPage, ChartPoint } from '../../../domain/logbook/charts';
+import { formatNumber } from '../../../domain/units/format';
+import { space } from '../../theme';
+import { IconButton, Tappable, Text } from '../ui';
+import { GRID, Plot, PLOT_HEIGHT, type Shape } from './Plot';
+
+/** With more points than this, only every other one has room for a label. */
+const MOST_LABELS = 4;
+const LABELS_HEIGHT = 18;
+/** The plot's size is fixed, so its labels grow less than other text. */
+const LARGEST_LABEL_SCALE = 1.15;
+
+interface Props {
+  /** Said before each value by a screen reader: "Weekly volume". */
+  name: string;
+  shape: Shape;
+  chart: ChartPage;
+  page: number;
+  onTurn: (page: number) => void;
+}
+
+export function Chart({ name, shape, chart, page, onTurn }: Props): ReactNode {
+  const { points, top, hasEarlier } = chart;
+  const [tapped, setTapped] = useState<number>();
+  const selected = tapped ?? latestWithValue(points);
+  const { reading, caption } = points[selected] ?? {};
+
+  function turnTo(next: number): void {
+    setTapped(undefined);
+    onTurn(next);
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View style={styles.heading}>
+        <View accessible aria-live="polite" style={styles.fill}>
+          <Text variant="hero">{reading}</Text>
+          <Text variant="meta" color="meta">
+            {caption}
+          </Text>
+        </View>
+        {(hasEarlier || page > 0) && (
+          <>
+            <IconButton
+              icon={ChevronLeft}
+              label="Earlier"
+              isDisabled={!hasEarlier}
+              onPress={() => turnTo(page + 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label="Later"
+              isDisabled={page === 0}
+              onPress={() => turnTo(page - 1)}
+            />
+          </>
+        )}
+      </View>
+      <View style={styles.body}>
+        <View
+          accessible
+          role="img"
+          aria-label={summarize(name, points)}
+          style={styles.scale}
+        >
+          {GRID.map(share => (
+            <Label key={share} text={formatNumber(top * share)} />
+          ))}
+        </View>
+        <View style={styles.fill}>
+          <Plot shape={shape} chart={chart} selected={selected} />
+          <View style={styles.columns}>
+            {points.map((point, index) => (
+              <Tappable
+                key={index}
+                aria-label={`${point.caption}: ${point.reading}`}
+                onPress={() => setTapped(index)}
+                style={styles.column}
+              >
+                {(points.length <= MOST_LABELS || index % 2 === 0) && (
+                  <View style={styles.date}>
+                    <Label text={point.label} />
+                  </View>
+                )}
+              </Tappable>
+            ))}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Label({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color="meta"
+      maxFontSizeMultiplier={LARGEST_LABEL_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function latestWithValue(points: ChartPoint[]): number {
+  const latest = points.map(point => Boolean(point.value)).lastIndexOf(true);
+  return latest === -1 ? points.length - 1 : latest;
+}
+
+function summarize(name: string, points: ChartPoint[]): string {
+  const readings = points.map(point => point.reading).join(', ');
+  return `${name} from ${points[0]?.label}: ${readings}`;
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: space.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.md,
+  },
+  fill: { flex: 1 },
+  body: {
+    height: PLOT_HEIGHT + LABELS_HEIGHT,
+    flexDirection: 'row',
+    gap: space.sm,
+  },
+  scale: {
+    height: PLOT_HEIGHT,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  date: { width: 56, alignItems: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import {
+  newestWeeklyPage,
+  weeklyChart,
+  type WeeklyView,
+} from '../../../domain/logbook/charts';
+import { useRecords } from '../../hooks/useAccount';
+import { useUnits } from '../../hooks/useProfile';
+import { useToday } from '../../hooks/useToday';
+import { Chart } from './Chart';
+
+const NAMES = { minutes: 'Weekly volume', elevationM: 'Weekly elevation' };
+
+export function WeeklyChart({
+  quantity,
+}: Pick<WeeklyView, 'quantity'>): ReactNode {
+  const sessions = useRecords(lists => lists.sessions);
+  const units = useUnits();
+  const today = useToday();
+  const [turnedTo, setTurnedTo] = useState<number>();
+  const page = turnedTo ?? newestWeeklyPage(sessions, today);
+
+  return (
+    <Chart
+      name={NAMES[quantity]}
+      shape="bars"
+      chart={weeklyChart(sessions, { quantity, units, today, page })}
+      page={page}
+      onTurn={setTurnedTo}
+    />
+  );
+}

@@ -1,0 +1,123 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+  SESSION_TYPE_LABELS,
+  SESSION_TYPES,
+  type Session,
+  type SessionType,
+} from '../../../domain/logbook/session';
+import { useRecords } from '../../hooks/useAccount';
+import { useSessionSearch } from '../../hooks/useSessions';
+import type { Saved } from '../../stores/records';
+import { space } from '../../theme';
+import { ProgressCharts } from '../Charts/ProgressCharts';
+import { EmptyState, SearchBox } from '../ui';
+import { FilterChips } from './FilterChips';
+import { HistoryRow } from './HistoryRow';
+import { RefusalNotices } from './RefusalNotices';
+
+const FILTER_LABELS = { ...SESSION_TYPE_LABELS, discovery: 'Discovery' };
+
+export function History(): ReactNode {
+  const { params } = useRoute();
+  const list = useRef<FlashListRef<Saved<Session>>>(null);
+  const hasSessions = useRecords(lists => lists.sessions.length > 0);
+  const hasScores = useRecords(lists => lists.assessments.length > 0);
+  const [text, setText] = useState('');
+  const [type, setType] = useState<SessionType>();
+  const found = useSessionSearch(text);
+  const shown = useMemo(
+    () => (type ? found.filter(session => session.type === type) : found),
+    [found, type],
+  );
+  // The charts make way, so that the box and its results stay above the keyboard.
+  const isSearching = useKeyboardState(state => state.isVisible) || text !== '';
+
+  function showAll(): void {
+    setText('');
+    setType(undefined);
+    list.current?.scrollToTop();
+  }
+
+  // Saving a session arrives with new params, and no filter may hide that session.
+  useEffect(showAll, [params]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={shown}
+      keyExtractor={session => session.id}
+      renderItem={({ item, index }) => (
+        <HistoryRow
+          session={item}
+          above={shown[index - 1]}
+          below={shown[index + 1]}
+        />
+      )}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <RefusalNotices />
+          {(hasSessions || hasScores) && !isSearching && <ProgressCharts />}
+          {hasSessions && (
+            <View style={styles.filters}>
+              <SearchBox
+                placeholder="Search your sessions"
+                value={text}
+                onChangeText={setText}
+              />
+              <FilterChips
+                allLabel="All"
+                options={SESSION_TYPES}
+                labels={FILTER_LABELS}
+                value={type}
+                onChange={setType}
+              />
+            </View>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        hasSessions ? <NoMatch onShowAll={showAll} /> : <NoSessions />
+      }
+    />
+  );
+}
+
+function NoMatch({ onShowAll }: { onShowAll: () => void }): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No sessions match"
+      hint="Try a place, a month or a word from your notes."
+      action={{ label: 'Show all sessions', onPress: onShowAll }}
+    />
+  );
+}
+
+function NoSessions(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <EmptyState
+      icon={NotebookPen}
+      title="No sessions yet"
+      hint="Your workouts and days out will gather here."
+      action={{
+        label: 'Log your first session',
+        onPress: () => navigate('SessionForm'),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 14, padding: space.gutter, paddingBottom: space.sm },
+  filters: { gap: space.xs },
+});
