@@ -1,5 +1,4 @@
 import { MAX_SESSION_PHOTOS } from '../logbook/session';
-import { MAX_PLACE_PHOTOS } from '../places/details';
 
 export const PHOTO_SIZES = ['thumb', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -12,7 +11,7 @@ export const RECORD_KINDS = ['place', 'session'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 export const MAX_PHOTOS: Record<RecordKind, number> = {
-  place: MAX_PLACE_PHOTOS,
+  place: 6,
   session: MAX_SESSION_PHOTOS,
 };
 

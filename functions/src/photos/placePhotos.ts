@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/v2/https';
-import { MAX_PLACE_PHOTOS } from '../../../domain/places/details';
+import { MAX_PHOTOS } from '../../../domain/photos/photo';
 import type { Place } from '../../../domain/places/place';
 import { changePlace, PlaceGoneError } from '../places/store';
 import { toJpegs } from './jpegs';
@@ -22,10 +22,10 @@ export async function addPlacePhoto(
     if (place.photoIds.includes(id)) {
       return place;
     }
-    if (place.photoIds.length >= MAX_PLACE_PHOTOS) {
+    if (place.photoIds.length >= MAX_PHOTOS.place) {
       throw new HttpsError(
         'failed-precondition',
-        `A place holds up to ${MAX_PLACE_PHOTOS} photos. Remove one to make room.`,
+        `A place holds up to ${MAX_PHOTOS.place} photos. Remove one to make room.`,
       );
     }
     await createPhoto(transaction, id, { placeId }, jpegs);
