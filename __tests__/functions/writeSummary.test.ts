@@ -1,0 +1,175 @@
+import { reachMidCycle, startCycle } from '../../dev/seed/coach';
+import { seedMember } from '../../dev/seed/member';
+import { writeSummary } from '../../functions/src/assistant';
+import { updateProfile } from '../../src/stores/profile';
+import {
+  aConsentingMember,
+  heldFor,
+  logRun,
+  setUsage,
+} from '../support/assistant';
+import { aProvider, breakDown, runAs } from '../support/languageModel';
+
+jest.mock('firebase-functions/logger');
+
+const WEEK = {
+  scope: 'week',
+  periodId: '2026-03-23',
+  timeZone: 'Europe/Paris',
+};
+const WEDNESDAY = Date.parse('2026-03-25T12:00Z');
+
+let provider;
+beforeEach(async () => {
+  provider = await aProvider();
+});
+
+function aRunner() {
+  return aConsentingMember(account =>
+    logRun(account, { startedAt: WEDNESDAY, notes: 'A private note' }),
+  );
+}
+
+async function summaryFor(member, fields?) {
+  return (await runAs(member, writeSummary, { ...WEEK, ...fields })).summary;
+}
+
+describe('the figures', () => {
+  it('cover the member’s own week, across a change of the clocks', async () => {
+    const starts = [
+      ['2026-03-22T23:59+01:00', 1],
+      ['2026-03-23T00:00+01:00', 10],
+      ['2026-03-29T23:59+02:00', 20],
+      ['2026-03-30T00:00+02:00', 4],
+    ];
+    const member = await aConsentingMember(account =>
+      starts.forEach(([start, durationMin]) =>
+        logRun(account, { startedAt: Date.parse(start), durationMin }),
+      ),
+    );
+
+    await summaryFor(member);
+
+    expect(provider.lastData()).toMatchObject({
+      figures: { sessions: '2 sessions', time: '30 min' },
+      weekBefore: { time: '1 min' },
+    });
+  });
+
+  it('are in the member’s own units', async () => {
+    const member = await aConsentingMember(account => {
+      updateProfile(account, { units: 'imperial' });
+      logRun(account, { startedAt: WEDNESDAY, elevationGainM: 304.8 });
+    });
+
+    await summaryFor(member);
+
+    expect(provider.lastData().figures.ascent).toBe('1,000 ft');
+  });
+
+  it('cover a finished cycle, and nothing of the next', async () => {
+    const member = await aConsentingMember(reachMidCycle);
+    const cycles = await heldFor(member, 'cycles');
+    const { id } = cycles.find(cycle => cycle.state === 'completed');
+
+    await summaryFor(member, { scope: 'cycle', periodId: id });
+
+    expect(provider.lastData()).toMatchObject({
+      isOver: true,
+      figures: { sessions: '18 sessions' },
+      cycle: { workoutsDone: '18 of 18' },
+    });
+  });
+
+  it('go without the sessions’ notes', async () => {
+    await summaryFor(await aRunner());
+
+    expect(JSON.stringify(provider.lastData())).not.toContain('private');
+  });
+});
+
+describe('the text', () => {
+  it('is cut to the whole sentences that fit in 600 characters', async () => {
+    const sentence =
+      'You ran 7.4 km in approx. fifty minutes,\nwhich is good. ';
+    provider.answerWith({ text: sentence.repeat(12) });
+
+    const { text } = await summaryFor(await aRunner());
+
+    expect(text).toBe(sentence.replace('\n', ' ').repeat(10).trim());
+  });
+
+  it('is refused when its first sentence does not fit', async () => {
+    provider.answerWith({ text: 'On and on, '.repeat(60) });
+
+    await expect(summaryFor(await aRunner())).rejects.toThrow('garbled');
+  });
+
+  it('replaces the old one when it is regenerated', async () => {
+    const member = await aRunner();
+    await summaryFor(member);
+    provider.answerWith({ text: 'Said anew.' });
+
+    await summaryFor(member);
+
+    expect(await heldFor(member, 'summaries')).toMatchObject([
+      { text: 'Said anew.' },
+    ]);
+  });
+
+  it('stays when a regeneration fails', async () => {
+    const member = await aRunner();
+    const first = await summaryFor(member);
+    provider.respond = breakDown;
+
+    await expect(summaryFor(member)).rejects.toThrow('isn’t available');
+
+    expect(await heldFor(member, 'summaries')).toEqual([first]);
+  });
+});
+
+describe('nothing goes to the provider for', () => {
+  afterEach(() => expect(provider.requests).toEqual([]));
+
+  it('a visitor', async () => {
+    await expect(summaryFor(undefined)).rejects.toThrow('Sign in');
+  });
+
+  it('a member who has not agreed', async () => {
+    await expect(summaryFor(await seedMember())).rejects.toThrow('Agree to');
+  });
+
+  it('another member’s cycle', async () => {
+    const [{ id }] = await heldFor(await seedMember(startCycle), 'cycles');
+
+    await expect(
+      summaryFor(await aRunner(), { scope: 'cycle', periodId: id }),
+    ).rejects.toMatchObject({ code: 'not-found' });
+  });
+
+  it('an empty week', async () => {
+    await expect(summaryFor(await aConsentingMember())).rejects.toThrow(
+      'nothing to sum up',
+    );
+  });
+
+  it('the day’s 11th summary', async () => {
+    const member = await aRunner();
+    await setUsage(member, 'summaries', { used: 10 });
+
+    await expect(summaryFor(member)).rejects.toThrow('today’s 10 summaries');
+  });
+
+  it.each([
+    ['an unknown scope', { scope: 'year' }],
+    ['a week that starts on a Tuesday', { periodId: '2026-03-24' }],
+    ['a day that does not exist', { periodId: '2026-02-30' }],
+    ['an id with a path in it', { scope: 'cycle', periodId: 'a/b' }],
+    ['a very long id', { scope: 'cycle', periodId: 'a'.repeat(5000) }],
+    ['no period', { periodId: undefined }],
+  ])('%s', async (_what, fields) => {
+    await expect(summaryFor(await aRunner(), fields)).rejects.toMatchObject({
+      code: 'invalid-argument',
+    });
+  });
+});

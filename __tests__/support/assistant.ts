@@ -1,0 +1,51 @@
+import { collection, doc, getDocs, setDoc } from 'firebase/firestore/lite';
+import { nextReset } from '../../domain/assistant/allowance';
+import { agreeToAssistant } from '../../dev/seed/assistant';
+import { onboard, seedMember } from '../../dev/seed/member';
+import { backstage } from './backstage';
+
+/** A member who has agreed to what the assistant is sent. */
+export function aConsentingMember(story?) {
+  return seedMember(async (account, phone) => {
+    onboard(account);
+    await story?.(account, phone);
+    agreeToAssistant(account);
+  });
+}
+
+export function logRun({ records, newId, now }, fields = {}) {
+  records.save('sessions', {
+    id: newId(),
+    type: 'run',
+    startedAt: now(),
+    durationMin: 50,
+    rpe: 6,
+    notes: '',
+    photoIds: [],
+    ...fields,
+  });
+}
+
+export function setUsage({ uid }, kind, usage) {
+  return setDoc(doc(backstage, 'users', uid, 'usage', kind), {
+    resetsAt: nextReset(Date.now()),
+    ...usage,
+  });
+}
+
+/** What the server holds in one of a member's collections. */
+export async function heldFor({ uid }, name) {
+  const { docs } = await getDocs(collection(backstage, 'users', uid, name));
+  return docs.map(held => ({ ...held.data(), id: held.id }));
+}
+
+/** What `askAssistant` takes. */
+export function aQuestion(fields = {}) {
+  return {
+    id: crypto.randomUUID(),
+    conversationId: 'first',
+    text: 'How long should I rest?',
+    timeZone: 'Europe/Paris',
+    ...fields,
+  };
+}

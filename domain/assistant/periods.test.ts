@@ -1,0 +1,20 @@
+import { startOfDay } from '../calendar/days';
+import { listWeeks, periodTitle, weekPeriod } from './periods';
+
+it.each([
+  ['2027-01-18', 'This week'],
+  ['2027-01-11', 'Last week'],
+  ['2027-01-04', '4–10 Jan'],
+  ['2026-11-30', '30 Nov – 6 Dec 2026'],
+])('calls the week of %s “%s”', (monday, title) => {
+  expect(periodTitle(weekPeriod(monday), '2027-01-24')).toBe(title);
+});
+
+it('lists the weeks with a session or a summary, newest first', () => {
+  const sessions = [{ startedAt: startOfDay('2027-01-10') }];
+  const summaries = [weekPeriod('2027-01-04'), weekPeriod('2027-01-18')];
+
+  const mondays = listWeeks(sessions, summaries).map(week => week.periodStart);
+
+  expect(mondays).toEqual(['2027-01-18', '2027-01-04']);
+});

@@ -1,0 +1,102 @@
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import {
+  addDays,
+  dayOf,
+  DAYS_IN_WEEK,
+  mondayOf,
+  startOfDay,
+  yearOf,
+  type Day,
+  type Instant,
+} from '../calendar/days';
+import { formatDayRange } from '../calendar/format';
+import type { Cycle } from '../coach/cycle';
+import { sortBy } from '../lists';
+import type { Session } from '../logbook/session';
+import type { Period } from './summary';
+import type { Calendar } from './timeZone';
+
+export function weekPeriod(monday: Day): Period {
+  return {
+    scope: 'week',
+    periodId: monday,
+    periodStart: monday,
+    periodEnd: addDays(monday, DAYS_IN_WEEK - 1),
+  };
+}
+
+/**
+ * From the day that the cycle was built, since its first workout can be played
+ * early, to the day that it ended, or today.
+ */
+export function cyclePeriod(
+  cycle: Cycle,
+  today: Day,
+  calendar: Calendar,
+): Period {
+  const builtOn = calendar(cycle.createdAt);
+  return {
+    scope: 'cycle',
+    periodId: cycle.id,
+    periodStart: builtOn < cycle.startDate ? builtOn : cycle.startDate,
+    periodEnd: cycle.endedAt ? calendar(cycle.endedAt) : today,
+  };
+}
+
+/** The weeks that have a session or a summary, newest first. */
+export function listWeeks(
+  sessions: readonly Session[],
+  summaries: readonly Period[],
+): Period[] {
+  const mondays = new Set([
+    ...sessions.map(session => dayOf(startOfISOWeek(session.startedAt))),
+    ...summaries.filter(one => one.scope === 'week').map(one => one.periodId),
+  ]);
+  return [...mondays].sort().reverse().map(weekPeriod);
+}
+
+/** Newest first. */
+export function listCycles(cycles: readonly Cycle[], today: Day): Period[] {
+  return sortBy(cycles, cycle => -cycle.createdAt).map(cycle =>
+    cyclePeriod(cycle, today, dayOf),
+  );
+}
+
+/** Bounds that hold the period in any time zone. */
+export function outerBounds(period: Period): { from: Instant; until: Instant } {
+  return {
+    from: startOfDay(addDays(period.periodStart, -1)),
+    until: startOfDay(addDays(period.periodEnd, 2)),
+  };
+}
+
+export function sessionsIn(
+  period: Period,
+  sessions: readonly Session[],
+  calendar: Calendar,
+): Session[] {
+  // Calendar sums are slow, so most sessions are ruled out without one.
+  const { from, until } = outerBounds(period);
+  return sessions
+    .filter(({ startedAt }) => startedAt >= from && startedAt < until)
+    .filter(({ startedAt }) => {
+      const day = calendar(startedAt);
+      return day >= period.periodStart && day <= period.periodEnd;
+    });
+}
+
+/** "This week", "Last week", "4–10 Jan", or "Cycle, 2 Nov – 13 Dec 2026" */
+export function periodTitle(period: Period, today: Day): string {
+  const { scope, periodStart, periodEnd } = period;
+  const range = formatDayRange(periodStart, periodEnd);
+  const year = yearOf(periodEnd);
+  const dates = year === yearOf(today) ? range : `${range} ${year}`;
+
+  if (scope === 'cycle') {
+    return `Cycle, ${dates}`;
+  }
+  if (periodStart === mondayOf(today)) {
+    return 'This week';
+  }
+  return addDays(periodEnd, 1) === mondayOf(today) ? 'Last week' : dates;
+}

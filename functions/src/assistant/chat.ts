@@ -1,0 +1,97 @@
+import { FieldPath, type WriteBatch } from 'firebase-admin/firestore';
+import {
+  replyIdOf,
+  type ChatMessage,
+  type ChatResult,
+  type ChatProposal,
+} from '../../../domain/assistant/chat';
+import type { ChatRequest } from '../../../domain/assistant/requests';
+import { SAFETY_NOTE, touchesHealth } from '../../../domain/assistant/safety';
+import type { Cycle } from '../../../domain/coach/cycle';
+import type { Profile } from '../../../domain/profile/profile';
+import { readAll, recordsOf } from '../records';
+import { readUsage, spendAllowance } from './allowance';
+import { chatContext } from './context';
+import { askModel, modelFailure } from './languageModel';
+import { CHAT, INTENSITY_PERCENTS, type ChatReply } from './prompts';
+import { readTraining } from './training';
+
+/** A question that already has a reply gets that reply again, at no cost. */
+export async function answerQuestion(
+  profile: Profile,
+  request: ChatRequest,
+): Promise<ChatResult> {
+  const uid = profile.id;
+  const stored = await readAll<ChatMessage>(
+    recordsOf(uid, 'chatMessages').where(FieldPath.documentId(), 'in', [
+      request.id,
+      replyIdOf(request.id),
+    ]),
+  );
+  const messages =
+    stored.length > 0
+      ? stored
+      : await spendAllowance(
+          { uid, kind: 'messages', requestId: request.id },
+          batch => writeExchange(batch, profile, request),
+        );
+  return { messages, usage: await readUsage(uid, 'messages') };
+}
+
+async function writeExchange(
+  batch: WriteBatch,
+  profile: Profile,
+  request: ChatRequest,
+): Promise<ChatMessage[]> {
+  const { conversationId, text } = request;
+  const training = await readTraining(profile, conversationId);
+  const reply = await askModel(CHAT, chatContext(training, request));
+  const replyId = replyIdOf(request.id);
+  const proposal = checkedProposal(replyId, reply, training.cycle);
+  const isAboutHealth =
+    reply.touchesHealth ||
+    [text, reply.text, proposal?.note ?? ''].some(touchesHealth);
+
+  const createdAt = Date.now();
+  const messages: ChatMessage[] = [
+    { id: request.id, conversationId, role: 'user', text, createdAt },
+    {
+      id: replyId,
+      conversationId,
+      role: 'assistant',
+      text: reply.text,
+      ...(isAboutHealth && { safetyNote: SAFETY_NOTE }),
+      ...(proposal && { proposal }),
+      createdAt: createdAt + 1,
+    },
+  ];
+  for (const { id, ...fields } of messages) {
+    batch.create(recordsOf(profile.id, 'chatMessages').doc(id), fields);
+  }
+  return messages;
+}
+
+function checkedProposal(
+  id: string,
+  { proposal }: ChatReply,
+  cycle: Cycle | undefined,
+): ChatProposal | undefined {
+  if (!proposal) {
+    return undefined;
+  }
+  // The reply's text argues for the proposal, so neither is shown.
+  if (!INTENSITY_PERCENTS.includes(proposal.intensityPercent)) {
+    throw modelFailure('outOfRange');
+  }
+  const intensityFactor = proposal.intensityPercent / 100;
+  if (!cycle || intensityFactor === cycle.intensityFactor) {
+    return undefined;
+  }
+  return {
+    id,
+    cycleId: cycle.id,
+    previousFactor: cycle.intensityFactor,
+    intensityFactor,
+    note: proposal.note,
+  };
+}

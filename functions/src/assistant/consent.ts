@@ -1,0 +1,15 @@
+import { HttpsError } from 'firebase-functions/v2/https';
+import type { Profile } from '../../../domain/profile/profile';
+import { db } from '../firebase';
+
+/** Gives the profile of a member who has agreed to what the model is sent. */
+export async function requireConsent(uid: string): Promise<Profile> {
+  const profile = await db.collection('users').doc(uid).get();
+  if (profile.get('assistantConsentAt') === undefined) {
+    throw new HttpsError(
+      'failed-precondition',
+      'Agree to share your training data with the assistant first.',
+    );
+  }
+  return { ...profile.data(), id: uid } as Profile;
+}

@@ -1,0 +1,70 @@
+import { amountsOf } from '../../../domain/assistant/figures';
+import type { ChatRequest } from '../../../domain/assistant/requests';
+import { calendarIn } from '../../../domain/assistant/timeZone';
+import { yearOf } from '../../../domain/calendar/days';
+import { formatWeekday } from '../../../domain/calendar/format';
+import { describeDose } from '../../../domain/coach/describeDose';
+import { readPlan, type Plan } from '../../../domain/coach/plan';
+import { sessionTitle } from '../../../domain/logbook/session';
+import type { Training } from './training';
+
+/**
+ * All that the provider is sent with a question. Each field is named, so that a
+ * new one in a record is never sent unnoticed.
+ */
+export function chatContext(training: Training, request: ChatRequest): object {
+  const { profile, healthCheck, assessment, cycle, workouts } = training;
+  const calendar = calendarIn(request.timeZone);
+  const today = calendar(Date.now());
+  const age = yearOf(today) - profile.birthYear;
+  const hasAdvisory = healthCheck?.status === 'advisory';
+  const plan = cycle && readPlan(cycle, workouts, { age, hasAdvisory }, today);
+
+  return {
+    today: `${formatWeekday(today)} ${today}`,
+    profile: {
+      age,
+      sports: profile.sports,
+      goal: profile.goal,
+      targetDate: profile.targetDate,
+      units: profile.units,
+    },
+    healthCheck: healthCheck?.status,
+    assessment: assessment && {
+      date: calendar(assessment.takenAt),
+      results: assessment.results,
+      scoresOutOf100: assessment.axisScores,
+      levelOutOf5: assessment.level,
+    },
+    cycle: plan && describePlan(plan),
+    sessions: training.sessions.map(session => ({
+      date: calendar(session.startedAt),
+      title: sessionTitle(session),
+      ...amountsOf([session], profile.units),
+      effortOutOf10: session.rpe,
+      notes: session.notes,
+    })),
+    conversation: training.conversation.map(({ role, text }) => ({
+      role,
+      text,
+    })),
+    question: request.text,
+  };
+}
+
+function describePlan({ cycle, workouts, next }: Plan): object {
+  return {
+    state: cycle.state,
+    intensityPercent: Math.round(cycle.intensityFactor * 100),
+    equipment: cycle.equipment,
+    reassessment: cycle.nextReassessment,
+    workouts: workouts.map(({ week, title, state, date, easings, rpe }) =>
+      state === 'planned'
+        ? { week, title, date, easedFor: easings }
+        : { week, title, state, effortOutOf10: rpe },
+    ),
+    nextWorkout: next?.exercises.map(
+      exercise => `${exercise.name}: ${describeDose(exercise)}`,
+    ),
+  };
+}

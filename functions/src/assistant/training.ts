@@ -1,0 +1,69 @@
+import type { ChatMessage } from '../../../domain/assistant/chat';
+import type { Assessment } from '../../../domain/coach/assessment';
+import type { Cycle } from '../../../domain/coach/cycle';
+import type { Workout } from '../../../domain/coach/workout';
+import { maxBy } from '../../../domain/lists';
+import type { Session } from '../../../domain/logbook/session';
+import type { HealthCheck } from '../../../domain/profile/healthCheck';
+import type { Profile } from '../../../domain/profile/profile';
+import { readAll, recordsOf } from '../records';
+
+const SESSIONS_SENT = 10;
+const MESSAGES_SENT = 12;
+
+export interface Training {
+  profile: Profile;
+  healthCheck?: HealthCheck;
+  assessment?: Assessment;
+  cycle?: Cycle;
+  workouts: Workout[];
+  sessions: Session[];
+  conversation: ChatMessage[];
+}
+
+export async function readTraining(
+  profile: Profile,
+  conversationId: string,
+): Promise<Training> {
+  const uid = profile.id;
+  const [[healthCheck], [assessment], plan, sessions, latestMessages] =
+    await Promise.all([
+      readNewest<HealthCheck>(uid, 'healthChecks', 'createdAt', 1),
+      readNewest<Assessment>(uid, 'assessments', 'takenAt', 1),
+      readOpenCycle(uid),
+      readNewest<Session>(uid, 'sessions', 'startedAt', SESSIONS_SENT),
+      readAll<ChatMessage>(
+        recordsOf(uid, 'chatMessages')
+          .where('conversationId', '==', conversationId)
+          .orderBy('createdAt', 'desc')
+          .limit(MESSAGES_SENT),
+      ),
+    ]);
+  const conversation = latestMessages.reverse();
+  return { profile, healthCheck, assessment, ...plan, sessions, conversation };
+}
+
+export function readWorkouts(uid: string, cycle: Cycle): Promise<Workout[]> {
+  return readAll(recordsOf(uid, 'workouts').where('cycleId', '==', cycle.id));
+}
+
+async function readOpenCycle(
+  uid: string,
+): Promise<Pick<Training, 'cycle' | 'workouts'>> {
+  const open = await readAll<Cycle>(
+    recordsOf(uid, 'cycles').where('state', 'in', ['active', 'paused']),
+  );
+  const cycle = maxBy(open, ({ createdAt }) => createdAt);
+  return { cycle, workouts: cycle ? await readWorkouts(uid, cycle) : [] };
+}
+
+function readNewest<Item>(
+  uid: string,
+  collection: string,
+  timeField: keyof Item & string,
+  count: number,
+): Promise<Item[]> {
+  return readAll(
+    recordsOf(uid, collection).orderBy(timeField, 'desc').limit(count),
+  );
+}
