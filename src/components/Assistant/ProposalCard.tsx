@@ -1,0 +1,93 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  proposalState,
+  type ChatProposal,
+} from '../../../domain/assistant/chat';
+import { effectOfIntensity } from '../../../domain/coach/effect';
+import { formatPercent } from '../../../domain/units/format';
+import { useAccount, useRecords } from '../../hooks/useAccount';
+import { useFeedback } from '../../hooks/useFeedback';
+import { usePlan } from '../../hooks/usePlan';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { applyProposal } from '../../stores/cycles';
+import { colors, space } from '../../theme';
+import { Button, Card, Columns, Pill, Text } from '../ui';
+
+const OUTCOMES = {
+  applied: { label: 'Applied', tone: 'green' },
+  dismissed: { label: 'Dismissed', tone: 'grey' },
+  lapsed: { label: 'Your plan has since changed', tone: 'grey' },
+} as const;
+
+export function ProposalCard({
+  proposal,
+}: {
+  proposal: ChatProposal;
+}): ReactNode {
+  const account = useAccount();
+  const feedback = useFeedback();
+  const plan = usePlan();
+  const [isDismissed = false, setIsDismissed] = useStoredValue<boolean>(
+    account.storage,
+    `assistant/dismissed/${proposal.id}`,
+  );
+  const state = useRecords(lists =>
+    proposalState(proposal, lists.cycles, isDismissed),
+  );
+  const from = formatPercent(proposal.previousFactor);
+  const to = formatPercent(proposal.intensityFactor);
+
+  function apply(): void {
+    applyProposal(account, proposal);
+    feedback.succeeded(`Intensity is now ${to}`);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="overline" color="meta">
+        Suggested intensity
+      </Text>
+      <View style={styles.row}>
+        <View accessible aria-label={`${from} to ${to}`} style={styles.row}>
+          <Text variant="hero" color="meta">
+            {from}
+          </Text>
+          <ArrowRight size={18} color={colors.meta} />
+          <Text variant="hero">{to}</Text>
+        </View>
+        {state !== 'open' && <Pill {...OUTCOMES[state]} />}
+      </View>
+      <Text color="secondary">{proposal.note}</Text>
+      {state === 'open' && (
+        <>
+          {plan?.next && (
+            <Text variant="meta" color="meta">
+              Next workout: {effectOfIntensity(plan, proposal.intensityFactor)}
+            </Text>
+          )}
+          <Columns>
+            <Button
+              variant="outline"
+              label="Dismiss"
+              onPress={() => setIsDismissed(true)}
+            />
+            <Button label="Apply" onPress={apply} />
+          </Columns>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '88%', gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,102 @@
+import { replyIdOf, type ChatMessage } from '../../domain/assistant/chat';
+import type { Instant } from '../../domain/calendar/days';
+import { sortBy } from '../../domain/lists';
+import { requestReply } from '../api/assistant.api';
+import { describeError } from '../api/errors';
+import { readJson } from '../sync/storedJson';
+import type { Account } from './account';
+import { keep, pullWritings, syncThenAsk } from './assistant';
+
+const CONVERSATION_PREFIX = 'assistant/conversation/';
+
+/** A question is kept before it is sent, and stays if it gets no reply. */
+export interface KeptMessage extends ChatMessage {
+  /** Why it got none, in words for the user. */
+  problem?: string;
+}
+
+export interface ConversationOutline {
+  id: string;
+  firstQuestion: string;
+  lastMessageAt: Instant;
+}
+
+export function conversationKey(conversationId: string): string {
+  return CONVERSATION_PREFIX + conversationId;
+}
+
+/** Newest first. */
+export function listConversations({ storage }: Account): ConversationOutline[] {
+  const outlines = storage
+    .getAllKeys()
+    .filter(key => key.startsWith(CONVERSATION_PREFIX))
+    .flatMap(key => outlineOf(readJson(storage, key) ?? []) ?? []);
+  return sortBy(outlines, outline => -outline.lastMessageAt);
+}
+
+export function newQuestion(
+  account: Account,
+  conversationId: string,
+  text: string,
+): ChatMessage {
+  // It comes last, even on a clock that runs behind the server's.
+  const lastAt = messagesOf(account, conversationId).at(-1)?.createdAt ?? 0;
+  const createdAt = Math.max(account.now(), lastAt + 1);
+  return { id: account.newId(), conversationId, role: 'user', text, createdAt };
+}
+
+/** Gives the reply. A failure is kept with the question, and gives nothing. */
+export async function sendQuestion(
+  account: Account,
+  question: ChatMessage,
+): Promise<ChatMessage | undefined> {
+  try {
+    const { messages } = await syncThenAsk(account, 'messages', () =>
+      requestReply(account.server, question),
+    );
+    keepMessages(account, messages);
+    return messages.find(({ id }) => id === replyIdOf(question.id));
+  } catch (error) {
+    keepMessages(account, [{ ...question, problem: describeError(error) }]);
+    return undefined;
+  }
+}
+
+export function withdrawQuestion(
+  account: Account,
+  { id, conversationId }: ChatMessage,
+): void {
+  const held = messagesOf(account, conversationId);
+  const rest = held.filter(message => message.id !== id);
+  keep(account, conversationKey(conversationId), rest);
+}
+
+export function pullMessages(account: Account): Promise<void> {
+  return pullWritings(account, 'chatMessages', keepMessages);
+}
+
+export function keepMessages(account: Account, messages: KeptMessage[]): void {
+  for (const id of new Set(messages.map(message => message.conversationId))) {
+    const added = messages.filter(message => message.conversationId === id);
+    const others = messagesOf(account, id).filter(
+      held => !added.some(message => message.id === held.id),
+    );
+    const inOrder = sortBy([...others, ...added], ({ createdAt }) => createdAt);
+    keep(account, conversationKey(id), inOrder);
+  }
+}
+
+function messagesOf(account: Account, conversationId: string): KeptMessage[] {
+  return readJson(account.storage, conversationKey(conversationId)) ?? [];
+}
+
+function outlineOf(messages: ChatMessage[]): ConversationOutline | undefined {
+  const [first] = messages;
+  return (
+    first && {
+      id: first.conversationId,
+      firstQuestion: first.text,
+      lastMessageAt: (messages.at(-1) ?? first).createdAt,
+    }
+  );
+}

@@ -1,0 +1,30 @@
+import type { Period, Summary } from '../../domain/assistant/summary';
+import { requestSummary } from '../api/assistant.api';
+import { readJson } from '../sync/storedJson';
+import type { Account } from './account';
+import { keep, pullWritings, syncThenAsk } from './assistant';
+
+export const SUMMARIES_KEY = 'assistant/summaries';
+
+export type SummariesById = Record<string, Summary>;
+
+export async function generateSummary(
+  account: Account,
+  period: Period,
+): Promise<void> {
+  const { summary } = await syncThenAsk(account, 'summaries', () =>
+    requestSummary(account.server, period),
+  );
+  keepSummaries(account, [summary]);
+}
+
+export function pullSummaries(account: Account): Promise<void> {
+  return pullWritings(account, 'summaries', keepSummaries);
+}
+
+function keepSummaries(account: Account, summaries: Summary[]): void {
+  keep(account, SUMMARIES_KEY, {
+    ...readJson<SummariesById>(account.storage, SUMMARIES_KEY),
+    ...Object.fromEntries(summaries.map(summary => [summary.id, summary])),
+  });
+}
