@@ -1,1 +1,33 @@
-export {};
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { deletionSchema } from '../../../domain/account/deletion';
+import { readInput, requireMember } from '../requests';
+import { acceptDeletion, eraseData, finishDeletions } from './deletion';
+import { collectExport } from './export';
+
+const ERASURE_LIMIT_SEC = 540;
+
+export const exportData = onCall({ memory: '1GiB' }, async request => {
+  const { uid } = await requireMember(request);
+  return collectExport(uid);
+});
+
+export const deleteAccount = onCall(async request => {
+  // Not `requireMember`: a phone that missed the answer must be able to ask again.
+  if (!request.auth) {
+    throw new HttpsError('unauthenticated', 'Sign in to do this.');
+  }
+  const { places } = readInput(request, deletionSchema);
+  await acceptDeletion(request.auth.uid, places);
+});
+
+export const eraseAccount = onDocumentCreated(
+  { document: 'deletions/{uid}', timeoutSeconds: ERASURE_LIMIT_SEC },
+  ({ params, data }) => eraseData(params.uid, data?.get('places')),
+);
+
+export const sweepDeletions = onSchedule(
+  { schedule: 'every 1 hours', timeoutSeconds: ERASURE_LIMIT_SEC },
+  finishDeletions,
+);

@@ -1,0 +1,71 @@
+import { COLLECTIONS } from '../../domain/records';
+import { heldFor } from '../support/assistant';
+import { aMemberWithEverything } from '../support/fullAccount';
+import { visitorsPhone } from '../support/phones';
+import { aMember, publishAs } from '../support/places';
+
+const OWN_COLLECTIONS = [
+  ...COLLECTIONS.filter(name => name !== 'profile'),
+  'chatMessages',
+  'summaries',
+  'usage',
+];
+
+function withoutSyncTime(records) {
+  return records.map(record => ({ ...record, syncedAt: undefined }));
+}
+
+it('holds everything in every collection', async () => {
+  const member = await aMemberWithEverything();
+
+  const data = await member.server.call('exportData', {});
+
+  for (const name of OWN_COLLECTIONS) {
+    const held = await heldFor(member, name);
+    expect(withoutSyncTime(data[name])).toEqual(withoutSyncTime(held));
+  }
+  expect(data).toMatchObject({
+    account: { id: member.uid, email: member.email },
+    profile: { displayName: member.displayName },
+    places: [{ id: member.place.id, name: member.place.name }],
+    reports: [{ placeId: member.othersPlace.id, reason: 'wrong' }],
+  });
+});
+
+it('lists photos without embedding them', async () => {
+  const { server, photoIds, place } = await aMemberWithEverything();
+
+  const { photos } = await server.call('exportData', {});
+
+  expect(photos).toEqual([
+    { id: photoIds.session, sessionId: 'run' },
+    { id: photoIds.place, placeId: place.id },
+  ]);
+});
+
+it('gives the server’s times in milliseconds, like all others', async () => {
+  const { server } = await aMember();
+
+  const { profile } = await server.call('exportData', {});
+
+  expect(profile.syncedAt).toEqual(expect.any(Number));
+});
+
+it('holds nothing of another member, whatever it is asked', async () => {
+  const other = await aMember();
+  await publishAs(other);
+  const { server } = await aMember();
+
+  const data = await server.call('exportData', {
+    uid: other.uid,
+    padding: 'a'.repeat(1_000_000),
+  });
+
+  expect(JSON.stringify(data)).not.toContain(other.uid);
+});
+
+it('refuses a visitor', async () => {
+  await expect(
+    visitorsPhone().server.call('exportData', {}),
+  ).rejects.toMatchObject({ code: 'functions/unauthenticated' });
+});

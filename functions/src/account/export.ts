@@ -1,0 +1,75 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+import { auth, db } from '../firebase';
+import { placesOf } from '../places/authors';
+import { readAll } from '../records';
+
+const FORMAT_VERSION = 1;
+
+/** A callable's reply is capped at 32 MB. */
+const MAX_EXPORT_MB = 30;
+
+interface Held {
+  id: string;
+  photoIds?: string[];
+}
+
+/** All that the server holds about a member. docs/privacy.md gives the format. */
+export async function collectExport(uid: string): Promise<object> {
+  const [user, profile, records, places, reports] = await Promise.all([
+    auth.getUser(uid),
+    db.collection('users').doc(uid).get(),
+    readEveryCollection(uid),
+    readAll<Held>(placesOf(uid)),
+    readAll(db.collection('reports').where('reporterId', '==', uid)),
+  ]);
+
+  return asPlainJson({
+    format: 'ridgeward-export',
+    version: FORMAT_VERSION,
+    exportedAt: Date.now(),
+    account: {
+      id: uid,
+      email: user.email,
+      isModerator: user.customClaims?.moderator === true,
+      createdAt: Date.parse(user.metadata.creationTime),
+      lastSignInAt: Date.parse(user.metadata.lastSignInTime),
+    },
+    profile: profile.data(),
+    ...records,
+    places,
+    reports,
+    photos: [
+      ...photosOf(records.sessions ?? [], 'sessionId'),
+      ...photosOf(places, 'placeId'),
+    ],
+  });
+}
+
+/** Firestore lists the collections, so one that is added later can't be missed. */
+async function readEveryCollection(
+  uid: string,
+): Promise<Record<string, Held[]>> {
+  const collections = await db.collection('users').doc(uid).listCollections();
+  const entries = collections.map(async one => [one.id, await readAll(one)]);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+function photosOf(parents: Held[], parentField: string): object[] {
+  return parents.flatMap(({ id: parentId, photoIds = [] }) =>
+    photoIds.map(id => ({ id, [parentField]: parentId })),
+  );
+}
+
+function asPlainJson(data: object): object {
+  const json = JSON.stringify(data, (_key, value) =>
+    value instanceof Timestamp ? value.toMillis() : value,
+  );
+  if (Buffer.byteLength(json) > MAX_EXPORT_MB * 1e6) {
+    throw new HttpsError(
+      'out-of-range',
+      `Your data is over the ${MAX_EXPORT_MB} MB that one export can hold. Ask Ridgeward’s support for a copy.`,
+    );
+  }
+  return JSON.parse(json);
+}
