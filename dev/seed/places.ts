@@ -1,8 +1,10 @@
 import '../emulators/environment';
+import { readFile } from 'node:fs/promises';
 import { placeDetailsSchema } from '../../domain/places/details';
 import { newPlace } from '../../domain/places/editing';
 import type { Position } from '../../domain/places/place';
 import { db } from '../../functions/src/firebase';
+import { addPlacePhoto } from '../../functions/src/photos/placePhotos';
 import { changePlace, findPlace } from '../../functions/src/places/store';
 import demoPlaces from './demoPlaces.json';
 
@@ -41,6 +43,12 @@ async function addDemoPlace(
     ...newPlace(details, Date.now()),
     ...DEMO_AUTHOR,
   }));
+  for (const photo of photos) {
+    await addPlacePhoto(
+      { id: `${id}-${photo}`, placeId: id, authorId: DEMO_AUTHOR.authorId },
+      await readFile(`dev/seed/photos/${photo}.jpg`),
+    );
+  }
 }
 
 async function addDemoSaves(placeId: string, count: number): Promise<void> {
