@@ -71,6 +71,12 @@ export function formatWay(from: Position, to: Position, units: Units): string {
     : `${formatDistance(km, units)} ${compassPoint(bearingDeg(from, to)).letters}`;
 }
 
+/** "44.9500° N, 6.3500° E" */
+export function formatPosition({ lat, lng }: Position): string {
+  const northing = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
+  return `${northing}, ${Math.abs(lng).toFixed(4)}° ${lng < 0 ? 'W' : 'E'}`;
+}
+
 function withinOneTurn(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
@@ -105,6 +111,12 @@ export function overlaps(one: Bounds, other: Bounds): boolean {
 export function centreOf({ south, west, north, east }: Bounds): Position {
   const width = west <= east ? east - west : east - west + 360;
   return { lat: (south + north) / 2, lng: wrapLng(west + width / 2) };
+}
+
+export function diagonalKm({ south, west, north, east }: Bounds): number {
+  // By way of the centre, since the corners of a whole-world view meet.
+  const centre = centreOf({ south, west, north, east });
+  return 2 * distanceKm(centre, { lat: north, lng: east });
 }
 
 /** To the nearest edge, or 0 from inside. */

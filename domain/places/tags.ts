@@ -1,3 +1,4 @@
+import { sortBy } from '../lists';
 import type { Sport } from '../profile/profile';
 import { fold } from '../text/fold';
 import type { PlaceKind } from './place';
@@ -51,6 +52,17 @@ export function hasAnyTag(
   return tags.some(tag => keys.includes(tagKey(tag)));
 }
 
-export function tagKey(tag: string): string {
+/** Most used first, each in the first spelling that was met. */
+export function byPopularity(tags: readonly string[]): string[] {
+  const uses = new Map<string, { tag: string; count: number }>();
+  for (const tag of tags) {
+    const key = tagKey(tag);
+    const use = uses.get(key) ?? { tag, count: 0 };
+    uses.set(key, { ...use, count: use.count + 1 });
+  }
+  return sortBy([...uses.values()], use => -use.count).map(use => use.tag);
+}
+
+function tagKey(tag: string): string {
   return fold(tag).replace(/s$/, '');
 }

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import type { Place } from '../../../domain/places/place';
+import { colors, placeColors } from '../../theme';
+import { Photo } from '../Photos/Photo';
+
+interface Props {
+  place: Place;
+  style: StyleProp<ViewStyle>;
+}
+
+const SKYLINES = {
+  spot: 'M0 128 52 92l30 20 84-78 54 66 26-18 74 54v64H0z',
+  session: 'M0 112q50-44 104-14t104-18 112 26v94H0z',
+  bivouac: 'M0 104 58 58l62 62 44-26 48 34 56-40 52 36v76H0z',
+};
+
+/** A place's first photo or, without one, a ridge in the colour of its kind. */
+export function PlacePicture({ place, style }: Props): ReactNode {
+  const [photoId] = place.photoIds;
+  if (photoId) {
+    return <Photo id={photoId} size="thumb" style={style} />;
+  }
+  const backgroundColor = placeColors[place.kind];
+
+  return (
+    <View aria-hidden style={[styles.scene, { backgroundColor }, style]}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 320 200"
+        preserveAspectRatio="xMidYMid slice"
+      >
+        <Circle cx={232} cy={84} r={24} fill={colors.orangeOnNavy} />
+        <Path d={SKYLINES[place.kind]} fill={backgroundColor} />
+        <Path d={SKYLINES[place.kind]} fill={colors.navy} opacity={0.28} />
+        <Path
+          d="m0 158 66-34 52 26 66-30 62 36 74-24v68H0z"
+          fill={colors.navy}
+          opacity={0.4}
+        />
+        <Path
+          d="m0 172 90 12 70-24 80 22 80-14v32H0z"
+          fill={colors.navy}
+          opacity={0.6}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { overflow: 'hidden' },
+});

@@ -1,0 +1,86 @@
+import {
+  REGION_ZOOM,
+  VALLEY_ZOOM,
+  WHOLE_WORLD,
+  type Camera,
+} from '../../../domain/places/camera';
+import { diagonalKm, distanceKm } from '../../../domain/places/geometry';
+import { busiestRegion } from '../../../domain/places/nearest';
+import type { Position } from '../../../domain/places/place';
+import { readJson, writeJson } from '../../sync/storedJson';
+import type { MapStores } from './mapStores';
+
+const LAST_VIEWED_KEY = 'lastViewedPlace';
+const PATIENCE_MS = 2000;
+/** Of the view's diagonal. A smaller shift is the map settling, not the user. */
+const LEAST_MOVE = 0.02;
+
+export function noteViewed(
+  { storage }: MapStores,
+  { lat, lng }: Position,
+): void {
+  writeJson(storage, LAST_VIEWED_KEY, { lat, lng });
+}
+
+/**
+ * Opens on the user, else on the last place viewed, else where the places are.
+ * A better answer that comes late still moves the map, unless the user has.
+ */
+export async function openMap(stores: MapStores): Promise<void> {
+  const { state, locator } = stores;
+  let offered: Camera | undefined;
+
+  function offer(camera: Camera): void {
+    if (state.getState().camera === offered && !wasMoved(stores)) {
+      offered = camera;
+      state.setState({ camera });
+    }
+  }
+
+  const onUser = locator.refresh().then(fix => {
+    if (fix) {
+      offer({ centre: fix, zoom: VALLEY_ZOOM });
+    }
+  });
+  await patiently(onUser);
+  if (state.getState().camera) {
+    return;
+  }
+
+  const onPlaces = cameraOnPlaces(stores).then(camera => {
+    if (camera && !locator.state.getState().fix) {
+      offer(camera);
+    }
+  });
+  await patiently(onPlaces);
+  if (!offered) {
+    offer(WHOLE_WORLD);
+  }
+}
+
+async function cameraOnPlaces(stores: MapStores): Promise<Camera | undefined> {
+  const viewed = readJson<Position>(stores.storage, LAST_VIEWED_KEY);
+  if (viewed) {
+    return { centre: viewed, zoom: VALLEY_ZOOM };
+  }
+  const centre = await busiestRegion(stores.cells.readChildren).catch(
+    () => stores.cache.state.getState().places[0],
+  );
+  return centre && { centre, zoom: REGION_ZOOM };
+}
+
+function wasMoved({ state }: MapStores): boolean {
+  const { camera, viewport } = state.getState();
+  if (!camera || !viewport) {
+    return false;
+  }
+  const shiftKm = distanceKm(camera.centre, viewport.centre);
+  return shiftKm > LEAST_MOVE * diagonalKm(viewport.bounds);
+}
+
+function patiently(work: Promise<void>): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(resolve, PATIENCE_MS);
+    work.then(resolve).finally(() => clearTimeout(timer));
+  });
+}
