@@ -40,12 +40,13 @@ export function areaTerm(geohash: string): string {
   return `@${geohash.slice(0, AREA_PRECISION)}`;
 }
 
-/** The whole name counts as a word too, so that "laigle" finds "L’Aigle". */
+/** Also as people run them together: "laigle", "montblanc", "lakeridge". */
 export function searchableWords({
   name,
   tags,
 }: Pick<Place, 'name' | 'tags'>): string[] {
-  return [fold(name), ...[name, ...tags].flatMap(foldedWords)];
+  const runTogether = [name, ...name.split(' ')].map(fold);
+  return [...runTogether, ...[name, ...tags].flatMap(foldedWords)];
 }
 
 function beginningsOf(word: string): string[] {

@@ -2,10 +2,9 @@ import type { PhotoServices } from '../../../src/services/photos';
 import { memoryStore, storesByName } from '../storage';
 import { folderIn } from './folder';
 import { stillViewfinder } from './stillViewfinder';
+import { TINY_PHOTO } from './tinyPhoto';
 
-/** An orange square, 8 pixels wide. */
-export const TINY_PHOTO =
-  'data:image/jpeg;base64,/9j/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABQb/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCgAnTz/9k=';
+export { TINY_PHOTO };
 
 export interface PhotoStandIns extends PhotoServices {
   denyCamera(): void;

@@ -1,1 +1,34 @@
-export {};
+import { onCall } from 'firebase-functions/v2/https';
+import { object, string } from 'yup';
+import { findLocations } from '../../../domain/geo/findLocations';
+import { MAX_QUERY_LENGTH, type Elevation } from '../../../domain/geo/location';
+import type { LocationIndex } from '../../../domain/geo/locationIndex';
+import { placeDetailsSchema } from '../../../domain/places/details';
+import { readInput } from '../requests';
+import { elevationAt } from './elevation';
+import { readLocationIndex } from './indexFile';
+
+// Both answer from public data and read nothing else, so anyone may call them.
+
+const positionSchema = placeDetailsSchema.pick(['lat', 'lng']);
+const searchSchema = object({
+  query: string()
+    .strict()
+    .defined('Say what to search for.')
+    .max(MAX_QUERY_LENGTH, `Keep a search to ${MAX_QUERY_LENGTH} characters.`),
+  near: positionSchema.nullable().default(null),
+});
+
+/** Read at the first search, so that no other function pays for it. */
+let index: LocationIndex | undefined;
+
+export const searchLocations = onCall({ memory: '512MiB' }, request => {
+  const { query, near } = readInput(request, searchSchema);
+  index ??= readLocationIndex();
+  return { locations: findLocations(index, query, near ?? undefined) };
+});
+
+export const lookUpElevation = onCall(async (request): Promise<Elevation> => {
+  const position = readInput(request, positionSchema);
+  return { elevationM: await elevationAt(position), isEstimate: true };
+});

@@ -1,0 +1,80 @@
+import { placeTerms, queryTerms } from './placeTerms';
+import { rankPlaces } from './rankPlaces';
+
+function aPlace(name, fields = {}) {
+  return {
+    name,
+    tags: [],
+    saves: 0,
+    lat: 45,
+    lng: 6,
+    geohash: 'u0h',
+    ...fields,
+  };
+}
+
+function namesFound(places, text, near?) {
+  return rankPlaces(places, text, near).map(({ name }) => name);
+}
+
+describe.each([
+  'refuge',
+  'AIG',
+  'l’aigle',
+  'laigle',
+  'aigle ref',
+  'crete',
+  'granite aigle',
+  'tents',
+  'refugedelaiglecretesud',
+])('"%s"', text => {
+  const place = aPlace("Refuge de l'Aigle, crête sud", {
+    tags: ['granite', 'room for tents'],
+  });
+
+  it('finds the place on the phone', () => {
+    expect(rankPlaces([place], text)).toEqual([place]);
+  });
+
+  it('asks the server only for terms that the place has', () => {
+    expect(Object.keys(placeTerms(place))).toEqual(
+      expect.arrayContaining(queryTerms(text)),
+    );
+  });
+});
+
+it.each(['lake hut', 'idge', '', '…'])(
+  'does not find Lake Ridge by "%s"',
+  text => {
+    expect(namesFound([aPlace('Lake Ridge')], text)).toEqual([]);
+  },
+);
+
+it('ranks a whole name, then a word of a name, then a tag', () => {
+  const places = [
+    aPlace('North wall', { tags: ['granite'], saves: 9 }),
+    aPlace('Granite slab', { saves: 5 }),
+    aPlace('Granite'),
+  ];
+
+  expect(namesFound(places, 'granite')).toEqual([
+    'Granite',
+    'Granite slab',
+    'North wall',
+  ]);
+});
+
+describe('among like matches', () => {
+  const places = [aPlace('Low hut'), aPlace('High hut', { lat: 46, saves: 3 })];
+
+  it('puts the nearest first', () => {
+    expect(namesFound(places, 'hut', { lat: 45, lng: 6 })).toEqual([
+      'Low hut',
+      'High hut',
+    ]);
+  });
+
+  it('puts the most saved first when there is no position', () => {
+    expect(namesFound(places, 'hut')).toEqual(['High hut', 'Low hut']);
+  });
+});
