@@ -19,7 +19,7 @@ export function placeTerms({
   geohash,
 }: Pick<Place, 'name' | 'tags' | 'geohash'>): PlaceTerms {
   const terms = [
-    ...searchableWords({ name, tags }).flatMap(beginningsOf),
+    ...[name, ...tags].flatMap(searchableWords).flatMap(beginningsOf),
     wholeNameTerm(name),
     areaTerm(geohash),
   ];
@@ -41,12 +41,8 @@ export function areaTerm(geohash: string): string {
 }
 
 /** Also as people run them together: "laigle", "montblanc", "lakeridge". */
-export function searchableWords({
-  name,
-  tags,
-}: Pick<Place, 'name' | 'tags'>): string[] {
-  const runTogether = [name, ...name.split(' ')].map(fold);
-  return [...runTogether, ...[name, ...tags].flatMap(foldedWords)];
+export function searchableWords(text: string): string[] {
+  return [...foldedWords(text), ...text.split(' ').map(fold), fold(text)];
 }
 
 function beginningsOf(word: string): string[] {

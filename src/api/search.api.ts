@@ -13,13 +13,14 @@ import {
   queryTerms,
   wholeNameTerm,
 } from '../../domain/search/placeTerms';
+import { toPlace } from './map.api';
 import type { Server } from './server';
 
 export const PLACES_PER_QUERY = 20;
 
 /**
- * Visible places that match the text, unranked and perhaps repeated. Where there
- * are too many to read, it makes sure of the whole name and of those nearby.
+ * Visible places that match the text, unranked. Where there are too many to
+ * read, it makes sure of those with that whole name and of those nearby.
  */
 export async function searchPlaces(
   server: Server,
@@ -37,7 +38,8 @@ export async function searchPlaces(
     placesWith(server, [wholeNameTerm(text)]),
     area ? placesWith(server, [...terms, area]) : [],
   ]);
-  return [...anywhere, ...likeliest.flat()];
+  const all = [...anywhere, ...likeliest.flat()];
+  return [...new Map(all.map(place => [place.id, place])).values()];
 }
 
 async function placesWith(server: Server, terms: string[]): Promise<Place[]> {
@@ -48,5 +50,5 @@ async function placesWith(server: Server, terms: string[]): Promise<Place[]> {
     limit(PLACES_PER_QUERY),
   );
   const { docs } = await server.request(() => getDocs(matching));
-  return docs.map(doc => ({ ...doc.data(), id: doc.id }) as Place); // UNBUILT
+  return docs.map(toPlace);
 }

@@ -1,10 +1,13 @@
 import type { Place, Position } from '../../domain/places/place';
 import { rankPlaces } from '../../domain/search/rankPlaces';
 import { searchPlaces } from '../api/search.api';
+import { useCachedPlaces } from './usePlaceCache';
 import { useServerSearch, type Search } from './useServerSearch';
 
 /** Until the server answers, and if it never does, the cached places serve. */
 export function usePlaceSearch(text: string, near?: Position): Search<Place> {
   const search = useServerSearch('placeSearch', searchPlaces, text, near);
-  return { ...search, found: rankPlaces(search.found, text, near) }; // UNBUILT
+  const cached = useCachedPlaces().filter(place => place.state === 'visible');
+  const places = search.isAnswered ? search.found : cached;
+  return { ...search, found: rankPlaces(places, text, near) };
 }

@@ -37,7 +37,8 @@ export function useServerSearch<Result>(
     found: data ?? [],
     isAnswered: isSuccess,
     isLoading,
-    error,
+    // Being offline is no failure: the banner says what it means.
+    error: isOnline ? error : null,
     retry: refetch,
   };
 }

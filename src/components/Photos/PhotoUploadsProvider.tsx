@@ -3,6 +3,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useOnForeground } from '../../hooks/useOnForeground';
 import { usePhotoCache } from '../../hooks/usePhotoCache';
 import { PhotoQueueContext } from '../../hooks/usePhotoQueue';
+import { usePlaceCache } from '../../hooks/usePlaceCache';
 import { createPhotoQueue } from '../../stores/photoQueue';
 
 /** Works through the member's photo queue for as long as they are signed in. */
@@ -13,9 +14,10 @@ export function PhotoUploadsProvider({
 }): ReactNode {
   const account = useAccount();
   const cache = usePhotoCache();
+  const { noteChanged } = usePlaceCache();
   const queue = useMemo(
-    () => createPhotoQueue(account, cache, async () => {}), // UNBUILT
-    [account, cache],
+    () => createPhotoQueue(account, cache, noteChanged),
+    [account, cache, noteChanged],
   );
   useEffect(() => queue.watch(), [queue]);
   useOnForeground(queue.flush);

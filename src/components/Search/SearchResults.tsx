@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, type ReactNode } from 'react';
+import { VALLEY_ZOOM } from '../../../domain/places/camera';
+import type { Position } from '../../../domain/places/place';
+import { useLocationSearch } from '../../hooks/useLocationSearch';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useIsOnline } from '../../hooks/useRuntime';
+import { useSessionSearch } from '../../hooks/useSessions';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
+import { SessionRow } from '../Logbook/SessionRow';
+import { PlaceRow } from '../Map/PlaceRow';
+import { EmptyState } from '../ui';
+import { LocationRow } from './LocationRow';
+import { ResultGroup } from './ResultGroup';
+
+interface Props {
+  text: string;
+  near?: Position;
+  onOpenResult: () => void;
+  onStartOver: () => void;
+}
+
+export function SearchResults({
+  text,
+  near,
+  onOpenResult,
+  onStartOver,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const showOnMap = useShowOnMap();
+  const isOnline = useIsOnline();
+  const places = usePlaceSearch(text, near);
+  const locations = useLocationSearch(text, near);
+  const sessions = useSessionSearch(text);
+
+  // A place or a session opens on top of this screen.
+  useEffect(
+    () => navigation.addListener('blur', onOpenResult),
+    [navigation, onOpenResult],
+  );
+
+  const isNothingFound =
+    sessions.length === 0 &&
+    [places, locations].every(
+      ({ found, isLoading, error }) =>
+        found.length === 0 && !isLoading && !error,
+    );
+  if (isNothingFound) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={`Nothing found for “${text.trim()}”`}
+        hint={
+          isOnline
+            ? 'Check the spelling, or try the start of a word, a tag or a town nearby.'
+            : 'Towns and other places can be searched once you’re back online.'
+        }
+        action={{ label: 'New search', onPress: onStartOver }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ResultGroup
+        title="Places"
+        {...places}
+        renderRow={place => (
+          <PlaceRow
+            key={place.id}
+            place={place}
+            from={near}
+            onPress={() =>
+              navigation.navigate('PlaceDetail', { placeId: place.id })
+            }
+          />
+        )}
+      />
+      <ResultGroup
+        title="Locations"
+        {...locations}
+        renderRow={(location, rank) => (
+          <LocationRow
+            key={rank}
+            location={location}
+            from={near}
+            onPress={() => {
+              onOpenResult();
+              showOnMap(location, VALLEY_ZOOM);
+            }}
+          />
+        )}
+      />
+      <ResultGroup
+        title="Sessions"
+        found={sessions}
+        renderRow={session => <SessionRow key={session.id} session={session} />}
+      />
+    </>
+  );
+}

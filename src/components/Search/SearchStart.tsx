@@ -1,0 +1,43 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useOptionalAccount } from '../../hooks/useAccount';
+import { useRecentSearches } from '../../hooks/useRecentSearches';
+import { Button, EmptyState, Row, RowGroup } from '../ui';
+
+/** What shows before anything is typed. */
+export function SearchStart({
+  onPick,
+}: {
+  onPick: (text: string) => void;
+}): ReactNode {
+  const { texts, clear } = useRecentSearches();
+  const account = useOptionalAccount();
+
+  if (texts.length === 0) {
+    return (
+      <EmptyState
+        icon={Search}
+        title="Where to?"
+        hint={
+          account
+            ? 'Find a place by its name or a tag, a town, or one of your sessions.'
+            : 'Find a place by its name or a tag, or a town.'
+        }
+      />
+    );
+  }
+  return (
+    <RowGroup title="Recent searches">
+      {texts.map(text => (
+        <Row
+          key={text}
+          icon={Clock}
+          title={text}
+          onPress={() => onPick(text)}
+        />
+      ))}
+      <Button label="Clear recent searches" variant="quiet" onPress={clear} />
+    </RowGroup>
+  );
+}

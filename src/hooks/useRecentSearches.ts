@@ -1,0 +1,29 @@
+import { fold } from '../../domain/text/fold';
+import { useOptionalAccount } from './useAccount';
+import { useRuntime } from './useRuntime';
+import { useStoredValue } from './useStoredValue';
+
+const KEY = 'search/recent';
+const MAX_RECENT = 8;
+
+export interface RecentSearches {
+  /** The newest first. */
+  texts: string[];
+  remember(text: string): void;
+  clear(): void;
+}
+
+export function useRecentSearches(): RecentSearches {
+  const { phoneStorage } = useRuntime();
+  const storage = useOptionalAccount()?.storage ?? phoneStorage;
+  const [texts = [], setTexts] = useStoredValue<string[]>(storage, KEY);
+
+  function remember(text: string): void {
+    if (fold(text) !== '') {
+      const others = texts.filter(other => fold(other) !== fold(text));
+      setTexts([text.trim(), ...others].slice(0, MAX_RECENT));
+    }
+  }
+
+  return { texts, remember, clear: () => setTexts(undefined) };
+}
