@@ -1,4 +1,3 @@
-import { doc, getDoc } from 'firebase/firestore/lite';
 import { deleteSession } from '../../src/stores/sessions';
 import { aSession } from '../support/logbook';
 import {
@@ -6,6 +5,7 @@ import {
   memberWith,
   recordsOn,
   save,
+  storedRecords,
   syncInTurn,
   twoPhones,
 } from '../support/twoPhones';
@@ -102,11 +102,10 @@ it('leaves nothing of a deleted session on the server but a marker', async () =>
 
   await syncInTurn(one);
 
-  const marker = await getDoc(
-    doc(one.server.db, 'users', one.account.uid, 'sessions', session.id),
-  );
-  expect(Object.keys(marker.data()).sort()).toEqual([
+  const [marker] = await storedRecords(one.account, 'sessions');
+  expect(Object.keys(marker).sort()).toEqual([
     'deleted',
+    'id',
     'syncedAt',
     'updatedAt',
   ]);

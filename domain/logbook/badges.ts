@@ -1,4 +1,4 @@
-import { dayOf, type Instant } from '../calendar/days';
+import type { Instant } from '../calendar/days';
 import { hasLevelledUp, type Assessment } from '../coach/assessment';
 import type { Cycle } from '../coach/cycle';
 import { maxBy, sortBy } from '../lists';
@@ -68,11 +68,7 @@ function reachesWeekGain(
   if (!first || !last) {
     return false;
   }
-  const around = sessionsInWeeks(
-    sessions,
-    dayOf(first.startedAt),
-    dayOf(last.startedAt),
-  );
+  const around = sessionsInWeeks(sessions, first.startedAt, last.startedAt);
   return totalsByWeek(around).some(week => week.elevationM >= WEEK_GAIN_GOAL_M);
 }
 

@@ -1,5 +1,4 @@
 import type { Instant } from '../calendar/days';
-import { sortBy } from '../lists';
 import type { Measure } from '../units/measure';
 
 export const SESSION_TYPES = [
@@ -60,5 +59,5 @@ export function sessionTitle(session: Session): string {
 export function newestFirst<Item extends Session>(
   sessions: readonly Item[],
 ): Item[] {
-  return sortBy(sessions, session => -session.startedAt);
+  return [...sessions].sort((one, other) => other.startedAt - one.startedAt);
 }

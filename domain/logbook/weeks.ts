@@ -1,3 +1,4 @@
+import { endOfISOWeek } from 'date-fns/endOfISOWeek';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import {
   addDays,
@@ -6,6 +7,7 @@ import {
   mondayOf,
   startOfDay,
   type Day,
+  type Instant,
 } from '../calendar/days';
 import { newestFirst, type Session } from './session';
 
@@ -17,7 +19,8 @@ export interface WeekTotals {
 }
 
 export function weekOf(sessions: readonly Session[], day: Day): WeekTotals {
-  const [week] = totalsByWeek(sessionsInWeeks(sessions, day, day));
+  const midnight = startOfDay(day);
+  const [week] = totalsByWeek(sessionsInWeeks(sessions, midnight, midnight));
   return week ?? { monday: mondayOf(day), minutes: 0, elevationM: 0 };
 }
 
@@ -44,21 +47,26 @@ export function weeksEndingWith(
   lastDay: Day,
   count: number,
 ): WeekTotals[] {
-  return Array.from({ length: count }, (_, index) => {
-    const weeksBack = count - 1 - index;
-    return weekOf(sessions, addDays(lastDay, -weeksBack * DAYS_IN_WEEK));
-  });
+  const firstDay = addDays(lastDay, (1 - count) * DAYS_IN_WEEK);
+  const inRange = sessionsInWeeks(
+    sessions,
+    startOfDay(firstDay),
+    startOfDay(lastDay),
+  );
+  return Array.from({ length: count }, (_, index) =>
+    weekOf(inRange, addDays(firstDay, index * DAYS_IN_WEEK)),
+  );
 }
 
-/** The sessions from the week of one day through the week of another. */
+/** The sessions from the week of one moment through the week of another. */
 export function sessionsInWeeks(
   sessions: readonly Session[],
-  firstDay: Day,
-  lastDay: Day,
+  first: Instant,
+  last: Instant,
 ): Session[] {
-  const from = startOfDay(mondayOf(firstDay));
-  const until = startOfDay(addDays(mondayOf(lastDay), DAYS_IN_WEEK));
+  const from = startOfISOWeek(first).getTime();
+  const until = endOfISOWeek(last).getTime();
   return sessions.filter(
-    ({ startedAt }) => startedAt >= from && startedAt < until,
+    ({ startedAt }) => startedAt >= from && startedAt <= until,
   );
 }

@@ -23,7 +23,7 @@ export function awardBadge(
 export function awardBadgesAsEarned(account: Account): void {
   const { records, sync, closed } = account;
 
-  function check(newSessions: readonly Session[]): void {
+  function check(newSessions: readonly Session[] = []): void {
     // Before its first pull, a phone can't tell which badges the member has.
     if (sync.status.getState().hasPulled && !closed.aborted) {
       for (const key of dueBadges(records.lists.getState(), newSessions)) {
@@ -32,7 +32,7 @@ export function awardBadgesAsEarned(account: Account): void {
     }
   }
 
-  check(records.lists.getState().sessions);
+  check();
   records.onWritten(written => check(written.sessions));
   sync.status.subscribe((_status, before) => {
     if (!before.hasPulled) {

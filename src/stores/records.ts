@@ -27,7 +27,7 @@ export interface RecordStore {
   saveYielding: RecordStore['save'];
   remove(collection: Collection, id: string): void;
   /** Gives only the records that were just written, here or by sync. */
-  onWritten(listener: (written: RecordLists) => void): Unsubscribe;
+  onWritten(listener: (written: Partial<RecordLists>) => void): Unsubscribe;
 }
 
 export const NO_RECORDS: RecordLists = {
@@ -45,8 +45,12 @@ export function createRecordStore(
   ledger: Ledger,
   now: () => Instant,
 ): RecordStore {
-  const lists = createStore(() => withEntries(NO_RECORDS, ledger.all()));
-  ledger.onPut(entries => lists.setState(held => withEntries(held, entries)));
+  const held: RecordsById = new Map();
+  const lists = createStore(() => ({
+    ...NO_RECORDS,
+    ...applyEntries(ledger.all(), held),
+  }));
+  ledger.onPut(entries => lists.setState(applyEntries(entries, held)));
 
   function revise(
     collection: Collection,
@@ -74,7 +78,7 @@ export function createRecordStore(
       ),
     remove: (collection, id) => ledger.put([revise(collection, id, null)]),
     onWritten: listener =>
-      ledger.onPut(entries => listener(withEntries(NO_RECORDS, entries))),
+      ledger.onPut(entries => listener(applyEntries(entries, new Map()))),
   };
 }
 
@@ -86,21 +90,35 @@ function fieldsOf(record: object): object {
   );
 }
 
-/** Collections that the entries don't touch keep their list, so they don't render. */
-function withEntries(lists: RecordLists, entries: Entry[]): RecordLists {
-  let updated = lists;
-  for (const collection of new Set(entries.map(entry => entry.collection))) {
-    const changed = entries.filter(entry => entry.collection === collection);
-    const changedIds = new Set(changed.map(entry => entry.id));
-    const held: readonly { id: string }[] = lists[collection];
-    const kept = held.filter(record => !changedIds.has(record.id));
-    const added = changed.filter(entry => entry.fields !== null).map(toSaved);
-    updated = { ...updated, [collection]: kept.concat(added) };
-  }
-  return updated;
-}
+type RecordsById = Map<Collection, Map<string, Saved<{ id: string }>>>;
 
-function toSaved(entry: Entry): Saved<{ id: string }> {
-  const { id, updatedAt, syncState, refusal } = entry;
-  return { id, updatedAt, syncState, refusal, ...entry.fields };
+/** Gives new lists only for the collections that changed, so the others don't render. */
+function applyEntries(
+  entries: Entry[],
+  held: RecordsById,
+): Partial<RecordLists> {
+  const changed: RecordsById = new Map();
+  for (const {
+    collection,
+    id,
+    updatedAt,
+    syncState,
+    refusal,
+    fields,
+  } of entries) {
+    const records = held.get(collection) ?? new Map();
+    if (fields) {
+      records.set(id, { id, updatedAt, syncState, refusal, ...fields });
+    } else {
+      records.delete(id);
+    }
+    held.set(collection, records);
+    changed.set(collection, records);
+  }
+  return Object.fromEntries(
+    [...changed].map(([collection, records]) => [
+      collection,
+      [...records.values()],
+    ]),
+  );
 }

@@ -45,7 +45,9 @@ export async function pull(link: Link): Promise<void> {
   const news = [...changed, ...repairs]
     .filter(theirs => theirs !== undefined)
     .filter(theirs => isNews(theirs, ledger));
-  ledger.put(news.map(asSynced));
+  if (news.length > 0) {
+    ledger.put(news.map(asSynced));
+  }
   // Written last: after a kill in between, the same records are fetched again.
   writeJson(
     storage,

@@ -43,29 +43,33 @@ export function startSync(link: Link): Sync {
     } catch (error) {
       if (!link.closed.aborted) {
         status.setState({ failure: describeError(error) });
-        retry = setTimeout(run, RETRY_AFTER_MS);
+        retry = setTimeout(queueRound, RETRY_AFTER_MS);
       }
     }
   }
 
   // Rounds never overlap, and callers who arrive during one share the next.
-  async function run(): Promise<{ unsent: number }> {
+  function queueRound(): void {
     if (!isRoundWaiting) {
       isRoundWaiting = true;
       latestRound = latestRound.then(round);
     }
+  }
+
+  async function run(): Promise<{ unsent: number }> {
+    queueRound();
     await latestRound;
     return { unsent: link.ledger.unsent().length };
   }
 
   const stopWatchingWrites = link.ledger.onPut(entries => {
     if (entries.some(entry => entry.syncState === 'local' && !entry.refusal)) {
-      run();
+      queueRound();
     }
   });
   const stopWatchingServer = link.server.status.subscribe(({ isOnline }) => {
     if (isOnline) {
-      run();
+      queueRound();
     }
   });
   link.closed.addEventListener('abort', () => {
@@ -74,6 +78,6 @@ export function startSync(link: Link): Sync {
     stopWatchingServer();
   });
 
-  run();
+  queueRound();
   return { status, run };
 }
