@@ -96,10 +96,7 @@ export const placeDetailsSchema: ObjectSchema<PlaceDetails> = object({
 
 function degreesSchema(name: string, limit: number): NumberSchema<number> {
   const range = `The ${name} must be from −${limit} to ${limit}.`;
-  return number()
-    .required('Place the pin where it belongs.')
-    .min(-limit, range)
-    .max(limit, range);
+  return number().required(range).min(-limit, range).max(limit, range);
 }
 
 function onOneLine(text: string): string {

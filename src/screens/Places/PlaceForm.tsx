@@ -1,5 +1,74 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
+import { PlaceEditor } from '../../components/Places/PlaceEditor';
+import { RowsSkeleton } from '../../components/skeletons/RowsSkeleton';
+import {
+  EmptyState,
+  ErrorState,
+  OfflineBanner,
+  Screen,
+  ScrollBody,
+  TopBar,
+} from '../../components/ui';
+import { usePlace } from '../../hooks/usePlace';
+import type { ScreenProps } from '../../routes';
 
-export function PlaceForm(): ReactNode {
-  return null; // UNBUILT
+export function PlaceForm({
+  navigation,
+  route,
+}: ScreenProps<'PlaceForm'>): ReactNode {
+  const { placeId, near } = route.params ?? {};
+
+  return (
+    <Screen>
+      <TopBar title={placeId ? 'Edit place' : 'Add place'} exit="close" />
+      <OfflineBanner meaning="Publishing needs a connection, to check for duplicates." />
+      {placeId ? (
+        <ExistingPlace placeId={placeId} onDone={() => navigation.goBack()} />
+      ) : (
+        <PlaceEditor
+          near={near}
+          onSaved={id => navigation.replace('PlaceDetail', { placeId: id })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ExistingPlace({
+  placeId,
+  onDone,
+}: {
+  placeId: string;
+  onDone: () => void;
+}): ReactNode {
+  const { place, isGone, error, refetch } = usePlace(placeId);
+
+  if (place) {
+    return <PlaceEditor place={place} onSaved={onDone} />;
+  }
+  if (isGone) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title="This place has been deleted"
+        hint="There is nothing left to edit."
+        action={{ label: 'Go back', onPress: onDone }}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState
+        title="This place didn’t load"
+        error={error}
+        onRetry={refetch}
+      />
+    );
+  }
+  return (
+    <ScrollBody>
+      <RowsSkeleton />
+    </ScrollBody>
+  );
 }

@@ -1,0 +1,52 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import type { Place } from '../../../domain/places/place';
+import { useOptionalAccount } from '../../hooks/useAccount';
+import { useIsModerator } from '../../hooks/useIsModerator';
+import { IconButton, Sheet } from '../ui';
+import { PlaceMenuRows } from './PlaceMenuRows';
+import { ReportForm } from './ReportForm';
+
+/** What a member can do with a place. Visitors get no menu. */
+export function PlaceMenu({ place }: { place: Place }): ReactNode {
+  const account = useOptionalAccount();
+  // Asked before the sheet opens, so that no row appears under a thumb.
+  const isModerator = useIsModerator();
+  const [content, setContent] = useState<'menu' | 'report'>();
+
+  function close(): void {
+    setContent(undefined);
+  }
+
+  if (!account) {
+    return null;
+  }
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label="More actions"
+        variant="floating"
+        onPress={() => setContent('menu')}
+      />
+      {content && (
+        <Sheet
+          title={content === 'menu' ? place.name : 'Report this place'}
+          onClose={close}
+        >
+          {content === 'menu' ? (
+            <PlaceMenuRows
+              place={place}
+              isAuthor={place.authorId === account.uid}
+              isModerator={isModerator}
+              onReport={() => setContent('report')}
+              onClose={close}
+            />
+          ) : (
+            <ReportForm placeId={place.id} onSent={close} />
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

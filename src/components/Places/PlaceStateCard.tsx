@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { mainHider } from '../../../domain/places/moderation';
+import type { Place } from '../../../domain/places/place';
+import { space } from '../../theme';
+import { PlaceRow } from '../Map/PlaceRow';
+import { Card, Pill } from '../ui';
+import { HIDDEN_STATES } from './hiddenStates';
+
+interface Props {
+  place: Place;
+  /** More pills, after that of the state. */
+  pills?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A place, and whether it is on the map. */
+export function PlaceStateCard({ place, pills, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const hider = mainHider(place);
+  const hidden = hider && HIDDEN_STATES[hider];
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <PlaceRow
+          place={place}
+          onPress={() =>
+            navigation.navigate('PlaceDetail', { placeId: place.id })
+          }
+        />
+        <View style={styles.pills}>
+          {hidden ? (
+            <Pill icon={EyeOff} tone={hidden.tone} label={hidden.title} />
+          ) : (
+            <Pill icon={Eye} tone="green" label="On the map" />
+          )}
+          {pills}
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, paddingTop: 0 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
