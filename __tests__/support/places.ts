@@ -65,6 +65,11 @@ export function expectPlaceToBecome({ id }, fields) {
   );
 }
 
+export function saveAs({ account }, { id }) {
+  account.records.save('saves', { id, placeId: id, savedAt: account.now() });
+  return account.sync.run();
+}
+
 export function reportAs({ server, uid }, place, reason = 'wrong') {
   return reportPlace(server, uid, place.id, reason);
 }
