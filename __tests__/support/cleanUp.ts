@@ -12,3 +12,9 @@ afterEach(async () => {
     await task();
   }
 });
+
+// Node parses a reply outside Jest's sandbox, and Firestore would refuse to
+// write back the lists in it, which are not instances of the sandbox's Array.
+Response.prototype.json = async function () {
+  return JSON.parse(await this.text());
+};

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { startOfDay, type Day, type Instant } from './days';
+import { daysBetween, startOfDay, type Day, type Instant } from './days';
 
 /** "Thu 7 Jan" */
 export function formatDay(day: Day): string {
@@ -51,4 +51,9 @@ export function formatWeekdays(weekdays: number[]): string {
   return WEEKDAY_NAMES.filter((_, index) => weekdays.includes(index + 1)).join(
     ', ',
   );
+}
+
+/** "Today", "Tomorrow", or "Thu 7 Jan" */
+export function formatRelativeDay(day: Day, today: Day): string {
+  return ['Today', 'Tomorrow'][daysBetween(today, day)] ?? formatDay(day);
 }

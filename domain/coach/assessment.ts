@@ -1,4 +1,5 @@
-import type { Instant } from '../calendar/days';
+import { dayOf, type Instant } from '../calendar/days';
+import { formatMonth } from '../calendar/format';
 import {
   AXES,
   levelOf,
@@ -29,20 +30,33 @@ export function assess(
   return { results, tested, ...scoreAssessment(results) };
 }
 
-export function isProvisional({ axisScores }: Scores): boolean {
-  return AXES.some(axis => axisScores[axis] === undefined);
-}
-
-export function hasLevelledUp(before: Scores, after: Scores): boolean {
-  return levelsGained(before, after) > 0;
+/** "Up from level 2 in November" */
+export function describeLevel(
+  assessment: Assessment,
+  previous?: Assessment,
+): string {
+  const testedCount = Object.keys(assessment.axisScores).length;
+  if (testedCount < AXES.length) {
+    return `Provisional, from ${testedCount} of the ${AXES.length} tests`;
+  }
+  const isComparable =
+    previous && scoreChanges(previous, assessment).length === AXES.length;
+  if (!isComparable) {
+    return 'From all five tests';
+  }
+  const month = formatMonth(dayOf(previous.takenAt));
+  if (assessment.level === previous.level) {
+    return `The same level as in ${month}`;
+  }
+  return `${assessment.level > previous.level ? 'Up' : 'Down'} from level ${previous.level} in ${month}`;
 }
 
 /** Judged on the axes that both have, so that taking a new test gains nothing. */
-export function levelsGained(before: Scores, after: Scores): number {
+export function hasLevelledUp(before: Scores, after: Scores): boolean {
   const shared = scoreChanges(before, after).map(({ axis }) => axis);
   const levelOnShared = ({ axisScores }: Scores): number =>
     levelOf(Object.fromEntries(shared.map(axis => [axis, axisScores[axis]])));
-  return levelOnShared(after) - levelOnShared(before);
+  return levelOnShared(after) > levelOnShared(before);
 }
 
 /** The points gained or lost on each axis that both have. */

@@ -25,7 +25,7 @@ export interface CycleChange {
   /** "Your last three workouts averaged effort 9.3." */
   reason: string;
   /** "Bar hang: from 4 × 22 s to 4 × 20 s." */
-  effect?: string;
+  effect: string;
 }
 
 export interface Cycle {

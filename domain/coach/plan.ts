@@ -1,7 +1,7 @@
 import { dayOf, type Day } from '../calendar/days';
 import { maxBy } from '../lists';
 import type { Athlete, Condition } from './athlete';
-import type { Cycle } from './cycle';
+import { isOpen, type Cycle } from './cycle';
 import type { Load } from './dose';
 import {
   calendarEasings,
@@ -83,8 +83,12 @@ export function ifPlayedNext(
     maxBy(done, ({ finishedAt = 0 }) => finishedAt)?.date ??
     plan.cycle.startDate;
 
-  return isComeback(lastTrainedOn, plan.today) &&
-    !workout.easings.includes('comeback')
+  const canBeEased =
+    workout.state === 'planned' &&
+    isOpen(plan.cycle) &&
+    !workout.easings.includes('comeback');
+
+  return canBeEased && isComeback(lastTrainedOn, plan.today)
     ? write(plan, workout, [...workout.easings, 'comeback'])
     : workout;
 }

@@ -14,6 +14,8 @@ export interface Stage {
   beatsPerMinute?: number;
 }
 
+export type Timing = 'stopwatch' | Stage[];
+
 export interface FitnessTest {
   name: string;
   steps: string[];
@@ -22,7 +24,7 @@ export interface FitnessTest {
   /** The exercise whose figure shows the position. */
   figure: ExerciseId;
   equipment?: Equipment;
-  timing?: 'stopwatch' | Stage[];
+  timing?: Timing;
 }
 
 export const TESTS: Record<TestKey, FitnessTest> = {

@@ -1,3 +1,17 @@
+import { useEffect } from 'react';
+import { useAccount } from './useAccount';
+import { useRuntime } from './useRuntime';
+
+/** A discovery session that was just played joins the account that signs in. */
 export function useKeepDiscoverySession(): void {
-  // UNBUILT
+  const { visit } = useRuntime();
+  const { records } = useAccount();
+
+  useEffect(() => {
+    const { discoverySession } = visit.getState();
+    if (discoverySession) {
+      records.save('sessions', discoverySession);
+      visit.setState({ discoverySession: undefined });
+    }
+  }, [visit, records]);
 }

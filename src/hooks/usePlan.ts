@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { Cycle } from '../../domain/coach/cycle';
 import { readPlan, type Plan } from '../../domain/coach/plan';
 import { selectCondition, selectOpenCycle } from '../stores/plan';
 import { useRecords } from './useAccount';
@@ -8,10 +7,13 @@ import { useToday } from './useToday';
 
 /** The open cycle as it stands today. A visitor has none. */
 export function usePlan(): Plan | undefined {
-  return usePlanOf(useRecords(selectOpenCycle));
+  return usePlanOf(useRecords(selectOpenCycle)?.id);
 }
 
-export function usePlanOf(cycle: Cycle | undefined): Plan | undefined {
+export function usePlanOf(cycleId: string | undefined): Plan | undefined {
+  const cycle = useRecords(lists =>
+    lists.cycles.find(({ id }) => id === cycleId),
+  );
   const today = useToday();
   const workouts = useRecords(lists => lists.workouts);
   const condition = useRecords(

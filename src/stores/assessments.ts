@@ -6,10 +6,14 @@ import { endCycle } from './cycles';
 import { currentPlan } from './plan';
 import { selectLatestAssessment } from './profile';
 
-/** Saves and scores the results, and gives the assessment's id. */
-export function saveAssessment(account: Account, entered: TestResults): string {
+/** Scores and saves the results. A reassessment that was due completes the cycle. */
+export function saveAssessment(
+  account: Account,
+  entered: TestResults,
+  id = account.newId(),
+): void {
   const previous = selectLatestAssessment(account.records.lists.getState());
-  const id = account.newId();
+
   account.records.save('assessments', {
     id,
     takenAt: account.now(),
@@ -20,5 +24,4 @@ export function saveAssessment(account: Account, entered: TestResults): string {
   if (plan && isReassessmentDue(plan)) {
     endCycle(account, 'completed');
   }
-  return id;
 }

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Session } from '../../domain/logbook/session';
 import { createServer, type Server } from '../api/server';
 import type { CoreServices, KeyValueStore } from '../services/core';
 import { createMembership, type Membership } from './membership';
@@ -8,6 +10,8 @@ export interface Runtime {
   membership: Membership;
   /** For what belongs to the phone and not to one account. */
   phoneStorage: KeyValueStore;
+  /** What a visitor did. It is never stored, so it goes when the app closes. */
+  visit: StoreApi<{ discoverySession?: Session }>;
   stop(): void;
 }
 
@@ -22,6 +26,7 @@ export function startRuntime(services: CoreServices): Runtime {
     server,
     membership,
     phoneStorage,
+    visit: createStore(() => ({})),
     stop() {
       stopMembership();
       stopServer();

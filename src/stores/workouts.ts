@@ -37,7 +37,11 @@ export function finishWorkout(
 
 export function skipWorkouts({ records }: Account, workouts: Workout[]): void {
   for (const workout of workouts) {
-    records.save('workouts', { ...toRecord(workout), state: 'skipped' });
+    // A skip never undoes a workout that another phone has finished.
+    records.saveYielding('workouts', {
+      ...toRecord(workout),
+      state: 'skipped',
+    });
   }
 }
 

@@ -11,6 +11,9 @@ import {
 } from './run';
 import { stepsOf } from './steps';
 
+/** What one of the player's buttons does to a run. */
+export type Control = (run: Run, now: Instant) => Run;
+
 export function pause(run: Run, now: Instant): Run {
   return { ...run, pausedAt: run.pausedAt ?? now };
 }

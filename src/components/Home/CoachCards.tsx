@@ -1,5 +1,16 @@
 import type { ReactNode } from 'react';
+import { usePlan } from '../../hooks/usePlan';
+import { MissedNotice } from '../Plan/MissedNotice';
+import { CycleProgress } from './CycleProgress';
+import { NextStepCard } from './NextStepCard';
 
 export function CoachCards(): ReactNode {
-  return null; // UNBUILT
+  const plan = usePlan();
+  return (
+    <>
+      {plan && <MissedNotice plan={plan} />}
+      <NextStepCard plan={plan} />
+      {plan && <CycleProgress plan={plan} />}
+    </>
+  );
 }

@@ -1,5 +1,108 @@
 import type { ReactNode } from 'react';
+import type { Instant } from '../../../domain/calendar/days';
+import type { TestResults } from '../../../domain/coach/scoring';
+import { BATTERIES, TESTS, type BatteryKey } from '../../../domain/coach/tests';
+import { BatteryChoice } from '../../components/Assessment/BatteryChoice';
+import { TestForm } from '../../components/Assessment/TestForm';
+import { MuteButton } from '../../components/Player/MuteButton';
+import { OnboardingProgress } from '../../components/Profile/OnboardingProgress';
+import {
+  Button,
+  Footer,
+  OfflineBanner,
+  Screen,
+  TopBar,
+} from '../../components/ui';
+import { useAccount } from '../../hooks/useAccount';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useIsOnboarding } from '../../hooks/useIsOnboarding';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import type { ScreenProps } from '../../routes';
+import { saveAssessment } from '../../stores/assessments';
+import { postponeFirstAssessment } from '../../stores/onboarding';
 
-export function Assessment(): ReactNode {
-  return null; // UNBUILT
+/** A half-finished assessment. It outlives the screen, and the app. */
+interface Draft {
+  id: string;
+  battery: BatteryKey;
+  step: number;
+  results: TestResults;
+  timerStartedAt?: Instant;
+}
+
+export function Assessment({
+  navigation,
+}: ScreenProps<'Assessment'>): ReactNode {
+  const account = useAccount();
+  const feedback = useFeedback();
+  const isOnboarding = useIsOnboarding();
+  const [draft, setDraft] = useStoredValue<Draft>(
+    account.storage,
+    'assessment/draft',
+  );
+  const tests = draft ? BATTERIES[draft.battery].tests : [];
+  const test = draft && tests[draft.step];
+
+  function goToStep({ id, battery, results }: Draft, step: number): void {
+    if (step < tests.length) {
+      setDraft({ id, battery, results, step });
+      return;
+    }
+    saveAssessment(account, results, id);
+    feedback.succeeded('Assessment saved');
+    navigation.replace('AssessmentResult', { assessmentId: id });
+    setDraft(undefined);
+  }
+
+  function leave(): void {
+    postponeFirstAssessment(account);
+    navigation.popTo('Tabs');
+  }
+
+  return (
+    <Screen>
+      <TopBar
+        title="Assessment"
+        exit="close"
+        onExit={leave}
+        action={test && <MuteButton variant="plain" />}
+      >
+        {isOnboarding && <OnboardingProgress step={3} />}
+      </TopBar>
+      <OfflineBanner />
+      {test ? (
+        <TestForm
+          key={test}
+          test={TESTS[test]}
+          position={`Test ${draft.step + 1} of ${tests.length}`}
+          isLast={draft.step + 1 === tests.length}
+          result={draft.results[test]}
+          timerStartedAt={draft.timerStartedAt}
+          onTimer={timerStartedAt => setDraft({ ...draft, timerStartedAt })}
+          onBack={() => goToStep(draft, draft.step - 1)}
+          onNext={result => {
+            const results = { ...draft.results, [test]: result };
+            goToStep({ ...draft, results }, draft.step + 1);
+          }}
+        />
+      ) : (
+        <BatteryChoice
+          onChoose={battery =>
+            setDraft({
+              id: account.newId(),
+              results: {},
+              ...draft,
+              battery,
+              step: 0,
+            })
+          }
+        />
+      )}
+      {isOnboarding && !test && (
+        <Footer>
+          <Button variant="outline" label="I’ll test later" onPress={leave} />
+        </Footer>
+      )}
+    </Screen>
+  );
 }

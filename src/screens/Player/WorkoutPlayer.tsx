@@ -1,5 +1,105 @@
-import type { ReactNode } from 'react';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState, type ReactNode } from 'react';
+import {
+  ifPlayedNext,
+  isTooSoonForFingers,
+  withEasyFingers,
+  type Plan,
+  type ScheduledWorkout,
+} from '../../../domain/coach/plan';
+import { startRun, type Run } from '../../../domain/coach/player/run';
+import { swapsFor } from '../../../domain/coach/swaps';
+import { Player } from '../../components/Player/Player';
+import { WorkoutOverview } from '../../components/Player/WorkoutOverview';
+import { EmptyState, Screen, TopBar } from '../../components/ui';
+import { useAccount, useRecords } from '../../hooks/useAccount';
+import { useCycleActions } from '../../hooks/useCycleActions';
+import { useFeedback } from '../../hooks/useFeedback';
+import { usePlanOf } from '../../hooks/usePlan';
+import { useServices } from '../../hooks/useRuntime';
+import type { ScreenProps } from '../../routes';
+import { keepRun, reopenRun } from '../../stores/runs';
+import { finishWorkout } from '../../stores/workouts';
 
-export function WorkoutPlayer(): ReactNode {
-  return null; // UNBUILT
+const SPARE_FINGERS = {
+  title: 'Your fingers are still recovering',
+  message:
+    'Hard finger work needs two days between sessions, and no more than two a week. Take an easy version today?',
+  confirmLabel: 'Go easy',
+  cancelLabel: 'Keep as planned',
+};
+
+export function WorkoutPlayer({
+  route,
+}: ScreenProps<'WorkoutPlayer'>): ReactNode {
+  const { workoutId } = route.params;
+  const plan = usePlanOf(
+    useRecords(
+      lists => lists.workouts.find(({ id }) => id === workoutId)?.cycleId,
+    ),
+  );
+  const workout = plan?.workouts.find(({ id }) => id === workoutId);
+
+  if (!plan || !workout) {
+    return (
+      <Screen>
+        <TopBar title="Workout" exit="close" />
+        <EmptyState
+          icon={CalendarX}
+          title="This workout isn’t here"
+          hint="It may not have reached this phone yet."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <OverviewThenPlayer
+      key={workoutId}
+      plan={plan}
+      workout={ifPlayedNext(plan, workout)}
+    />
+  );
+}
+
+function OverviewThenPlayer({
+  plan,
+  workout,
+}: {
+  plan: Plan;
+  workout: ScheduledWorkout;
+}): ReactNode {
+  const account = useAccount();
+  const { confirm, notifications, now } = useServices();
+  const actions = useCycleActions();
+  const feedback = useFeedback();
+  const [run, setRun] = useState(() => reopenRun(account, workout.id));
+
+  function changeRun(next: Run | undefined): void {
+    keepRun(account, workout.id, next);
+    setRun(next);
+  }
+
+  async function start(): Promise<void> {
+    const goesEasy =
+      isTooSoonForFingers(plan, workout) && (await confirm(SPARE_FINGERS));
+    const { exercises } = goesEasy ? withEasyFingers(plan, workout) : workout;
+    await notifications.requestPermission();
+    changeRun(startRun(exercises, now()));
+  }
+
+  if (!run || workout.state === 'done') {
+    return <WorkoutOverview plan={plan} workout={workout} onStart={start} />;
+  }
+  return (
+    <Player
+      run={run}
+      onChange={changeRun}
+      swapsFor={exercise => swapsFor(plan, workout, exercise)}
+      onAllSkipped={() => actions.skip([workout])}
+      onFinish={(outcome, rpe) => {
+        finishWorkout(account, workout, outcome, rpe);
+        feedback.succeeded('Workout saved');
+      }}
+    />
+  );
 }

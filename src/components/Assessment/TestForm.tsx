@@ -1,0 +1,99 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+import type { Instant } from '../../../domain/calendar/days';
+import type { FitnessTest } from '../../../domain/coach/tests';
+import { measureSchema } from '../../../domain/units/measure';
+import { useServices } from '../../hooks/useRuntime';
+import { Button, Card, Columns, FormBody, NumberField } from '../ui';
+import { TestInstructions } from './TestInstructions';
+import { TestTimer } from './TestTimer';
+
+interface Props {
+  test: FitnessTest;
+  /** "Test 2 of 5" */
+  position: string;
+  isLast: boolean;
+  result: number | undefined;
+  timerStartedAt: Instant | undefined;
+  onTimer: (startedAt: Instant | undefined) => void;
+  onBack: () => void;
+  onNext: (result: number) => void;
+}
+
+export function TestForm({
+  test,
+  position,
+  isLast,
+  result,
+  timerStartedAt,
+  onTimer,
+  onBack,
+  onNext,
+}: Props): ReactNode {
+  const { notifications, now } = useServices();
+  const { control, handleSubmit, setValue } = useForm<{ result: number }>({
+    resolver: yupResolver(
+      object({ result: measureSchema(test.measure).required() }),
+    ),
+    defaultValues: { result },
+  });
+
+  async function startTimer(): Promise<void> {
+    await notifications.requestPermission();
+    onTimer(now());
+  }
+
+  function stopTimer(seconds?: number): void {
+    onTimer(undefined);
+    if (seconds !== undefined) {
+      setValue('result', seconds, { shouldValidate: true });
+    }
+  }
+
+  return (
+    <FormBody
+      footer={
+        <Columns>
+          <Button variant="outline" label="Previous" onPress={onBack} />
+          <Button
+            label={isLast ? 'See my result' : 'Next test'}
+            onPress={handleSubmit(values => onNext(values.result))}
+          />
+        </Columns>
+      }
+    >
+      {test.timing && timerStartedAt !== undefined && (
+        <TestTimer
+          timing={test.timing}
+          startedAt={timerStartedAt}
+          onStop={stopTimer}
+        />
+      )}
+      <TestInstructions test={test} position={position}>
+        {test.timing && timerStartedAt === undefined && (
+          <Button
+            variant="outline"
+            icon={Timer}
+            label={
+              test.timing === 'stopwatch'
+                ? 'Start the stopwatch'
+                : 'Start the countdown'
+            }
+            onPress={startTimer}
+          />
+        )}
+      </TestInstructions>
+      <Card>
+        <NumberField
+          control={control}
+          name="result"
+          label={test.resultLabel}
+          measure={test.measure}
+        />
+      </Card>
+    </FormBody>
+  );
+}

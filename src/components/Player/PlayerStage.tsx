@@ -1,0 +1,110 @@
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { describePace } from '../../../domain/coach/describeDose';
+import { EXERCISES } from '../../../domain/coach/library';
+import {
+  adjustRest,
+  type Control,
+} from '../../../domain/coach/player/controls';
+import { useUnits } from '../../hooks/useProfile';
+import { colors, radius, space } from '../../theme';
+import { ExerciseFigure } from '../Figure/ExerciseFigure';
+import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
+import { IconButton, Text } from '../ui';
+import { RoundButton } from './RoundButton';
+import { StepDial, type StepProps } from './StepDial';
+
+const REST_CHANGE_SEC = 15;
+const shortenRest: Control = (run, now) =>
+  adjustRest(run, -REST_CHANGE_SEC, now);
+const lengthenRest: Control = (run, now) =>
+  adjustRest(run, REST_CHANGE_SEC, now);
+
+interface Props extends StepProps {
+  onControl: (control: Control) => void;
+  onOptions: () => void;
+}
+
+export function PlayerStage({
+  run,
+  step,
+  exercise,
+  onControl,
+  onOptions,
+}: Props): ReactNode {
+  const { instructions, cue } = EXERCISES[exercise.exerciseId];
+  const pace = describePace(exercise, useUnits());
+  const isResting = step.kind === 'rest' || step.kind === 'ready';
+
+  return (
+    <ScrollView contentContainerStyle={styles.stage}>
+      <AdvisoryBanner isBrief />
+      <View style={styles.picture}>
+        <ExerciseFigure
+          exerciseId={exercise.exerciseId}
+          style={styles.figure}
+        />
+        <IconButton
+          variant="onNavy"
+          icon={Repeat2}
+          label="Swap or skip this exercise"
+          onPress={onOptions}
+        />
+      </View>
+      <View accessible aria-live="polite" style={styles.words}>
+        <Text role="heading" variant="hero" color="white" align="center">
+          {exercise.name}
+        </Text>
+        <Text color="onNavy" align="center">
+          {step.kind === 'ready' ? instructions : cue}
+        </Text>
+        {pace && (
+          <Text variant="title" color="orangeOnNavy" align="center">
+            {pace}
+          </Text>
+        )}
+      </View>
+      <View style={styles.dial}>
+        {isResting && (
+          <RoundButton
+            label="15 seconds less"
+            face="−15 s"
+            onPress={() => onControl(shortenRest)}
+          />
+        )}
+        <StepDial run={run} step={step} exercise={exercise} />
+        {isResting && (
+          <RoundButton
+            label="15 seconds more"
+            face="+15 s"
+            onPress={() => onControl(lengthenRest)}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
+  picture: { flexGrow: 1, minHeight: 84, alignItems: 'flex-end' },
+  figure: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.fillOnNavy,
+    borderRadius: radius.card,
+  },
+  words: { gap: space.xs },
+  dial: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    marginHorizontal: -space.gutter,
+  },
+});

@@ -1,0 +1,52 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius } from '../../theme';
+import { Tappable, Text } from '../ui';
+
+interface Props {
+  label: string;
+  /** An icon, or a few characters. */
+  face: LucideIcon | string;
+  isMain?: boolean;
+  onPress: () => void;
+}
+
+/** A control that a gloved thumb can hit. */
+export function RoundButton({
+  label,
+  face: Face,
+  isMain,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, isMain && styles.main]}
+    >
+      {typeof Face === 'string' ? (
+        <Text variant="control" color="white" maxFontSizeMultiplier={1.2}>
+          {Face}
+        </Text>
+      ) : (
+        <Face
+          size={isMain ? 32 : 22}
+          color={isMain ? colors.navy : colors.white}
+        />
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fillOnNavy,
+    borderRadius: radius.pill,
+  },
+  main: { width: 78, height: 78, backgroundColor: colors.orange },
+});

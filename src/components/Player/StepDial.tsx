@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { describeSet } from '../../../domain/coach/describeDose';
+import {
+  elapsedMs,
+  secondsLeft,
+  stepEndsAt,
+  stepLengthMs,
+  type Run,
+} from '../../../domain/coach/player/run';
+import type { Step } from '../../../domain/coach/player/steps';
+import type { WorkoutExercise } from '../../../domain/coach/workout';
+import { formatClock } from '../../../domain/units/format';
+import { useClock } from '../../hooks/useClock';
+import { useCountdownCue } from '../../hooks/useCues';
+import { colors } from '../../theme';
+import { ProgressRing, Text } from '../ui';
+
+const KIND_LABELS = {
+  ready: 'Get ready',
+  work: 'Go',
+  gap: 'Pause',
+  rest: 'Rest',
+};
+const SHORT_PHONE_HEIGHT = 740;
+
+export interface StepProps {
+  run: Run;
+  step: Step;
+  exercise: WorkoutExercise;
+}
+
+/** The countdown or the reps. Only this renders on a tick. */
+export function StepDial({ run, step, exercise }: StepProps): ReactNode {
+  const isRunning = stepEndsAt(run) !== undefined;
+  const now = useClock(isRunning);
+  const { height } = useWindowDimensions();
+  const lengthMs = stepLengthMs(run);
+  const seconds = secondsLeft(run, now);
+  useCountdownCue(isRunning ? seconds : 0);
+
+  const label = step.detail ?? (lengthMs ? KIND_LABELS[step.kind] : 'Reps');
+  const set = `Set ${step.set} of ${exercise.sets}`;
+
+  return (
+    <View accessible role="timer">
+      <ProgressRing
+        share={lengthMs ? 1 - elapsedMs(run, now) / lengthMs : 1}
+        size={height < SHORT_PHONE_HEIGHT ? 180 : 196}
+        thickness={10}
+        trackColor={colors.trackOnNavy}
+      >
+        <Text
+          variant="overline"
+          color="orangeOnNavy"
+          maxFontSizeMultiplier={1.2}
+        >
+          {run.pausedAt === undefined ? label : 'Paused'}
+        </Text>
+        <Text variant="timer" color="white" maxFontSizeMultiplier={1}>
+          {lengthMs ? formatClock(seconds) : exercise.reps}
+        </Text>
+        <Text variant="meta" color="onNavy" maxFontSizeMultiplier={1.1}>
+          {step.kind === 'rest'
+            ? `After set ${step.set}`
+            : `${set} · ${describeSet(exercise)}`}
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}
