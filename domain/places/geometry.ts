@@ -61,7 +61,7 @@ export function formatDistance(km: number, units: Units): string {
 }
 
 /** Closer than this, a phone's position cannot tell a direction. */
-const RIGHT_HERE_KM = 0.02;
+export const RIGHT_HERE_KM = 0.02;
 
 /** "4.8 km NE" */
 export function formatWay(from: Position, to: Position, units: Units): string {

@@ -2,7 +2,6 @@ import { maxBy } from '../../../domain/lists';
 import {
   centreOf,
   contains,
-  diagonalKm,
   formatPosition,
   type Bounds,
 } from '../../../domain/places/geometry';
@@ -13,20 +12,16 @@ import type { CoreServices } from '../../services/core';
 import type { MapStores } from './mapStores';
 import { rereadPlaces } from './recheck';
 
-const LARGEST_AREA_KM = 100;
+export const LARGEST_AREA_KM = 100;
 const MOST_PLACES_IN_AREA = 500;
 
-export function isTooLargeToDownload(bounds: Bounds): boolean {
-  return diagonalKm(bounds) > LARGEST_AREA_KM;
-}
-
-/** Keeps the places of an area on the phone, and then its map. */
+/** Keeps the places of an area on the phone, then its map. Tells whether it finished. */
 export async function downloadArea(
   { explorer, cache, areas }: MapStores,
   { now, newId }: CoreServices,
   server: Server,
   bounds: Bounds,
-): Promise<void> {
+): Promise<boolean> {
   const inArea = (): Place[] =>
     cache.state.getState().places.filter(place => contains(bounds, place));
   const idsInArea = (): string[] => inArea().map(place => place.id);
@@ -41,7 +36,7 @@ export async function downloadArea(
   }
   const landmark = maxBy(inArea(), place => place.saves)?.name;
 
-  await areas.download({
+  return areas.download({
     id: newId(),
     name: `Around ${landmark ?? formatPosition(centreOf(bounds))}`,
     bounds,

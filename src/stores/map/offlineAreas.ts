@@ -20,13 +20,15 @@ export interface OfflineArea {
 
 interface AreasState {
   areas: OfflineArea[];
-  downloading?: { id: string; share: number };
+  /** From 0 to 1, by id, for the downloads that are under way. */
+  progress: Record<string, number | undefined>;
 }
 
 /** Downloaded areas belong to the phone, as their map packs do. */
 export interface AreaStore {
   state: StoreApi<AreasState>;
-  download(area: OfflineArea): Promise<void>;
+  /** Tells whether it finished. Removing the area cancels it. */
+  download(area: OfflineArea): Promise<boolean>;
   remove(id: string): Promise<void>;
 }
 
@@ -36,7 +38,9 @@ export function openAreaStore(
 ): AreaStore {
   const state = createStore<AreasState>(() => ({
     areas: readJson(phoneStorage, AREAS_KEY) ?? [],
+    progress: {},
   }));
+  const cancels = new Map<string, () => void>();
 
   function replace(id: string, ...replacement: OfflineArea[]): void {
     const others = state.getState().areas.filter(area => area.id !== id);
@@ -45,28 +49,47 @@ export function openAreaStore(
     state.setState({ areas });
   }
 
+  function showProgress(id: string, share: number | undefined): void {
+    state.setState(({ progress }) => ({
+      progress: { ...progress, [id]: share },
+    }));
+  }
+
   async function remove(id: string): Promise<void> {
+    cancels.get(id)?.();
     await packs.remove(id);
     replace(id);
   }
 
-  async function download(area: OfflineArea): Promise<void> {
-    const { id, bounds } = area;
-    const showProgress = (share: number): void =>
-      state.setState({ downloading: { id, share } });
-    showProgress(0);
-    // Listed first, so that a pack that the app's end cuts short can be removed.
-    replace(id, area);
+  function downloadPack({
+    id,
+    bounds,
+  }: OfflineArea): Promise<number | undefined> {
+    return new Promise((resolve, reject) => {
+      cancels.set(id, () => resolve(undefined));
+      packs
+        .download(id, bounds, share => showProgress(id, share))
+        .then(resolve, reject);
+    });
+  }
+
+  async function download(area: OfflineArea): Promise<boolean> {
+    showProgress(area.id, 0);
+    // Listed first, so that it can be removed if the app is closed halfway.
+    replace(area.id, area);
     try {
-      const sizeBytes = await packs.download(id, bounds, showProgress);
-      replace(id, { ...area, sizeBytes });
+      const sizeBytes = await downloadPack(area);
+      if (sizeBytes !== undefined) {
+        replace(area.id, { ...area, sizeBytes });
+      }
+      return sizeBytes !== undefined;
     } catch {
-      await remove(id);
+      await remove(area.id);
       throw new ExplainedError(
         'The map couldn’t be downloaded. Check your connection and free space, then try again.',
       );
     } finally {
-      state.setState({ downloading: undefined });
+      showProgress(area.id, undefined);
     }
   }
 

@@ -1,0 +1,102 @@
+import { reachMidCycle } from '../../seed/coach';
+import { seedMember } from '../../seed/member';
+import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
+import type { Driver } from '../driver';
+
+export async function tour(app: Driver): Promise<void> {
+  await seedDemoPlaces();
+  const browser = app.page.context();
+  await browser.grantPermissions(['geolocation']);
+  await browser.setGeolocation({
+    latitude: DEMO_AREA.lat,
+    longitude: DEMO_AREA.lng,
+  });
+
+  await app.start(await seedMember(reachMidCycle));
+  await app.tap('Map tab');
+  await browsing(app);
+  await openingPlaces(app);
+  await goingOffline(app);
+
+  await browser.clearPermissions();
+  await visiting(app);
+}
+
+const ANY_PIN = /^(Spot|Session|Bivouac): |^\d+ places$/;
+
+async function browsing(app: Driver): Promise<void> {
+  await app.see(ANY_PIN);
+  await app.page.waitForLoadState('networkidle');
+  await app.picture('map');
+
+  await app.tap('Filters');
+  await app.tap(/^5 · /);
+  await app.page.getByRole('switch', { name: 'With photos' }).click();
+  await app.picture('map-filters');
+  await app.tap('Show places');
+  await app.picture('map-no-match');
+  await app.tap('Clear filters');
+
+  await app.tap(/^See all$|^All \d+ nearby$/);
+  await app.picture('place-list');
+  await app.tap('For you');
+  await app.picture('place-list-for-you');
+}
+
+async function openingPlaces(app: Driver): Promise<void> {
+  await app.tap('Most saved');
+  await app.tap('Lake Ridge');
+  await app.picture('place-detail');
+  await app.tap('Photo 2 of 3');
+  await app.picture('place-photo');
+  await app.tap('Close');
+  await app.tap('Back');
+
+  await app.page.mouse.move(200, 500);
+  await app.page.mouse.wheel(0, 5000);
+  await app.tap(/^[^·]{60}$/);
+  await app.tap('Save');
+  await app.setSignal(false);
+  await app.picture('place-detail-offline-long-name');
+  await app.setSignal(true);
+  await app.tap('Back');
+  await app.tap('Back');
+}
+
+async function goingOffline(app: Driver): Promise<void> {
+  await app.tap('Offline areas');
+  await app.picture('offline-areas-empty');
+  await app.tap('Download this area');
+  await app.see(/^Downloading, /);
+  await app.picture('offline-areas-downloading');
+  await app.see(/ MB · /);
+  await app.picture('offline-areas');
+  await app.tap('Back');
+
+  await app.setSignal(false);
+  await app.picture('map-offline');
+}
+
+async function visiting(app: Driver): Promise<void> {
+  const queries = /:runQuery/;
+  await app.start();
+  await app.page.route(queries, () => {});
+  await app.tap('Explore the map');
+  await app.see('From the map’s centre');
+  await app.picture('map-loading');
+
+  await app.page.unroute(queries);
+  await app.start();
+  await app.setSignal(false);
+  await app.tap('Explore the map');
+  await app.see('Retry');
+  await app.picture('map-not-loaded');
+
+  await app.start();
+  await app.tap('Explore the map');
+  await app.see(ANY_PIN);
+  await app.picture('map-visitor');
+  await app.tap('Most saved nearby');
+  await app.tap('Save');
+  await app.picture('place-detail-visitor-save');
+}

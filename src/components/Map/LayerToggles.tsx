@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { toggled } from '../../../domain/lists';
+import { PLACE_KIND_LABELS, PLACE_KINDS } from '../../../domain/places/place';
+import { useFilters } from '../../hooks/useMapStores';
+import { space } from '../../theme';
+import { Chip } from '../ui';
+import { PLACE_ICONS } from './kinds';
+
+export function LayerToggles(): ReactNode {
+  const [{ kinds }, changeFilters] = useFilters();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {PLACE_KINDS.map(kind => (
+        <Chip
+          key={kind}
+          role="checkbox"
+          icon={PLACE_ICONS[kind]}
+          label={`${PLACE_KIND_LABELS[kind]}s`}
+          isSelected={kinds.includes(kind)}
+          onPress={() => changeFilters({ kinds: toggled(kinds, kind) })}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -space.gutter },
+  row: { gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,87 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Viewport } from '../../../domain/places/camera';
+import { wrapBounds, wrapLng } from '../../../domain/places/geometry';
+import { useMapState, useMapStores } from '../../hooks/useMapStores';
+import { useServices } from '../../hooks/useRuntime';
+import { colors, radius } from '../../theme';
+import { EmptyState } from '../ui';
+
+const MOVE_MS = 400;
+const SETTLE_MS = 120;
+
+/** The map itself. It runs on under the rounded corners of the sheet below it. */
+export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
+  const { MapView } = useServices();
+  const camera = useMapState(state => state.camera);
+  const isMotionReduced = useReducedMotion();
+  const settle = useSettle();
+  const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>(
+    'loading',
+  );
+
+  if (style === 'failed') {
+    return (
+      <View style={[styles.canvas, styles.failed]}>
+        <EmptyState
+          icon={MapIcon}
+          title="The map can’t be drawn"
+          hint="Its places are still listed below."
+          action={{ label: 'Retry', onPress: () => setStyle('loading') }}
+        />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.canvas}>
+      {camera && (
+        <MapView
+          camera={camera}
+          moveMs={isMotionReduced ? 0 : MOVE_MS}
+          bottomInset={radius.sheet}
+          onMove={settle}
+          onStyleLoad={() => setStyle('loaded')}
+          // Once the style is there, an error is only a missing tile.
+          onLoadError={() =>
+            setStyle(was => (was === 'loaded' ? was : 'failed'))
+          }
+        >
+          {children}
+        </MapView>
+      )}
+    </View>
+  );
+}
+
+/** Nothing renders, and nothing is read, until the map has come to rest. */
+function useSettle(): (viewport: Viewport) => void {
+  const { state } = useMapStores();
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  return useCallback(
+    ({ centre, zoom, bounds }) => {
+      const viewport = {
+        centre: { lat: centre.lat, lng: wrapLng(centre.lng) },
+        zoom,
+        bounds: wrapBounds(bounds),
+      };
+      clearTimeout(timer.current);
+      timer.current = setTimeout(() => state.setState({ viewport }), SETTLE_MS);
+    },
+    [state],
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: -radius.sheet,
+    left: 0,
+    backgroundColor: colors.fill,
+  },
+  failed: { paddingTop: 72 },
+});

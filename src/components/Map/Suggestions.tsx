@@ -1,0 +1,84 @@
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { summarizePlace } from '../../../domain/places/format';
+import type { Position } from '../../../domain/places/place';
+import { rankPlaces } from '../../../domain/places/ranking';
+import type { NearbyPlaces } from '../../hooks/useNearbyPlaces';
+import { useUnits } from '../../hooks/useProfile';
+import { useSeeker } from '../../hooks/useSeeker';
+import { space } from '../../theme';
+import { Button, Row } from '../ui';
+import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';
+import { useWhyNoPlaces } from './useWhyNoPlaces';
+
+const MOST_CARDS = 8;
+/** The same in every state, so that the map above does not change size. */
+const HEIGHT = 170;
+
+interface Props {
+  nearby: NearbyPlaces;
+  origin?: Position;
+}
+
+export function Suggestions({ nearby, origin }: Props): ReactNode {
+  const seeker = useSeeker();
+  const units = useUnits();
+  const suggestions = useMemo(
+    () => (origin ? rankPlaces(nearby.places, origin, seeker) : []),
+    [nearby.places, origin, seeker],
+  );
+
+  if (suggestions.length > 0) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.cards}
+      >
+        {suggestions.slice(0, MOST_CARDS).map(suggestion => (
+          <SuggestionCard
+            key={suggestion.place.id}
+            {...suggestion}
+            summary={summarizePlace(suggestion.place, origin, units)}
+          />
+        ))}
+      </ScrollView>
+    );
+  }
+  if (!origin || nearby.isLoading) {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        style={[styles.cards, styles.clipped]}
+      >
+        <SuggestionSkeleton />
+        <SuggestionSkeleton />
+      </View>
+    );
+  }
+  return <NoSuggestions nearby={nearby} />;
+}
+
+function NoSuggestions({ nearby }: Props): ReactNode {
+  const { icon, title, hint, action } = useWhyNoPlaces(nearby);
+  return (
+    <View style={styles.none}>
+      <Row icon={icon} title={title} detail={hint} />
+      {action && <Button variant="outline" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    minHeight: HEIGHT,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.md,
+  },
+  clipped: { overflow: 'hidden' },
+  none: { minHeight: HEIGHT, gap: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,0 +1,38 @@
+import Sunset from 'lucide-react-native/icons/sunset';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { describeDaylight } from '../../../domain/places/daylight';
+import { isNearby } from '../../../domain/places/nearest';
+import type { Position } from '../../../domain/places/place';
+import { useLocation } from '../../hooks/useLocation';
+import { useOnForeground } from '../../hooks/useOnForeground';
+import { useServices } from '../../hooks/useRuntime';
+import { Notice } from '../ui';
+
+const TICK_MS = 30_000;
+
+export function DaylightNotice({ place }: { place: Position }): ReactNode {
+  const { now } = useServices();
+  const { fix } = useLocation();
+  const [time, setTime] = useState(now);
+  const tick = useCallback(() => setTime(now()), [now]);
+
+  useOnForeground(tick);
+  useEffect(() => {
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, [tick]);
+
+  const { next, later } = describeDaylight(place, time);
+  return (
+    <Notice
+      tone="amber"
+      icon={Sunset}
+      title={next}
+      message={
+        fix && isNearby(fix, place)
+          ? later
+          : `${later} Times are in your phone’s time zone.`
+      }
+    />
+  );
+}
