@@ -1,5 +1,10 @@
 import { findLocations } from './findLocations';
 import { buildLocationIndex } from './locationIndex';
+import { withRanking } from './ranking';
+
+function indexOf(towns) {
+  return withRanking(buildLocationIndex(towns));
+}
 
 function aTown(name, fields = {}) {
   return {
@@ -15,9 +20,7 @@ function aTown(name, fields = {}) {
 }
 
 function namesFound(towns, text, near?) {
-  return findLocations(buildLocationIndex(towns), text, near).map(
-    ({ name }) => name,
-  );
+  return findLocations(indexOf(towns), text, near).map(({ name }) => name);
 }
 
 it.each(['l’aigle', "L'AIGLE", 'l aigle', 'laig', 'aigle'])(
@@ -60,10 +63,7 @@ it('lists a town once, however many of its names match', () => {
 });
 
 it('reads words after the name as a region or a country', () => {
-  const index = buildLocationIndex([
-    aTown('Paris'),
-    aTown('Paris', { region: 'Texas' }),
-  ]);
+  const index = indexOf([aTown('Paris'), aTown('Paris', { region: 'Texas' })]);
 
   expect(findLocations(index, 'Paris, tex')).toMatchObject([
     { region: 'Texas' },

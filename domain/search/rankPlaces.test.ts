@@ -13,8 +13,8 @@ function aPlace(name, fields = {}) {
   };
 }
 
-function namesFound(places, text, near?) {
-  return rankPlaces(places, text, near).map(({ name }) => name);
+function namesFound(places, text, searcher?) {
+  return rankPlaces(places, text, searcher).map(({ name }) => name);
 }
 
 describe.each([
@@ -64,11 +64,23 @@ it('ranks a whole name, then a word of a name, then a tag', () => {
   ]);
 });
 
+it('puts the user’s own place before those of others', () => {
+  const places = [
+    aPlace('Granite slab'),
+    aPlace('My wall', { tags: ['granite'], authorId: 'me' }),
+  ];
+
+  expect(namesFound(places, 'granite', { uid: 'me' })).toEqual([
+    'My wall',
+    'Granite slab',
+  ]);
+});
+
 describe('among like matches', () => {
   const places = [aPlace('Low hut'), aPlace('High hut', { lat: 46, saves: 3 })];
 
   it('puts the nearest first', () => {
-    expect(namesFound(places, 'hut', { lat: 45, lng: 6 })).toEqual([
+    expect(namesFound(places, 'hut', { near: { lat: 45, lng: 6 } })).toEqual([
       'Low hut',
       'High hut',
     ]);

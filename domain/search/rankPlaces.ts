@@ -15,12 +15,13 @@ const wordsByPlace = new WeakMap<Place, PlaceWords>();
 
 /**
  * The places in whose name or tags each typed word begins a word. A whole name
- * comes first, then a name, then a tag; within those, the nearest or most saved.
+ * comes first, then the user's own, then a name, then a tag; within those, the
+ * nearest or the most saved.
  */
 export function rankPlaces(
   places: readonly Place[],
   text: string,
-  near?: Position,
+  { near, uid }: { near?: Position; uid?: string } = {},
 ): Place[] {
   const typed = foldedWords(text);
   if (typed.length === 0) {
@@ -39,7 +40,8 @@ export function rankPlaces(
   const byWholeName = byName.filter(
     place => wordsOf(place).wholeName === typed.join(''),
   );
-  return [...new Set([...byWholeName, ...byName, ...found])];
+  const own = uid ? found.filter(place => place.authorId === uid) : [];
+  return [...new Set([...byWholeName, ...own, ...byName, ...found])];
 }
 
 function wordsOf(place: Place): PlaceWords {

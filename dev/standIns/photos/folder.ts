@@ -8,7 +8,7 @@ interface StoredFile {
 }
 
 /** A folder whose files are the values of a store. */
-export function folderIn(store: KeyValueStore): PhotoFolder {
+export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
   function read(name: string): StoredFile | undefined {
     return readJson(store, name);
   }
@@ -33,7 +33,7 @@ export function folderIn(store: KeyValueStore): PhotoFolder {
       const letters = Array.from(jpeg, byte => String.fromCharCode(byte));
       writeJson(store, name, {
         base64: btoa(letters.join('')),
-        writtenAt: Date.now(),
+        writtenAt: now(),
       });
     },
     remove: store.remove,

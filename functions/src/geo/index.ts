@@ -2,7 +2,7 @@ import { onCall } from 'firebase-functions/v2/https';
 import { object, string } from 'yup';
 import { findLocations } from '../../../domain/geo/findLocations';
 import { MAX_QUERY_LENGTH, type Elevation } from '../../../domain/geo/location';
-import type { LocationIndex } from '../../../domain/geo/locationIndex';
+import type { RankedIndex } from '../../../domain/geo/ranking';
 import { placeDetailsSchema } from '../../../domain/places/details';
 import { readInput } from '../requests';
 import { elevationAt } from './elevation';
@@ -20,7 +20,7 @@ const searchSchema = object({
 });
 
 /** Read at the first search, so that no other function pays for it. */
-let index: LocationIndex | undefined;
+let index: RankedIndex | undefined;
 
 export const searchLocations = onCall({ memory: '512MiB' }, request => {
   const { query, near } = readInput(request, searchSchema);
