@@ -3,6 +3,7 @@ import { nextReset } from '../../domain/assistant/allowance';
 import { agreeToAssistant } from '../../dev/seed/assistant';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { backstage } from './backstage';
+import { aSession } from './logbook';
 
 /** A member who has agreed to what the assistant is sent. */
 export function aConsentingMember(story?) {
@@ -13,17 +14,9 @@ export function aConsentingMember(story?) {
   });
 }
 
-export function logRun({ records, newId, now }, fields = {}) {
-  records.save('sessions', {
-    id: newId(),
-    type: 'run',
-    startedAt: now(),
-    durationMin: 50,
-    rpe: 6,
-    notes: '',
-    photoIds: [],
-    ...fields,
-  });
+export function logRun({ records, now }, fields = {}) {
+  const run = { type: 'run', startedAt: now(), durationMin: 50 };
+  records.save('sessions', aSession({ ...run, ...fields }));
 }
 
 export function setUsage({ uid }, kind, usage) {

@@ -2,13 +2,12 @@ import { weekPeriod } from '../../domain/assistant/periods';
 import { dayOf, mondayOf } from '../../domain/calendar/days';
 import { agreeToAssistant } from '../../dev/seed/assistant';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
-import { TINY_PHOTO } from '../../dev/standIns/photos';
-import { uploadPhoto } from '../../src/api/photos.api';
 import { saveAssessment } from '../../src/stores/assessments';
 import { awardBadge } from '../../src/stores/badges';
 import { buildCycle } from '../../src/stores/cycles';
 import { generateSummary } from '../../src/stores/summaries';
 import { aQuestion, logRun } from './assistant';
+import { uploadToPlace, uploadToSession } from './photos';
 import { aMember, expectPlaceToBecome, publishAs, reportAs } from './places';
 
 /** A member who has put something into every collection. */
@@ -29,15 +28,10 @@ export async function aMemberWithEverything() {
   account.records.save('saves', { id, placeId: id, savedAt: account.now() });
   await generateSummary(account, weekPeriod(mondayOf(dayOf(account.now()))));
   await server.call('askAssistant', aQuestion());
-  await attachPhoto(server, photoIds.session, 'session', 'run');
-  await attachPhoto(server, photoIds.place, 'place', place.id);
+  await uploadToSession(member, { id: 'run' }, photoIds.session);
+  await uploadToPlace(member, place, { photoId: photoIds.place });
   await reportAs(member, othersPlace);
   await expectPlaceToBecome(othersPlace, { saves: 1, reportCount: 1 });
 
   return { ...member, displayName, place, othersPlace, photoIds };
-}
-
-function attachPhoto(server, photoId, kind, recordId) {
-  const [, base64] = TINY_PHOTO.split(',');
-  return uploadPhoto(server, { photoId, kind, recordId }, base64);
 }
