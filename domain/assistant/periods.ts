@@ -1,4 +1,3 @@
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import {
   addDays,
   dayOf,
@@ -13,6 +12,7 @@ import { formatDayRange } from '../calendar/format';
 import type { Cycle } from '../coach/cycle';
 import { sortBy } from '../lists';
 import type { Session } from '../logbook/session';
+import { totalsByWeek } from '../logbook/weeks';
 import type { Period } from './summary';
 import type { Calendar } from './timeZone';
 
@@ -49,7 +49,7 @@ export function listWeeks(
   summaries: readonly Period[],
 ): Period[] {
   const mondays = new Set([
-    ...sessions.map(session => dayOf(startOfISOWeek(session.startedAt))),
+    ...totalsByWeek(sessions).map(week => week.monday),
     ...summaries.filter(one => one.scope === 'week').map(one => one.periodId),
   ]);
   return [...mondays].sort().reverse().map(weekPeriod);

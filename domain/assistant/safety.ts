@@ -1,7 +1,7 @@
 import { foldedWords } from '../text/fold';
 
 export const SAFETY_NOTE =
-  'Not medical advice. See a clinician if symptoms last or worsen, and get help at once if they are severe.';
+  'Not medical advice. See a clinician if symptoms are severe, last or worsen.';
 
 /** `*` stands for any ending, and `-` joins the words of a phrase. */
 const HEALTH_TERMS = `

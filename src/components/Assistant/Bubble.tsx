@@ -21,7 +21,7 @@ export function Bubble({ message }: { message: ChatMessage }): ReactNode {
       </Text>
       {safetyNote ? (
         <View style={styles.row}>
-          <ShieldAlert size={16} color={tones.amber.text} />
+          <ShieldAlert size={16} color={tones.amber.text} style={styles.icon} />
           <Text variant="meta" style={styles.note}>
             {safetyNote}
           </Text>
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: space.xs,
   },
   row: { flexDirection: 'row', gap: space.sm },
+  icon: { flexShrink: 0, marginTop: 1 },
   note: { flexShrink: 1, color: tones.amber.text },
 });

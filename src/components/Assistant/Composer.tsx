@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import {
   MAX_QUESTION_LENGTH,
@@ -17,6 +17,7 @@ interface Props {
 }
 
 export function Composer({ draft, canSend, onSend }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const typed = useStore(draft);
   const text = typed.trim();
   const isTooLong = text.length > MAX_QUESTION_LENGTH;
@@ -42,7 +43,10 @@ export function Composer({ draft, canSend, onSend }: Props): ReactNode {
             value={typed}
             onChangeText={changed => draft.setState(changed)}
             hasError={isTooLong}
-            style={styles.input}
+            style={[
+              styles.input,
+              !typed && { height: TOUCH_TARGET * fontScale },
+            ]}
           />
         </View>
         <IconButton

@@ -12,7 +12,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { usePlan } from '../../hooks/usePlan';
 import { useStoredValue } from '../../hooks/useStoredValue';
 import { applyProposal } from '../../stores/cycles';
-import { colors, space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import { Button, Card, Columns, Pill, Text } from '../ui';
 
 const OUTCOMES = {
@@ -63,9 +63,12 @@ export function ProposalCard({
       {state === 'open' && (
         <>
           {plan?.next && (
-            <Text variant="meta" color="meta">
-              Next workout: {effectOfIntensity(plan, proposal.intensityFactor)}
-            </Text>
+            <View style={styles.effect}>
+              <Text variant="control">Coming up</Text>
+              <Text variant="meta" color="secondary">
+                {effectOfIntensity(plan, proposal.intensityFactor)}
+              </Text>
+            </View>
           )}
           <Columns>
             <Button
@@ -83,6 +86,11 @@ export function ProposalCard({
 
 const styles = StyleSheet.create({
   card: { width: '88%', gap: space.sm },
+  effect: {
+    padding: space.md,
+    backgroundColor: colors.page,
+    borderRadius: radius.control,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
