@@ -1,6 +1,6 @@
 import { isVeteran, PULL_UPS_FOR_SETS, type Athlete } from './athlete';
 import { EXERCISES, isSteady, type ExerciseId } from './library';
-import { splitIntoSets, totalOf, type Size } from './sets';
+import { oneStretch, splitIntoSets, totalOf, type Size } from './sets';
 import { RUN_TEST_SEC } from './tests';
 import { DELOAD_SHARE } from './weeks';
 import type { WorkoutExercise, WorkoutPart } from './workout';
@@ -32,12 +32,11 @@ export function prescribe(
 ): WorkoutExercise {
   const cap = largestSet(block.id, athlete);
   const usual = usualSize(block, athlete, cap);
-  const limits = { cap, step: stepFor(block.id, usual) };
+  const sizeOf = (total: number): Size =>
+    isSteady(block.id) ? oneStretch(total) : splitIntoSets(total, usual, cap);
 
-  const full = splitIntoSets(totalOf(usual) * load.share, usual, limits);
-  const size = load.isDeload
-    ? splitIntoSets(totalOf(full) * DELOAD_SHARE, usual, limits)
-    : full;
+  const full = sizeOf(totalOf(usual) * load.share);
+  const size = load.isDeload ? sizeOf(totalOf(full) * DELOAD_SHARE) : full;
 
   const exercise = withSize(block.id, 'main', size);
   const restsLonger = isVeteran(athlete) && exercise.restSec > 0;
@@ -88,17 +87,6 @@ function largestSet(id: ExerciseId, { results }: Athlete): number {
   return doesSingles
     ? 1
     : Math.max(1, Math.floor(result * LARGEST_SHARE_OF_TEST));
-}
-
-/** Longer efforts move in rounder steps. */
-function stepFor(id: ExerciseId, usual: Size): number {
-  if (isSteady(id)) {
-    return 60;
-  }
-  if (usual.amount >= 180) {
-    return 10;
-  }
-  return usual.amount > 30 ? 5 : 1;
 }
 
 function paceFor(

@@ -8,32 +8,27 @@ export interface Size {
 const SMALLEST_SET_SHARE = 0.6;
 const LARGEST_SET_SHARE = 1.35;
 
-interface Limits {
-  /** Amounts are multiples of this. */
-  step: number;
-  /** No set is larger, whatever the total. */
-  cap: number;
+const SHORT_STRETCH_SEC = 15 * 60;
+
+/** A walk or a run in whole minutes, or in half minutes while it is short. */
+export function oneStretch(seconds: number): Size {
+  const step = seconds < SHORT_STRETCH_SEC ? 30 : 60;
+  return { sets: 1, amount: inSteps(seconds, step) };
 }
 
 /**
- * Splits a total into equal sets that look like the usual ones. It walks up one
- * fixed series of sizes, so a larger total never gives less work.
+ * Splits a total into equal sets like the usual ones, none larger than `cap`.
+ * It walks up one fixed series of sizes, so a larger total never gives less work.
  */
-export function splitIntoSets(
-  total: number,
-  usual: Size,
-  { step, cap }: Limits,
-): Size {
-  function inSteps(amount: number): number {
-    return Math.max(step, Math.round(amount / step) * step);
-  }
-  if (usual.sets === 1) {
-    return { sets: 1, amount: inSteps(total) };
-  }
-  const largest = Math.min(cap, inSteps(usual.amount * LARGEST_SET_SHARE));
+export function splitIntoSets(total: number, usual: Size, cap: number): Size {
+  const step = stepFor(usual);
+  const largest = Math.min(
+    cap,
+    inSteps(usual.amount * LARGEST_SET_SHARE, step),
+  );
   const smallest = Math.min(
     largest,
-    inSteps(usual.amount * SMALLEST_SET_SHARE),
+    inSteps(usual.amount * SMALLEST_SET_SHARE, step),
   );
 
   function nextLarger(size: Size): Size {
@@ -56,4 +51,13 @@ export function splitIntoSets(
 
 export function totalOf({ sets, amount }: Size): number {
   return sets * amount;
+}
+
+/** Longer sets move in rounder steps. */
+function stepFor({ amount }: Size): number {
+  return amount > 40 ? 5 : 1;
+}
+
+function inSteps(amount: number, step: number): number {
+  return Math.max(step, Math.round(amount / step) * step);
 }

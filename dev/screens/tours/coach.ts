@@ -102,5 +102,7 @@ async function reassessment(app: Driver): Promise<void> {
   }
   await app.type('Recovery heart rate', '116');
   await app.tap('See my result');
+  await app.page.getByText('Badge earned').waitFor();
+  await app.page.getByText('Badge earned').waitFor({ state: 'hidden' });
   await app.picture('assessment-result');
 }

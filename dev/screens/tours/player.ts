@@ -54,7 +54,7 @@ async function withAnAdvisory(app: Driver): Promise<void> {
   await app.tap('Begin');
   await skipExercises(app, 4);
   await app.tap('Skip');
-  await app.see('0:17');
+  await app.see(/^0:1[0-7]$/);
   await app.picture('player-hang-advisory');
 }
 
@@ -65,7 +65,7 @@ async function discovery(app: Driver): Promise<void> {
   await app.picture('discovery-session');
   await app.tap('Begin');
   await app.tap('Skip');
-  await app.see('1:24');
+  await app.see(/^1:(2[0-4]|[01]\d)$/);
   await app.picture('discovery-session-playing');
   await skipExercises(app, 5);
   await app.tap('3, Light');

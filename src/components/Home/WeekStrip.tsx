@@ -58,7 +58,11 @@ export function WeekStrip({ plan }: { plan: Plan }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', justifyContent: 'space-between' },
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   day: {
     flex: 1,
     maxWidth: 28,

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
@@ -28,7 +29,11 @@ interface Props {
   onControl: (control: Control) => void;
 }
 
-export function PlayerControls({ run, onControl }: Props): ReactNode {
+export function PlayerControls({
+  run,
+  onControl,
+  onOptions,
+}: Props & { onOptions: () => void }): ReactNode {
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -46,16 +51,20 @@ export function PlayerControls({ run, onControl }: Props): ReactNode {
           onPress={() => onControl(skipStep)}
         />
       </View>
-      <View accessible style={styles.next}>
-        <Text color="onNavy">Next</Text>
-        <Text
-          variant="title"
-          color="white"
-          align="right"
-          style={styles.nextWords}
-        >
-          {describeNext(run)}
-        </Text>
+      <View style={styles.foot}>
+        <View accessible style={styles.next}>
+          <Text variant="caption" color="onNavy">
+            Next
+          </Text>
+          <Text variant="title" color="white">
+            {describeNext(run)}
+          </Text>
+        </View>
+        <RoundButton
+          label="Swap or skip this exercise"
+          face={Repeat2}
+          onPress={onOptions}
+        />
       </View>
     </View>
   );
@@ -101,13 +110,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xl,
   },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   next: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
+    flex: 1,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 10,
     backgroundColor: colors.fillOnNavy,
-    borderRadius: radius.tile,
+    borderRadius: radius.card,
   },
-  nextWords: { flex: 1 },
 });

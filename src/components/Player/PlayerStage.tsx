@@ -1,4 +1,3 @@
-import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describePace } from '../../../domain/coach/describeDose';
@@ -11,7 +10,7 @@ import { useUnits } from '../../hooks/useProfile';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
-import { IconButton, Text } from '../ui';
+import { Text } from '../ui';
 import { RoundButton } from './RoundButton';
 import { StepDial, type StepProps } from './StepDial';
 
@@ -23,7 +22,6 @@ const lengthenRest: Control = (run, now) =>
 
 interface Props extends StepProps {
   onControl: (control: Control) => void;
-  onOptions: () => void;
 }
 
 export function PlayerStage({
@@ -31,7 +29,6 @@ export function PlayerStage({
   step,
   exercise,
   onControl,
-  onOptions,
 }: Props): ReactNode {
   const { instructions, cue } = EXERCISES[exercise.exerciseId];
   const pace = describePace(exercise, useUnits());
@@ -40,18 +37,7 @@ export function PlayerStage({
   return (
     <ScrollView contentContainerStyle={styles.stage}>
       <AdvisoryBanner isBrief />
-      <View style={styles.picture}>
-        <ExerciseFigure
-          exerciseId={exercise.exerciseId}
-          style={styles.figure}
-        />
-        <IconButton
-          variant="onNavy"
-          icon={Repeat2}
-          label="Swap or skip this exercise"
-          onPress={onOptions}
-        />
-      </View>
+      <ExerciseFigure exerciseId={exercise.exerciseId} style={styles.figure} />
       <View accessible aria-live="polite" style={styles.words}>
         <Text role="heading" variant="hero" color="white" align="center">
           {exercise.name}
@@ -93,10 +79,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
   },
-  picture: { flexGrow: 1, minHeight: 84, alignItems: 'flex-end' },
   figure: {
-    position: 'absolute',
-    inset: 0,
+    flexGrow: 1,
+    minHeight: 56,
     backgroundColor: colors.fillOnNavy,
     borderRadius: radius.card,
   },

@@ -55,9 +55,12 @@ export function Playing({
         step={step}
         exercise={exercise}
         onControl={apply}
+      />
+      <PlayerControls
+        run={run}
+        onControl={apply}
         onOptions={() => setShowsOptions(true)}
       />
-      <PlayerControls run={run} onControl={apply} />
       {showsOptions && (
         <ExerciseSheet
           exercise={exercise}

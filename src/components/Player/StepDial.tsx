@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { describeSet } from '../../../domain/coach/describeDose';
 import {
   elapsedMs,
   secondsLeft,
@@ -46,8 +45,9 @@ export function StepDial({ run, step, exercise }: StepProps): ReactNode {
     <View accessible role="timer">
       <ProgressRing
         share={lengthMs ? 1 - elapsedMs(run, now) / lengthMs : 1}
-        size={height < SHORT_PHONE_HEIGHT ? 180 : 196}
-        thickness={10}
+        size={height < SHORT_PHONE_HEIGHT ? 164 : 196}
+        thickness={9}
+        color={step.kind === 'work' ? colors.orange : colors.onNavy}
         trackColor={colors.trackOnNavy}
       >
         <Text
@@ -61,9 +61,7 @@ export function StepDial({ run, step, exercise }: StepProps): ReactNode {
           {lengthMs ? formatClock(seconds) : exercise.reps}
         </Text>
         <Text variant="meta" color="onNavy" maxFontSizeMultiplier={1.1}>
-          {step.kind === 'rest'
-            ? `After set ${step.set}`
-            : `${set} · ${describeSet(exercise)}`}
+          {step.kind === 'rest' ? `After set ${step.set}` : set}
         </Text>
       </ProgressRing>
     </View>

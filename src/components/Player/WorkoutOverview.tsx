@@ -31,7 +31,6 @@ export function WorkoutOverview({ plan, workout, onStart }: Props): ReactNode {
   const { navigate } = useNavigation();
   const actions = useCycleActions();
   const isAhead = workout.state === 'planned' && isOpen(plan.cycle);
-  const [terrain] = terrainsOf(workout);
 
   return (
     <Screen>
@@ -41,12 +40,12 @@ export function WorkoutOverview({ plan, workout, onStart }: Props): ReactNode {
           <WorkoutHeadline plan={plan} workout={workout} />
         </RidgeCard>
         <WorkoutNotes cycle={plan.cycle} workout={workout} />
-        {isAhead && terrain && (
+        {isAhead && terrainsOf(workout).length > 0 && (
           <RowGroup>
             <Row
               icon={MapPinned}
-              title={`Find a ${terrain} nearby`}
-              detail="Places that suit this workout"
+              title="Where to train"
+              detail="Nearby places that suit this workout"
               onPress={() => navigate('PlaceList', { workoutId: workout.id })}
             />
           </RowGroup>

@@ -8,6 +8,7 @@ interface Props {
   share: number;
   size: number;
   thickness: number;
+  color?: string;
   trackColor?: string;
   children?: ReactNode;
 }
@@ -16,6 +17,7 @@ export function ProgressRing({
   share,
   size,
   thickness,
+  color = colors.orange,
   trackColor = colors.fill,
   children,
 }: Props): ReactNode {
@@ -36,7 +38,7 @@ export function ProgressRing({
         {share > 0 && (
           <Circle
             {...circle}
-            stroke={colors.orange}
+            stroke={color}
             strokeLinecap="round"
             strokeDasharray={[length * share, length]}
             transform={`rotate(-90 ${centre} ${centre})`}

@@ -1,0 +1,38 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { DEMO_RESULTS } from '../../dev/seed/coach';
+import { onboard, seedMember } from '../../dev/seed/member';
+import { saveAssessment } from '../../src/stores/assessments';
+import { openAppAs, tap } from '../support/app';
+import { onServer } from '../support/coach';
+import { secondsOfWork, weekOf } from '../support/plans';
+
+async function buildMyCycle() {
+  const member = await seedMember(account => {
+    onboard(account);
+    saveAssessment(account, DEMO_RESULTS);
+  });
+  await openAppAs(member);
+  await tap('Build my cycle');
+  return member;
+}
+
+it('shows six weeks, with the fourth at 70% volume', async () => {
+  await buildMyCycle();
+
+  expect(
+    await screen.findByLabelText(
+      'Weekly volume: 90%, 95%, 100%, 70%, 100%, 105%',
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('makes 18 workouts, and those of week 4 hold 70% of the work', async () => {
+  const { uid } = await buildMyCycle();
+
+  await waitFor(async () =>
+    expect(await onServer(uid, 'workouts')).toHaveLength(18),
+  );
+  const plan = { workouts: await onServer(uid, 'workouts') };
+  const share = secondsOfWork(weekOf(plan, 4)) / secondsOfWork(weekOf(plan, 3));
+  expect(Math.abs(share - 0.7)).toBeLessThanOrEqual(0.03);
+});
