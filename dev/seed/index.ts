@@ -1,0 +1,41 @@
+import '../emulators/environment';
+import { auth } from '../../functions/src/firebase';
+import { reachMidCycle } from './coach';
+import { logMonthsOfHistory } from './logbook';
+import { onboard, seedMember, type Story } from './member';
+import { makeModerator } from './moderator';
+import { seedDemoPlaces } from './places';
+
+export const DEMO_PASSWORD = 'ridgeward';
+
+export const DEMO_MEMBERS: { email: string; who: string; story: Story }[] = [
+  { email: 'new@example.com', who: 'a new member', story: () => {} },
+  {
+    email: 'member@example.com',
+    who: 'in mid-cycle, with months of history',
+    story(account, phone) {
+      logMonthsOfHistory(account, phone);
+      reachMidCycle(account, phone);
+    },
+  },
+  {
+    email: 'moderator@example.com',
+    who: 'a moderator',
+    async story(account) {
+      onboard(account, { displayName: 'Demo moderator' });
+      await makeModerator(account.uid);
+    },
+  },
+];
+
+/** Seeds emulators that are empty. Data from an earlier run is left as it is. */
+export async function seedDemoData(): Promise<void> {
+  const { users } = await auth.listUsers(1);
+  if (users.length > 0) {
+    return;
+  }
+  await seedDemoPlaces();
+  for (const { email, story } of DEMO_MEMBERS) {
+    await seedMember(story, { email, password: DEMO_PASSWORD });
+  }
+}
