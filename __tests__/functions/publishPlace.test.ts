@@ -52,7 +52,7 @@ describe('adding a place', () => {
 
   it('tidies the name and the tags', async () => {
     const place = await publishAs(author, {
-      name: '  Lake \n Ridge ',
+      name: '  Lake \n Ridge\0',
       tags: ['Granite', ' granite ', '', 'Room  for tents'],
     });
 

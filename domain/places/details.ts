@@ -100,7 +100,10 @@ function degreesSchema(name: string, limit: number): NumberSchema<number> {
 }
 
 function onOneLine(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Tags as they are kept: in lower case, each once. */

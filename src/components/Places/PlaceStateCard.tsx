@@ -24,7 +24,7 @@ export function PlaceStateCard({ place, pills, children }: Props): ReactNode {
   const hidden = hider && HIDDEN_STATES[hider];
 
   return (
-    <Card style={styles.card}>
+    <Card testID={`place-${place.id}`} style={styles.card}>
       <View>
         <PlaceRow
           place={place}
