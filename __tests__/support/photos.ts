@@ -2,6 +2,7 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { TINY_PHOTO } from '../../dev/standIns/photos/tinyPhoto';
 import { uploadPhoto } from '../../src/api/photos.api';
 import { backstage } from './backstage';
+import { aSession } from './logbook';
 
 export const TINY_JPEG = Buffer.from(TINY_PHOTO.split(',')[1], 'base64');
 
@@ -26,15 +27,7 @@ export function uploadToSession(
 }
 
 export function aSessionListing(photoIds = [crypto.randomUUID()]) {
-  return {
-    id: crypto.randomUUID(),
-    type: 'hike',
-    startedAt: Date.now(),
-    durationMin: 90,
-    rpe: 5,
-    notes: '',
-    photoIds,
-  };
+  return aSession({ photoIds });
 }
 
 export async function isPhotoStored(id) {

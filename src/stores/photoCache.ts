@@ -1,5 +1,6 @@
 import { sortBy } from '../../domain/lists';
 import { PHOTO_SIZES, type PhotoSize } from '../../domain/photos/photo';
+import { ExplainedError } from '../api/errors';
 import { fetchPhoto } from '../api/photos.api';
 import type { Server } from '../api/server';
 import type { PhotoFolder } from '../services/photos';
@@ -28,7 +29,10 @@ export function openPhotoCache(
   return {
     uriOf: (id, size) => folder.uriOf(fileName(id, size)),
     add: (id, jpeg) => folder.write(fileName(id, 'full'), jpeg),
-    readBase64: id => folder.readBase64(fileName(id, 'full')),
+    readBase64: id =>
+      folder.readBase64(fileName(id, 'full')).catch(() => {
+        throw new ExplainedError('The photo can’t be read on this phone.');
+      }),
     async obtain(id, size) {
       if (folder.uriOf(fileName(id, size))) {
         return true;

@@ -1,16 +1,20 @@
+import { Asset } from 'expo-asset';
 import { reducedSize } from '../../../domain/photos/photo';
 import type { PhotoServices } from '../../../src/services/photos';
 import { folderIn } from '../../standIns/photos/folder';
 import { stillViewfinder } from '../../standIns/photos/stillViewfinder';
-import { TINY_PHOTO } from '../../standIns/photos';
 import { memoryStore, storesByName } from '../../standIns/storage';
+
+const CAMERA_VIEW = Asset.fromModule(
+  require('../../seed/photos/mountain-trail.jpg'),
+);
 
 /** Photos are too large for localStorage, so a reload empties the folders. */
 export function browserPhotoServices(): PhotoServices {
   const openStore = storesByName(() => memoryStore());
   return {
     requestCamera: async () => true,
-    Viewfinder: stillViewfinder(TINY_PHOTO),
+    Viewfinder: stillViewfinder(CAMERA_VIEW.uri),
     pickPhotos: chooseFiles,
     reducePhoto: reduceOnCanvas,
     openPhotoFolder: name => folderIn(openStore(name)),

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
 import { VALLEY_ZOOM } from '../../../domain/places/camera';
 import type { Position } from '../../../domain/places/place';
+import { useLocation } from '../../hooks/useLocation';
 import { useLocationSearch } from '../../hooks/useLocationSearch';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useIsOnline } from '../../hooks/useRuntime';
@@ -10,26 +11,30 @@ import { useSessionSearch } from '../../hooks/useSessions';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { SessionRow } from '../Logbook/SessionRow';
 import { PlaceRow } from '../Map/PlaceRow';
-import { EmptyState } from '../ui';
+import { EmptyState, Text } from '../ui';
 import { LocationRow } from './LocationRow';
 import { ResultGroup } from './ResultGroup';
 
 interface Props {
   text: string;
-  near?: Position;
+  /** The centre of the map, if the search began there. */
+  centre?: Position;
   onOpenResult: () => void;
   onStartOver: () => void;
 }
 
 export function SearchResults({
   text,
-  near,
+  centre,
   onOpenResult,
   onStartOver,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const showOnMap = useShowOnMap();
   const isOnline = useIsOnline();
+  const { fix } = useLocation();
+  const near = centre ?? fix;
+  const from = fix ?? centre;
   const places = usePlaceSearch(text, near);
   const locations = useLocationSearch(text, near);
   const sessions = useSessionSearch(text);
@@ -50,7 +55,7 @@ export function SearchResults({
     return (
       <EmptyState
         icon={SearchX}
-        title={`Nothing found for “${text.trim()}”`}
+        title="Nothing found"
         hint={
           isOnline
             ? 'Check the spelling, or try the start of a word, a tag or a town nearby.'
@@ -70,7 +75,7 @@ export function SearchResults({
           <PlaceRow
             key={place.id}
             place={place}
-            from={near}
+            from={from}
             onPress={() =>
               navigation.navigate('PlaceDetail', { placeId: place.id })
             }
@@ -84,7 +89,7 @@ export function SearchResults({
           <LocationRow
             key={rank}
             location={location}
-            from={near}
+            from={from}
             onPress={() => {
               onOpenResult();
               showOnMap(location, VALLEY_ZOOM);
@@ -97,6 +102,11 @@ export function SearchResults({
         found={sessions}
         renderRow={session => <SessionRow key={session.id} session={session} />}
       />
+      {centre && !fix && (
+        <Text variant="meta" color="meta" align="center">
+          Distances are from the centre of the map.
+        </Text>
+      )}
     </>
   );
 }

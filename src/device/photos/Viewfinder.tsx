@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
-  useCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
 import type { ViewfinderProps } from '../../services/photos';
@@ -13,7 +12,6 @@ export function Viewfinder({
   onReady,
   onError,
 }: ViewfinderProps): ReactNode {
-  const device = useCameraDevice('back');
   const output = usePhotoOutput({
     targetResolution: CommonResolutions.QHD_4_3,
     containerFormat: 'jpeg',
@@ -27,18 +25,16 @@ export function Viewfinder({
   }));
 
   return (
-    device && (
-      <Camera
-        isActive
-        device={device}
-        outputs={[output]}
-        resizeMode="contain"
-        enableNativeZoomGesture
-        enableNativeTapToFocusGesture
-        onStarted={onReady}
-        onError={onError}
-        style={StyleSheet.absoluteFill}
-      />
-    )
+    <Camera
+      isActive
+      device="back"
+      outputs={[output]}
+      resizeMode="contain"
+      enableNativeZoomGesture
+      enableNativeTapToFocusGesture
+      onStarted={onReady}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }

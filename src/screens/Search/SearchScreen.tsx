@@ -12,16 +12,16 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useOptionalAccount } from '../../hooks/useAccount';
-import { useLocation } from '../../hooks/useLocation';
+import { useFreshLocation } from '../../hooks/useLocation';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import type { ScreenProps } from '../../routes';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const account = useOptionalAccount();
-  const { fix } = useLocation();
   const { remember } = useRecentSearches();
   const box = useRef<TextInput>(null);
   const [text, setText] = useState('');
+  useFreshLocation();
 
   function startOver(): void {
     setText('');
@@ -51,7 +51,7 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
           ) : (
             <SearchResults
               text={text}
-              near={route.params?.near ?? fix}
+              centre={route.params?.near}
               onOpenResult={() => remember(text)}
               onStartOver={startOver}
             />

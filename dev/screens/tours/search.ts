@@ -1,0 +1,59 @@
+import { logMonthsOfHistory } from '../../seed/logbook';
+import { onboard, seedMember } from '../../seed/member';
+import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
+import type { Driver } from '../driver';
+
+const BOX = 'Places, towns, your sessions';
+const LOCATIONS = /searchLocations/;
+
+export async function tour(app: Driver): Promise<void> {
+  await seedDemoPlaces();
+  const member = await seedMember((account, phone) => {
+    onboard(account);
+    logMonthsOfHistory(account, phone);
+  });
+  const browser = app.page.context();
+  await browser.grantPermissions(['geolocation']);
+  await browser.setGeolocation({
+    latitude: DEMO_AREA.lat,
+    longitude: DEMO_AREA.lng,
+  });
+  await app.start(member);
+
+  await app.tap('Search');
+  await app.picture('search-start');
+
+  await app.page.route(LOCATIONS, () => {}, { times: 1 });
+  await app.type(BOX, 'granite');
+  await app.see('Lake Ridge');
+  await app.picture('search-loading');
+
+  await app.type(BOX, 'col');
+  await app.see('More locations');
+  await app.picture('search-results');
+
+  await app.type(BOX, 'the');
+  await app.see('More locations');
+  await app.picture('search-many');
+
+  await app.type(BOX, 'Qwertzuiop'.repeat(6));
+  await app.see('New search');
+  await app.picture('search-nothing');
+
+  await app.page.route(LOCATIONS, route => route.fulfill({ status: 500 }));
+  await app.type(BOX, 'granite');
+  await app.see('Retry');
+  await app.picture('search-group-failed');
+  await app.page.keyboard.press('Enter');
+
+  await app.tap('Lake Ridge');
+  await app.see('Navigate');
+  await app.tap('Back');
+  await app.setSignal(false);
+  await app.type(BOX, 'lake ridge');
+  await app.picture('search-offline');
+
+  await app.page.keyboard.press('Enter');
+  await app.tap('Clear search');
+  await app.picture('search-recent');
+}
