@@ -2,9 +2,13 @@ import { initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
   getFirestore,
+  setLogLevel,
 } from 'firebase/firestore/lite';
 import { readFileSync } from 'node:fs';
 import { EMULATOR_PORTS, LOCALHOST } from '../../dev/emulators/connection';
+
+// Refusals are what these tests expect.
+setLogLevel('silent');
 
 /** A project of its own, where these writes set off no function. */
 const projectId = 'demo-rules';

@@ -1,5 +1,5 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
@@ -25,7 +25,8 @@ export function addDays(day: Day, count: number): Day {
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  // Date.parse reads a bare date as UTC, where every day has 24 hours.
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** 1 for Monday to 7 for Sunday. */

@@ -32,10 +32,13 @@ export function splitIntoSets(total: number, usual: Size, cap: number): Size {
   );
 
   function nextLarger(size: Size): Size {
-    if (size.sets >= usual.sets && size.amount + step <= largest) {
-      return { sets: size.sets, amount: size.amount + step };
-    }
+    const longer = { sets: size.sets, amount: size.amount + step };
     const sets = size.sets + 1;
+    const fillsMissingSet =
+      sets <= usual.sets && totalOf(longer) >= sets * smallest;
+    if (longer.amount <= largest && !fillsMissingSet) {
+      return longer;
+    }
     const justMore = (Math.floor(totalOf(size) / sets / step) + 1) * step;
     return { sets, amount: Math.max(smallest, justMore) };
   }
