@@ -11,7 +11,7 @@ const PROBE_INTERVAL_MS = 5_000;
 
 /** Firebase, with a time limit on each request and a record of its reach. */
 export interface Server extends FirebaseConnection {
-  /** Online means that there is a signal and the last request got an answer. */
+  /** Online means that there is a signal and the server answers. */
   status: StoreApi<{ isOnline: boolean }>;
   /** Runs a request. With no answer in time it throws `OfflineError`. */
   request<Result>(
@@ -49,13 +49,13 @@ export function createServer(
       throw new OfflineError();
     }
     try {
-      const result = await withTimeLimit(send(), timeoutMs);
-      setOnline(hasSignal);
-      return result;
+      return await withTimeLimit(send(), timeoutMs);
     } catch (error) {
-      const wasAnswered = !gotNoAnswer(error);
-      setOnline(hasSignal && wasAnswered);
-      throw wasAnswered ? error : new OfflineError();
+      if (!gotNoAnswer(error)) {
+        throw error;
+      }
+      setOnline(false);
+      throw new OfflineError();
     }
   }
 
@@ -72,10 +72,17 @@ export function createServer(
     return reply.data;
   }
 
-  function probe(): void {
+  // Only this or a new signal ends being offline. If any answer did, one request
+  // that keeps failing would set all the others off again without a pause.
+  async function probe(): Promise<void> {
     if (hasSignal && !status.getState().isOnline) {
-      // Only whether there is an answer matters, and `request` notes that.
-      request(() => getDoc(doc(firebase.db, 'mapCells/world'))).catch(() => {});
+      const wasAnswered = await request(() =>
+        getDoc(doc(firebase.db, 'mapCells/world')),
+      ).then(
+        () => true,
+        error => !gotNoAnswer(error),
+      );
+      setOnline(hasSignal && wasAnswered);
     }
   }
 
