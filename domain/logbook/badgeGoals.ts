@@ -1,8 +1,10 @@
 import type { Day } from '../calendar/days';
+import { TOP_LEVEL, type Scores } from '../coach/scoring';
 import type { Workout } from '../coach/workout';
 import { formatNumber, formatQuantity } from '../units/format';
 import { toShown, unitOf, type Units } from '../units/quantities';
 import { SESSIONS_GOAL, WEEK_GAIN_GOAL_M, type BadgeKey } from './badges';
+import { overallScore, TOP_SCORE } from './charts';
 import type { Session } from './session';
 import { weekOf } from './weeks';
 
@@ -52,7 +54,8 @@ interface Standing {
   sessions: readonly Session[];
   /** Those of the open cycle. */
   workouts: readonly Workout[];
-  level?: number;
+  /** The latest. */
+  assessment?: Scores;
   today: Day;
   units: Units;
 }
@@ -61,7 +64,7 @@ interface Standing {
 export function badgeProgress({
   sessions,
   workouts,
-  level,
+  assessment,
   today,
   units,
 }: Standing): Record<BadgeKey, BadgeProgress> {
@@ -80,11 +83,19 @@ export function badgeProgress({
       workouts.length > 0
         ? outOf(done.length, workouts.length, 'workouts')
         : { share: 0, words: 'No cycle under way' },
-    levelUp: {
-      share: 0,
-      words: level ? `Now at level ${level}` : 'Not assessed yet',
-    },
+    levelUp: levelProgress(assessment),
   };
+}
+
+function levelProgress(latest: Scores | undefined): BadgeProgress {
+  if (!latest) {
+    return { share: 0, words: 'Not assessed yet' };
+  }
+  if (latest.level === TOP_LEVEL) {
+    return { share: 1, words: 'At the top level' };
+  }
+  const topOfLevel = (latest.level * TOP_SCORE) / TOP_LEVEL;
+  return outOf(overallScore(latest), topOfLevel + 1, 'points');
 }
 
 function outOf(count: number, goal: number, noun = ''): BadgeProgress {

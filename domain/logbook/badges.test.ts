@@ -99,6 +99,18 @@ describe('progress', () => {
     expect(tenSessions).toEqual({ share: 0.7, words: '7 of 10' });
   });
 
+  it('counts points towards the next level', () => {
+    const assessment = assessed(1, { pullUps: 11 });
+
+    const { levelUp } = badgeProgress({
+      ...standing,
+      sessions: [],
+      assessment,
+    });
+
+    expect(levelUp.words).toBe('55 of 61 points');
+  });
+
   it('gives this week’s gain in the member’s units', () => {
     const sessions = [
       climbing(900, '2027-01-03 09:00'),

@@ -13,7 +13,7 @@ import {
   formatShortDay,
 } from '../calendar/format';
 import type { Assessment } from '../coach/assessment';
-import type { Axis } from '../coach/scoring';
+import type { Axis, Scores } from '../coach/scoring';
 import { maxBy, sortBy, sumBy } from '../lists';
 import { formatQuantity } from '../units/format';
 import { toShown, unitOf, type Units } from '../units/quantities';
@@ -21,7 +21,7 @@ import type { Session } from './session';
 import { weeksEndingWith } from './weeks';
 
 const POINTS_ON_PAGE = 8;
-const TOP_SCORE = 100;
+export const TOP_SCORE = 100;
 const LOWEST_TOP = 60;
 /** Each of these has a half that is also round, for the middle line. */
 const ROUND_TOPS = [1, 1.2, 1.6, 2, 2.4, 3, 4, 5, 6, 8, 10];
@@ -107,7 +107,7 @@ export function scoresChart(
   return { points, top: TOP_SCORE, hasEarlier: start > 0 };
 }
 
-function overallScore({ axisScores }: Assessment): number {
+export function overallScore({ axisScores }: Scores): number {
   const scores = Object.values(axisScores);
   return Math.round(sumBy(scores, score => score) / scores.length);
 }

@@ -74,6 +74,7 @@ export function usualDetails(
   const logged = sessions.filter(session => !wasPlayed(session));
   const start = roundToNearestMinutes(subMinutes(now, USUAL_DURATION_MIN), {
     nearestTo: 5,
+    roundingMethod: 'floor',
   });
   return {
     type: maxBy(logged, session => session.startedAt)?.type ?? 'hike',

@@ -17,7 +17,7 @@ export function BadgeGrid(): ReactNode {
   const progress = badgeProgress({
     sessions: useRecords(lists => lists.sessions),
     workouts: usePlan()?.workouts ?? [],
-    level: useRecords(selectLatestAssessment)?.level,
+    assessment: useRecords(selectLatestAssessment),
     today: useToday(),
     units: useUnits(),
   });

@@ -131,6 +131,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   scale: {
+    minWidth: 36,
     height: PLOT_HEIGHT,
     alignItems: 'flex-end',
     justifyContent: 'space-between',

@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { addMinutes } from 'date-fns/addMinutes';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import type { Instant } from '../../../domain/calendar/days';
 import {
   DISTANCE,
   DURATION,
@@ -12,17 +14,32 @@ import {
 import { useServices } from '../../hooks/useRuntime';
 import { Card, Columns, DateField, NumberField } from '../ui';
 
-/** When a session was, and how long, how far and how high it went. */
-export function FigureFields({
-  control,
-}: {
+interface Props {
   control: Control<SessionDetails>;
-}): ReactNode {
+  isNew: boolean;
+}
+
+/** When a session was, and how long, how far and how high it went. */
+export function FigureFields({ control, isNew }: Props): ReactNode {
   const { now } = useServices();
-  const { field: start, fieldState } = useController({
-    control,
-    name: 'startedAt',
-  });
+  const { field, fieldState } = useController({ control, name: 'startedAt' });
+  const { value: start, onChange: setStart } = field;
+  const durationMin = useWatch({ control, name: 'durationMin' });
+  // Until a start is picked, a new session is taken to have just ended.
+  const [end, setEnd] = useState(
+    isNew ? addMinutes(start, durationMin) : undefined,
+  );
+
+  useEffect(() => {
+    if (end && durationMin) {
+      setStart(addMinutes(end, -durationMin).getTime());
+    }
+  }, [end, durationMin, setStart]);
+
+  function pickStart(day: Instant, time: Instant): void {
+    setEnd(undefined);
+    setStart(dayAtTime(day, time));
+  }
 
   return (
     <Card>
@@ -30,16 +47,16 @@ export function FigureFields({
         <DateField
           label="Date"
           mode="date"
-          value={start.value}
+          value={start}
           latest={now()}
-          onChange={day => start.onChange(dayAtTime(day, start.value))}
+          onChange={day => pickStart(day, start)}
         />
         <DateField
           label="Start"
           mode="time"
-          value={start.value}
+          value={start}
           error={fieldState.error?.message}
-          onChange={time => start.onChange(dayAtTime(start.value, time))}
+          onChange={time => pickStart(start, time)}
         />
       </Columns>
       <NumberField

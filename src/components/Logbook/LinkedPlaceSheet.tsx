@@ -13,6 +13,7 @@ import { RowsSkeleton } from '../skeletons/RowsSkeleton';
 import {
   EmptyState,
   ErrorState,
+  OfflineBanner,
   RowGroup,
   SearchBox,
   Segmented,
@@ -40,6 +41,7 @@ export function LinkedPlaceSheet({
 
   return (
     <Sheet title="Link a place" onClose={onClose}>
+      <OfflineBanner meaning="Only places on this phone are listed." />
       <SearchBox
         placeholder="Search places"
         value={text}

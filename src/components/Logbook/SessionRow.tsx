@@ -30,7 +30,9 @@ export const SessionRow = memo(
       <Row
         icon={SESSION_ICONS[session.type]}
         title={sessionTitle(session)}
-        detail={[day, ...figuresOf(session, units)].join(' · ')}
+        detail={[day, ...figuresOf(session, units).map(withItsUnit)].join(
+          ' · ',
+        )}
         trailing={<SyncSign mark={session} />}
         onPress={() => navigate('SessionDetail', { sessionId: session.id })}
       />
@@ -48,4 +50,9 @@ function figuresOf(session: Session, units: Units): string[] {
     figures.push(formatQuantity(elevationGainM, 'elevationM', units));
   }
   return figures.length > 1 ? figures : [...figures, `effort ${rpe}`];
+}
+
+/** A long line then breaks between figures, not between "840" and "m". */
+function withItsUnit(figure: string): string {
+  return figure.replace(/(\d) /g, '$1\u00a0');
 }

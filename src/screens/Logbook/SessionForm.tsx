@@ -101,7 +101,7 @@ export function SessionForm({
         }
       >
         {!(edited && wasPlayed(edited)) && <TypeChips control={control} />}
-        <FigureFields control={control} />
+        <FigureFields control={control} isNew={!edited} />
         <Card>
           <Controller
             control={control}

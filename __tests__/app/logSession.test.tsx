@@ -1,0 +1,155 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { onboard, seedMember } from '../../dev/seed/member';
+import { answer, aPhone, openAppAs, tap, type } from '../support/app';
+import { at } from '../support/logbook';
+import { aMember, publishAs } from '../support/places';
+import { storedRecords } from '../support/twoPhones';
+
+async function openForm(story?) {
+  const member = await seedMember(story);
+  const phone = await openAppAs(member);
+  await tap('Log session');
+  return { member, phone };
+}
+
+async function saveAndExpectStored(member, fields) {
+  await tap('Save session');
+  await screen.findByLabelText('Synced');
+  expect(await storedRecords(member, 'sessions')).toMatchObject([fields]);
+}
+
+async function pick(field, text) {
+  await tap(field);
+  await type('Picker', text);
+  await tap('Done');
+}
+
+it('stores every field of a 30-hour outing', async () => {
+  const { member } = await openForm();
+
+  await tap('Run');
+  await pick(/^Start:/, '18:00');
+  await pick(/^Date:/, '2025-08-29');
+  await type('Duration', '30:00');
+  await type('Distance', '171,5');
+  await type('Elevation gain', '10 000');
+  await tap('10, All out');
+  await type('Notes', ' Two nights out ');
+  await tap('Gallery');
+  await screen.findByText('1 of 4');
+
+  await saveAndExpectStored(member, {
+    type: 'run',
+    startedAt: at('2025-08-29 18:00'),
+    durationMin: 1800,
+    distanceKm: 171.5,
+    elevationGainM: 10_000,
+    rpe: 10,
+    notes: 'Two nights out',
+    photoIds: [expect.any(String)],
+  });
+});
+
+it.each([
+  ['Duration', '0', 'Enter a whole number from 1 to 14,400 min.'],
+  ['Distance', 'abc', 'Enter a number from 0 to 1,000 km.'],
+  ['Distance', '400', 'Too far for this duration.'],
+])('answers %s "%s" at the field', async (label, text, message) => {
+  await openForm();
+
+  await type(label, text);
+  await tap('Save session');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('takes a new session to have just ended', async () => {
+  const phone = aPhone();
+  phone.setClock(at('2026-06-14 17:00'));
+  await openAppAs(await seedMember(), phone);
+  await tap('Log session');
+
+  await type('Duration', '8:30');
+
+  expect(await screen.findByLabelText('Start: 08:30')).toBeOnTheScreen();
+});
+
+it('refuses a start in the future at its field', async () => {
+  await openForm();
+
+  await pick(/^Date:/, '2199-01-01');
+  await tap('Save session');
+
+  expect(await screen.findByText('This is in the future.')).toBeOnTheScreen();
+});
+
+it('asks before typed work is thrown away', async () => {
+  const { phone } = await openForm();
+  await type('Notes', 'Windy');
+
+  await tap('Cancel');
+  await answer(phone, 'Keep editing');
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Windy');
+});
+
+it('closes an untouched form without asking', async () => {
+  await openForm();
+
+  await tap('Cancel');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Notes')).not.toBeOnTheScreen(),
+  );
+});
+
+describe('the linked place', () => {
+  let place;
+
+  beforeEach(async () => {
+    const name = `Col ${crypto.randomUUID().slice(0, 8)}`;
+    place = await publishAs(await aMember(), { name });
+  });
+
+  async function linkAndExpectStored(member) {
+    await tap(new RegExp(place.name));
+    await saveAndExpectStored(member, {
+      placeId: place.id,
+      placeName: place.name,
+    });
+  }
+
+  it('comes from the saved places', async () => {
+    const { member } = await openForm(account => {
+      onboard(account);
+      account.records.save('saves', {
+        id: place.id,
+        placeId: place.id,
+        savedAt: 1,
+      });
+    });
+
+    await tap(/^Place:/);
+
+    await linkAndExpectStored(member);
+  });
+
+  it('comes from the places nearby', async () => {
+    const { member, phone } = await openForm();
+    phone.setLocation({ lat: place.lat, lng: place.lng, accuracyM: 10 });
+
+    await tap(/^Place:/);
+    await tap('Use my location');
+
+    await linkAndExpectStored(member);
+  });
+
+  it('comes from a search', async () => {
+    const { member } = await openForm();
+
+    await tap(/^Place:/);
+    await type('Search places', place.name);
+
+    await linkAndExpectStored(member);
+  });
+});
