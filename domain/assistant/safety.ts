@@ -1,7 +1,7 @@
 import { foldedWords } from '../text/fold';
 
 export const SAFETY_NOTE =
-  'Not medical advice. See a clinician if symptoms are severe, last or worsen.';
+  'Not medical advice. See a clinician if symptoms are severe or don’t go away.';
 
 /** `*` stands for any ending, and `-` joins the words of a phrase. */
 const HEALTH_TERMS = `

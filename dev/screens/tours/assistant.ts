@@ -53,7 +53,9 @@ async function beforeAndAfterTheAllowance(app: Driver): Promise<void> {
   await app.start(member);
   await app.see('No summary yet');
 
-  await app.page.route(READING, route => route.fulfill({ status: 429 }));
+  await app.page.route(READING, route =>
+    route.fulfill({ status: 429, json: {} }),
+  );
   await app.tap('Ask coach');
   await app.see('Retry');
   await app.picture('assistant-not-loaded');

@@ -45,7 +45,7 @@ async function withHistory(app: Driver): Promise<void> {
 async function withNothingLogged(app: Driver): Promise<void> {
   await app.page.route(READING, route =>
     route.request().postData()?.includes('summaries')
-      ? route.fulfill({ status: 429 })
+      ? route.fulfill({ status: 429, json: {} })
       : route.continue(),
   );
   await app.start(await seedMember());

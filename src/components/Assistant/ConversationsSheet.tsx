@@ -8,7 +8,7 @@ import { listConversations } from '../../stores/conversations';
 import { Button, EmptyState, Row, Sheet } from '../ui';
 
 const SHOWN_AT_ONCE = 20;
-const MAX_TITLE_LENGTH = 70;
+const MAX_TITLE_LENGTH = 56;
 
 interface Props {
   onOpen: (conversationId: string) => void;
