@@ -1,6 +1,8 @@
 import { geohashForLocation } from 'geofire-common';
 import { cellsIn, totalOf } from '../../domain/places/mapCells';
 import { db } from '../../functions/src/firebase';
+import { deletePlacesOf } from '../../functions/src/places/authors';
+import { afterThisTest } from '../support/cleanUp';
 import {
   aMember,
   expectPlaceToBecome,
@@ -34,6 +36,7 @@ it(
       ...position,
       name: 'Disputed',
     });
+    afterThisTest(() => deletePlacesOf(members[0].uid));
 
     const [reports] = await Promise.all([
       // The rules refuse those that arrive once the place is hidden.

@@ -17,9 +17,12 @@ export async function openReportsOn(
 /** It counts afresh, so a repeated or late event does no harm. */
 export const countReports = onDocumentCreated(
   { document: 'reports/{id}', retry: true },
-  ({ data, params: { id } }) => {
-    const placeId: string = data?.get('placeId');
-    return changePlace(placeId, async (place, transaction) => {
+  async ({ data, params: { id } }) => {
+    const placeId: string | undefined = data?.get('placeId');
+    if (!placeId) {
+      return;
+    }
+    await changePlace(placeId, async (place, transaction) => {
       if (!place) {
         transaction.delete(reports.doc(id));
         return undefined;

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import Globe from 'lucide-react-native/icons/globe';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import {
   MAX_DESCRIPTION_LENGTH,
@@ -45,6 +45,16 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
     defaultValues,
   });
   const markSaved = useDiscardGuard(form.formState.isDirty || photos.isChanged);
+
+  // A refusal is about what was sent, so a change takes it away.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && setFailure(undefined),
+      }),
+    [form],
+  );
 
   async function save(details: PlaceDetails): Promise<void> {
     setFailure(undefined);

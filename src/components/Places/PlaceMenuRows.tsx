@@ -31,7 +31,7 @@ export function PlaceMenuRows({
   onClose,
 }: Props): ReactNode {
   const { id, name } = place;
-  const { navigate, goBack } = useNavigation();
+  const { navigate, goBack, isFocused } = useNavigation();
   const actions = usePlaceActions(place);
   const isTakenDown = isHiddenBy(place, 'moderator');
 
@@ -98,7 +98,9 @@ export function PlaceMenuRows({
           icon={Trash}
           title="Delete"
           isDestructive
-          onPress={thenClose(() => actions.remove(goBack))}
+          onPress={thenClose(() =>
+            actions.remove(() => isFocused() && goBack()),
+          )}
         />
       )}
     </View>

@@ -3,12 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { mainHider } from '../../../domain/places/moderation';
 import type { Place } from '../../../domain/places/place';
+import { useAccount } from '../../hooks/useAccount';
 import { space } from '../../theme';
 import { PlaceRow } from '../Map/PlaceRow';
 import { Card, Pill } from '../ui';
-import { HIDDEN_STATES } from './hiddenStates';
+import { describeHiding } from './describeHiding';
 
 interface Props {
   place: Place;
@@ -20,8 +20,7 @@ interface Props {
 /** A place, and whether it is on the map. */
 export function PlaceStateCard({ place, pills, children }: Props): ReactNode {
   const navigation = useNavigation();
-  const hider = mainHider(place);
-  const hidden = hider && HIDDEN_STATES[hider];
+  const hidden = describeHiding(place, useAccount().uid);
 
   return (
     <Card testID={`place-${place.id}`} style={styles.card}>

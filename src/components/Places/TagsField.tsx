@@ -28,7 +28,7 @@ export function TagsField(): ReactNode {
 
   function readTyping(text: string): void {
     const finished = text.split(BETWEEN_TAGS);
-    const unfinished = finished.pop() ?? '';
+    const unfinished = finished.pop()?.trimStart() ?? '';
     update([...chosen, ...finished], unfinished);
   }
 

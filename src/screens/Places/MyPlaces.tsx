@@ -27,7 +27,7 @@ export function MyPlaces({ navigation }: ScreenProps<'MyPlaces'>): ReactNode {
         exit="back"
         action={<IconButton icon={Plus} label="Add place" onPress={addPlace} />}
       />
-      <OfflineBanner meaning="Your places can’t be changed for now." />
+      <OfflineBanner meaning="Changes need a connection." />
       <PlaceCardList
         query={places}
         renderCard={place => <PlaceStateCard place={place} />}
@@ -35,7 +35,7 @@ export function MyPlaces({ navigation }: ScreenProps<'MyPlaces'>): ReactNode {
           <EmptyState
             icon={MapPinPlus}
             title="You haven’t shared a place yet"
-            hint="Know a good crag, hill or bivouac? Put it on the map."
+            hint="Put a good crag, hill or bivouac on the map."
             action={{ label: 'Add a place', onPress: addPlace }}
           />
         }

@@ -19,17 +19,26 @@ export function PlaceForm({
 }: ScreenProps<'PlaceForm'>): ReactNode {
   const { placeId, near } = route.params ?? {};
 
+  function leave(savedId: string): void {
+    // The form may have been closed while it was saving.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (placeId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('PlaceDetail', { placeId: savedId });
+    }
+  }
+
   return (
     <Screen>
       <TopBar title={placeId ? 'Edit place' : 'Add place'} exit="close" />
-      <OfflineBanner meaning="Publishing needs a connection, to check for duplicates." />
+      <OfflineBanner meaning="Publishing needs a connection." />
       {placeId ? (
-        <ExistingPlace placeId={placeId} onDone={() => navigation.goBack()} />
+        <ExistingPlace placeId={placeId} onDone={() => leave(placeId)} />
       ) : (
-        <PlaceEditor
-          near={near}
-          onSaved={id => navigation.replace('PlaceDetail', { placeId: id })}
-        />
+        <PlaceEditor near={near} onSaved={leave} />
       )}
     </Screen>
   );

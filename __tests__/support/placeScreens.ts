@@ -1,0 +1,59 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { openAppAs, tap, type } from './app';
+
+export async function openMyPlaces(member, phone?) {
+  const opened = await openAppAs(member, phone);
+  await tap('Settings');
+  await tap(/^My places/);
+  return opened;
+}
+
+export async function openPlaceForm(member, phone?) {
+  const opened = await openMyPlaces(member, phone);
+  await tap('Add place');
+  return opened;
+}
+
+export async function dropPin({ lat, lng }) {
+  const maps = await screen.findAllByTestId('map');
+  fireEvent(maps.at(-1), 'pressPosition', { lat, lng });
+}
+
+/** Fills in all that the form requires. */
+export async function describeBivouac(name, position) {
+  await tap('Bivouac');
+  await type('Name', name);
+  await dropPin(position);
+  await tap('2, Moderate');
+}
+
+/** A name that search finds in no other test. */
+export function uniqueName() {
+  return `Camp ${crypto.randomUUID().slice(0, 8)}`;
+}
+
+/** Opens the app, finds the place by its name, and opens its menu. */
+export async function openMenuOf(place, member) {
+  const phone = await openAppAs(member);
+  await tap('Search');
+  await type('Places, towns, your sessions', place.name);
+  await tap(new RegExp(`^${place.name}`));
+  await tap('More actions');
+  return phone;
+}
+
+/** An id that comes first among equals in the queue, which all tests share. */
+export function firstInQueue() {
+  return `z${crypto.randomUUID()}`;
+}
+
+export async function openQueue(moderator) {
+  const phone = await openAppAs(moderator);
+  await tap('Settings');
+  await tap(/^Moderation queue/);
+  return phone;
+}
+
+export async function cardOf(place) {
+  return within(await screen.findByTestId(`place-${place.id}`));
+}
