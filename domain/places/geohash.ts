@@ -1,4 +1,4 @@
-import { BASE32, BITS_PER_CHAR } from 'geofire-common';
+import { BASE32, BITS_PER_CHAR, type GeohashRange } from 'geofire-common';
 import { overlaps, WORLD, type Bounds } from './geometry';
 
 /** Each bit of a geohash halves the world, by longitude and latitude in turn. */
@@ -33,4 +33,28 @@ export function geohashesCovering(bounds: Bounds, most: number): string[] {
     cover = finer;
   }
   return cover;
+}
+
+/** Sorts after every letter of a geohash. */
+const AFTER_LAST_LETTER = '~';
+
+/** The geohashes that start with this one: from the first, and before the second. */
+export function rangeOf(geohash: string): GeohashRange {
+  const next = geohash && BASE32[BASE32.indexOf(geohash.slice(-1)) + 1];
+  return [geohash, geohash.slice(0, -1) + (next || AFTER_LAST_LETTER)];
+}
+
+/** Ranges that touch become one, so that one query holds a whole view. */
+export function joinRanges(ranges: GeohashRange[]): GeohashRange[] {
+  const joined: GeohashRange[] = [];
+  const sorted = [...ranges].sort(([one], [other]) => (one < other ? -1 : 1));
+  for (const [start, end] of sorted) {
+    const last = joined.at(-1);
+    if (last?.[1] === start) {
+      last[1] = end;
+    } else {
+      joined.push([start, end]);
+    }
+  }
+  return joined;
 }

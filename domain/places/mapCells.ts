@@ -1,4 +1,6 @@
+import type { GeohashRange } from 'geofire-common';
 import { sumBy } from '../lists';
+import { rangeOf } from './geohash';
 import { PLACE_KINDS, type PlaceKind, type Position } from './place';
 
 /** The geohash length of the smallest counted cell, about 1.2 km by 0.6 km. */
@@ -25,6 +27,8 @@ export interface Cell {
   /** Of all kinds. */
   count: number;
   tallies: Tallies;
+  /** It takes in the empty cells up to its neighbours, so that their ranges touch. */
+  range: GeohashRange;
 }
 
 /** Some places of one cell, at their mean position. */
@@ -56,13 +60,20 @@ export function tallyOf({ lat, lng }: Position): Tally {
 }
 
 export function cellsIn({ children }: CellDocument): Cell[] {
-  return Object.entries(children)
+  const cells = Object.entries(children)
     .map(([geohash, tallies]) => ({
       geohash,
       tallies,
       count: sumBy(Object.values(tallies), tally => tally.count),
     }))
-    .filter(cell => cell.count > 0);
+    .filter(cell => cell.count > 0)
+    .sort((one, other) => (one.geohash < other.geohash ? -1 : 1));
+
+  return cells.map((cell, index) => {
+    const [first, end] = rangeOf(cell.geohash.slice(0, -1));
+    const start = index === 0 ? first : cell.geohash;
+    return { ...cell, range: [start, cells[index + 1]?.geohash ?? end] };
+  });
 }
 
 export function totalOf(counted: readonly { count: number }[]): number {

@@ -3,7 +3,7 @@ import { sortBy } from '../lists';
 import { SPORT_LABELS, type Sport } from '../profile/profile';
 import { formatCount } from '../units/format';
 import { distanceKm } from './geometry';
-import { isNearby } from './nearest';
+import { byDistance, isNearby } from './nearest';
 import type { Place, Position } from './place';
 import { hasAnyTag, SPORT_TAGS, TERRAIN_TAGS } from './tags';
 
@@ -31,25 +31,36 @@ const COST_PER_LEVEL = { above: 1, below: 0.3 };
 /** These earn half of their weight. */
 const HALF_WEIGHT_AT = { km: 10, saves: 5 };
 
-/** Best first: those that suit the workout, then by score. Too hard is left out. */
+/**
+ * First the nearest places that suit the workout, then the rest by score.
+ * Those that are far too hard are left out.
+ */
 export function rankPlaces(
   places: Place[],
   origin: Position,
   seeker: Seeker,
+  mostForWorkout = Infinity,
 ): Suggestion[] {
   const withinLevel = places.filter(
     place => levelsAbove(place, seeker) <= MOST_ABOVE_LEVEL,
   );
-  const byScore = sortBy(withinLevel, place => -score(place, origin, seeker));
-  return sortBy(byScore, place => (workoutReason(place, seeker) ? 0 : 1)).map(
-    place => ({
-      place,
-      reason:
-        workoutReason(place, seeker) ??
-        mostSavedReason(place, places, origin) ??
-        plainReason(place, origin, seeker),
-    }),
+  const forWorkout = byDistance(withinLevel, origin)
+    .filter(place => workoutReason(place, seeker))
+    .slice(0, mostForWorkout);
+  const others = withinLevel
+    .filter(place => !forWorkout.includes(place))
+    .map(place => ({ place, score: scoreOf(place, origin, seeker) }));
+  const byScore = sortBy(others, ({ score }) => -score).map(
+    ({ place }) => place,
   );
+
+  return [...forWorkout, ...byScore].map(place => ({
+    place,
+    reason:
+      workoutReason(place, seeker) ??
+      mostSavedReason(place, places, origin) ??
+      plainReason(place, origin, seeker),
+  }));
 }
 
 /** A place that is not rated counts as a stretch, never as a match. */
@@ -62,7 +73,7 @@ function sportAt(place: Place, { sports }: Seeker): Sport | undefined {
   return sports.find(sport => hasAnyTag(tags, SPORT_TAGS[sport]));
 }
 
-function score(place: Place, origin: Position, seeker: Seeker): number {
+function scoreOf(place: Place, origin: Position, seeker: Seeker): number {
   const above = levelsAbove(place, seeker);
   const km = distanceKm(origin, place);
   return (

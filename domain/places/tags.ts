@@ -63,6 +63,11 @@ export function byPopularity(tags: readonly string[]): string[] {
   return sortBy([...uses.values()], use => -use.count).map(use => use.tag);
 }
 
+/** Each map move compares the same few tags thousands of times. */
+const tagKeys = new Map<string, string>();
+
 function tagKey(tag: string): string {
-  return fold(tag).replace(/s$/, '');
+  const key = tagKeys.get(tag) ?? fold(tag).replace(/s$/, '');
+  tagKeys.set(tag, key);
+  return key;
 }

@@ -14,7 +14,9 @@ import {
   type DocumentSnapshot,
   type Query,
 } from 'firebase/firestore/lite';
+import type { GeohashRange } from 'geofire-common';
 import { inChunks } from '../../domain/lists';
+import { joinRanges } from '../../domain/places/geohash';
 import {
   cellDocumentId,
   cellsIn,
@@ -28,14 +30,12 @@ import type { Server } from './server';
 export const IDS_PER_QUERY = 30;
 /** Each range takes three of the 100 filters that a query may have. */
 export const RANGES_PER_QUERY = 30;
-/** Sorts after every letter of a geohash. */
-const AFTER_LAST_LETTER = '~';
 
 const IS_VISIBLE = where('state', '==', 'visible');
 
 export function toPlace(snapshot: DocumentSnapshot): Place {
   const fields = snapshot.data() ?? {};
-  // Only the server's queries need them, and they would triple the cache.
+  // Only the server's queries need them, and they would swell the cache.
   delete fields.searchTerms;
   return fields as Place;
 }
@@ -70,20 +70,17 @@ export async function fetchChildCells(
 
 export async function fetchPlacesIn(
   { db, request }: Server,
-  geohashes: string[],
+  ranges: GeohashRange[],
   most: number,
 ): Promise<Place[]> {
   const places: Place[] = [];
-  for (const chunk of inChunks(geohashes, RANGES_PER_QUERY)) {
-    const ranges = chunk.map(geohash =>
-      and(
-        where('geohash', '>=', geohash),
-        where('geohash', '<', geohash + AFTER_LAST_LETTER),
-      ),
+  for (const chunk of inChunks(joinRanges(ranges), RANGES_PER_QUERY)) {
+    const filters = chunk.map(([start, end]) =>
+      and(where('geohash', '>=', start), where('geohash', '<', end)),
     );
     const inRanges = query(
       collection(db, 'places'),
-      and(IS_VISIBLE, or(...ranges)),
+      and(IS_VISIBLE, or(...filters)),
       orderBy('geohash'),
       limit(most - places.length),
     );

@@ -13,7 +13,7 @@ export function useMarkers(): Marker[] {
   const viewport = useMapState(state => state.viewport);
   const filters = useMapState(state => state.filters);
   const places = useFilteredPlaces(filters);
-  const cells = useSurvey()?.counts;
+  const cells = useSurvey().survey?.counts;
 
   const index = useMemo(() => {
     const counts = cells

@@ -11,10 +11,14 @@ export function useReturnToPlace(): void {
   const { phoneStorage } = useRuntime();
 
   useEffect(() => {
-    const placeId = takeHeldSave(phoneStorage);
-    if (placeId) {
-      savePlace(account, placeId);
-      navigation.navigate('PlaceDetail', { placeId });
-    }
+    // A navigator that is still mounting would undo the move.
+    const timer = setTimeout(() => {
+      const placeId = takeHeldSave(phoneStorage);
+      if (placeId) {
+        savePlace(account, placeId);
+        navigation.navigate('PlaceDetail', { placeId });
+      }
+    });
+    return () => clearTimeout(timer);
   }, [navigation, account, phoneStorage]);
 }

@@ -4,13 +4,21 @@ import type { Survey } from '../stores/map/explorer';
 import { MAP_QUERIES, useMapState, useMapStores } from './useMapStores';
 import { useIsOnline } from './useRuntime';
 
-/** Loads what is in view. It gives nothing while the map shows just the cache. */
-export function useSurvey(): Survey | undefined {
+interface SurveyReading {
+  /** Absent while the map shows just the cache. */
+  survey?: Survey;
+  /** For another reason than being offline. */
+  hasFailed: boolean;
+  refetch(): void;
+}
+
+/** Loads what is in view. */
+export function useSurvey(): SurveyReading {
   const { explorer } = useMapStores();
   const bounds = useMapState(state => state.viewport?.bounds);
   const savedOnly = useMapState(state => state.filters.savedOnly);
   const isOnline = useIsOnline();
-  const { data } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: [MAP_QUERIES, 'view', bounds],
     queryFn: bounds
       ? () => explorer.survey(bounds, MOST_PLACES_IN_VIEW)
@@ -19,5 +27,6 @@ export function useSurvey(): Survey | undefined {
     gcTime: 0,
   });
   // Every saved place is in the cache, however wide the view.
-  return isOnline && !savedOnly ? data : undefined;
+  const survey = isOnline && !savedOnly ? data : undefined;
+  return { survey, hasFailed: isOnline && isError, refetch };
 }

@@ -37,6 +37,7 @@ export function MapLibreView(props: MapViewProps): ReactNode {
   const reportPress = useEffectEvent(({ lat, lng }: Position) =>
     props.onPressPosition?.({ lat, lng }),
   );
+  const reportError = useEffectEvent(() => props.onLoadError?.());
 
   useEffect(() => {
     if (!container.current) {
@@ -53,6 +54,7 @@ export function MapLibreView(props: MapViewProps): ReactNode {
     });
     created.on('move', () => reportMove(created));
     created.on('click', ({ lngLat }) => reportPress(lngLat));
+    created.on('webglcontextlost', () => reportError());
     setMap(created);
     return () => created.remove();
   }, [firstCamera]);

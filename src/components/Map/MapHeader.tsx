@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { useOptionalAccount } from '../../hooks/useAccount';
 import { useMapState, useMapStores } from '../../hooks/useMapStores';
 import { useSurvey } from '../../hooks/useSurvey';
 import { colors, floating, radius, space } from '../../theme';
-import { IconButton, OfflineBanner, Pill, SearchLink } from '../ui';
+import { Chip, IconButton, OfflineBanner, Pill, SearchLink } from '../ui';
 import { FilterButton } from './FilterButton';
 import { LayerToggles } from './LayerToggles';
 
@@ -52,14 +53,26 @@ export function MapHeader(): ReactNode {
           }
         />
       </View>
-      <ZoomHint />
+      <ViewHint />
     </View>
   );
 }
 
-function ZoomHint(): ReactNode {
-  const survey = useSurvey();
+function ViewHint(): ReactNode {
+  const { survey, hasFailed, refetch } = useSurvey();
   const hasFilters = useMapState(({ filters }) => countFilters(filters) > 0);
+  if (hasFailed) {
+    return (
+      <View style={styles.retry}>
+        <Chip
+          role="button"
+          icon={RotateCw}
+          label="This area didn’t load. Retry"
+          onPress={() => refetch()}
+        />
+      </View>
+    );
+  }
   if (!survey || survey.isComplete || (survey.counts && !hasFilters)) {
     return null;
   }
@@ -89,5 +102,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.tile,
   },
   banner: { borderRadius: radius.control, overflow: 'hidden' },
+  retry: { alignSelf: 'center' },
   hint: { ...floating, alignSelf: 'center', borderRadius: radius.pill },
 });

@@ -12,8 +12,8 @@ interface Props {
 
 const SKYLINES = {
   spot: 'M0 128 52 92l30 20 84-78 54 66 26-18 74 54v64H0z',
-  session: 'M0 112q50-44 104-14t104-18 112 26v94H0z',
-  bivouac: 'M0 104 58 58l62 62 44-26 48 34 56-40 52 36v76H0z',
+  session: 'M0 112q50-50 110-16t110 16 100 6v82H0z',
+  bivouac: 'M0 112 78 62l52 52 40-24 62 38 50-32 38 28v76H0z',
 };
 
 /** A place's first photo or, without one, a ridge in the colour of its kind. */
@@ -32,7 +32,7 @@ export function PlacePicture({ place, style }: Props): ReactNode {
         viewBox="0 0 320 200"
         preserveAspectRatio="xMidYMid slice"
       >
-        <Circle cx={232} cy={84} r={24} fill={colors.orangeOnNavy} />
+        <Circle cx={240} cy={96} r={22} fill={colors.orangeOnNavy} />
         <Path d={SKYLINES[place.kind]} fill={backgroundColor} />
         <Path d={SKYLINES[place.kind]} fill={colors.navy} opacity={0.28} />
         <Path

@@ -12,6 +12,8 @@ import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';
 import { useWhyNoPlaces } from './useWhyNoPlaces';
 
 const MOST_CARDS = 8;
+/** More would crowd out the rest. The list's "For you" has them all. */
+const MOST_FOR_WORKOUT = 2;
 /** The same in every state, so that the map above does not change size. */
 const HEIGHT = 170;
 
@@ -24,7 +26,8 @@ export function Suggestions({ nearby, origin }: Props): ReactNode {
   const seeker = useSeeker();
   const units = useUnits();
   const suggestions = useMemo(
-    () => (origin ? rankPlaces(nearby.places, origin, seeker) : []),
+    () =>
+      origin ? rankPlaces(nearby.places, origin, seeker, MOST_FOR_WORKOUT) : [],
     [nearby.places, origin, seeker],
   );
 

@@ -13,8 +13,8 @@ Geolocation.setRNConfiguration({
   skipPermissionRequests: false,
   authorizationLevel: 'whenInUse',
   enableBackgroundLocationUpdates: false,
-  // It finds a position indoors too. Without it the library uses plain GPS.
-  locationProvider: 'playServices',
+  // The Play services provider would ignore the timeout.
+  locationProvider: 'android',
 });
 
 export const findLocation: MapServices['findLocation'] = () =>

@@ -1,4 +1,5 @@
-import { geohashesCovering } from '../../../domain/places/geohash';
+import type { GeohashRange } from 'geofire-common';
+import { geohashesCovering, rangeOf } from '../../../domain/places/geohash';
 import { contains, type Bounds } from '../../../domain/places/geometry';
 import { totalOf, type Cell } from '../../../domain/places/mapCells';
 import { cellsNearest, SPARE_PLACES } from '../../../domain/places/nearest';
@@ -36,15 +37,15 @@ export function createExplorer(
 
   const cached = (): Place[] => cache.state.getState().places;
   const isFresh = ({ id }: Place): boolean => cache.wasReadWithin(id, FRESH_MS);
-  const cachedIn = (geohash: string): Place[] =>
-    cached().filter(place => place.geohash.startsWith(geohash));
+  const cachedIn = ([start, end]: GeohashRange): Place[] =>
+    cached().filter(({ geohash }) => geohash >= start && geohash < end);
 
-  function lacking(cells: Cell[]): string[] {
+  function lacking(cells: Cell[]): GeohashRange[] {
     return cells
       .filter(
-        cell => cachedIn(cell.geohash).filter(isFresh).length !== cell.count,
+        cell => cachedIn(cell.range).filter(isFresh).length !== cell.count,
       )
-      .map(cell => cell.geohash);
+      .map(cell => cell.range);
   }
 
   // A cached place that is not where it was may have moved, so ask for it by id.
@@ -54,17 +55,24 @@ export function createExplorer(
   }
 
   /** Tells whether that was all of their places. */
-  async function load(geohashes: string[], most: number): Promise<boolean> {
-    const found = await fetchPlacesIn(server, geohashes, most + 1);
+  async function load(ranges: GeohashRange[], most: number): Promise<boolean> {
+    const found = await fetchPlacesIn(server, ranges, most + 1);
     cache.put(found);
     if (found.length > most) {
       return false;
     }
     const foundIds = new Set(found.map(place => place.id));
     await lookFor(
-      geohashes.flatMap(cachedIn).filter(place => !foundIds.has(place.id)),
+      ranges.flatMap(cachedIn).filter(place => !foundIds.has(place.id)),
     );
     return true;
+  }
+
+  /** Only the last cell can overflow, and it must not crowd out the nearer ones. */
+  async function loadNearestFirst(cells: Cell[], most: number): Promise<void> {
+    const fitting = totalOf(cells) > most ? cells.slice(0, -1) : cells;
+    await load(lacking(fitting), most);
+    await load(lacking(cells.slice(fitting.length)), most - totalOf(fitting));
   }
 
   async function survey(bounds: Bounds, mostPlaces: number): Promise<Survey> {
@@ -73,10 +81,10 @@ export function createExplorer(
     if (isCrowded && !isTooCloseForCounts(bounds)) {
       return { isComplete: false, counts: cells };
     }
-    const geohashes = isCrowded
-      ? geohashesCovering(bounds, RANGES_PER_QUERY)
+    const ranges = isCrowded
+      ? geohashesCovering(bounds, RANGES_PER_QUERY).map(rangeOf)
       : lacking(cells);
-    const isComplete = await load(geohashes, mostPlaces);
+    const isComplete = await load(ranges, mostPlaces);
     if (isComplete) {
       await lookFor(
         cached().filter(place => contains(bounds, place) && !isFresh(place)),
@@ -96,7 +104,7 @@ export function createExplorer(
       // The view is likely to bring the same places, so it goes first.
       await latestSurvey;
       const cells = await cellsNearest(origin, wanted, readChildren);
-      await load(lacking(cells), wanted + SPARE_PLACES);
+      await loadNearestFirst(cells, wanted + SPARE_PLACES);
       return total;
     },
   };
