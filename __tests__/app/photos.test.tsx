@@ -94,7 +94,7 @@ describe('a place with a photo', () => {
 
   async function openPlace() {
     await searchFor(place.name);
-    await tap(new RegExp(`${place.name}.*Bivouac`));
+    await tap(place.name);
   }
 
   function fileOnPhone() {

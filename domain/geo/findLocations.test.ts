@@ -56,6 +56,15 @@ it('puts a village next door before a city far away', () => {
   ]);
 });
 
+it('does not put an airport code before the beginning of a name', () => {
+  const towns = [
+    aTown('Teresina', { alternateNames: ['THE'] }),
+    aTown('Theys'),
+  ];
+
+  expect(namesFound(towns, 'the')).toEqual(['Theys', 'Teresina']);
+});
+
 it('lists a town once, however many of its names match', () => {
   const towns = [aTown('Genève', { alternateNames: ['Geneva', 'Genf'] })];
 

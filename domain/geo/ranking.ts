@@ -10,12 +10,13 @@ const MATCH_POINTS = {
   [KEY_KINDS.laterWords]: { beginning: 2, moreIfWhole: 1.5 },
   [KEY_KINDS.alternate]: { beginning: 1, moreIfWhole: 3 },
 };
+const CODE_LENGTH = 3;
 
-/** 4.5 points for a town right here, 3 at 10 km, 1.5 at 100 and none at 1,000. */
-const FAR_KM = 1000;
+/** 6 points for a town 3 km away, 4 at 30 km, 2 at 300 and none from 3,000 on. */
+const FAR_KM = 3000;
 const NEARNESS_BY_KM = Float32Array.from(
   { length: FAR_KM },
-  (_, km) => 1.5 * Math.log10(FAR_KM / (km + 1)),
+  (_, km) => 2 * Math.log10(FAR_KM / (km + 1)),
 );
 const EARTH_RADIUS_KM = 6371;
 
@@ -64,7 +65,7 @@ export function withRanking(index: LocationIndex): RankedIndex {
 
 /** The best of the wanted towns that these keys name, the best first. */
 export function bestTowns(
-  { keyKinds, keyTowns, keyPoints, keyXs, keyYs, keyZs }: RankedIndex,
+  { keys, keyKinds, keyTowns, keyPoints, keyXs, keyYs, keyZs }: RankedIndex,
   { start, endOfWhole, end }: KeyRange,
   isWanted: (town: number) => boolean,
   near?: Position,
@@ -76,7 +77,7 @@ export function bestTowns(
   for (let key = start; key < end; key += 1) {
     let points = keyPoints[key] ?? 0;
     if (key < endOfWhole) {
-      points += MATCH_POINTS[keyKinds.charAt(key)]?.moreIfWhole ?? 0;
+      points += wholeNamePoints(keys[key] ?? '', keyKinds.charAt(key));
     }
     if (here) {
       points += nearnessPoints(
@@ -94,6 +95,12 @@ export function bestTowns(
   return best.map(({ town }) => town);
 }
 
+/** Airport codes are alternate names too, but "cha" is seldom meant as Chattanooga. */
+function wholeNamePoints(name: string, kind: string): number {
+  const mayBeCode = kind === KEY_KINDS.alternate && name.length <= CODE_LENGTH;
+  return mayBeCode ? 0 : (MATCH_POINTS[kind]?.moreIfWhole ?? 0);
+}
+
 /** A town that matches by several of its names counts once, by the best. */
 function enter(best: Candidate[], entrant: Candidate): void {
   const earlier = best.findIndex(({ town }) => town === entrant.town);
@@ -105,7 +112,7 @@ function enter(best: Candidate[], entrant: Candidate): void {
   }
 }
 
-/** This close, a straight line is within 0.1% of the way over the ground. */
+/** This close, a straight line is within 1% of the way over the ground. */
 function nearnessPoints(xKm: number, yKm: number, zKm: number): number {
   const squareKm = xKm * xKm + yKm * yKm + zKm * zKm;
   return squareKm < FAR_KM * FAR_KM

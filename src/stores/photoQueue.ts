@@ -25,13 +25,14 @@ export interface PhotoQueue {
 
 /** Sends one task at a time, so that a removal never overtakes its upload. */
 export function createPhotoQueue(
-  { server, storage, records, closed }: Account,
+  { server, storage, records, now, closed }: Account,
   cache: PhotoCache,
   onPlaceChanged: (placeId: string) => Promise<unknown>,
 ): PhotoQueue {
   let latestRound: Promise<void> = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryAfterMs = FIRST_RETRY_MS;
+  let failedAt = 0;
 
   async function sendForSession(task: PhotoTask): Promise<void> {
     const { sessions } = records.lists.getState();
@@ -69,6 +70,7 @@ export function createPhotoQueue(
     try {
       await (task.kind === 'place' ? sendForPlace(task) : sendForSession(task));
     } catch (error) {
+      failedAt = now();
       notePhotoFailure(storage, task, describeError(error));
     }
   }
@@ -98,7 +100,12 @@ export function createPhotoQueue(
   }
 
   function watch(): Unsubscribe {
-    const stopWatchingServer = server.status.subscribe(flush);
+    const stopWatchingServer = server.status.subscribe(({ isOnline }) => {
+      // A signal that carries small requests but no photo would otherwise loop.
+      if (isOnline && now() - failedAt > FIRST_RETRY_MS) {
+        flush();
+      }
+    });
     const stopWatchingSessions = records.lists.subscribe((lists, before) => {
       if (lists.sessions !== before.sessions) {
         cache.forget(photosThatLeft(before, lists));

@@ -23,7 +23,7 @@ export function addPhotoTasks(
   const others = readPhotoTasks(storage).filter(
     task => !added.some(({ photoId }) => photoId === task.photoId),
   );
-  writeJson(storage, PHOTO_TASKS_KEY, [...others, ...added]);
+  writeTasks(storage, [...others, ...added]);
 }
 
 export function isStillQueued(
@@ -35,7 +35,7 @@ export function isStillQueued(
 
 export function endPhotoTask(storage: KeyValueStore, task: PhotoTask): void {
   const others = readPhotoTasks(storage).filter(held => !isSame(held, task));
-  writeJson(storage, PHOTO_TASKS_KEY, others);
+  writeTasks(storage, others);
 }
 
 export function notePhotoFailure(
@@ -46,7 +46,7 @@ export function notePhotoFailure(
   const tasks = readPhotoTasks(storage).map(held =>
     isSame(held, task) ? { ...held, failure } : held,
   );
-  writeJson(storage, PHOTO_TASKS_KEY, tasks);
+  writeTasks(storage, tasks);
 }
 
 /** The photos that a record will have once the tasks are done. */
@@ -63,6 +63,11 @@ export function photoIdsAfter(
     }
   }
   return [...ids];
+}
+
+/** An empty queue leaves no key, so a late reply adds nothing to a wiped account. */
+function writeTasks(storage: KeyValueStore, tasks: PhotoTask[]): void {
+  writeJson(storage, PHOTO_TASKS_KEY, tasks.length > 0 ? tasks : undefined);
 }
 
 function isSame(one: PhotoTask, other: PhotoTask): boolean {

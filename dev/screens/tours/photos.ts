@@ -32,6 +32,7 @@ export async function tour(app: Driver): Promise<void> {
   await app.picture('photos-upload-failed');
 
   await app.page.unroute(UPLOADS);
+  // The queue tries again by itself.
   await app.page.getByText(/not uploaded yet/).waitFor({ state: 'hidden' });
   await app.picture('photos-uploaded');
 }

@@ -20,6 +20,8 @@ export async function tour(app: Driver): Promise<void> {
   });
   await app.start(member);
 
+  await app.tap('Open map');
+  await app.see('Add place');
   await app.tap('Search');
   await app.picture('search-start');
 

@@ -4,8 +4,6 @@ import { folderIn } from './folder';
 import { stillViewfinder } from './stillViewfinder';
 import { TINY_PHOTO } from './tinyPhoto';
 
-export { TINY_PHOTO };
-
 export interface PhotoStandIns extends PhotoServices {
   denyCamera(): void;
   /** What the user picks from now on, as data URIs. At first it is one photo. */

@@ -12,7 +12,6 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useOptionalAccount } from '../../hooks/useAccount';
-import { useFreshLocation } from '../../hooks/useLocation';
 import { useRecentSearches } from '../../hooks/useRecentSearches';
 import type { ScreenProps } from '../../routes';
 
@@ -21,7 +20,6 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {
   const { remember } = useRecentSearches();
   const box = useRef<TextInput>(null);
   const [text, setText] = useState('');
-  useFreshLocation();
 
   function startOver(): void {
     setText('');
