@@ -46,7 +46,6 @@ function bundle(platform: string, script: string): void {
       '--entry-file=index.js',
       `--bundle-output=${script}`,
       `--sourcemap-output=${script}.map`,
-      '--sourcemap-sources-root=.',
     ],
     {
       stdio: 'inherit',

@@ -104,3 +104,14 @@ it('renders only the dial on a tick', async () => {
 
   expect(heading().props).toBe(propsBefore);
 });
+
+it('offers exact alarms on a phone that would deliver alerts late', async () => {
+  phone.notifications.hasExactAlarms = false;
+
+  await tap('Close');
+  await tap('Discard this attempt');
+
+  expect(
+    await screen.findByRole('button', { name: 'Allow alarms' }),
+  ).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import type {
 export interface NotificationsStandIn extends Notifications {
   pending: Record<NotificationChannel, PlannedNotification[]>;
   isGranted: boolean;
+  hasExactAlarms: boolean;
   tap(id: string): void;
 }
 
@@ -15,9 +16,14 @@ export function notificationsStandIn(): NotificationsStandIn {
   const standIn: NotificationsStandIn = {
     pending: { timers: [], reminders: [] },
     isGranted: true,
+    hasExactAlarms: true,
     tap: id => listeners.forEach(listener => listener(id)),
     requestPermission: async () => standIn.isGranted,
     isAllowed: async () => standIn.isGranted,
+    arePunctual: async () => standIn.hasExactAlarms,
+    async openAlarmSettings() {
+      standIn.hasExactAlarms = true;
+    },
     async replace(channel, planned) {
       standIn.pending[channel] = standIn.isGranted ? planned : [];
     },

@@ -48,6 +48,9 @@ notifee.onBackgroundEvent(async event => handleEvent(event));
 export const notifications: Notifications = {
   requestPermission: async () => allows(await notifee.requestPermission()),
   isAllowed: async () => allows(await notifee.getNotificationSettings()),
+  arePunctual: async () =>
+    allowsExactAlarms(await notifee.getNotificationSettings()),
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
 
   // One change at a time, so that an older one never lands after a newer one.
   replace(channel, planned) {
@@ -70,6 +73,10 @@ function allows(settings: NotificationSettings): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+function allowsExactAlarms(settings: NotificationSettings): boolean {
+  return settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 async function replacePending(
   channel: NotificationChannel,
   planned: PlannedNotification[],
@@ -84,10 +91,9 @@ async function replacePending(
   if (!allows(settings)) {
     return;
   }
-  const alarmType =
-    settings.android.alarm === AndroidNotificationSetting.DISABLED
-      ? AlarmType.SET_AND_ALLOW_WHILE_IDLE
-      : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
+  const alarmType = allowsExactAlarms(settings)
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
   await notifee.createChannel({
     id: channel,

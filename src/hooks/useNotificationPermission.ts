@@ -5,13 +5,16 @@ import { useServices } from './useRuntime';
 /** Follows the permission, which the user can change in the phone's settings. */
 export function useNotificationPermission(): {
   isAllowed: boolean;
+  arePunctual: boolean;
   request: () => Promise<boolean>;
 } {
   const { notifications } = useServices();
   const [isAllowed, setIsAllowed] = useState(true);
+  const [arePunctual, setArePunctual] = useState(true);
 
   const check = useCallback(() => {
     notifications.isAllowed().then(setIsAllowed);
+    notifications.arePunctual().then(setArePunctual);
   }, [notifications]);
   useEffect(check, [check]);
   useOnForeground(check);
@@ -22,5 +25,5 @@ export function useNotificationPermission(): {
     return isGranted;
   }
 
-  return { isAllowed, request };
+  return { isAllowed, arePunctual, request };
 }

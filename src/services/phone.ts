@@ -38,6 +38,9 @@ export interface Notifications {
   /** Asks if it has not asked before, and tells whether they are allowed. */
   requestPermission(): Promise<boolean>;
   isAllowed(): Promise<boolean>;
+  /** Android delivers them late until the user allows exact alarms. */
+  arePunctual(): Promise<boolean>;
+  openAlarmSettings(): Promise<void>;
   /** Replaces all that is pending on the channel. An empty list clears it. */
   replace(
     channel: NotificationChannel,

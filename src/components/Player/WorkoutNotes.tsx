@@ -9,6 +9,7 @@ import { effortWord } from '../../../domain/logbook/effort';
 import { ChangeNotice } from '../Plan/ChangeNotice';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
 import { Notice } from '../ui';
+import { AlarmNotice } from './AlarmNotice';
 
 /** Before a workout, why it is lighter. After it, how it went and what it changed. */
 export function WorkoutNotes({
@@ -45,6 +46,7 @@ export function WorkoutNotes({
   return (
     <>
       <AdvisoryBanner />
+      <AlarmNotice />
       {workout.easings.map(easing => (
         <Notice
           key={easing}
