@@ -1,3 +1,4 @@
+import type { Route } from 'playwright-core';
 import { dayOf } from '../../../domain/calendar/days';
 import { updateProfile } from '../../../src/stores/profile';
 import { reachMidCycle } from '../../seed/coach';
@@ -43,9 +44,11 @@ async function aFirstSession(app: Driver): Promise<void> {
   await app.type('Duration', '3:35');
   await app.tap(/^Place:/);
   await app.picture('log-session-nearby');
-  await app.page.route(/:runQuery/, () => {}, { times: 1 });
+  const held: Route[] = [];
+  await app.page.route(/:runQuery/, route => held.push(route), { times: 1 });
   await app.type('Search places', 'tarn');
   await app.picture('log-session-place-loading');
+  await held[0]?.continue();
   await app.setSignal(false);
   await app.type('Search places', 'hut');
   await app.picture('log-session-place-offline');
@@ -66,7 +69,7 @@ async function aFirstSession(app: Driver): Promise<void> {
   await app.tap('Hike at Lake Ridge');
   await app.page.getByText('Badge earned').waitFor({ state: 'hidden' });
   await app.picture('session-offline');
-  await app.tap('Photo 1 of 2');
+  await app.tap('Open photo 1');
   await app.picture('session-photo');
   await app.tap('Close');
 }

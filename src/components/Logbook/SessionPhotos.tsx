@@ -3,16 +3,13 @@ import { StyleSheet } from 'react-native';
 import { inChunks } from '../../../domain/lists';
 import { radius } from '../../theme';
 import { Photo } from '../Photos/Photo';
-import { Columns, Sheet, Tappable } from '../ui';
+import { PhotoViewer } from '../Photos/PhotoViewer';
+import { Columns, Tappable } from '../ui';
 
 const PHOTOS_IN_ROW = 2;
 
 export function SessionPhotos({ photoIds }: { photoIds: string[] }): ReactNode {
   const [opened, setOpened] = useState<string>();
-
-  function nameOf(id: string): string {
-    return `Photo ${photoIds.indexOf(id) + 1} of ${photoIds.length}`;
-  }
 
   return (
     <>
@@ -21,7 +18,7 @@ export function SessionPhotos({ photoIds }: { photoIds: string[] }): ReactNode {
           {row.map(id => (
             <Tappable
               key={id}
-              aria-label={nameOf(id)}
+              aria-label={`Open photo ${photoIds.indexOf(id) + 1}`}
               onPress={() => setOpened(id)}
             >
               <Photo
@@ -34,9 +31,11 @@ export function SessionPhotos({ photoIds }: { photoIds: string[] }): ReactNode {
         </Columns>
       ))}
       {opened && (
-        <Sheet title={nameOf(opened)} onClose={() => setOpened(undefined)}>
-          <Photo id={opened} size="full" fit="contain" style={styles.whole} />
-        </Sheet>
+        <PhotoViewer
+          ids={photoIds}
+          first={photoIds.indexOf(opened)}
+          onClose={() => setOpened(undefined)}
+        />
       )}
     </>
   );
@@ -44,5 +43,4 @@ export function SessionPhotos({ photoIds }: { photoIds: string[] }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 4 / 3, borderRadius: radius.card },
-  whole: { aspectRatio: 3 / 4 },
 });

@@ -49,10 +49,13 @@ export function SessionForm({
       yupResolver(
         sessionSchema(Math.max(account.now(), edited?.startedAt ?? 0)),
       )(...check),
-    defaultValues: edited ?? {
-      ...usualDetails(sessions, account.now()),
+    // Every field is listed, or an untouched form would count as changed.
+    defaultValues: {
+      distanceKm: undefined,
+      elevationGainM: undefined,
       placeId: place?.id,
       placeName: place?.name,
+      ...(edited ?? usualDetails(sessions, account.now())),
     },
   });
   const markSaved = useDiscardGuard(formState.isDirty || photos.isChanged);
