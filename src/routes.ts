@@ -4,15 +4,10 @@ import type { Position } from '../domain/places/place';
 
 export type ProgressSection = 'history' | 'summaries' | 'badges';
 
-export interface MapParams {
-  /** Moves the map here. */
-  centre?: Position;
-}
-
 export type TabRoutes = {
   Home: undefined;
   Plan: undefined;
-  Map: MapParams | undefined;
+  Map: undefined;
   Progress: { section: ProgressSection } | undefined;
 };
 
@@ -22,12 +17,12 @@ export type Routes = {
   SignIn: { isNewAccount: boolean } | undefined;
   PasswordReset: { email: string };
   DiscoverySession: undefined;
-  VisitorMap: MapParams | undefined;
+  VisitorMap: undefined;
 
   // Visitors and members
   PlaceDetail: { placeId: string };
   /** With `workoutId`, the places that suit that workout come first. */
-  PlaceList: { near?: Position; workoutId?: string } | undefined;
+  PlaceList: { workoutId: string } | undefined;
   OfflineAreas: undefined;
   Search: { near?: Position } | undefined;
 

@@ -1,4 +1,14 @@
 import '../../dev/emulators/environment';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+// Loading a test file can block for longer than an emulator keeps an idle
+// connection. Two turns let fetch see that it was closed, and open another.
+async function noticeClosedConnections() {
+  await nextTurn();
+  await nextTurn();
+}
+beforeAll(noticeClosedConnections);
+beforeEach(noticeClosedConnections);
 
 const tasks = [];
 

@@ -40,6 +40,11 @@
       textarea {
         outline: none;
       }
+      /* The browser's switch has a teal thumb that the phone's has not. */
+      div:has(+ input[role='switch']) {
+        background: white !important;
+        box-shadow: 0 0 0 1px #9ca3af;
+      }
       dialog {
         width: 240px;
         padding: 20px;

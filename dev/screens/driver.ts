@@ -91,7 +91,12 @@ export async function openDriver(
     async picture(name) {
       await page.getByRole('status').waitFor({ state: 'hidden' });
       await shoot(`${PICTURES}/${name}.png`);
-      await page.setViewportSize(NARROW_PHONE);
+      // An open sheet would not follow a change of height.
+      const hasSheet = (await page.locator('[aria-modal]').count()) > 0;
+      await page.setViewportSize({
+        ...NARROW_PHONE,
+        ...(hasSheet && { height: PHONE.height }),
+      });
       await shoot(`${PICTURES}/${name}@320.png`);
       await page.setViewportSize(PHONE);
     },
