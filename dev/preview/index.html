@@ -36,6 +36,11 @@
         height: 100%;
         overflow: clip;
       }
+      /* A covered screen keeps its size, as on a phone. With none, a list draws every row. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       input,
       textarea {
         outline: none;
