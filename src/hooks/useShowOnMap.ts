@@ -4,14 +4,16 @@ import type { Position } from '../../domain/places/place';
 import { useOptionalAccount } from './useAccount';
 import { useMapStores } from './useMapStores';
 
-/** Goes back to the map, the member's or the visitor's, and moves it. */
-export function useShowOnMap(): (centre: Position, zoom?: number) => void {
+/** Goes back to the map, the member's or the visitor's, and moves it if asked. */
+export function useShowOnMap(): (centre?: Position, zoom?: number) => void {
   const navigation = useNavigation();
   const account = useOptionalAccount();
   const { state } = useMapStores();
 
-  return ({ lat, lng }, zoom = PLACE_ZOOM) => {
-    state.setState({ camera: { centre: { lat, lng }, zoom } });
+  return (centre, zoom = PLACE_ZOOM) => {
+    if (centre) {
+      state.setState({ camera: { centre, zoom } });
+    }
     navigation.dispatch(
       account
         ? StackActions.popTo('Tabs', { screen: 'Map' })

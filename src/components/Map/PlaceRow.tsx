@@ -16,16 +16,15 @@ interface Props {
   from?: Position;
   /** One more line. */
   note?: string;
-  trailing?: ReactNode;
 }
 
-export function PlaceRow({ place, from, note, ...row }: Props): ReactNode {
+export function PlaceRow({ place, from, note, onPress }: Props): ReactNode {
   const summary = summarizePlace(place, from, useUnits());
   const [photoId] = place.photoIds;
 
   return (
     <Row
-      {...row}
+      onPress={onPress}
       title={place.name}
       detail={note ? `${summary}\n${note}` : summary}
       leading={

@@ -18,6 +18,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useMapState, useMapStores } from '../../hooks/useMapStores';
 import { useUnits } from '../../hooks/useProfile';
 import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
+import { useShowOnMap } from '../../hooks/useShowOnMap';
 import { downloadArea, LARGEST_AREA_KM } from '../../stores/map/downloadArea';
 
 export function OfflineAreas(): ReactNode {
@@ -51,6 +52,7 @@ function DownloadBar(): ReactNode {
   const { services, server } = useRuntime();
   const stores = useMapStores();
   const feedback = useFeedback();
+  const showOnMap = useShowOnMap();
   const units = useUnits();
   const isOnline = useIsOnline();
   const bounds = useMapState(state => state.viewport?.bounds);
@@ -70,12 +72,16 @@ function DownloadBar(): ReactNode {
           ? `The area that the map shows is ${formatDistance(km, units)} across.`
           : `First zoom the map in to an area under ${formatDistance(LARGEST_AREA_KM, units)} across.`}
       </Text>
-      <Button
-        icon={Download}
-        label="Download this area"
-        isDisabled={!fits || !isOnline}
-        onPress={download}
-      />
+      {fits ? (
+        <Button
+          icon={Download}
+          label="Download this area"
+          isDisabled={!isOnline}
+          onPress={download}
+        />
+      ) : (
+        <Button label="Go to the map" onPress={() => showOnMap()} />
+      )}
     </Footer>
   );
 }
