@@ -2,7 +2,8 @@ import { playWorkouts, setEvening, startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { endCycle, shiftCycle } from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
-import { deleteSession } from '../../src/stores/sessions';
+import { deleteSession, saveSession } from '../../src/stores/sessions';
+import { skipWorkouts } from '../../src/stores/workouts';
 import {
   goOffline,
   recordsOn,
@@ -34,6 +35,28 @@ it('keeps a workout finished on one phone while the other shifts the plan', asyn
     { kind: 'shift' },
   ]);
   expect(recordsOn(other)).toEqual(recordsOn(one));
+});
+
+it('keeps a workout finished on one phone and later skipped on the other', async () => {
+  const workout = currentPlan(other.account).next;
+  playWorkouts(one.account, one.phone, [7]);
+  setEvening(other.phone, 4);
+  skipWorkouts(other.account, [workout]);
+
+  await syncInTurn(other, one);
+
+  expect(doneOn(one)).toMatchObject([{ id: workout.id }]);
+  expect(recordsOn(other)).toEqual(recordsOn(one));
+});
+
+it('carries a session’s corrected effort to its workout', async () => {
+  playWorkouts(one.account, one.phone, [7]);
+  const [session] = recordsOn(one).sessions;
+
+  saveSession(one.account, session, { ...session, rpe: 4 });
+  await syncInTurn(one, other);
+
+  expect(doneOn(other)).toMatchObject([{ rpe: 4 }]);
 });
 
 it('logs one session for a workout that was finished on both phones', async () => {

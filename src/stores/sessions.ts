@@ -21,6 +21,13 @@ export function saveSession(
     workoutId,
     workoutTitle,
   });
+
+  // The plan reads a workout's own rating, so a correction has to reach it.
+  const { workouts } = records.lists.getState();
+  const workout = workouts.find(({ sessionId }) => sessionId === id);
+  if (workout && workout.rpe !== details.rpe) {
+    records.save('workouts', { ...workout, rpe: details.rpe });
+  }
 }
 
 export function deleteSession(account: Account, session: Session): void {
