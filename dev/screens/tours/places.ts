@@ -130,6 +130,10 @@ async function openSlowly(
   await app.see('Retry');
   await app.picture(`${name}-not-loaded`);
   await app.page.unroute(QUERIES);
+  await app.page
+    .getByText(/You’re offline/)
+    .last()
+    .waitFor({ state: 'hidden' });
   await app.tap('Retry');
 }
 

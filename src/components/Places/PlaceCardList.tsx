@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../domain/places/place';
 import { useAction, type Action } from '../../hooks/useAction';
 import { space } from '../../theme';
-import { RowsSkeleton } from '../skeletons/RowsSkeleton';
-import { bodyLayout, ErrorState, ScrollBody } from '../ui';
+import { PlaceCardsSkeleton } from '../skeletons/PlaceCardsSkeleton';
+import { bodyLayout, ErrorState } from '../ui';
 
 interface Props<Listed extends Place> {
   query: { data?: Listed[]; error: Error | null; refetch: Action };
@@ -49,9 +49,5 @@ export function PlaceCardList<Listed extends Place>({
       />
     );
   }
-  return (
-    <ScrollBody>
-      <RowsSkeleton rows={4} />
-    </ScrollBody>
-  );
+  return <PlaceCardsSkeleton />;
 }

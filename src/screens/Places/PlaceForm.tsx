@@ -1,13 +1,12 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { PlaceEditor } from '../../components/Places/PlaceEditor';
-import { RowsSkeleton } from '../../components/skeletons/RowsSkeleton';
+import { PlaceCardsSkeleton } from '../../components/skeletons/PlaceCardsSkeleton';
 import {
   EmptyState,
   ErrorState,
   OfflineBanner,
   Screen,
-  ScrollBody,
   TopBar,
 } from '../../components/ui';
 import { usePlace } from '../../hooks/usePlace';
@@ -75,9 +74,5 @@ function ExistingPlace({
       />
     );
   }
-  return (
-    <ScrollBody>
-      <RowsSkeleton />
-    </ScrollBody>
-  );
+  return <PlaceCardsSkeleton />;
 }
