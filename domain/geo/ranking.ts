@@ -12,13 +12,13 @@ const MATCH_POINTS = {
 };
 const CODE_LENGTH = 3;
 
-/** 6 points for a town 3 km away, 4 at 30 km, 2 at 300 and none from 3,000 on. */
-const FAR_KM = 3000;
-const NEARNESS_BY_KM = Float32Array.from(
-  { length: FAR_KM },
-  (_, km) => 2 * Math.log10(FAR_KM / (km + 1)),
-);
 const EARTH_RADIUS_KM = 6371;
+const FAR_KM = 3000;
+/** 6 points for a town 3 km away, 4 at 30 km, 2 at 300 and none from 3,000 on. */
+const NEARNESS_BY_KM = Float32Array.from(
+  { length: 2 * EARTH_RADIUS_KM },
+  (_, km) => Math.max(0, 2 * Math.log10(FAR_KM / (km + 1))),
+);
 
 /**
  * One letter begins tens of thousands of keys. So all that ranks a key is laid
@@ -112,12 +112,10 @@ function enter(best: Candidate[], entrant: Candidate): void {
   }
 }
 
-/** This close, a straight line is within 1% of the way over the ground. */
+/** Where it counts, a straight line is within 1% of the way over the ground. */
 function nearnessPoints(xKm: number, yKm: number, zKm: number): number {
-  const squareKm = xKm * xKm + yKm * yKm + zKm * zKm;
-  return squareKm < FAR_KM * FAR_KM
-    ? (NEARNESS_BY_KM[Math.floor(Math.sqrt(squareKm))] ?? 0)
-    : 0;
+  const km = Math.floor(Math.sqrt(xKm * xKm + yKm * yKm + zKm * zKm));
+  return NEARNESS_BY_KM[km] ?? 0;
 }
 
 function inSpace({ lat, lng }: Position): { x: number; y: number; z: number } {

@@ -22,7 +22,7 @@ export async function tour(app: Driver): Promise<void> {
 
   await app.setSignal(false);
   await app.tap('Save session');
-  await app.tap(/1 h 35 min · /);
+  await app.tap(/effort\s5/);
   await app.see('Waiting to upload');
   await app.picture('photos-waiting');
 
