@@ -56,11 +56,12 @@ export function createRecordStore(
     collection: Collection,
     id: string,
     fields: object | null,
-    earliest = now(),
+    { yields } = { yields: false },
   ): Entry {
-    // An edit is later than what it changed, even on a clock that runs behind.
-    const replaced = ledger.get(collection, id)?.updatedAt ?? 0;
-    const updatedAt = Math.max(earliest, replaced + 1);
+    // Even on a clock that runs behind, an edit is later than what it changed,
+    // and than another phone's yielding change to the same.
+    const justAfter = (ledger.get(collection, id)?.updatedAt ?? 0) + 1;
+    const updatedAt = yields ? justAfter : Math.max(now(), justAfter + 1);
     return { collection, id, updatedAt, fields, syncState: 'local' };
   }
 
@@ -73,7 +74,7 @@ export function createRecordStore(
     saveYielding: (collection, ...records) =>
       ledger.put(
         records.map(record =>
-          revise(collection, record.id, fieldsOf(record), 0),
+          revise(collection, record.id, fieldsOf(record), { yields: true }),
         ),
       ),
     remove: (collection, id) => ledger.put([revise(collection, id, null)]),

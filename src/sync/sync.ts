@@ -63,7 +63,10 @@ export function startSync(link: Link): Sync {
   }
 
   const stopWatchingWrites = link.ledger.onPut(entries => {
-    if (entries.some(entry => entry.syncState === 'local' && !entry.refusal)) {
+    const hasEdit = entries.some(
+      entry => entry.syncState === 'local' && !entry.refusal,
+    );
+    if (hasEdit && link.server.status.getState().isOnline) {
       queueRound();
     }
   });

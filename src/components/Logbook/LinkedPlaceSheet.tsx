@@ -95,9 +95,10 @@ function Nearby({ onPick }: PickProps): ReactNode {
 }
 
 function Found({ text, onPick }: PickProps & { text: string }): ReactNode {
-  const { found, isLoading, error, retry } = usePlaceSearch(text);
+  const { fix } = useLocation();
+  const { found, isLoading, error, retry } = usePlaceSearch(text, fix);
   return found.length > 0 ? (
-    <Choices places={found.slice(0, MOST_SHOWN)} onPick={onPick} />
+    <Choices places={found.slice(0, MOST_SHOWN)} from={fix} onPick={onPick} />
   ) : (
     <NoChoices isLoading={isLoading} error={error} onRetry={retry} />
   );
