@@ -8,6 +8,7 @@ import notifee, {
   type Event,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import type {
   NotificationChannel,
   Notifications,
@@ -44,6 +45,16 @@ function handleEvent({ type, detail }: Event): void {
 
 notifee.onForegroundEvent(handleEvent);
 notifee.onBackgroundEvent(async event => handleEvent(event));
+
+// Android drops the event of a tap that comes while the app is still starting.
+if (Platform.OS === 'android') {
+  notifee.getInitialNotification().then(initial => {
+    // Without an action it is an old tap, replayed by the list of recent apps.
+    if (initial?.pressAction) {
+      reportTap(initial.notification.id);
+    }
+  });
+}
 
 export const notifications: Notifications = {
   requestPermission: async () => allows(await notifee.requestPermission()),
