@@ -11,18 +11,19 @@ const FILES: Record<Sound, number> = {
   done: require('../assets/sounds/done.wav'),
 };
 const players: Partial<Record<Sound, AudioPlayer>> = {};
-
-// The player has its own mute button, so cues ignore the ring switch.
-setAudioModeAsync({
-  interruptionMode: 'mixWithOthers',
-  playsInSilentMode: true,
-});
+let modeSet: Promise<void> | undefined;
 
 export function playSound(sound: Sound): void {
+  // Not at launch: on Android this turns the speakerphone on, even in a call.
+  modeSet ??= setAudioModeAsync({
+    interruptionMode: 'mixWithOthers',
+    // The player has its own mute button, so cues ignore the ring switch.
+    playsInSilentMode: true,
+  });
   // The session stays active, or each beat of the step test would restart it.
   const player =
     players[sound] ??
     createAudioPlayer(FILES[sound], { keepAudioSessionActive: true });
   players[sound] = player;
-  player.seekTo(0).then(() => player.play());
+  modeSet.then(() => player.seekTo(0)).then(() => player.play());
 }
