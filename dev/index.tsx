@@ -6,9 +6,15 @@ import { DEMO_FIREBASE, pointAtEmulators } from './emulators/connection';
 
 // Debug builds start here: the real phone, and the emulators on Metro's computer.
 launch(App, async () => {
+  const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
+  if (!mapboxToken) {
+    throw new Error(
+      'Add EXPO_PUBLIC_MAPBOX_TOKEN to .env, and start "npm run dev" again.',
+    );
+  }
   const services = await createDeviceServices({
     firebase: DEMO_FIREBASE,
-    mapboxToken: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
+    mapboxToken,
   });
   const metro = new URL(NativeModules.SourceCode.getConstants().scriptURL);
   return {

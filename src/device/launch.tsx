@@ -10,11 +10,16 @@ export function launch(
   App: ComponentType<{ services: Services }>,
   loadServices: () => Promise<Services>,
 ): void {
+  // Android can mount the root twice in one process, or not at all when it only
+  // delivers a reminder. So the services are made once, at the first mount.
+  let loading: Promise<Services> | undefined;
+
   function Root(): ReactNode {
     const [services, setServices] = useState<Services>();
     const [failure, setFailure] = useState<Error>();
 
     useEffect(() => {
+      loading ??= loadServices();
       loading.then(setServices, setFailure).finally(SplashScreen.hide);
     }, []);
 
@@ -32,8 +37,6 @@ export function launch(
     return services && <App services={services} />;
   }
 
-  // Android can mount the root again in one process. The services are made once.
-  const loading = loadServices();
   SplashScreen.preventAutoHideAsync();
   registerRootComponent(Root);
 }
