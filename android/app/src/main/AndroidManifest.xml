@@ -11,11 +11,12 @@
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS"/>
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM"/>
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
+  <!-- Without this, Xiaomi phones do not pop up a timer's alert. -->
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY"/>
   <!-- Haptic cues -->
   <uses-permission android:name="android.permission.VIBRATE"/>
 
   <!-- Libraries declare these for features that Ridgeward does not use. -->
-  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove"/>
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove"/>
   <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove"/>
@@ -38,7 +39,7 @@
     android:enableOnBackInvokedCallback="false">
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|navigation|fontScale|locale|layoutDirection|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:launchMode="singleTask"
       android:windowSoftInputMode="adjustResize"
       android:theme="@style/Theme.App.SplashScreen"
