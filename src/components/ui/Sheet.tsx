@@ -41,6 +41,8 @@ export function Sheet({
       onClose={onClose}
       overlayColor={colors.navy}
       defaultOverlayOpacity={0.45}
+      // It has no label. Screen readers get the Close button.
+      backdropProps={{ accessible: false, importantForAccessibility: 'no' }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.handle}
     >

@@ -18,7 +18,8 @@ export function SwitchRow({ isOn, onChange, ...row }: Props): ReactNode {
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          // A phone's Switch ignores aria-label.
+          accessibilityLabel={row.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.faint, true: colors.navy }}

@@ -20,6 +20,10 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      // A phone's Text ignores aria-live.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       style={[
         textStyles[variant],
         { color: colors[color], textAlign: align },
