@@ -7,8 +7,8 @@ import { aMember, aModerator, placeDetails } from '../support/places';
 
 it('reaches every reported place, page by page', async () => {
   const { server, uid } = await aModerator();
-  const reported = Array.from({ length: 25 }, () => ({
-    ...newPlace(placeDetails(), Date.now()),
+  const reported = Array.from({ length: 25 }, (_, index) => ({
+    ...newPlace(placeDetails({ name: `Pitch ${index}` }), Date.now()),
     authorId: uid,
     reportCount: 1,
   }));

@@ -2,7 +2,8 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { withReportCount } from '../../../domain/places/moderation';
 import { db } from '../firebase';
-import { changePlace } from './store';
+import { recount } from './recount';
+import { findPlace } from './store';
 
 const reports = db.collection('reports');
 
@@ -14,21 +15,21 @@ export async function openReportsOn(
   return docs.filter(report => !report.get('isReviewed'));
 }
 
-/** It counts afresh, so a repeated or late event does no harm. */
 export const countReports = onDocumentCreated(
   { document: 'reports/{id}', retry: true },
-  async ({ data, params: { id } }) => {
+  async ({ data, params }) => {
     const placeId: string | undefined = data?.get('placeId');
     if (!placeId) {
       return;
     }
-    await changePlace(placeId, async (place, transaction) => {
-      if (!place) {
-        transaction.delete(reports.doc(id));
-        return undefined;
-      }
-      return withReportCount(place, (await openReportsOn(placeId)).length);
+    await recount(placeId, {
+      field: 'reportCount',
+      count: async id => (await openReportsOn(id)).length,
+      apply: withReportCount,
     });
+    if (!(await findPlace(placeId))) {
+      await reports.doc(params.id).delete();
+    }
   },
 );
 

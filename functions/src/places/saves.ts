@@ -1,18 +1,23 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { db } from '../firebase';
-import { changePlace } from './store';
+import { recount } from './recount';
 
-/** It counts afresh, so a repeated or late event does no harm. */
 export const countSaves = onDocumentWritten(
   { document: 'users/{uid}/saves/{placeId}', retry: true },
-  ({ params: { placeId } }) =>
-    changePlace(placeId, async place => {
-      // An undone save is a marker without a placeId.
-      const saves = await db
-        .collectionGroup('saves')
-        .where('placeId', '==', placeId)
-        .count()
-        .get();
-      return place && { ...place, saves: saves.data().count };
+  ({ params }) =>
+    recount(params.placeId, {
+      field: 'saves',
+      count: savesOf,
+      apply: (place, saves) => ({ ...place, saves }),
     }),
 );
+
+/** An undone save is a marker without a placeId, so it is not counted. */
+async function savesOf(placeId: string): Promise<number> {
+  const saves = await db
+    .collectionGroup('saves')
+    .where('placeId', '==', placeId)
+    .count()
+    .get();
+  return saves.data().count;
+}
