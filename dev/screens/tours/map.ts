@@ -23,10 +23,11 @@ export async function tour(app: Driver): Promise<void> {
 }
 
 const ANY_PIN = /^(Spot|Session|Bivouac): |^\d+ places$/;
+const ANY_CARD = / · difficulty \d$/;
 
 async function browsing(app: Driver): Promise<void> {
   await app.see(ANY_PIN);
-  await app.page.waitForLoadState('networkidle');
+  await app.page.locator('img').first().waitFor({ state: 'attached' });
   await app.picture('map');
 
   await app.tap('Filters');
@@ -52,15 +53,19 @@ async function openingPlaces(app: Driver): Promise<void> {
   await app.tap('Close');
   await app.tap('Back');
 
-  await app.page.mouse.move(200, 500);
-  await app.page.mouse.wheel(0, 5000);
-  await app.tap(/^[^·]{60}$/);
+  await app.tap('Filters');
+  await app.tap(/^4 · /);
+  await app.tap('Show places');
+  await app.tap(/^The long traverse/);
   await app.tap('Save');
   await app.setSignal(false);
   await app.picture('place-detail-offline-long-name');
   await app.setSignal(true);
   await app.tap('Back');
   await app.tap('Back');
+  await app.tap('Filters, 1 on');
+  await app.tap('Clear all');
+  await app.tap('Show places');
 }
 
 async function goingOffline(app: Driver): Promise<void> {
@@ -75,6 +80,10 @@ async function goingOffline(app: Driver): Promise<void> {
 
   await app.setSignal(false);
   await app.picture('map-offline');
+
+  await app.page.locator('canvas').dispatchEvent('webglcontextlost');
+  await app.see(/The map can’t be drawn/);
+  await app.picture('map-not-drawn');
 }
 
 async function visiting(app: Driver): Promise<void> {
@@ -96,7 +105,25 @@ async function visiting(app: Driver): Promise<void> {
   await app.tap('Explore the map');
   await app.see(ANY_PIN);
   await app.picture('map-visitor');
-  await app.tap('Most saved nearby');
+
+  await app.page.route(queries, () => {});
+  await app.page.route(
+    /:batchGet/,
+    route =>
+      route.fulfill({
+        status: 403,
+        json: { error: { status: 'PERMISSION_DENIED' } },
+      }),
+    {
+      times: 1,
+    },
+  );
+  await app.tap(ANY_CARD);
+  await app.see(/no longer on the map/);
+  await app.picture('place-detail-gone');
+  await app.tap('Go back');
+
+  await app.tap(ANY_CARD);
   await app.tap('Save');
   await app.picture('place-detail-visitor-save');
 }

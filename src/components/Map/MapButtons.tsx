@@ -14,7 +14,7 @@ import { colors, floating, radius, space } from '../../theme';
 import { IconButton, Tappable, Text } from '../ui';
 
 /** The map's logo and attribution stay clear beneath the buttons. */
-const ATTRIBUTION_HEIGHT = 40;
+const ATTRIBUTION_HEIGHT = 44;
 
 export function MapButtons(): ReactNode {
   const navigation = useNavigation();

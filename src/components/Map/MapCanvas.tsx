@@ -1,4 +1,4 @@
-import MapIcon from 'lucide-react-native/icons/map';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import { wrapBounds, wrapLng } from '../../../domain/places/geometry';
 import { useMapState, useMapStores } from '../../hooks/useMapStores';
 import { useServices } from '../../hooks/useRuntime';
 import { colors, radius } from '../../theme';
-import { EmptyState } from '../ui';
+import { Chip } from '../ui';
 
 const MOVE_MS = 400;
 const SETTLE_MS = 120;
@@ -25,11 +25,11 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   if (style === 'failed') {
     return (
       <View style={[styles.canvas, styles.failed]}>
-        <EmptyState
-          icon={MapIcon}
-          title="The map can’t be drawn"
-          hint="Its places are still listed below."
-          action={{ label: 'Retry', onPress: () => setStyle('loading') }}
+        <Chip
+          role="button"
+          icon={RotateCw}
+          label="The map can’t be drawn. Retry"
+          onPress={() => setStyle('loading')}
         />
       </View>
     );
@@ -83,5 +83,11 @@ const styles = StyleSheet.create({
     left: 0,
     backgroundColor: colors.fill,
   },
-  failed: { paddingTop: 72 },
+  // The attribution's strip is the one part that no control covers.
+  failed: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: radius.sheet,
+    backgroundColor: colors.mist,
+  },
 });

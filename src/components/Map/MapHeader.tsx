@@ -48,7 +48,7 @@ export function MapHeader(): ReactNode {
         <OfflineBanner
           meaning={
             isMember
-              ? 'These places are kept on this phone. Adding one needs a connection.'
+              ? 'Adding a place needs a connection.'
               : 'These places are kept on this phone.'
           }
         />

@@ -13,7 +13,7 @@ import { useWhyNoPlaces } from './useWhyNoPlaces';
 
 const MOST_CARDS = 8;
 /** More would crowd out the rest. The list's "For you" has them all. */
-const MOST_FOR_WORKOUT = 2;
+const MOST_FOR_WORKOUT = 1;
 /** The same in every state, so that the map above does not change size. */
 const HEIGHT = 170;
 

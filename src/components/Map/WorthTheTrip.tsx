@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   heading: {
-    minHeight: TOUCH_TARGET + space.xs,
+    minHeight: TOUCH_TARGET + space.sm,
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: space.gutter,

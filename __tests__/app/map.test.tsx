@@ -1,0 +1,161 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatMap, FlatMarker } from '../../dev/standIns/map/FlatMap';
+import { aPlace, kmFrom, placesAround } from '../support/aPlace';
+import { answer, restartApp, tap } from '../support/app';
+import { anEmptyValley, putOnMap } from '../support/map';
+import { aPhoneAt, moveMap, visitMap } from '../support/mapScreen';
+
+const PIN = 'Bivouac: Lake Ridge';
+const pin = () => screen.findByLabelText(PIN);
+
+let valley;
+beforeEach(async () => {
+  valley = await anEmptyValley();
+  await putOnMap(
+    aPlace({ ...kmFrom(valley, 4), kind: 'bivouac', name: 'Lake Ridge' }),
+  );
+});
+
+describe('opening', () => {
+  it('shows the places round the user', async () => {
+    await visitMap(aPhoneAt(valley));
+
+    expect(await pin()).toBeOnTheScreen();
+  });
+
+  it.each(['denied', 'slow'])(
+    'shows the last place viewed if location is %s',
+    async whereabouts => {
+      const phone = await visitMap(aPhoneAt(valley));
+      await tap(PIN);
+      await screen.findByText('Navigate');
+
+      phone.setLocation(whereabouts);
+      restartApp(phone);
+      await tap('Explore the map');
+
+      expect(await pin()).toBeOnTheScreen();
+    },
+  );
+
+  it('shows a region that has places to a newcomer without a location', async () => {
+    await visitMap(aPhoneAt('denied'));
+
+    expect(await screen.findAllByTestId('marker')).not.toHaveLength(0);
+  });
+
+  it('moves to a position that comes late', async () => {
+    const phone = await visitMap(aPhoneAt('slow'));
+    await screen.findAllByTestId('marker');
+
+    phone.setLocation(valley);
+
+    expect(
+      await screen.findByLabelText(/^Lake Ridge\..* 4 km N /),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('offers Settings when the user asks for a location that is denied', async () => {
+  const phone = await visitMap(aPhoneAt('denied'));
+
+  await tap('Go to my location');
+  await answer(phone, 'Open Settings');
+
+  expect(phone.wereSystemSettingsOpened()).toBe(true);
+});
+
+it('offers a visitor no way to add a place', async () => {
+  await visitMap(aPhoneAt(valley));
+  await pin();
+
+  expect(screen.queryByText('Add place')).toBeNull();
+});
+
+it('zooms in on a cluster until its pins part', async () => {
+  await putOnMap(...placesAround(valley, 2, 0.1));
+  await visitMap(aPhoneAt(valley));
+
+  await tap('2 places');
+
+  expect(await screen.findByLabelText('Spot: Place 1')).toBeOnTheScreen();
+});
+
+it.each(['Place 1', 'Place 2'])('opens %s of two at one point', async name => {
+  await putOnMap(...placesAround(valley, 2, 0));
+  await visitMap(aPhoneAt(valley));
+
+  await tap('2 places');
+  const [inSheet] = await screen.findAllByText(name);
+  fireEvent.press(inSheet);
+
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('takes a layer’s pins off the map', async () => {
+  await visitMap(aPhoneAt(valley));
+  await pin();
+
+  await tap('Bivouacs');
+
+  expect(screen.queryByLabelText(PIN)).toBeNull();
+});
+
+it('filters pins and cards alike', async () => {
+  await putOnMap(aPlace({ ...valley, name: 'Easy Meadow', difficulty: 1 }));
+  await visitMap(aPhoneAt(valley));
+  await pin();
+
+  await tap('Filters');
+  await tap('1 · Easy');
+  await tap('Show places');
+
+  expect(screen.getAllByLabelText(/Easy Meadow/)).toHaveLength(2);
+  expect(screen.queryByLabelText(/Lake Ridge/)).toBeNull();
+});
+
+it('says to zoom in to filter where it shows counts', async () => {
+  await putOnMap(...placesAround(valley, 144, 0.3));
+  await visitMap(aPhoneAt(valley));
+
+  await tap('Filters');
+  await tap('1 · Easy');
+  await tap('Show places');
+
+  expect(await screen.findByText('Zoom in to filter')).toBeOnTheScreen();
+});
+
+it('still lists the places when the map’s style fails to load', async () => {
+  await visitMap(aPhoneAt(valley));
+
+  fireEvent(await screen.findByTestId('map'), 'loadError');
+
+  expect(await screen.findByText(/The map can’t be drawn/)).toBeOnTheScreen();
+  expect(await screen.findByText('Lake Ridge')).toBeOnTheScreen();
+});
+
+it('keeps the map when only a tile is missing', async () => {
+  await visitMap(aPhoneAt(valley));
+  await pin();
+
+  fireEvent(screen.getByTestId('map'), 'styleLoad');
+  fireEvent(screen.getByTestId('map'), 'loadError');
+
+  expect(screen.getByLabelText(PIN)).toBeOnTheScreen();
+});
+
+it('renders only the pin that a move brings into view', async () => {
+  const newcomer = aPlace({ ...kmFrom(valley, 12), name: 'North Col' });
+  await putOnMap(newcomer);
+  const MapView = jest.fn(FlatMap);
+  const MapMarker = jest.fn(FlatMarker);
+  await visitMap({ ...aPhoneAt(valley), MapView, MapMarker });
+  await pin();
+  jest.clearAllMocks();
+
+  await moveMap(kmFrom(valley, 6), 11);
+  await screen.findByLabelText('Spot: North Col');
+
+  expect(MapMarker.mock.calls.map(([{ lat }]) => lat)).toEqual([newcomer.lat]);
+  expect(MapView).not.toHaveBeenCalled();
+});
