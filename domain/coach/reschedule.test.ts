@@ -1,4 +1,5 @@
 import { afterRating, aPlan, on } from '../../__tests__/support/plans';
+import { startOfDay } from '../calendar/days';
 import { rereadPlan } from './plan';
 import { isReassessmentDue, missedInARow } from './progress';
 import {
@@ -10,6 +11,14 @@ import {
 
 const stamp = { id: 'change', at: 1 };
 const afterMonday = afterRating(aPlan(), 7);
+
+function withWorkout(plan, index, change) {
+  const workouts = plan.workouts.with(index, {
+    ...plan.workouts[index],
+    ...change,
+  });
+  return on(plan.today, { ...plan, workouts });
+}
 
 describe('missed workouts', () => {
   it('call for nothing while there is one', () => {
@@ -39,6 +48,29 @@ describe('shifting the plan', () => {
     ]);
   });
 
+  it('happens once on a double tap', () => {
+    const plan = rereadPlan(on('2027-01-09', afterMonday), shifted);
+
+    expect(shiftPlan(plan, stamp)).toBe(shifted);
+  });
+
+  it('adds nothing to a day on which a missed workout was made up', () => {
+    const madeUp = withWorkout(on('2027-01-11', aPlan()), 0, {
+      state: 'done',
+      finishedAt: startOfDay('2027-01-11'),
+    });
+
+    expect(shiftPlan(madeUp, stamp).schedule[1]).toBe('2027-01-13');
+  });
+
+  it('keeps a day of its own for a skipped workout, which may be put back', () => {
+    const plan = withWorkout(on('2027-01-09', afterMonday), 4, {
+      state: 'skipped',
+    });
+
+    expect(new Set(shiftPlan(plan, stamp).schedule).size).toBe(18);
+  });
+
   it('moves the reassessment with the last workout', () => {
     expect([shifted.schedule.at(-1), shifted.nextReassessment]).toEqual([
       '2027-02-17',
@@ -65,6 +97,17 @@ describe('a pause', () => {
       '2027-01-20',
       '2027-03-01',
     ]);
+  });
+
+  it('after the last workout’s day still moves the reassessment', () => {
+    const late = rereadPlan(paused, {
+      ...paused.cycle,
+      pausedOn: '2027-02-13',
+    });
+
+    expect(resumePlan(on('2027-02-20', late), stamp).nextReassessment).toBe(
+      '2027-02-22',
+    );
   });
 
   it('that ends on the same day moves nothing', () => {

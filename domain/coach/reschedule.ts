@@ -10,7 +10,7 @@ import {
 } from './cycle';
 import { effectOfEquipment } from './effect';
 import type { Plan, ScheduledWorkout } from './plan';
-import { missedInARow, planDay, upcomingWorkouts } from './progress';
+import { missedInARow, planDay } from './progress';
 import { layOut } from './schedule';
 
 export type Stamp = Pick<CycleChange, 'id' | 'at'>;
@@ -18,11 +18,10 @@ export type Stamp = Pick<CycleChange, 'id' | 'at'>;
 /** Carries on from the first missed workout. Missed work is moved, never stacked. */
 export function shiftPlan(plan: Plan, stamp: Stamp): Cycle {
   const missed = missedInARow(plan);
-  const cycle = moveWorkouts(
-    plan,
-    [...missed, ...upcomingWorkouts(plan)],
-    plan.today,
-  );
+  if (missed.length === 0) {
+    return plan.cycle;
+  }
+  const cycle = moveWorkouts(plan, plan.today, missed);
   return withChange(cycle, {
     ...stamp,
     kind: 'shift',
@@ -34,17 +33,13 @@ export function shiftPlan(plan: Plan, stamp: Stamp): Cycle {
 
 export function resumePlan(plan: Plan, stamp: Stamp): Cycle {
   const daysPaused = daysBetween(planDay(plan), plan.today);
-  const remaining = upcomingWorkouts(plan);
   const active = { state: 'active', pausedOn: undefined } as const;
-  if (daysPaused <= 0 || !remaining[0]) {
+  if (daysPaused <= 0) {
     return { ...plan.cycle, ...active };
   }
 
-  const cycle = moveWorkouts(
-    plan,
-    remaining,
-    addDays(remaining[0].date, daysPaused),
-  );
+  const firstDay = slotsAhead(plan)[0]?.date ?? planDay(plan);
+  const cycle = moveWorkouts(plan, addDays(firstDay, daysPaused));
   return withChange(
     { ...cycle, ...active },
     {
@@ -62,16 +57,11 @@ export function changeTrainingDays(
   trainingDays: number[],
   stamp: Stamp,
 ): Cycle {
-  const today = planDay(plan);
-  const hasTrainedToday = plan.workouts.some(
-    ({ state, date }) => state === 'done' && date === today,
+  const { startDate } = plan.cycle;
+  const cycle = moveWorkouts(
+    { ...plan, cycle: { ...plan.cycle, trainingDays } },
+    planDay(plan) > startDate ? planDay(plan) : startDate,
   );
-  const firstFreeDay = hasTrainedToday ? addDays(today, 1) : today;
-  const from =
-    firstFreeDay > plan.cycle.startDate ? firstFreeDay : plan.cycle.startDate;
-
-  const onNewDays = { ...plan, cycle: { ...plan.cycle, trainingDays } };
-  const cycle = moveWorkouts(onNewDays, upcomingWorkouts(plan), from);
   return withChange(cycle, {
     ...stamp,
     kind: 'days',
@@ -104,19 +94,40 @@ export function describeEquipment(equipment: Equipment[]): string {
   );
 }
 
+/**
+ * The places in the schedule that are still to come. A workout that was skipped
+ * or played early keeps its place, since it can be put back in the plan.
+ */
+function slotsAhead(
+  plan: Plan,
+  missed: ScheduledWorkout[] = [],
+): { index: number; date: Day }[] {
+  const today = planDay(plan);
+  return plan.workouts.flatMap((workout, index) => {
+    const date = plan.cycle.schedule[index] ?? workout.date;
+    const isAhead = workout.state === 'done' ? date > today : date >= today;
+    return isAhead || missed.includes(workout) ? [{ index, date }] : [];
+  });
+}
+
 /** The reassessment moves by as much as the last of the workouts. */
 function moveWorkouts(
-  { cycle, workouts }: Plan,
-  moving: ScheduledWorkout[],
+  plan: Plan,
   from: Day,
+  missed?: ScheduledWorkout[],
 ): Cycle {
-  const dates = layOut(from, moving.length, cycle);
+  const { cycle, workouts } = plan;
+  const moving = slotsAhead(plan, missed);
+  const isTaken = workouts.some(
+    ({ state, date }) => state === 'done' && date === from,
+  );
+  const dates = layOut(isTaken ? addDays(from, 1) : from, moving.length, cycle);
   const schedule = cycle.schedule.map(
     (date, index) =>
-      dates[moving.findIndex(workout => workout === workouts[index])] ?? date,
+      dates[moving.findIndex(slot => slot.index === index)] ?? date,
   );
   const daysMoved = daysBetween(
-    moving.at(-1)?.date ?? from,
+    moving.at(-1)?.date ?? planDay(plan),
     dates.at(-1) ?? from,
   );
   return {
