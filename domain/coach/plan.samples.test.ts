@@ -117,3 +117,25 @@ describe('the mountaineer', () => {
     expect(target.title).toBe('The first of 2 cycles to 24 May 2027');
   });
 });
+
+describe('other runners', () => {
+  const withResults = results =>
+    samplePlan({ ...SAMPLES.trailRunner, results });
+
+  it('have one hard run a week when endurance is a weak axis', () => {
+    const plan = withResults({ plankSec: 240, runM: 2200, recoveryBpm: 140 });
+
+    expect(
+      idsOf(weekOf(plan, 7)).filter(id => demands(id, 'intervals')),
+    ).toEqual(['hillRepeats']);
+  });
+
+  it('run easily, with no pace, on a good step test and no run test', () => {
+    const plan = withResults({ plankSec: 200, recoveryBpm: 95 });
+
+    expect(mainWork([plan.workouts[2]])[0]).toMatchObject({
+      exerciseId: 'easyRun',
+      paceSecPerKm: undefined,
+    });
+  });
+});

@@ -7,8 +7,15 @@ import {
   secondsOfWork,
   weekOf,
 } from '../../__tests__/support/plans';
-import { isHardOnFingers } from './easing';
-import { isTooSoonForFingers, readPlan, withEasyFingers } from './plan';
+import { isHardOnFingers, weeklyVolumes } from './easing';
+import {
+  isTooSoonForFingers,
+  readPlan,
+  rereadPlan,
+  withEasyFingers,
+} from './plan';
+import { remindersFor } from './reminders';
+import { shiftPlan } from './reschedule';
 
 describe('around the target', () => {
   // Wednesday 20 January, in the third of four weeks.
@@ -27,7 +34,51 @@ describe('around the target', () => {
   });
 
   it('takes easy rungs in the seven days after', () => {
-    expect(idsOf([moved])).toEqual(['assistedHang', 'easyWalk']);
+    expect(idsOf([moved])).toEqual(['assistedHang', 'runWalk']);
+  });
+
+  it('halves a missed workout that is played in those seven days', () => {
+    expect(on('2027-01-14', plan).workouts[0].easings).toEqual(['taper']);
+  });
+
+  it('shows the taper in the weeks’ volume', () => {
+    expect(weeklyVolumes(aPlan({ daysToTarget: 34 }).cycle)).toEqual(
+      [0.9, 0.95, 1, 0.7, 0.5].map(volume => expect.closeTo(volume)),
+    );
+  });
+
+  it('carries no pack uphill on the eve, even in a deload', () => {
+    const eve = aPlan({ daysToTarget: 26 }).workouts.at(-1);
+
+    expect(idsOf([eve])).toEqual(['hillWalk', 'sidePlank']);
+  });
+
+  it('gives the last workout to the goal’s sport', () => {
+    const { workouts } = aPlan({
+      sports: ['climbing', 'trailRunning'],
+      goalSport: 'climbing',
+      daysToTarget: 40,
+    });
+
+    expect(workouts.at(-1).title).toBe('Climbing mileage');
+  });
+
+  it('keeps the most specific weeks before it when the plan shifts', () => {
+    const late = on('2027-02-08', aPlan({ daysToTarget: 83 }));
+
+    const shifted = rereadPlan(late, shiftPlan(late, { id: 'shift', at: 1 }));
+
+    expect(idsOf(weekOf(shifted, 6))).toContain('slowStepDown');
+  });
+
+  it('calls for no maximal tests on the day itself', () => {
+    const reminders = remindersFor(
+      aPlan({ daysToTarget: 42 }),
+      { hours: 8, minutes: 0 },
+      0,
+    );
+
+    expect(reminders.at(-1).body).toMatch(/^Your target comes first/);
   });
 });
 

@@ -13,7 +13,7 @@ import {
 } from './easing';
 import { estimateMinutes } from './player/steps';
 import { composeWorkout } from './sessions/compose';
-import { WORKOUTS_IN_WEEK } from './weeks';
+import { phaseOf, WORKOUTS_IN_WEEK } from './weeks';
 import type { Workout } from './workout';
 
 export interface ScheduledWorkout extends Workout {
@@ -34,6 +34,8 @@ export interface Plan {
 }
 
 type Place = Pick<ScheduledWorkout, 'id' | 'cycleId' | 'week' | 'day' | 'date'>;
+
+const NEAR_TARGET: Easing[] = ['taper', 'eve', 'afterTarget'];
 
 /**
  * Finished workouts are given as they were stored. Planned ones are written
@@ -150,10 +152,13 @@ function asFinished(workout: Workout, place: Place): ScheduledWorkout {
 }
 
 function asPlanned(planSoFar: Plan, place: Place): ScheduledWorkout {
+  const { cycle, today } = planSoFar;
+  // A missed workout can only be played from today on, perhaps in the taper.
+  const playedOn = isOpen(cycle) && place.date < today ? today : place.date;
   const workout = write(
     planSoFar,
     place,
-    calendarEasings(place.week, place.date, planSoFar.cycle),
+    calendarEasings(place.week, playedOn, cycle),
   );
   const isTooSoon =
     isHardOnFingers(workout) &&
@@ -164,10 +169,11 @@ function asPlanned(planSoFar: Plan, place: Place): ScheduledWorkout {
 function write(plan: Plan, place: Place, easings: Easing[]): ScheduledWorkout {
   const { week, day } = place;
   const load = loadOfWorkout(plan, { week, easings });
+  const isNearTarget = easings.some(easing => NEAR_TARGET.includes(easing));
   const content = composeWorkout(plan.athlete, {
     week,
     day,
-    weeks: plan.cycle.weeks,
+    phase: isNearTarget ? 'taper' : phaseOf(week, plan.cycle),
     load,
     easings,
   });

@@ -1,8 +1,9 @@
-import type { Day } from '../calendar/days';
-import { isOpen } from './cycle';
+import { daysBetween, type Day } from '../calendar/days';
+import { isOpen, type Cycle } from './cycle';
 import type { Plan, ScheduledWorkout } from './plan';
 
 const MISSES_BEFORE_OFFER = 2;
+const TEST_FREE_DAYS_AROUND_TARGET = 4;
 
 /** While a cycle is paused, its calendar stands still. */
 export function planDay({ cycle, today }: Plan): Day {
@@ -42,6 +43,16 @@ export function isReassessmentDue(plan: Plan): boolean {
     isOpen(plan.cycle) &&
     (!hasWorkLeft || planDay(plan) >= plan.cycle.nextReassessment)
   );
+}
+
+/** Maximal tests would spoil a target, and mean little just after it. */
+export function reassessmentAdvice({ targetDate }: Cycle, day: Day): string {
+  const isNearTarget =
+    targetDate &&
+    Math.abs(daysBetween(day, targetDate)) <= TEST_FREE_DAYS_AROUND_TARGET;
+  return isNearTarget
+    ? 'Your target comes first. Take the tests once you have recovered from it.'
+    : 'Take the tests again to complete this cycle, and see what has changed.';
 }
 
 /** The week of the next workout, or the last week once none is ahead. */

@@ -1,6 +1,6 @@
 import { atTimeOfDay, type Instant, type TimeOfDay } from '../calendar/days';
 import type { Plan } from './plan';
-import { upcomingWorkouts } from './progress';
+import { reassessmentAdvice, upcomingWorkouts } from './progress';
 
 export interface Reminder {
   /** Absent for the reassessment. */
@@ -30,7 +30,7 @@ export function remindersFor(
   const reassessment = {
     at: atTimeOfDay(plan.cycle.nextReassessment, time),
     title: 'Reassessment',
-    body: 'Your cycle ends today. Take the tests again to see what has changed.',
+    body: reassessmentAdvice(plan.cycle, plan.cycle.nextReassessment),
   };
   return [...workouts, reassessment].filter(({ at }) => at > now);
 }

@@ -1,4 +1,5 @@
 import { DAYS_IN_WEEK, daysBetween, type Day } from '../calendar/days';
+import type { Cycle } from './cycle';
 
 export const WORKOUTS_IN_WEEK = 3;
 export const DELOAD_SHARE = 0.7;
@@ -47,10 +48,21 @@ export function modelWeek(week: number): number {
   return isDeload(week) ? week - 1 : week;
 }
 
-export function phaseOf(week: number, weeks: number): Phase {
+/** Counted up to the target, which a shift or a pause brings to an earlier week. */
+export function phaseOf(week: number, { schedule, targetDate }: Cycle): Phase {
+  const beforeTarget = schedule.filter(day => !targetDate || day < targetDate);
+  const weeks = Math.max(
+    FEWEST_WEEKS,
+    Math.ceil(beforeTarget.length / WORKOUTS_IN_WEEK),
+  );
   const thirds = (modelWeek(week) * 3) / weeks;
   if (thirds <= 1) {
     return 'base';
   }
   return thirds <= 2 ? 'build' : 'specific';
+}
+
+/** Whether the phase has intervals, loads and work that leaves legs sore. */
+export function isHardPhase(phase: Phase): boolean {
+  return phase === 'build' || phase === 'specific';
 }

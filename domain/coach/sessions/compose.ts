@@ -4,7 +4,7 @@ import type { Easing } from '../easing';
 import { easyRung } from '../ladders';
 import { demands } from '../library';
 import { focusAxes, scoreAssessment } from '../scoring';
-import { modelWeek, phaseOf } from '../weeks';
+import { modelWeek, type Phase } from '../weeks';
 import type { Workout } from '../workout';
 import { coolDownFor, warmUpFor } from './bookends';
 import { FOCUS_DAYS } from './focusDays';
@@ -12,7 +12,7 @@ import { sportDay } from './sportDay';
 
 export interface Slot {
   week: number;
-  weeks: number;
+  phase: Phase;
   day: number;
   load: Load;
   easings: Easing[];
@@ -21,17 +21,16 @@ export interface Slot {
 /** Writes one workout. The same athlete and slot always give the same one. */
 export function composeWorkout(
   athlete: Athlete,
-  { week, weeks, day, load, easings }: Slot,
+  { week, phase, day, load, easings }: Slot,
 ): Pick<Workout, 'title' | 'focus' | 'exercises'> {
   const weakest = focusAxes(scoreAssessment(athlete.results).axisScores);
   const focus = weakest[day - 1];
-  const phase = easings.includes('taper') ? 'taper' : phaseOf(week, weeks);
   const { title, blocks } = focus
     ? FOCUS_DAYS[focus](athlete, phase)
     : sportDay(athlete, phase, modelWeek(week), weakest);
 
   const isRecovering = easings.includes('afterTarget');
-  const restsFingers = easings.includes('fingers');
+  const restsFingers = easings.includes('fingers') || easings.includes('eve');
   const main = withoutRepeats(
     blocks.map(block => {
       const isEased =

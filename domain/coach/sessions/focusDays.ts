@@ -1,7 +1,7 @@
 import type { Athlete } from '../athlete';
 import { isSteady } from '../library';
 import type { Axis } from '../scoring';
-import type { Phase } from '../weeks';
+import { isHardPhase, type Phase } from '../weeks';
 import { brief, nameOf, outline, titleWith, type Outline } from './outline';
 import {
   ankleWorkFor,
@@ -33,8 +33,9 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
   const push = pushFor(athlete);
   const squat = squatFor(athlete);
   const stepUp = stepUpFor(athlete);
-  const loadedStepUp =
-    phase === 'base' ? stepUp : eitherOf('packStepUp', stepUp, athlete);
+  const loadedStepUp = isHardPhase(phase)
+    ? eitherOf('packStepUp', stepUp, athlete)
+    : stepUp;
   const legs = phase === 'specific' ? 'slowStepDown' : squat;
 
   switch (athlete.goalSport) {
@@ -80,7 +81,7 @@ function runnersStrengthDay(athlete: Athlete, phase: Phase): Outline {
   const pull = startsWithNegatives ? 'negativePullUp' : pulls[0];
   const legs = [squatFor(athlete), stepUpFor(athlete)];
 
-  return phase === 'build' || phase === 'specific'
+  return isHardPhase(phase)
     ? outline(
         'Downhill legs and a pull',
         ...legs,
@@ -99,7 +100,7 @@ function fingerDay(athlete: Athlete, phase: Phase): Outline {
       'Fingers and footwork',
       grip,
       movement,
-      pushFor(athlete),
+      brief(pushFor(athlete)),
       brief('towelWring'),
     );
   }
@@ -144,7 +145,7 @@ function enduranceDay(athlete: Athlete, phase: Phase): Outline {
     athlete,
   );
 
-  if (phase !== 'base' && easy === 'easyRun' && !isSteady(intervals)) {
+  if (isHardPhase(phase) && easy === 'easyRun' && !isSteady(intervals)) {
     return outline(nameOf(intervals), outing(easy, 12, athlete), intervals);
   }
   const steady =

@@ -17,6 +17,7 @@ const PLANK_FOR_NEXT_RUNG_SEC = 120;
 const PLANK_FOR_INCLINE_SEC = 45;
 const RUN_FOR_RUNNING_M = 1600;
 const RUN_OF_TRAINED_LEGS_M = 2400;
+const PULSE_FOR_RUNNING_BPM = 110;
 
 /** The main pull, then one that supports it. */
 export function pullsFor(athlete: Athlete): [ExerciseId, ExerciseId] {
@@ -104,8 +105,12 @@ export function outing(
   return { id, minutes: minutes * Math.min(1.1, Math.max(0.8, fitness)) };
 }
 
-export function canRun({ results }: Athlete): boolean {
-  return (results.runM ?? 0) >= RUN_FOR_RUNNING_M;
+/** Where the run was never tested, a good step test shows legs that can run easily. */
+export function canRun({ results, hasAdvisory }: Athlete): boolean {
+  const { runM, recoveryBpm = Infinity } = results;
+  return runM === undefined
+    ? !hasAdvisory && recoveryBpm <= PULSE_FOR_RUNNING_BPM
+    : runM >= RUN_FOR_RUNNING_M;
 }
 
 export function eitherOf(

@@ -1,6 +1,7 @@
 import type { Sport } from '../../profile/profile';
 import { isAllowed, type Athlete } from '../athlete';
 import type { Block } from '../dose';
+import { demands } from '../library';
 import type { Axis } from '../scoring';
 import type { Phase } from '../weeks';
 import { brief, nameOf, outline, type Outline } from './outline';
@@ -27,7 +28,7 @@ export function sportDay(
   }
   const { title, blocks } =
     sport === 'trailRunning'
-      ? runningDay(athlete, phase, week)
+      ? runningDay(athlete, phase, week, focus)
       : walkingDay(athlete, phase, sport);
   return outline(title, ...blocks, ...upkeep(athlete, focus));
 }
@@ -39,7 +40,7 @@ function sportOfWeek(
   week: number,
 ): Sport {
   const others = sports.filter(sport => sport !== goalSport);
-  if (phase === 'specific' || week % 2 === 1) {
+  if (phase === 'specific' || phase === 'taper' || week % 2 === 1) {
     return goalSport;
   }
   return others[(week / 2 - 1) % others.length] ?? goalSport;
@@ -61,36 +62,50 @@ function climbingDay(athlete: Athlete, phase: Phase, focus: Axis[]): Outline {
     phase === 'specific'
       ? eitherOf('routeLaps', 'easyTraverse', athlete)
       : 'easyTraverse';
-  const title = climbing === 'routeLaps' ? 'Route laps' : 'Climbing mileage';
+  const title =
+    phase === 'specific' ? 'Climbing endurance' : 'Climbing mileage';
+  // Hard finger work needs fresh fingers. The rest would only tire the climbing.
+  const kept = upkeep(athlete, focus);
+  const before = kept.filter(({ id }) => demands(id, 'hardFingers'));
+  const after = kept.filter(block => !before.includes(block));
 
   const hasAerobicDay =
     focus.includes('endurance') || focus.includes('recovery');
   const aerobic = hasAerobicDay
     ? []
     : [outing(easyAerobicFor(athlete), 20, athlete)];
-  return outline(title, ...upkeep(athlete, focus), climbing, ...aerobic);
+  return outline(title, ...before, climbing, ...after, ...aerobic);
 }
 
-function runningDay(athlete: Athlete, phase: Phase, week: number): Outline {
+function runningDay(
+  athlete: Athlete,
+  phase: Phase,
+  week: number,
+  focus: Axis[],
+): Outline {
   if (!canRun(athlete)) {
     const walk = phase === 'base' ? 'briskWalk' : 'hillWalk';
     return outline('Time on your feet', outing(walk, 20, athlete), 'runWalk');
   }
+  const trail = eitherOf('trailRun', 'easyRun', athlete);
   if (phase === 'taper') {
-    return outline('Short trail run', outing('trailRun', 36, athlete));
+    return outline('Short trail run', outing(trail, 36, athlete));
   }
+  // One hard run a week is enough, and an endurance day already has it.
+  const isHard =
+    week % 2 === 1 &&
+    !focus.includes('endurance') &&
+    isAllowed('hillRepeats', athlete);
   if (phase === 'specific') {
-    return isAllowed('hillRepeats', athlete) && week % 2 === 1
+    return isHard
       ? outline(
           'Trail run with hill repeats',
-          outing('trailRun', 32, athlete),
+          outing(trail, 32, athlete),
           'hillRepeats',
         )
-      : outline('Long trail run', outing('trailRun', 46, athlete));
+      : outline('Long trail run', outing(trail, 46, athlete));
   }
-  return phase === 'build' &&
-    isAllowed('longIntervals', athlete) &&
-    week % 2 === 1
+  return phase === 'build' && isHard
     ? outline(
         'Run with long intervals',
         outing('easyRun', 26, athlete),

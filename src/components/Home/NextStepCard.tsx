@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatDay } from '../../../domain/calendar/format';
 import type { Plan } from '../../../domain/coach/plan';
-import { isReassessmentDue } from '../../../domain/coach/progress';
+import {
+  isReassessmentDue,
+  reassessmentAdvice,
+} from '../../../domain/coach/progress';
 import { useRecords } from '../../hooks/useAccount';
 import { useBuildCycle } from '../../hooks/useBuildCycle';
 import { useCycleActions } from '../../hooks/useCycleActions';
@@ -70,7 +73,7 @@ export function NextStepCard({ plan }: { plan: Plan | undefined }): ReactNode {
         <Headline
           overline="End of the cycle"
           title="Time to reassess"
-          detail="Take the tests again to complete this cycle, and see what has changed."
+          detail={reassessmentAdvice(plan.cycle, plan.today)}
         />
         {takeTests}
       </RidgeCard>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, formatDayWithYear } from '../../../domain/calendar/format';
 import { isOpen } from '../../../domain/coach/cycle';
+import { weeklyVolumes } from '../../../domain/coach/easing';
 import type { Plan } from '../../../domain/coach/plan';
 import { currentWeek, doneCount } from '../../../domain/coach/progress';
 import { formatPercent } from '../../../domain/units/format';
@@ -30,7 +31,7 @@ export function CycleHeader({ plan }: { plan: Plan }): ReactNode {
         </Text>
       </View>
       <VolumeBars
-        weeks={cycle.weeks}
+        volumes={weeklyVolumes(cycle)}
         currentWeek={isOpen(cycle) ? currentWeek(plan) : Infinity}
       />
     </Card>

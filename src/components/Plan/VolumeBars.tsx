@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isDeload, volumeOf } from '../../../domain/coach/weeks';
+import { isDeload } from '../../../domain/coach/weeks';
 import { formatPercent } from '../../../domain/units/format';
 import { colors, space, tones } from '../../theme';
 import { Text } from '../ui';
@@ -9,14 +9,14 @@ const HEIGHT_AT_FULL_VOLUME = 60;
 const MOST_WEEKS_WITH_WORDS = 6;
 
 interface Props {
-  weeks: number;
+  /** One for each week. 1 is the usual work. */
+  volumes: number[];
   /** Past the last week once the cycle has ended. */
   currentWeek: number;
 }
 
-export function VolumeBars({ weeks, currentWeek }: Props): ReactNode {
-  const numbers = Array.from({ length: weeks }, (_, index) => index + 1);
-  const volumes = numbers.map(week => formatPercent(volumeOf(week))).join(', ');
+export function VolumeBars({ volumes, currentWeek }: Props): ReactNode {
+  const weeks = volumes.map((volume, index) => ({ volume, week: index + 1 }));
 
   function colorOf(week: number): string {
     if (week <= currentWeek) {
@@ -26,7 +26,7 @@ export function VolumeBars({ weeks, currentWeek }: Props): ReactNode {
   }
 
   function labelOf(week: number): string {
-    if (weeks > MOST_WEEKS_WITH_WORDS) {
+    if (weeks.length > MOST_WEEKS_WITH_WORDS) {
       return String(week);
     }
     return isDeload(week) ? 'Deload' : `Wk ${week}`;
@@ -36,16 +36,16 @@ export function VolumeBars({ weeks, currentWeek }: Props): ReactNode {
     <View
       accessible
       role="img"
-      aria-label={`Weekly volume: ${volumes}`}
+      aria-label={`Weekly volume: ${volumes.map(formatPercent).join(', ')}`}
       style={styles.chart}
     >
-      {numbers.map(week => (
+      {weeks.map(({ week, volume }) => (
         <View key={week} style={styles.week}>
           <View
             style={[
               styles.bar,
               {
-                height: volumeOf(week) * HEIGHT_AT_FULL_VOLUME,
+                height: volume * HEIGHT_AT_FULL_VOLUME,
                 backgroundColor: colorOf(week),
               },
             ]}
