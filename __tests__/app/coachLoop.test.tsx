@@ -65,6 +65,17 @@ describe('the assessment', () => {
     expect(await screen.findByLabelText('Pull-ups')).toHaveDisplayValue('7');
   });
 
+  it('starts afresh once its results are over a week old', async () => {
+    const phone = await reachTheHang();
+
+    setEvening(phone, 8);
+    restartApp(phone);
+    await tap('Start the tests');
+    await tap(/^Full/);
+
+    expect(await screen.findByLabelText('Pull-ups')).toHaveDisplayValue('');
+  });
+
   it('fills in the stopwatch’s time', async () => {
     const phone = await reachTheHang();
 

@@ -77,8 +77,8 @@ export const TESTS: Record<TestKey, FitnessTest> = {
   recoveryBpm: {
     name: 'Step test',
     steps: [
-      'Start fully rested, at a step 30 cm (12 in) high.',
-      'Step to the beat for three minutes: up, up, down, down.',
+      'Let your pulse settle first. After the run, that takes 20 minutes or more.',
+      'On a step 30\u00a0cm (12\u00a0in) high, follow the beat for three minutes: up, up, down, down.',
       'Sit down at once, and count your pulse for a full minute.',
     ],
     resultLabel: 'Recovery heart rate',

@@ -35,9 +35,9 @@ export function BatteryChoice({
     <ScrollBody>
       <RidgeCard>
         <Headline
-          overline="30 to 45 minutes"
+          overline="30 to 60 minutes"
           title="Find your level"
-          detail="Warm up first, and rest between tests. You can stop after any of them and carry on later."
+          detail="Warm up first, and rest between tests. You can stop after any of them and carry on within a week."
         />
       </RidgeCard>
       {useHasAdvisory() && (

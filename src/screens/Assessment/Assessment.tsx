@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import type { Instant } from '../../../domain/calendar/days';
+import {
+  DAYS_IN_WEEK,
+  daysBetween,
+  type Day,
+  type Instant,
+} from '../../../domain/calendar/days';
 import type { TestResults } from '../../../domain/coach/scoring';
 import { BATTERIES, TESTS, type BatteryKey } from '../../../domain/coach/tests';
 import { BatteryChoice } from '../../components/Assessment/BatteryChoice';
@@ -17,13 +22,15 @@ import { useAccount } from '../../hooks/useAccount';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsOnboarding } from '../../hooks/useIsOnboarding';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../routes';
 import { saveAssessment } from '../../stores/assessments';
 import { postponeFirstAssessment } from '../../stores/onboarding';
 
-/** A half-finished assessment. It outlives the screen, and the app. */
+/** A half-finished assessment. It outlives the screen and the app, for a week. */
 interface Draft {
   id: string;
+  startedOn: Day;
   battery: BatteryKey;
   step: number;
   results: TestResults;
@@ -36,16 +43,22 @@ export function Assessment({
   const account = useAccount();
   const feedback = useFeedback();
   const isOnboarding = useIsOnboarding();
-  const [draft, setDraft] = useStoredValue<Draft>(
+  const today = useToday();
+  const [stored, setDraft] = useStoredValue<Draft>(
     account.storage,
     'assessment/draft',
   );
+  const draft =
+    stored && daysBetween(stored.startedOn, today) > DAYS_IN_WEEK
+      ? undefined
+      : stored;
   const tests = draft ? BATTERIES[draft.battery].tests : [];
   const test = draft && tests[draft.step];
 
-  function goToStep({ id, battery, results }: Draft, step: number): void {
+  function goToStep(current: Draft, step: number): void {
+    const { id, results } = current;
     if (step < tests.length) {
-      setDraft({ id, battery, results, step });
+      setDraft({ ...current, step, timerStartedAt: undefined });
       return;
     }
     saveAssessment(account, results, id);
@@ -90,6 +103,7 @@ export function Assessment({
           onChoose={battery =>
             setDraft({
               id: account.newId(),
+              startedOn: today,
               results: {},
               ...draft,
               battery,
