@@ -130,6 +130,15 @@ describe('other runners', () => {
     ).toEqual(['hillRepeats']);
   });
 
+  it('hang straight after the warm-up, before the long run', () => {
+    const plan = withResults(SAMPLES.climber.results);
+
+    expect(idsOf([plan.workouts[2]]).slice(0, 2)).toEqual([
+      'barHang',
+      'easyRun',
+    ]);
+  });
+
   it('run easily, with no pace, on a good step test and no run test', () => {
     const plan = withResults({ plankSec: 200, recoveryBpm: 95 });
 

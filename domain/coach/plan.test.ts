@@ -96,6 +96,10 @@ describe('after time off', () => {
     expect(secondsOfWork([next]) / secondsOfWork([usual])).toBeCloseTo(0.7, 1);
   });
 
+  it('takes nothing more off a deload, which is at 70% already', () => {
+    expect(on('2027-01-25', trained).next.easings).toEqual(['deload']);
+  });
+
   it('eases only that one workout', () => {
     const eased = on('2027-01-14', trained).workouts.filter(({ easings }) =>
       easings.includes('comeback'),

@@ -75,7 +75,7 @@ export function rereadPlan(plan: Plan, cycle: Cycle): Plan {
   return readPlan(cycle, plan.workouts, plan.athlete, plan.today);
 }
 
-/** Whichever workout is played first after time off is the lighter one. */
+/** Whichever workout is played first after time off is lighter, unless it is light already. */
 export function ifPlayedNext(
   plan: Plan,
   workout: ScheduledWorkout,
@@ -88,7 +88,7 @@ export function ifPlayedNext(
   const canBeEased =
     workout.state === 'planned' &&
     isOpen(plan.cycle) &&
-    !workout.easings.includes('comeback');
+    workout.easings.every(easing => easing === 'fingers');
 
   return canBeEased && isComeback(lastTrainedOn, plan.today)
     ? write(plan, workout, [...workout.easings, 'comeback'])

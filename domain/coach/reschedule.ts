@@ -105,7 +105,8 @@ function slotsAhead(
   const today = planDay(plan);
   return plan.workouts.flatMap((workout, index) => {
     const date = plan.cycle.schedule[index] ?? workout.date;
-    const isAhead = workout.state === 'done' ? date > today : date >= today;
+    const wasDoneToday = workout.state === 'done' && workout.date === today;
+    const isAhead = wasDoneToday ? date > today : date >= today;
     return isAhead || missed.includes(workout) ? [{ index, date }] : [];
   });
 }

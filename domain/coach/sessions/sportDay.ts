@@ -22,15 +22,27 @@ export function sportDay(
   week: number,
   focus: Axis[],
 ): Outline {
+  const { title, blocks } = sportWork(athlete, phase, week, focus);
+  // Hard finger work follows the warm-up, on fresh fingers. The rest comes last.
+  const kept = upkeep(athlete, focus);
+  const before = kept.filter(({ id }) => demands(id, 'hardFingers'));
+  const after = kept.filter(block => !before.includes(block));
+  return outline(title, ...before, ...blocks, ...after);
+}
+
+function sportWork(
+  athlete: Athlete,
+  phase: Phase,
+  week: number,
+  focus: Axis[],
+): Outline {
   const sport = sportOfWeek(athlete, phase, week);
   if (sport === 'climbing') {
     return climbingDay(athlete, phase, focus);
   }
-  const { title, blocks } =
-    sport === 'trailRunning'
-      ? runningDay(athlete, phase, week, focus)
-      : walkingDay(athlete, phase, sport);
-  return outline(title, ...blocks, ...upkeep(athlete, focus));
+  return sport === 'trailRunning'
+    ? runningDay(athlete, phase, week, focus)
+    : walkingDay(athlete, phase, sport);
 }
 
 /** Other sports take every second week, until the goal is near. */
@@ -64,17 +76,13 @@ function climbingDay(athlete: Athlete, phase: Phase, focus: Axis[]): Outline {
       : 'easyTraverse';
   const title =
     phase === 'specific' ? 'Climbing endurance' : 'Climbing mileage';
-  // Hard finger work needs fresh fingers. The rest would only tire the climbing.
-  const kept = upkeep(athlete, focus);
-  const before = kept.filter(({ id }) => demands(id, 'hardFingers'));
-  const after = kept.filter(block => !before.includes(block));
 
   const hasAerobicDay =
     focus.includes('endurance') || focus.includes('recovery');
   const aerobic = hasAerobicDay
     ? []
     : [outing(easyAerobicFor(athlete), 20, athlete)];
-  return outline(title, ...before, climbing, ...after, ...aerobic);
+  return outline(title, climbing, ...aerobic);
 }
 
 function runningDay(
