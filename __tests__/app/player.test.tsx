@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { reachMidCycle } from '../../dev/seed/coach';
+import { reachMidCycle, setEvening } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
+import { dayOf } from '../../domain/calendar/days';
+import { formatDay } from '../../domain/calendar/format';
 import { openAppAs, restartApp, tap } from '../support/app';
 import { letSecondsPass, skipExercise, skipToExercise } from '../support/coach';
 
@@ -68,6 +70,44 @@ it('swaps an exercise for an easier rung', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Negative pull-up' }),
   ).toBeOnTheScreen();
+});
+
+it('takes a double tap on a finished set as one tap', async () => {
+  await skipToExercise('Pull-up');
+  await tap('Skip');
+  const button = screen.getByRole('button', { name: 'Set done' });
+  const tappedAt = phone.now();
+
+  fireEvent.press(button);
+  phone.setClock(tappedAt);
+  fireEvent.press(button);
+
+  expect(screen.getByText('Rest')).toBeOnTheScreen();
+});
+
+it('holds the clock while the swap sheet is open', async () => {
+  await tap('Skip');
+  await tap('Swap or skip this exercise');
+
+  letSecondsPass(phone, 600);
+  await tap('Close');
+
+  expect(await screen.findByText(/^1:\d\d$/)).toBeOnTheScreen();
+});
+
+it('dates a workout by when it was done, not when it was rated', async () => {
+  setEvening(phone, 1);
+  const doneOn = formatDay(dayOf(phone.now()));
+  await doSetsOfPullUps(1);
+  await tap('Close');
+  await tap(/Save what I did/);
+
+  setEvening(phone, 1);
+  restartApp(phone);
+  await tap(/^7, /);
+  await tap('Finish');
+
+  expect(await screen.findByText(`${doneOn} · Week 2 of 6`)).toBeOnTheScreen();
 });
 
 it('cues the start of a set', async () => {

@@ -2,6 +2,7 @@ import { prescribe } from './dose';
 import { rungsFrom, type Direction } from './ladders';
 import { isSteady } from './library';
 import { loadOfWorkout, type Plan, type ScheduledWorkout } from './plan';
+import { oneStretch } from './sets';
 import type { WorkoutExercise } from './workout';
 
 export interface Swap {
@@ -11,7 +12,7 @@ export interface Swap {
 
 const DIRECTIONS: Direction[] = ['easier', 'harder'];
 
-/** The nearest allowed rung on each side, dosed for the same workout. */
+/** The nearest allowed rung on each side, with no more work than `current`. */
 export function swapsFor(
   plan: Plan,
   workout: ScheduledWorkout,
@@ -30,10 +31,25 @@ export function swapsFor(
       plan.athlete,
       loadOfWorkout(plan, workout),
     );
-    const keepsLength = isSteady(id) && isSteady(current.exerciseId);
-    const durationSec = keepsLength
-      ? current.durationSec
-      : exercise.durationSec;
-    return [{ direction, exercise: { ...exercise, durationSec } }];
+    return [{ direction, exercise: fittedTo(current, exercise) }];
   });
+}
+
+/** Sets replace sets. A steady walk or run is matched by its time. */
+function fittedTo(
+  current: WorkoutExercise,
+  swap: WorkoutExercise,
+): WorkoutExercise {
+  const seconds = current.sets * secondsPerSet(current);
+  if (isSteady(swap.exerciseId)) {
+    return { ...swap, durationSec: oneStretch(seconds).amount };
+  }
+  const room = isSteady(current.exerciseId)
+    ? Math.max(1, Math.round(seconds / secondsPerSet(swap)))
+    : current.sets;
+  return { ...swap, sets: Math.min(swap.sets, room) };
+}
+
+function secondsPerSet({ durationSec = 0, restSec }: WorkoutExercise): number {
+  return durationSec + restSec;
 }

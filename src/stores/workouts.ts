@@ -29,7 +29,8 @@ export function finishWorkout(
     state: 'done',
     exercises,
     sessionId: workout.id,
-    finishedAt: account.now(),
+    // The rating may come much later, even the next morning.
+    finishedAt: Math.min(account.now(), startedAt + durationMin * 60_000),
     rpe,
   });
   adaptCycle(account);

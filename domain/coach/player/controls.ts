@@ -1,15 +1,19 @@
 import type { Instant } from '../../calendar/days';
+import { isSteady } from '../library';
 import type { WorkoutExercise } from '../workout';
 import {
   catchUp,
   currentStep,
   endStep,
   isTimedHold,
+  lasting,
   moveTo,
   secondsLeft,
+  setsBehind,
+  withCountIn,
   type Run,
 } from './run';
-import { stepsOf } from './steps';
+import { LEAD_IN_SEC, stepsOf } from './steps';
 
 /** What one of the player's buttons does to a run. */
 export type Control = (run: Run, now: Instant) => Run;
@@ -30,19 +34,22 @@ export function resume(run: Run, now: Instant): Run {
 export function adjustRest(run: Run, seconds: number, now: Instant): Run {
   return secondsLeft(run, now) + seconds > 0
     ? { ...run, extraSec: run.extraSec + seconds }
-    : endStep(run, now);
+    : skipStep(run, now);
 }
 
 /** Moves on by one step. A set of reps that is skipped does not count. */
 export function skipStep(run: Run, now: Instant): Run {
   const next = endStep(run, now);
-  return currentStep(run)?.seconds === undefined
-    ? { ...next, done: run.done }
-    : next;
+  if (currentStep(run)?.seconds === undefined) {
+    return { ...next, done: run.done };
+  }
+  const isSudden = isTimedHold(next) && secondsLeft(run, now) > LEAD_IN_SEC;
+  return isSudden ? withCountIn(next) : next;
 }
 
 export function skipExercise(run: Run, now: Instant): Run {
-  return moveTo(skipStep(run, now), run.exercise + 1, 0, now);
+  const next = moveTo(skipStep(run, now), run.exercise + 1, 0, now);
+  return withRestOf(run, next, now);
 }
 
 export function endEarly(run: Run, now: Instant): Run {
@@ -51,8 +58,7 @@ export function endEarly(run: Run, now: Instant): Run {
 
 /** Returns to the last set that was started, which then no longer counts. */
 export function backOneSet(run: Run, now: Instant): Run {
-  const step = currentStep(run);
-  const set = step?.kind === 'rest' ? step.set : (step?.set ?? 1) - 1;
+  const set = setsBehind(run);
   if (set > 0) {
     return restartSet(run, run.exercise, set, now);
   }
@@ -62,22 +68,38 @@ export function backOneSet(run: Run, now: Instant): Run {
     : restartSet(run, 0, 1, now);
 }
 
-/** Sets that were done stay as they were. The new exercise takes the rest. */
+/** The part of the current exercise that a swap has to replace. */
+export function workLeft(
+  run: Run,
+  exercise: WorkoutExercise,
+  now: Instant,
+): WorkoutExercise {
+  return isSteady(exercise.exerciseId) && currentStep(run)?.kind === 'work'
+    ? { ...exercise, durationSec: secondsLeft(run, now) }
+    : { ...exercise, sets: exercise.sets - setsBehind(run) };
+}
+
+/** What was done stays, as a shorter exercise. The replacement follows it. */
 export function swapExercise(
   run: Run,
   replacement: WorkoutExercise,
   now: Instant,
 ): Run {
-  const setsDone = run.done.filter(
-    ({ exercise }) => exercise === run.exercise,
-  ).length;
-  const place = setsDone > 0 ? run.exercise + 1 : run.exercise;
+  const left = skipStep(run, now);
+  const current = run.exercises[run.exercise];
+  const lastSet = left.done.at(-1);
+  const kept =
+    current && lastSet?.exercise === run.exercise
+      ? [{ ...current, sets: lastSet.set }]
+      : [];
   const exercises = [
-    ...run.exercises.slice(0, place),
-    { ...replacement, sets: Math.max(1, replacement.sets - setsDone) },
+    ...run.exercises.slice(0, run.exercise),
+    ...kept,
+    replacement,
     ...run.exercises.slice(run.exercise + 1),
   ];
-  return { ...moveTo(run, place, 0, now), exercises };
+  const next = moveTo(left, run.exercise + kept.length, 0, now);
+  return withRestOf(run, { ...next, exercises }, now);
 }
 
 /** Picks a run up after the app was killed. A hold that was cut off starts again. */
@@ -86,6 +108,13 @@ export function reopen(run: Run, now: Instant): Run {
   return step && isTimedHold(run)
     ? restartSet(run, run.exercise, step.set, now)
     : catchUp(run, now);
+}
+
+/** A rest that is under way runs on into the next lead-in, and does not start again. */
+function withRestOf(run: Run, next: Run, now: Instant): Run {
+  return currentStep(run)?.kind === 'work'
+    ? next
+    : lasting(next, Math.max(LEAD_IN_SEC, secondsLeft(run, now)));
 }
 
 function restartSet(
@@ -105,5 +134,5 @@ function restartSet(
   const restarted = { ...moveTo(run, exercise, step, now), done };
   return currentStep(restarted)?.seconds === undefined
     ? restarted
-    : pause(restarted, now);
+    : pause(withCountIn(restarted), now);
 }

@@ -3,6 +3,9 @@ import { sumBy } from '../../lists';
 import type { WorkoutExercise } from '../workout';
 import type { Run } from './run';
 
+/** A run that stood still for longer than this was picked up on another occasion. */
+const LONGEST_BREAK_MS = 3 * 3_600_000;
+
 /** What a run came to. With no exercises, everything was skipped. */
 export interface Outcome {
   exercises: WorkoutExercise[];
@@ -29,5 +32,8 @@ export function outcomeOf(run: Run): Outcome {
   });
 
   const durationMin = Math.max(1, Math.round(run.spentMs / 60_000));
-  return { exercises, startedAt: run.startedAt, durationMin };
+  const unbrokenStart = (run.done.at(-1)?.endedAt ?? 0) - run.spentMs;
+  const wasPickedUp = unbrokenStart - run.startedAt > LONGEST_BREAK_MS;
+  const startedAt = wasPickedUp ? unbrokenStart : run.startedAt;
+  return { exercises, startedAt, durationMin };
 }

@@ -10,6 +10,7 @@ import {
   skipExercise,
   skipStep,
   swapExercise,
+  workLeft,
 } from './controls';
 import { outcomeOf } from './outcome';
 import { catchUp, currentStep, endStep, secondsLeft, startRun } from './run';
@@ -35,11 +36,13 @@ describe('a locked phone', () => {
     ]);
   });
 
-  it('waits at the next hang, however long it stays locked', () => {
-    const run = catchUp(resting, at(3600));
+  it('waits, however long, and then counts 5 s into the next hang', () => {
+    const resumed = resume(catchUp(resting, at(3600)), at(3600));
+
+    const run = catchUp(resumed, at(3605));
 
     expect(currentStep(run)).toMatchObject({ kind: 'work', set: 2 });
-    expect(secondsLeft(run, at(3600))).toBe(20);
+    expect(secondsLeft(run, at(3605))).toBe(20);
   });
 
   it('carries on through running intervals', () => {
@@ -56,7 +59,9 @@ describe('a locked phone', () => {
 });
 
 it('starts a hang again if the app was killed during it', () => {
-  const run = reopen(working(hangs), at(600));
+  const resumed = resume(reopen(working(hangs), at(600)), at(695));
+
+  const run = catchUp(resumed, at(700));
 
   expect([currentStep(run).set, secondsLeft(run, at(700)), run.done]).toEqual([
     1,
@@ -86,6 +91,55 @@ it('goes back to the last set, which then no longer counts', () => {
   const run = backOneSet(resting, at(30));
 
   expect([currentStep(run).set, run.done]).toEqual([1, []]);
+});
+
+it('leaves 5 s to reach the bar when the rest before a hang is skipped', () => {
+  const run = skipStep(resting, at(30));
+
+  expect([currentStep(run).kind, secondsLeft(run, at(30))]).toEqual([
+    'rest',
+    5,
+  ]);
+});
+
+it('gives no rest after an exercise that was never started', () => {
+  const run = skipExercise(startRun([hangs, main('squat', 3, 10)], 0), at(2));
+
+  expect(secondsLeft(run, at(2))).toBe(10);
+});
+
+describe('a swap', () => {
+  const swapped = swapExercise(resting, main('assistedHang', 3, 20), at(30));
+
+  it('keeps the sets from before it', () => {
+    expect(outcomeOf(swapped).exercises).toMatchObject([
+      { name: 'Bar hang', sets: 1 },
+    ]);
+  });
+
+  it('lets the rest run on', () => {
+    expect(secondsLeft(swapped, at(30))).toBe(80);
+  });
+
+  it('is followed back to the last set that was done', () => {
+    const run = backOneSet(swapped, at(40));
+
+    expect([run.exercise, currentStep(run).set, run.done]).toEqual([0, 1, []]);
+  });
+
+  it('has only the sets that are left to replace', () => {
+    expect(workLeft(resting, hangs, at(30)).sets).toBe(3);
+  });
+
+  it('in mid-run keeps the minutes that were run', () => {
+    const run = swapExercise(
+      working(main('easyRun', 1, 2400)),
+      main('briskWalk', 1, 600),
+      at(1800),
+    );
+
+    expect(outcomeOf(run).exercises).toMatchObject([{ durationSec: 1800 }]);
+  });
 });
 
 it('says what comes next', () => {
@@ -137,15 +191,12 @@ describe('what was done', () => {
     });
   });
 
-  it('keeps the sets from before a swap', () => {
-    const run = swapExercise(resting, main('assistedHang', 4, 20), at(30));
+  it('is dated by the day on which it was picked up again', () => {
+    const twoDaysOn = at(48 * 3600);
+    const resumed = resume(pause(working(hangs), 0), twoDaysOn);
 
-    expect(outcomeOf(run).exercises).toMatchObject([
-      { name: 'Bar hang', sets: 1 },
-    ]);
-    expect(run.exercises[run.exercise]).toMatchObject({
-      exerciseId: 'assistedHang',
-      sets: 3,
-    });
+    const run = catchUp(resumed, twoDaysOn + at(20));
+
+    expect(outcomeOf(run).startedAt).toBe(twoDaysOn);
   });
 });

@@ -9,10 +9,13 @@ const UNWATCHED_AFTER_MS = 2000;
 const LONGEST_UNTIMED_STEP_MS = 5 * 60_000;
 /** A timed set that is cut shorter than this was skipped, not done. */
 const SHORTEST_COUNTED_SEC = 5;
+/** From a tap on a phone on the ground to hands on the bar. */
+const GET_SET_SEC = 5;
 
 export interface DoneSet {
   exercise: number;
   set: number;
+  endedAt: Instant;
   /** How long a timed set lasted. */
   seconds?: number;
 }
@@ -117,8 +120,23 @@ export function catchUp(run: Run, now: Instant): Run {
   const next = endStep(run, endsAt);
   const wasUnwatched = now - endsAt > UNWATCHED_AFTER_MS;
   return wasUnwatched && isTimedHold(next)
-    ? { ...next, pausedAt: endsAt }
+    ? { ...withCountIn(next), pausedAt: endsAt }
     : catchUp(next, now);
+}
+
+/** From the start of a hold, back to the last seconds of the break before it. */
+export function withCountIn(run: Run): Run {
+  return lasting({ ...run, step: run.step - 1 }, GET_SET_SEC);
+}
+
+export function lasting(run: Run, seconds: number): Run {
+  return { ...run, extraSec: seconds - (currentStep(run)?.seconds ?? 0) };
+}
+
+/** The sets of the current exercise that were done or skipped. */
+export function setsBehind(run: Run): number {
+  const step = currentStep(run);
+  return step?.kind === 'rest' ? step.set : (step?.set ?? 1) - 1;
 }
 
 /** Timed work that is done beside the phone, not with it in a pocket. */
@@ -138,7 +156,11 @@ function setEndedBy(run: Run, now: Instant): DoneSet[] {
   if (!step?.endsSet) {
     return [];
   }
-  const set = { exercise: run.exercise, set: step.set };
+  const set = {
+    exercise: run.exercise,
+    set: step.set,
+    endedAt: run.pausedAt ?? now,
+  };
   if (step.seconds === undefined) {
     return [set];
   }

@@ -3,7 +3,7 @@ import { EXERCISES } from '../library';
 import type { WorkoutExercise } from '../workout';
 
 const SECONDS_PER_REP = 3;
-const LEAD_IN_SEC = 10;
+export const LEAD_IN_SEC = 10;
 const CHANGE_SIDES_SEC = 5;
 
 /** One stretch of an exercise, as the player walks through it. */

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeNext } from '../../../domain/coach/player/announce';
@@ -20,9 +20,12 @@ import {
   stepLengthMs,
   type Run,
 } from '../../../domain/coach/player/run';
+import { useServices } from '../../hooks/useRuntime';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../ui';
 import { RoundButton } from './RoundButton';
+
+const DOUBLE_TAP_MS = 400;
 
 interface Props {
   run: Run;
@@ -35,6 +38,17 @@ export function PlayerControls({
   onOptions,
 }: Props & { onOptions: () => void }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { now } = useServices();
+  const lastTap = useRef({ button: '', at: 0 });
+
+  // A cold thumb bounces, and its second tap would land on the next step.
+  function tapOnce(button: string, control: Control): void {
+    const last = lastTap.current;
+    if (button !== last.button || Math.abs(now() - last.at) > DOUBLE_TAP_MS) {
+      lastTap.current = { button, at: now() };
+      onControl(control);
+    }
+  }
 
   return (
     <View style={[styles.controls, { paddingBottom: bottom + space.sm }]}>
@@ -42,13 +56,13 @@ export function PlayerControls({
         <RoundButton
           label="Back one set"
           face={SkipBack}
-          onPress={() => onControl(backOneSet)}
+          onPress={() => tapOnce('back', backOneSet)}
         />
-        <MainButton run={run} onControl={onControl} />
+        <MainButton run={run} onControl={control => tapOnce('main', control)} />
         <RoundButton
           label="Skip"
           face={SkipForward}
-          onPress={() => onControl(skipStep)}
+          onPress={() => tapOnce('skip', skipStep)}
         />
       </View>
       <View style={styles.foot}>

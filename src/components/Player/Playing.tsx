@@ -1,6 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import type { Control } from '../../../domain/coach/player/controls';
-import type { Run } from '../../../domain/coach/player/run';
+import {
+  pause,
+  resume,
+  workLeft,
+  type Control,
+} from '../../../domain/coach/player/controls';
+import { setsBehind, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/swaps';
 import type { WorkoutExercise } from '../../../domain/coach/workout';
 import { useRunClock } from '../../hooks/useRunClock';
@@ -26,13 +31,18 @@ export function Playing({
   swapsFor,
 }: Props): ReactNode {
   const { now } = useServices();
-  const [showsOptions, setShowsOptions] = useState(false);
-  const setsBehind = step.kind === 'rest' ? step.set : step.set - 1;
+  const [options, setOptions] = useState<{ onDismiss: Control }>();
   useRunClock(run, onChange);
 
   function apply(control: Control): void {
-    setShowsOptions(false);
+    setOptions(undefined);
     onChange(control(run, now()));
+  }
+
+  // The clock waits, so that the exercise cannot change under the sheet.
+  function openOptions(): void {
+    onChange(pause(run, now()));
+    setOptions({ onDismiss: run.pausedAt === undefined ? resume : pause });
   }
 
   return (
@@ -46,7 +56,7 @@ export function Playing({
       >
         <StepBar
           steps={run.exercises.length}
-          filled={run.exercise + setsBehind / exercise.sets}
+          filled={run.exercise + setsBehind(run) / exercise.sets}
           trackColor={colors.trackOnNavy}
         />
       </TopBar>
@@ -56,17 +66,13 @@ export function Playing({
         exercise={exercise}
         onControl={apply}
       />
-      <PlayerControls
-        run={run}
-        onControl={apply}
-        onOptions={() => setShowsOptions(true)}
-      />
-      {showsOptions && (
+      <PlayerControls run={run} onControl={apply} onOptions={openOptions} />
+      {options && (
         <ExerciseSheet
           exercise={exercise}
-          swaps={swapsFor?.(exercise) ?? []}
+          swaps={swapsFor?.(workLeft(run, exercise, now())) ?? []}
           onControl={apply}
-          onClose={() => setShowsOptions(false)}
+          onClose={() => apply(options.onDismiss)}
         />
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   elapsedMs,
   secondsLeft,
+  setsBehind,
   stepEndsAt,
   stepLengthMs,
   type Run,
@@ -39,7 +40,7 @@ export function StepDial({ run, step, exercise }: StepProps): ReactNode {
   useCountdownCue(isRunning ? seconds : 0);
 
   const label = step.detail ?? (lengthMs ? KIND_LABELS[step.kind] : 'Reps');
-  const set = `Set ${step.set} of ${exercise.sets}`;
+  const set = setsBehind(run) + 1;
 
   return (
     <View accessible role="timer">
@@ -61,7 +62,9 @@ export function StepDial({ run, step, exercise }: StepProps): ReactNode {
           {lengthMs ? formatClock(seconds) : exercise.reps}
         </Text>
         <Text variant="meta" color="onNavy" maxFontSizeMultiplier={1.1}>
-          {step.kind === 'rest' ? `After set ${step.set}` : set}
+          {step.kind === 'rest'
+            ? `Before set ${set}`
+            : `Set ${set} of ${exercise.sets}`}
         </Text>
       </ProgressRing>
     </View>
