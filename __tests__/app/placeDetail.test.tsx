@@ -9,6 +9,7 @@ import {
   openMapAsMember,
   visitMap,
 } from '../support/mapScreen';
+import { joinUpToAssessment } from '../support/onboarding';
 import { expectPlaceToBecome } from '../support/places';
 
 const PIN = 'Spot: Lake Ridge';
@@ -104,6 +105,20 @@ describe('Save', () => {
     await tap('Save');
     await tap('I already have one');
     await signIn(member);
+
+    expect(
+      await screen.findByRole('button', { name: 'Saved' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('does so for a new member too, after onboarding', async () => {
+    await visitMap(aPhoneAt(valley));
+    await tap(PIN);
+
+    await tap('Save');
+    await tap('I already have one');
+    await joinUpToAssessment();
+    await tap('I’ll test later');
 
     expect(
       await screen.findByRole('button', { name: 'Saved' }),

@@ -35,7 +35,7 @@ it('puts a place for the next workout before a nearer, better loved one', () => 
     { workout: HILL_DAY },
   );
 
-  expect(first.reason).toBe('A hill for Saturday’s workout');
+  expect(first.reason).toBe('Suits Saturday’s uphill');
 });
 
 it.each([1, 2, undefined])('never leads level %s to a difficulty 5', level => {

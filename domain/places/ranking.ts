@@ -85,12 +85,19 @@ function scoreOf(place: Place, origin: Position, seeker: Seeker): number {
   );
 }
 
-/** "A hill for Saturday’s workout", if the place has ground that it needs. */
+const WORK_ON: Record<Terrain, string> = {
+  hill: 'uphill',
+  trail: 'time on foot',
+  bar: 'hangs or pulls',
+  crag: 'climbing',
+};
+
+/** "Suits Saturday’s uphill", if the place has ground that it needs. */
 function workoutReason(place: Place, { workout }: Seeker): string | undefined {
   const terrain = workout?.terrains.find(needed =>
     hasAnyTag(place.tags, TERRAIN_TAGS[needed]),
   );
-  return terrain && `A ${terrain} for ${workout?.when}’s workout`;
+  return terrain && `Suits ${workout?.when}’s ${WORK_ON[terrain]}`;
 }
 
 function mostSavedReason(
