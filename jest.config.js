@@ -16,23 +16,41 @@ const UNCOMPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** One fills the emulators. The other checks the queries of all the tests before it. */
+const RUN_ALONE = [
+  '<rootDir>/__tests__/functions/crowd.test.ts',
+  '<rootDir>/__tests__/rules/indexes.test.ts',
+];
+
+const ON_NODE = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.ts$': [
+      'babel-jest',
+      { caller: { name: 'metro', platform: 'web', isServer: true } },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/cleanUp.ts'],
+};
+
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: 2,
+  testSequencer: '<rootDir>/__tests__/support/aloneLast.js',
   // Firebase Auth and react-query leave timers of up to five minutes behind.
   forceExit: true,
   projects: [
     {
+      ...ON_NODE,
       displayName: 'node',
-      testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: {
-        '\\.ts$': [
-          'babel-jest',
-          { caller: { name: 'metro', platform: 'web', isServer: true } },
-        ],
-      },
-      setupFilesAfterEnv: ['<rootDir>/__tests__/support/cleanUp.ts'],
+      testPathIgnorePatterns: ['/node_modules/', ...RUN_ALONE],
+    },
+    {
+      ...ON_NODE,
+      displayName: 'alone',
+      testMatch: RUN_ALONE,
+      runner: '<rootDir>/__tests__/support/aloneRunner.js',
     },
     {
       displayName: 'phone',

@@ -16,3 +16,5 @@ export const backstage = getFirestore(
 connectFirestoreEmulator(backstage, LOCALHOST, EMULATOR_PORTS.firestore, {
   mockUserToken: 'owner',
 });
+
+export const FIRESTORE_EMULATOR = `http://${LOCALHOST}:${EMULATOR_PORTS.firestore}`;
