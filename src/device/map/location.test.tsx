@@ -43,3 +43,13 @@ it.each([
 
   expect(await findLocation()).toBe(answer);
 });
+
+it('settles for a rough position when there is no precise one', async () => {
+  Geolocation.getCurrentPosition.mockImplementation((succeed, fail, options) =>
+    options.enableHighAccuracy
+      ? fail({ code: 2, PERMISSION_DENIED: 1 })
+      : succeed({ coords: { latitude: 45, longitude: 6, accuracy: 2000 } }),
+  );
+
+  expect(await findLocation()).toEqual({ lat: 45, lng: 6, accuracyM: 2000 });
+});
