@@ -13,4 +13,6 @@ Object.assign(process.env, {
   npm_config_offline: 'true',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // Or Metro's start rewrites tsconfig.json.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
 });

@@ -41,6 +41,9 @@
         display: flex !important;
         visibility: hidden;
       }
+      svg {
+        flex-shrink: 0;
+      }
       input,
       textarea {
         outline: none;

@@ -19,10 +19,12 @@ export async function tour(app: Driver): Promise<void> {
   await goingOffline(app);
 
   await browser.clearPermissions();
+  await aPlaceNotOnThePhone(app);
   await visiting(app);
 }
 
 const ANY_PIN = /^(Spot|Session|Bivouac): |^\d+ places$/;
+const SEE_ALL = /^See all$|^All \d+ nearby$/;
 const ANY_CARD = / · difficulty \d$/;
 
 async function browsing(app: Driver): Promise<void> {
@@ -36,9 +38,9 @@ async function browsing(app: Driver): Promise<void> {
   await app.picture('map-filters');
   await app.tap('Show places');
   await app.picture('map-no-match');
+  await app.tap(SEE_ALL);
+  await app.picture('place-list-empty');
   await app.tap('Clear filters');
-
-  await app.tap(/^See all$|^All \d+ nearby$/);
   await app.picture('place-list');
   await app.tap('For you');
   await app.picture('place-list-for-you');
@@ -86,6 +88,34 @@ async function goingOffline(app: Driver): Promise<void> {
   await app.picture('map-not-drawn');
 }
 
+async function aPlaceNotOnThePhone(app: Driver): Promise<void> {
+  const member = await seedMember(account => {
+    onboard(account);
+    account.records.save('sessions', {
+      id: 'demo',
+      type: 'hike',
+      startedAt: account.now(),
+      durationMin: 90,
+      rpe: 5,
+      notes: '',
+      photoIds: [],
+      placeId: 'demo-1',
+      placeName: 'Lake Ridge',
+    });
+  });
+  await app.start(member);
+  await app.tap('Progress tab');
+  await app.tap('Hike at Lake Ridge');
+
+  const reads = /:batchGet/;
+  await app.page.route(reads, () => {});
+  await app.tap('Lake Ridge');
+  await app.picture('place-detail-loading');
+  await app.see('Retry');
+  await app.picture('place-detail-not-loaded');
+  await app.page.unroute(reads);
+}
+
 async function visiting(app: Driver): Promise<void> {
   const queries = /:runQuery/;
   await app.start();
@@ -93,6 +123,8 @@ async function visiting(app: Driver): Promise<void> {
   await app.tap('Explore the map');
   await app.see('From the map’s centre');
   await app.picture('map-loading');
+  await app.tap(SEE_ALL);
+  await app.picture('place-list-loading');
 
   await app.page.unroute(queries);
   await app.start();
