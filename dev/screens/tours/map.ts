@@ -1,5 +1,5 @@
 import { reachMidCycle } from '../../seed/coach';
-import { seedMember } from '../../seed/member';
+import { onboard, seedMember } from '../../seed/member';
 import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
 import type { Driver } from '../driver';
 
