@@ -53,6 +53,8 @@ async function withAnAdvisory(app: Driver): Promise<void> {
   await app.tap('Start workout');
   await app.tap('Begin');
   await skipExercises(app, 4);
+  await app.tap('Pause');
+  await app.picture('player-paused-advisory');
   await app.tap('Skip');
   await app.see(/^0:1[0-7]$/);
   await app.picture('player-hang-advisory');

@@ -1,12 +1,17 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { describePace } from '../../../domain/coach/describeDose';
 import { EXERCISES } from '../../../domain/coach/library';
 import {
   adjustRest,
   type Control,
 } from '../../../domain/coach/player/controls';
-import { useUnits } from '../../hooks/useProfile';
+import { useHasAdvisory, useUnits } from '../../hooks/useProfile';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
@@ -14,6 +19,7 @@ import { Text } from '../ui';
 import { RoundButton } from './RoundButton';
 import { StepDial, type StepProps } from './StepDial';
 
+const SHORT_PHONE_HEIGHT = 740;
 const REST_CHANGE_SEC = 15;
 const shortenRest: Control = (run, now) =>
   adjustRest(run, -REST_CHANGE_SEC, now);
@@ -33,24 +39,33 @@ export function PlayerStage({
   const { instructions, cue } = EXERCISES[exercise.exerciseId];
   const pace = describePace(exercise, useUnits());
   const isResting = step.kind === 'rest' || step.kind === 'ready';
+  const isShort = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const isCrowded = useHasAdvisory() && isShort && step.kind === 'ready';
 
   return (
-    <ScrollView contentContainerStyle={styles.stage}>
-      <AdvisoryBanner isBrief />
-      <ExerciseFigure exerciseId={exercise.exerciseId} style={styles.figure} />
-      <View accessible aria-live="polite" style={styles.words}>
-        <Text role="heading" variant="hero" color="white" align="center">
-          {exercise.name}
-        </Text>
-        <Text color="onNavy" align="center">
-          {step.kind === 'ready' ? instructions : cue}
-        </Text>
-        {pace && (
-          <Text variant="title" color="orangeOnNavy" align="center">
-            {pace}
-          </Text>
+    <>
+      <ScrollView contentContainerStyle={styles.stage}>
+        <AdvisoryBanner isBrief />
+        {!isCrowded && (
+          <ExerciseFigure
+            exerciseId={exercise.exerciseId}
+            style={styles.figure}
+          />
         )}
-      </View>
+        <View accessible aria-live="polite" style={styles.words}>
+          <Text role="heading" variant="hero" color="white" align="center">
+            {exercise.name}
+          </Text>
+          <Text color="onNavy" align="center">
+            {step.kind === 'ready' ? instructions : cue}
+          </Text>
+          {pace && (
+            <Text variant="title" color="orangeOnNavy" align="center">
+              {pace}
+            </Text>
+          )}
+        </View>
+      </ScrollView>
       <View style={styles.dial}>
         {isResting && (
           <RoundButton
@@ -59,7 +74,12 @@ export function PlayerStage({
             onPress={() => onControl(shortenRest)}
           />
         )}
-        <StepDial run={run} step={step} exercise={exercise} />
+        <StepDial
+          run={run}
+          step={step}
+          exercise={exercise}
+          size={isShort ? 164 : 196}
+        />
         {isResting && (
           <RoundButton
             label="15 seconds more"
@@ -68,7 +88,7 @@ export function PlayerStage({
           />
         )}
       </View>
-    </ScrollView>
+    </>
   );
 }
 
@@ -90,6 +110,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    marginHorizontal: -space.gutter,
+    marginBottom: space.sm,
   },
 });

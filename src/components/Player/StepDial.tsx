@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   elapsedMs,
   secondsLeft,
@@ -22,7 +22,6 @@ const KIND_LABELS = {
   gap: 'Pause',
   rest: 'Rest',
 };
-const SHORT_PHONE_HEIGHT = 740;
 
 export interface StepProps {
   run: Run;
@@ -31,10 +30,14 @@ export interface StepProps {
 }
 
 /** The countdown or the reps. Only this renders on a tick. */
-export function StepDial({ run, step, exercise }: StepProps): ReactNode {
+export function StepDial({
+  run,
+  step,
+  exercise,
+  size,
+}: StepProps & { size: number }): ReactNode {
   const isRunning = stepEndsAt(run) !== undefined;
   const now = useClock(isRunning);
-  const { height } = useWindowDimensions();
   const lengthMs = stepLengthMs(run);
   const seconds = secondsLeft(run, now);
   useCountdownCue(isRunning ? seconds : 0);
@@ -46,7 +49,7 @@ export function StepDial({ run, step, exercise }: StepProps): ReactNode {
     <View accessible role="timer">
       <ProgressRing
         share={lengthMs ? 1 - elapsedMs(run, now) / lengthMs : 1}
-        size={height < SHORT_PHONE_HEIGHT ? 164 : 196}
+        size={size}
         thickness={9}
         color={step.kind === 'work' ? colors.orange : colors.onNavy}
         trackColor={colors.trackOnNavy}
