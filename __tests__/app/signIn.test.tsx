@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
 import { seedMember, unusedLogin } from '../../dev/seed/member';
+import { signInPersistence } from '../../src/device/signInPersistence';
 import {
   aPhone,
   openApp,
@@ -70,6 +72,28 @@ it('opens on Home, offline, after a cold start with no signal', async () => {
 
   expect(await screen.findByText('Log session')).toBeOnTheScreen();
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+it('restores the sign-in from the phone’s storage in a new process', async () => {
+  const { openStorage } = aPhone();
+  const options = {
+    appName: 'cold-start',
+    persistence: signInPersistence(openStorage('sign-in')),
+  };
+  const { firebase } = await openAppAs(await seedMember(), {
+    ...aPhone(options),
+    openStorage,
+  });
+  await screen.findByText('Log session');
+  screen.unmount();
+  await deleteApp(firebase.auth.app);
+  await deleteApp(firebase.trialAuth.app);
+
+  openApp({ ...aPhone(options), openStorage });
+  await tap('Settings');
+  await tap('Imperial (mi, lb)');
+
+  expect(await screen.findByText('Your training is synced')).toBeOnTheScreen();
 });
 
 it('offers Retry, not profile setup, on a new phone that got no answer', async () => {
