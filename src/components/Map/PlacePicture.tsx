@@ -1,8 +1,15 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 import type { Place } from '../../../domain/places/place';
-import { colors, placeColors } from '../../theme';
+import { artColors, colors, placeColors } from '../../theme';
 import { Photo } from '../Photos/Photo';
 
 interface Props {
@@ -16,35 +23,37 @@ const SKYLINES = {
   bivouac: 'M0 112 78 62l52 52 40-24 62 38 50-32 38 28v76H0z',
 };
 
-/** A place's first photo or, without one, a ridge in the colour of its kind. */
+/** A place's first photo or, without one, a dusk in the colour of its kind. */
 export function PlacePicture({ place, style }: Props): ReactNode {
+  const skyId = useId();
   const [photoId] = place.photoIds;
   if (photoId) {
     return <Photo id={photoId} size="thumb" style={style} />;
   }
-  const backgroundColor = placeColors[place.kind];
 
   return (
-    <View aria-hidden style={[styles.scene, { backgroundColor }, style]}>
+    <View aria-hidden style={[styles.scene, style]}>
       <Svg
         width="100%"
         height="100%"
         viewBox="0 0 320 200"
         preserveAspectRatio="xMidYMid slice"
       >
-        <Circle cx={240} cy={96} r={22} fill={colors.orangeOnNavy} />
-        <Path d={SKYLINES[place.kind]} fill={backgroundColor} />
-        <Path d={SKYLINES[place.kind]} fill={colors.navy} opacity={0.28} />
+        <Defs>
+          <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.navyLight} />
+            <Stop offset="0.5" stopColor={placeColors[place.kind]} />
+            <Stop offset="0.75" stopColor={colors.orangeOnNavy} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={320} height={200} fill={`url(#${skyId})`} />
+        <Circle cx={240} cy={96} r={22} fill={colors.orange} />
+        <Path d={SKYLINES[place.kind]} fill={artColors.farRidge} />
         <Path
           d="m0 158 66-34 52 26 66-30 62 36 74-24v68H0z"
-          fill={colors.navy}
-          opacity={0.4}
+          fill={artColors.nearRidge}
         />
-        <Path
-          d="m0 172 90 12 70-24 80 22 80-14v32H0z"
-          fill={colors.navy}
-          opacity={0.6}
-        />
+        <Path d="m0 172 90 12 70-24 80 22 80-14v32H0z" fill={colors.navy} />
       </Svg>
     </View>
   );

@@ -30,7 +30,13 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          Icon && styles.withIcon,
+          isSelected && styles.selected,
+        ]}
+      >
         {Icon && <Icon size={15} color={colors[ink]} />}
         <Text variant="control" color={ink} style={styles.label}>
           {label}
@@ -58,11 +64,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: 14,
     backgroundColor: colors.fill,
     borderRadius: radius.pill,
   },
+  withIcon: { gap: space.xs, paddingHorizontal: 10 },
   selected: { backgroundColor: colors.navy },
   label: { flexShrink: 1 },
 });
