@@ -6,7 +6,7 @@ import { readPlan, type Plan } from '../domain/coach/plan';
 import type { Sport } from '../domain/profile/profile';
 
 /** A Monday. */
-export const SAMPLE_START = '2027-01-04';
+const SAMPLE_START = '2027-01-04';
 
 export interface Sample extends Athlete {
   daysToTarget?: number;

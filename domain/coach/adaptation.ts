@@ -6,8 +6,8 @@ import { withChange, type Cycle, type CycleChange } from './cycle';
 import { effectOfIntensity } from './effect';
 import type { Plan } from './plan';
 
-export const LOWEST_INTENSITY = 0.7;
-export const HIGHEST_INTENSITY = 1.3;
+const LOWEST_INTENSITY = 0.7;
+const HIGHEST_INTENSITY = 1.3;
 const INTENSITY_STEP = 0.1;
 const RATINGS_FOR_CHANGE = 3;
 const TOO_HARD = 9;
