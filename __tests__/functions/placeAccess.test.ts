@@ -1,3 +1,4 @@
+import { setModerator } from '../../src/api/moderation.api';
 import { visitorsPhone } from '../support/phones';
 import { aMember, aModerator, publishAs, storedPlace } from '../support/places';
 
@@ -13,6 +14,11 @@ beforeAll(async () => {
   callers['another member'] = await aMember();
   callers['the author'] = await aMember();
   callers['a moderator'] = await aModerator();
+  callers['a former moderator'] = await aModerator();
+  await setModerator(callers['a moderator'].server, {
+    email: callers['a former moderator'].email,
+    isModerator: false,
+  });
 });
 
 function call(name, caller, input) {
@@ -39,8 +45,10 @@ it.each([
   ['moderatePlace', 'a visitor', 'unauthenticated'],
   ['moderatePlace', 'another member', 'permission-denied'],
   ['moderatePlace', 'the author', 'permission-denied'],
+  ['moderatePlace', 'a former moderator', 'permission-denied'],
   ['deletePlace', 'a visitor', 'unauthenticated'],
   ['deletePlace', 'another member', 'permission-denied'],
+  ['deletePlace', 'a former moderator', 'permission-denied'],
 ])('%s refuses %s', async (name, caller, code) => {
   const place = await publishAs(callers['the author']);
 

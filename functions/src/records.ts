@@ -1,8 +1,19 @@
-import type { CollectionReference, Query } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Query,
+} from 'firebase-admin/firestore';
 import { db } from './firebase';
 
+/** While a uid is listed here, the rules and the functions refuse it. */
+export const deletions = db.collection('deletions');
+
+export function profileOf(uid: string): DocumentReference {
+  return db.collection('users').doc(uid);
+}
+
 export function recordsOf(uid: string, name: string): CollectionReference {
-  return db.collection('users').doc(uid).collection(name);
+  return profileOf(uid).collection(name);
 }
 
 /** The rules, or this server, have checked the fields of all that is stored. */

@@ -1,7 +1,8 @@
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { HttpsError, type CallableRequest } from 'firebase-functions/v2/https';
 import { ValidationError, type Schema } from 'yup';
-import { db } from './firebase';
+import { auth } from './firebase';
+import { deletions } from './records';
 
 export interface Member {
   uid: string;
@@ -21,18 +22,32 @@ export async function requireModerator(
 ): Promise<Member> {
   const member = await requireMember(request);
   if (!member.isModerator) {
-    throw new HttpsError('permission-denied', 'Only moderators can do this.');
+    throw new HttpsError(
+      'permission-denied',
+      request.auth?.token.moderator
+        ? 'You are no longer a moderator.'
+        : 'Only moderators can do this.',
+    );
   }
   return member;
 }
 
 export async function memberOfToken(token: DecodedIdToken): Promise<Member> {
   // A deleted member's token stays valid for up to an hour.
-  const deletion = await db.collection('deletions').doc(token.uid).get();
+  const deletion = await deletions.doc(token.uid).get();
   if (deletion.exists) {
     throw new HttpsError('permission-denied', 'This account has been deleted.');
   }
-  return { uid: token.uid, isModerator: token.moderator === true };
+  return { uid: token.uid, isModerator: await isStillModerator(token) };
+}
+
+/** A token keeps its role for up to an hour after the role was taken away. */
+async function isStillModerator(token: DecodedIdToken): Promise<boolean> {
+  if (token.moderator !== true) {
+    return false;
+  }
+  const { customClaims } = await auth.getUser(token.uid);
+  return customClaims?.moderator === true;
 }
 
 /** Checks a request's data, with the same schema as the form that sent it. */

@@ -7,11 +7,7 @@ import { readInput, requireModerator } from '../requests';
 export const setModerator = onCall(async request => {
   const { uid } = await requireModerator(request);
   const change = readInput(request, roleChangeSchema);
-  // A token keeps its role for up to an hour: long enough to take it back.
   const caller = await auth.getUser(uid);
-  if (caller.customClaims?.moderator !== true) {
-    throw new HttpsError('permission-denied', 'You are no longer a moderator.');
-  }
   if (caller.email === change.email) {
     throw new HttpsError(
       'failed-precondition',
