@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { dayOf, type Day, type Instant } from '../calendar/days';
 import { formatTime } from '../calendar/format';
 
@@ -10,11 +11,9 @@ export interface Usage {
   resetsAt: Instant;
 }
 
-const DAY_MS = 24 * 60 * 60_000;
-
 /** Midnight UTC for everyone, so that a change of time zone gains nothing. */
 export function nextReset(now: Instant): Instant {
-  return (Math.floor(now / DAY_MS) + 1) * DAY_MS;
+  return (Math.floor(now / millisecondsInDay) + 1) * millisecondsInDay;
 }
 
 export function countLeft(

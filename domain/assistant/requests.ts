@@ -1,5 +1,6 @@
 import { object, string, type ObjectSchema } from 'yup';
 import { weekdayOf } from '../calendar/days';
+import { idSchema } from '../ids';
 import { formatNumber } from '../units/format';
 import { SUMMARY_SCOPES, type SummaryScope } from './summary';
 import { isTimeZone } from './timeZone';
@@ -25,17 +26,13 @@ export interface SummaryRequest {
   timeZone: string;
 }
 
-const id = string()
-  .required()
-  .matches(/^[A-Za-z0-9][\w-]{0,99}$/, 'That id isn’t valid.');
-
 const timeZone = string()
   .default('UTC')
   .test('known', 'This phone’s time zone isn’t known.', isTimeZone);
 
 export const chatRequestSchema: ObjectSchema<ChatRequest> = object({
-  id,
-  conversationId: id,
+  id: idSchema(),
+  conversationId: idSchema(),
   text: string()
     .trim()
     .required('Type a message first.')
@@ -45,7 +42,7 @@ export const chatRequestSchema: ObjectSchema<ChatRequest> = object({
 
 export const summaryRequestSchema: ObjectSchema<SummaryRequest> = object({
   scope: string().required().oneOf(SUMMARY_SCOPES),
-  periodId: id.when('scope', {
+  periodId: idSchema().when('scope', {
     is: 'week',
     then: day => day.test('monday', 'A week starts on a Monday.', isMonday),
   }),

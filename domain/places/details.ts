@@ -6,6 +6,7 @@ import {
   type NumberSchema,
   type ObjectSchema,
 } from 'yup';
+import { idSchema } from '../ids';
 import { fold } from '../text/fold';
 import { formatNumber } from '../units/format';
 import { measureSchema, type Measure } from '../units/measure';
@@ -48,12 +49,8 @@ export type PlaceDetails = Pick<
   | 'elevationM'
 >;
 
-export const placeIdSchema = string()
-  .required('Say which place.')
-  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, 'That isn’t the id of a place.');
-
 export const placeDetailsSchema: ObjectSchema<PlaceDetails> = object({
-  id: placeIdSchema,
+  id: idSchema('That isn’t the id of a place.'),
   kind: string()
     .oneOf(PLACE_KINDS, 'Choose spot, session or bivouac.')
     .required('Choose spot, session or bivouac.'),

@@ -5,6 +5,7 @@ import { nameKey } from '../../domain/places/duplicates';
 import { newPlace } from '../../domain/places/editing';
 import type { PlaceKind } from '../../domain/places/place';
 import { fold } from '../../domain/text/fold';
+import { inTurn } from '../../functions/src/inTurn';
 import { DuplicateError } from '../../functions/src/places/names';
 import { withElevation } from '../../functions/src/places/publishing';
 import { changePlace, PlaceGoneError } from '../../functions/src/places/store';
@@ -28,14 +29,10 @@ export function importPoints(
   points: Point[],
   source: Source,
 ): Promise<Result[]> {
-  const latest = new Map<string, Promise<Result>>();
   return Promise.all(
-    points.map(point => {
-      const namesake = Promise.resolve(latest.get(fold(point.name)));
-      const result = namesake.then(() => importPoint(point, source));
-      latest.set(fold(point.name), result);
-      return result;
-    }),
+    points.map(point =>
+      inTurn(fold(point.name), () => importPoint(point, source)),
+    ),
   );
 }
 

@@ -6,13 +6,10 @@ import { auth, db } from '../firebase';
 import { deleteSessionPhotosOf } from '../photos/store';
 import { anonymizePlacesOf, deletePlacesOf } from '../places/authors';
 import { withdrawReportsOf } from '../places/reports';
-import { readAll } from '../records';
+import { deletions, profileOf, readAll } from '../records';
 
 /** A token lasts an hour. The rest is for a request that it began just in time. */
 const LAST_TOKEN_MS = 75 * 60_000;
-
-/** While a uid is listed here, the rules and the functions refuse it. */
-const deletions = db.collection('deletions');
 
 interface Deletion {
   /** The member's uid. */
@@ -38,7 +35,7 @@ export async function acceptDeletion(
 /** Each step can be repeated, so an erasure that was cut short is run again. */
 export async function eraseData(uid: string, places: PlaceFate): Promise<void> {
   await Promise.all([
-    db.recursiveDelete(db.collection('users').doc(uid)),
+    db.recursiveDelete(profileOf(uid)),
     deleteSessionPhotosOf(uid),
     withdrawReportsOf(uid),
   ]);

@@ -2,7 +2,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { auth, db } from '../firebase';
 import { placesOf } from '../places/authors';
-import { readAll } from '../records';
+import { profileOf, readAll } from '../records';
 
 const FORMAT_VERSION = 1;
 
@@ -18,7 +18,7 @@ interface Held {
 export async function collectExport(uid: string): Promise<object> {
   const [user, profile, records, places, reports] = await Promise.all([
     auth.getUser(uid),
-    db.collection('users').doc(uid).get(),
+    profileOf(uid).get(),
     readEveryCollection(uid),
     readAll<Held>(placesOf(uid)),
     readAll(db.collection('reports').where('reporterId', '==', uid)),
@@ -50,7 +50,7 @@ export async function collectExport(uid: string): Promise<object> {
 async function readEveryCollection(
   uid: string,
 ): Promise<Record<string, Held[]>> {
-  const collections = await db.collection('users').doc(uid).listCollections();
+  const collections = await profileOf(uid).listCollections();
   const entries = collections.map(async one => [one.id, await readAll(one)]);
   return Object.fromEntries(await Promise.all(entries));
 }

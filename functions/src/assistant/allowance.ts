@@ -15,8 +15,8 @@ import {
 import { REQUEST_LIMIT_SEC } from '../../../domain/assistant/requests';
 import type { Instant } from '../../../domain/calendar/days';
 import { db } from '../firebase';
+import { inTurn } from '../inTurn';
 import { recordsOf } from '../records';
-import { inTurn } from './inTurn';
 
 /** Failures cost the member nothing, but the operator may still pay for them. */
 const MAX_TRIES_A_DAY = 150;
@@ -43,6 +43,7 @@ export async function spendAllowance<Result>(
 ): Promise<Result> {
   const ledger = ledgerOf(claim.uid, claim.kind);
   const hold = new FieldPath('holds', claim.requestId);
+  // Dozens of transactions on one document would abort each other until most gave up.
   await inTurn(ledger.path, () => takeHold(ledger, claim));
   try {
     const batch = db.batch();

@@ -1,10 +1,10 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { Profile } from '../../../domain/profile/profile';
-import { db } from '../firebase';
+import { profileOf } from '../records';
 
 /** Gives the profile of a member who has agreed to what the model is sent. */
 export async function requireConsent(uid: string): Promise<Profile> {
-  const profile = await db.collection('users').doc(uid).get();
+  const profile = await profileOf(uid).get();
   if (profile.get('assistantConsentAt') === undefined) {
     throw new HttpsError(
       'failed-precondition',

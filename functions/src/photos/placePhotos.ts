@@ -1,7 +1,8 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { MAX_PHOTOS } from '../../../domain/photos/photo';
 import type { Place } from '../../../domain/places/place';
-import { changePlace, PlaceGoneError } from '../places/store';
+import { requireOwnPlace } from '../places/access';
+import { changePlace } from '../places/store';
 import { toJpegs } from './jpegs';
 import { createPhoto, deletePhotos } from './store';
 
@@ -9,7 +10,7 @@ interface PlacePhoto {
   id: string;
   placeId: string;
   /** Who asks for the change. */
-  authorId: string | undefined;
+  authorId: string;
 }
 
 export async function addPlacePhoto(
@@ -18,7 +19,7 @@ export async function addPlacePhoto(
 ): Promise<void> {
   const jpegs = await toJpegs(upload);
   await changePlace(placeId, async (found, transaction) => {
-    const place = requireOwn(found, authorId);
+    const place = requireOwnPlace(found, authorId);
     if (place.photoIds.includes(id)) {
       return place;
     }
@@ -39,7 +40,7 @@ export function deletePlacePhoto({
   authorId,
 }: PlacePhoto): Promise<void> {
   return changePlace(placeId, (found, transaction) => {
-    const place = requireOwn(found, authorId);
+    const place = requireOwnPlace(found, authorId);
     if (!place.photoIds.includes(id)) {
       return place;
     }
@@ -47,19 +48,6 @@ export function deletePlacePhoto({
     const others = place.photoIds.filter(other => other !== id);
     return withPhotos(place, others);
   });
-}
-
-function requireOwn(place: Place | undefined, authorId?: string): Place {
-  if (!place) {
-    throw new PlaceGoneError();
-  }
-  if (place.authorId !== authorId) {
-    throw new HttpsError(
-      'permission-denied',
-      'Only its author can change a place’s photos.',
-    );
-  }
-  return place;
 }
 
 function withPhotos(place: Place, photoIds: string[]): Place {

@@ -1,15 +1,16 @@
 import { object, string } from 'yup';
+import { idSchema } from '../../../domain/ids';
 import { PHOTO_SIZES, RECORD_KINDS } from '../../../domain/photos/photo';
 
 const MAX_UPLOAD_MB = 5;
 const MAX_BASE64_LENGTH = Math.ceil((MAX_UPLOAD_MB * 1e6) / 3) * 4;
 
-export const idSchema = string()
-  .strict()
-  .required('An id is missing.')
-  .matches(/^[A-Za-z0-9][\w-]{0,127}$/, 'That isn’t a valid id.');
+export const textIdSchema = idSchema().strict();
 
-export const removalSchema = object({ photoId: idSchema, recordId: idSchema });
+export const removalSchema = object({
+  photoId: textIdSchema,
+  recordId: textIdSchema,
+});
 
 export const uploadSchema = removalSchema.shape({
   kind: string()
@@ -22,6 +23,6 @@ export const uploadSchema = removalSchema.shape({
 });
 
 export const addressSchema = object({
-  id: idSchema,
+  id: textIdSchema,
   size: string().required().oneOf(PHOTO_SIZES),
 });

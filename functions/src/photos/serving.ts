@@ -1,5 +1,6 @@
 import { onRequest, type Request } from 'firebase-functions/v2/https';
 import { auth } from '../firebase';
+import { isAuthorOrModerator } from '../places/access';
 import { findPlace } from '../places/store';
 import { memberOfToken, type Member } from '../requests';
 import { addressSchema } from './schemas';
@@ -41,11 +42,7 @@ async function maySee(request: Request, parent: Parent): Promise<boolean> {
   if (place?.state !== 'hidden') {
     return place !== undefined;
   }
-  const caller = await callerOf(request);
-  return (
-    caller !== undefined &&
-    (caller.isModerator || caller.uid === place.authorId)
-  );
+  return isAuthorOrModerator(await callerOf(request), place);
 }
 
 /** With no token, a bad one or a deleted member's, the caller is a visitor. */

@@ -3,8 +3,9 @@ import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { isDeepStrictEqual } from 'node:util';
 import { db } from '../firebase';
+import { recordsOf } from '../records';
 import { toJpegs } from './jpegs';
-import { idSchema } from './schemas';
+import { textIdSchema } from './schemas';
 import {
   createPhoto,
   deletePhotos,
@@ -47,7 +48,7 @@ async function deleteIfUnlisted(
   id: string,
   session: SessionParent,
 ): Promise<void> {
-  if (!idSchema.isValidSync(id)) {
+  if (!textIdSchema.isValidSync(id)) {
     return;
   }
   await db.runTransaction(async transaction => {
@@ -64,7 +65,7 @@ async function isListed(
   { ownerId, sessionId }: SessionParent,
 ): Promise<boolean> {
   const session = await transaction.get(
-    db.doc(`users/${ownerId}/sessions/${sessionId}`),
+    recordsOf(ownerId, 'sessions').doc(sessionId),
   );
   return session.get('photoIds')?.includes(id) ?? false;
 }

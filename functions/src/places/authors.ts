@@ -3,6 +3,7 @@ import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { inChunks } from '../../../domain/lists';
 import { isHiddenBy } from '../../../domain/places/moderation';
 import { db } from '../firebase';
+import { profileOf } from '../records';
 import { changePlace, type Change } from './store';
 
 const CHANGES_AT_ONCE = 10;
@@ -15,7 +16,7 @@ export async function displayNameOf(
   uid: string,
   transaction: Transaction,
 ): Promise<string | undefined> {
-  const profile = await transaction.get(db.collection('users').doc(uid));
+  const profile = await transaction.get(profileOf(uid));
   return profile.get('displayName');
 }
 

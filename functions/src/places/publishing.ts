@@ -11,6 +11,7 @@ import {
 } from '../../../domain/places/editing';
 import { elevationAt } from '../geo/elevation';
 import { readInput, requireMember, type Member } from '../requests';
+import { isAuthorOrModerator, requireOwnPlace } from './access';
 import { displayNameOf, placesOf } from './authors';
 import { DuplicateError } from './names';
 import { changePlace, findPlace } from './store';
@@ -46,13 +47,7 @@ function publish(authorId: string, details: FilledDetails): Promise<void> {
       const authorName = await displayNameOf(authorId, transaction);
       return { ...newPlace(details, Date.now()), authorId, authorName };
     }
-    if (place.authorId !== authorId) {
-      throw new HttpsError(
-        'permission-denied',
-        'Only its author can edit a place.',
-      );
-    }
-    return withDetails(place, details, Date.now());
+    return withDetails(requireOwnPlace(place, authorId), details, Date.now());
   });
 }
 
@@ -68,11 +63,11 @@ async function requireRoomForOneMore(authorId: string): Promise<void> {
 
 async function explainDuplicate(
   { message, twinId }: DuplicateError,
-  { uid, isModerator }: Member,
+  member: Member,
 ): Promise<HttpsError> {
   const twin = await findPlace(twinId);
   const maySee =
-    twin?.state === 'visible' || twin?.authorId === uid || isModerator;
+    twin && (twin.state === 'visible' || isAuthorOrModerator(member, twin));
   return maySee
     ? new HttpsError('already-exists', message, { placeId: twinId })
     : new HttpsError('already-exists', `${message} It is hidden for now.`);

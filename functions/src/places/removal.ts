@@ -1,16 +1,17 @@
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
-import { boolean, object, string } from 'yup';
-import { placeIdSchema } from '../../../domain/places/details';
+import { boolean, string } from 'yup';
+import { placeDetailsSchema } from '../../../domain/places/details';
 import {
   DECISIONS,
   withDecision,
   withHiding,
 } from '../../../domain/places/moderation';
 import { readInput, requireMember, requireModerator } from '../requests';
+import { isAuthorOrModerator, requireOwnPlace } from './access';
 import { openReportsOn } from './reports';
 import { changePlace, PlaceGoneError } from './store';
 
-const targetSchema = object({ id: placeIdSchema });
+const targetSchema = placeDetailsSchema.pick(['id']);
 const hidingSchema = targetSchema.shape({ isHidden: boolean().required() });
 const decisionSchema = targetSchema.shape({
   decision: string().oneOf(DECISIONS).required(),
@@ -20,18 +21,10 @@ const decisionSchema = targetSchema.shape({
 export const setPlaceHidden = onCall(async request => {
   const { uid } = await requireMember(request);
   const { id, isHidden } = readInput(request, hidingSchema);
-  await changePlace(id, place => {
-    if (!place) {
-      throw new PlaceGoneError();
-    }
-    if (place.authorId !== uid) {
-      throw new HttpsError(
-        'permission-denied',
-        'Only its author can do this to a place.',
-      );
-    }
-    return { ...withHiding(place, 'author', isHidden), updatedAt: Date.now() };
-  });
+  await changePlace(id, place => ({
+    ...withHiding(requireOwnPlace(place, uid), 'author', isHidden),
+    updatedAt: Date.now(),
+  }));
 });
 
 export const moderatePlace = onCall(async request => {
@@ -50,10 +43,10 @@ export const moderatePlace = onCall(async request => {
 });
 
 export const deletePlace = onCall(async request => {
-  const { uid, isModerator } = await requireMember(request);
+  const member = await requireMember(request);
   const { id } = readInput(request, targetSchema);
   await changePlace(id, place => {
-    if (place && place.authorId !== uid && !isModerator) {
+    if (place && !isAuthorOrModerator(member, place)) {
       throw new HttpsError(
         'permission-denied',
         'Only its author or a moderator can delete a place.',
