@@ -72,14 +72,50 @@ it('shows a new session that the search would have hidden', async () => {
   expect(await screen.findByText(/41 min · effort/)).toBeOnTheScreen();
 });
 
-it('gives a bar’s value when it is tapped', async () => {
-  const phone = aPhone();
-  phone.setClock(at('2025-06-15 12:00'));
-  await openHistory(phone);
+describe('the weekly chart', () => {
+  const BAR_WIDTH = 30;
+  let chart;
 
-  await tap('26 May – 1 Jun: 50 min');
+  // Its bars are the eight weeks up to HIKE's. RUN is in the sixth.
+  beforeEach(async () => {
+    const phone = aPhone();
+    phone.setClock(at('2025-06-15 12:00'));
+    await openHistory(phone);
+    chart = await screen.findByLabelText('Weekly volume');
+    fireEvent(chart, 'layout', {
+      nativeEvent: { layout: { width: 8 * BAR_WIDTH } },
+    });
+  });
 
-  expect(screen.getByText('50 min')).toBeOnTheScreen();
+  function touch(event, bar) {
+    const locationX = (bar - 0.5) * BAR_WIDTH;
+    fireEvent(chart, event, {
+      nativeEvent: { locationX, pageX: 70 + locationX },
+    });
+  }
+
+  it('gives a bar’s value when it is tapped', () => {
+    touch('responderGrant', 6);
+    touch('responderRelease', 6);
+
+    expect(screen.getByText('50 min')).toBeOnTheScreen();
+  });
+
+  it('follows a finger that slides, and stops at the first bar', () => {
+    touch('responderGrant', 6);
+    touch('responderMove', -1);
+
+    expect(screen.getByText('21–27 Apr')).toBeOnTheScreen();
+  });
+
+  it('steps from bar to bar for a screen reader', () => {
+    const back = { nativeEvent: { actionName: 'decrement' } };
+
+    fireEvent(chart, 'accessibilityAction', back);
+    fireEvent(chart, 'accessibilityAction', back);
+
+    expect(chart).toHaveAccessibilityValue({ text: '26 May – 1 Jun: 50 min' });
+  });
 });
 
 it('drops a distance that was emptied in an edit', async () => {

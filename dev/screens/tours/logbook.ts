@@ -103,6 +103,8 @@ async function monthsOfHistory(app: Driver): Promise<void> {
   await app.picture('badges');
   await app.tap('History');
   await app.picture('history');
+  await app.tap('Weekly volume');
+  await app.picture('history-bar-tapped');
   await app.tap('Scores');
   await app.picture('history-scores');
   await app.type('Search your sessions', 'larch');

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { ChartPage, ChartPoint } from '../../../domain/logbook/charts';
 import { formatNumber } from '../../../domain/units/format';
 import { space } from '../../theme';
-import { IconButton, Tappable, Text } from '../ui';
+import { IconButton, Text } from '../ui';
 import { GRID, Plot, PLOT_HEIGHT, type Shape } from './Plot';
+import { Scrubber } from './Scrubber';
 
 /** With more points than this, only every other one has room for a label. */
 const MOST_LABELS = 4;
@@ -73,22 +74,23 @@ export function Chart({ name, shape, chart, page, onTurn }: Props): ReactNode {
         </View>
         <View style={styles.fill}>
           <Plot shape={shape} chart={chart} selected={selected} />
-          <View style={styles.columns}>
+          <View aria-hidden style={styles.columns}>
             {points.map((point, index) => (
-              <Tappable
-                key={index}
-                aria-label={`${point.caption}: ${point.reading}`}
-                onPress={() => setTapped(index)}
-                style={styles.column}
-              >
-                {(points.length <= MOST_LABELS || index % 2 === 0) && (
+              <View key={index} style={styles.column}>
+                {hasLabel(index, points.length) && (
                   <View style={styles.date}>
                     <Label text={point.label} />
                   </View>
                 )}
-              </Tappable>
+              </View>
             ))}
           </View>
+          <Scrubber
+            label={name}
+            readings={points.map(point => `${point.caption}: ${point.reading}`)}
+            selected={selected}
+            onSelect={setTapped}
+          />
         </View>
       </View>
     </View>
@@ -105,6 +107,11 @@ function Label({ text }: { text: string }): ReactNode {
       {text}
     </Text>
   );
+}
+
+/** Counted from the right, so that the latest point always has its date. */
+function hasLabel(index: number, count: number): boolean {
+  return count <= MOST_LABELS || (count - index) % 2 === 1;
 }
 
 function latestWithValue(points: ChartPoint[]): number {
@@ -138,5 +145,5 @@ const styles = StyleSheet.create({
   },
   columns: { position: 'absolute', inset: 0, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  date: { width: 56, alignItems: 'center', pointerEvents: 'none' },
+  date: { width: 56, alignItems: 'center' },
 });
