@@ -56,6 +56,21 @@ describe('the photos of a form', () => {
   });
 });
 
+it('does not bring back a session’s photo that was removed before it could upload', async () => {
+  await tap('Log session');
+  await act(async () => phone.setSignal(false));
+  await tap('Gallery');
+  await tap('Save session');
+  await tap(/effort 5/);
+  await tap('Edit');
+  await tap('Remove photo 1');
+  await tap('Save session');
+
+  await tap('Edit');
+
+  expect(await screen.findByText(/^\d of 4$/)).toHaveTextContent('0 of 4');
+});
+
 describe('when a session’s photo fails to upload', () => {
   beforeEach(async () => {
     relay.beforeRequest = cutConnection;

@@ -6,7 +6,11 @@ import {
 } from '../../domain/photos/photo';
 import { formatCount } from '../../domain/units/format';
 import { ExplainedError } from '../api/errors';
-import { addPhotoTasks, type PhotoTask } from '../stores/photoTasks';
+import {
+  addPhotoTasks,
+  endPhotoTask,
+  type PhotoTask,
+} from '../stores/photoTasks';
 import { useAccount } from './useAccount';
 import { usePhotoCache } from './usePhotoCache';
 import { usePhotoIds, usePhotoQueue } from './usePhotoQueue';
@@ -89,6 +93,7 @@ export function usePhotoDraft(
     function tasks(action: PhotoTask['action'], of: string[]): PhotoTask[] {
       return of.map(photoId => ({ action, photoId, kind, recordId }));
     }
+    tasks('upload', removed).forEach(task => endPhotoTask(storage, task));
     // A session lists its own photos, and the server drops those that it leaves out.
     const removals = kind === 'place' ? tasks('remove', removed) : [];
     addPhotoTasks(storage, [...removals, ...tasks('upload', added)]);
