@@ -4,11 +4,11 @@ import {
   DAYS_IN_WEEK,
   mondayOf,
   startOfDay,
-  yearOf,
   type Day,
   type Instant,
 } from '../calendar/days';
-import { formatDayRange } from '../calendar/format';
+import { formatShortDay } from '../calendar/format';
+import { formatSpan } from '../calendar/formatSpan';
 import type { Cycle } from '../coach/cycle';
 import { sortBy } from '../lists';
 import type { Session } from '../logbook/session';
@@ -85,15 +85,15 @@ export function sessionsIn(
     });
 }
 
-/** "This week", "Last week", "4–10 Jan", or "Cycle, 2 Nov – 13 Dec 2026" */
+/** "This week", "Last week", "4–10 Jan", "Cycle since 28 Dec", or "Cycle, 2 Nov – 13 Dec 2026" */
 export function periodTitle(period: Period, today: Day): string {
   const { scope, periodStart, periodEnd } = period;
-  const range = formatDayRange(periodStart, periodEnd);
-  const year = yearOf(periodEnd);
-  const dates = year === yearOf(today) ? range : `${range} ${year}`;
+  const dates = formatSpan(periodStart, periodEnd, today);
 
   if (scope === 'cycle') {
-    return `Cycle, ${dates}`;
+    return periodEnd === today
+      ? `Cycle since ${formatShortDay(periodStart)}`
+      : `Cycle, ${dates}`;
   }
   if (periodStart === mondayOf(today)) {
     return 'This week';

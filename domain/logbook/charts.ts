@@ -4,14 +4,10 @@ import {
   daysBetween,
   DAYS_IN_WEEK,
   mondayOf,
-  yearOf,
   type Day,
 } from '../calendar/days';
-import {
-  formatDayRange,
-  formatDayWithYear,
-  formatShortDay,
-} from '../calendar/format';
+import { formatDayWithYear, formatShortDay } from '../calendar/format';
+import { formatSpan } from '../calendar/formatSpan';
 import type { Assessment } from '../coach/assessment';
 import type { Axis, Scores } from '../coach/scoring';
 import { maxBy, sortBy, sumBy } from '../lists';
@@ -119,14 +115,9 @@ function pageOf(session: Session | undefined, today: Day): number {
 }
 
 function nameWeek(monday: Day, today: Day): string {
-  if (monday === mondayOf(today)) {
-    return 'This week';
-  }
-  const sunday = addDays(monday, DAYS_IN_WEEK - 1);
-  const range = formatDayRange(monday, sunday);
-  return yearOf(sunday) === yearOf(today)
-    ? range
-    : `${range} ${yearOf(sunday)}`;
+  return monday === mondayOf(today)
+    ? 'This week'
+    : formatSpan(monday, addDays(monday, DAYS_IN_WEEK - 1), today);
 }
 
 function roundTop(highest: number): number {

@@ -7,7 +7,7 @@ import {
   type ObjectSchema,
   type TestConfig,
 } from 'yup';
-import type { Instant } from '../calendar/days';
+import { atTimeOfDay, dayOf, timeOfDay, type Instant } from '../calendar/days';
 import { maxBy } from '../lists';
 import { formatNumber } from '../units/format';
 import { measureSchema } from '../units/measure';
@@ -87,8 +87,7 @@ export function usualDetails(
 
 /** The calendar day of one moment, at another's time of day. */
 export function dayAtTime(day: Instant, time: Instant): Instant {
-  const clock = new Date(time);
-  return new Date(day).setHours(clock.getHours(), clock.getMinutes(), 0, 0);
+  return atTimeOfDay(dayOf(day), timeOfDay(time));
 }
 
 function atMostAnHour(
