@@ -1,12 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { aPhone, openApp, openAppAs, restartApp, tap } from '../support/app';
+import {
+  answer,
+  aPhone,
+  openApp,
+  openAppAs,
+  restartApp,
+  tap,
+} from '../support/app';
 import { aSession } from '../support/logbook';
-import { aMember, publishAs } from '../support/places';
+import { aMember, publishAs, uniqueName } from '../support/places';
+import { openMenuOf } from '../support/placeScreens';
 import { relayTo } from '../support/relay';
 import { inGroup, searchFor, typeSearch } from '../support/search';
 
 function aPlaceBy(member) {
-  return publishAs(member, { name: `Crag ${crypto.randomUUID().slice(0, 8)}` });
+  return publishAs(member, { name: uniqueName() });
 }
 
 it('moves the map to a location that a visitor picks', async () => {
@@ -113,7 +121,7 @@ describe('after a place was found and opened', () => {
     await act(async () => phone.setSignal(false));
     restartApp(phone);
 
-    await searchFor('crag');
+    await searchFor('camp');
 
     expect((await inGroup('Places')).getByText(place.name)).toBeOnTheScreen();
   });
@@ -135,4 +143,14 @@ describe('after a place was found and opened', () => {
 
     expect(screen.queryByText(place.name.toLowerCase())).toBeNull();
   });
+});
+
+it('no longer lists a place that was deleted from its result', async () => {
+  const member = await aMember();
+  const phone = await openMenuOf(await aPlaceBy(member), member);
+
+  await tap('Delete');
+  await answer(phone, 'Delete');
+
+  expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ export function summarizePlace(
   return [
     PLACE_KIND_LABELS[place.kind],
     from && formatWay(from, place, units),
-    place.difficulty ? `difficulty ${place.difficulty}` : 'not rated',
+    place.difficulty ? `difficulty\u00a0${place.difficulty}` : 'not rated',
   ]
     .filter(Boolean)
     .join(' · ');

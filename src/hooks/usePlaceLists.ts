@@ -16,7 +16,8 @@ import { fetchPlacesBy } from '../api/places.api';
 import { useAccount } from './useAccount';
 import { usePlaceCache } from './usePlaceCache';
 
-const PLACE_LISTS = 'placeLists';
+/** Begins the key of each query that a change to a place makes stale. */
+export const PLACE_LISTS = 'placeLists';
 
 export function useMyPlaces(): UseQueryResult<Place[]> {
   const { server, uid } = useAccount();
@@ -40,7 +41,7 @@ export function useModerationQueue(
   });
 }
 
-/** Brings the map and the lists above up to date with a change to one place. */
+/** Brings the map, search and the lists above up to date with a change to one place. */
 export function useRefreshPlace(): (placeId: string) => Promise<void> {
   const client = useQueryClient();
   const cache = usePlaceCache();

@@ -3,12 +3,13 @@ import { rankPlaces } from '../../domain/search/rankPlaces';
 import { searchPlaces } from '../api/search.api';
 import { useOptionalAccount } from './useAccount';
 import { useCachedPlaces } from './usePlaceCache';
+import { PLACE_LISTS } from './usePlaceLists';
 import { useServerSearch, type Search } from './useServerSearch';
 
 /** Until the server answers, and if it never does, the cached places serve. */
 export function usePlaceSearch(text: string, near?: Position): Search<Place> {
   const uid = useOptionalAccount()?.uid;
-  const search = useServerSearch('placeSearch', searchPlaces, text, near);
+  const search = useServerSearch(PLACE_LISTS, searchPlaces, text, near);
   const cached = useCachedPlaces().filter(place => place.state === 'visible');
   const places = search.isAnswered ? search.found : cached;
   return { ...search, found: rankPlaces(places, text, { near, uid }) };
