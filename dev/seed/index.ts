@@ -1,5 +1,6 @@
 import '../emulators/environment';
 import { auth } from '../../functions/src/firebase';
+import { reportPlace } from '../../src/api/reports.api';
 import { reachMidCycle } from './coach';
 import { logMonthsOfHistory } from './logbook';
 import { onboard, seedMember, type Story } from './member';
@@ -13,9 +14,11 @@ export const DEMO_MEMBERS: { email: string; who: string; story: Story }[] = [
   {
     email: 'member@example.com',
     who: 'in mid-cycle, with months of history',
-    story(account, phone) {
+    async story(account, phone) {
       logMonthsOfHistory(account, phone);
       reachMidCycle(account, phone);
+      // This gives the moderator something to decide.
+      await reportPlace(account.server, account.uid, 'demo-40', 'wrong');
     },
   },
   {
