@@ -2,19 +2,17 @@ import { dayOf } from '../../domain/calendar/days';
 import { formatCount } from '../../domain/units/format';
 import { fetchExport } from '../api/account.api';
 import { useAccount } from './useAccount';
-import { usePhotoQueue } from './usePhotoQueue';
 import { useServices } from './useRuntime';
+import { useSendWaiting } from './useSendWaiting';
 
 /** Syncs, then hands all that the server holds to the share sheet. */
 export function useExportData(): () => Promise<void> {
   const { confirm, shareJsonFile } = useServices();
-  const { sync, server, now } = useAccount();
-  const photoQueue = usePhotoQueue();
+  const { server, now } = useAccount();
+  const sendWaiting = useSendWaiting();
 
   return async () => {
-    const records = await sync.run();
-    const photos = await photoQueue.flush();
-    const unsent = records.unsent + photos.unsent;
+    const unsent = await sendWaiting();
     const data = await fetchExport(server);
     const isWanted =
       unsent === 0 ||

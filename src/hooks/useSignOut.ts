@@ -1,16 +1,14 @@
 import { formatCount } from '../../domain/units/format';
-import { useAccount } from './useAccount';
-import { usePhotoQueue } from './usePhotoQueue';
 import { useRuntime } from './useRuntime';
+import { useSendWaiting } from './useSendWaiting';
 
 /** Uploads what is waiting, and asks first if some of it could not be sent. */
 export function useSignOut(): () => Promise<void> {
   const { membership, services } = useRuntime();
-  const { sync } = useAccount();
-  const photos = usePhotoQueue();
+  const sendWaiting = useSendWaiting();
 
   return async () => {
-    const unsent = (await sync.run()).unsent + (await photos.flush()).unsent;
+    const unsent = await sendWaiting();
     const mayLeave =
       unsent === 0 ||
       (await services.confirm({

@@ -23,7 +23,7 @@ export function SyncSign({ mark }: { mark: SyncMark }): ReactNode {
 }
 
 /** The same, with what it means. */
-export function SyncRow({ mark }: { mark: SyncMark }): ReactNode {
+export function SyncSignRow({ mark }: { mark: SyncMark }): ReactNode {
   return mark.syncState === 'synced' ? (
     <Row icon={CloudCheck} title="Synced" detail="Kept in your account." />
   ) : (

@@ -2,12 +2,20 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  REPORT_REASON_LABELS,
   REPORT_REASONS,
   type ReportReason,
 } from '../../../domain/places/moderation';
 import { useReport } from '../../hooks/useReport';
 import { Button, Notice, ProblemNotice, Text } from '../ui';
-import { ReasonOption } from './ReasonOption';
+import { RadioRow } from './RadioRow';
+
+const MEANINGS: Record<ReportReason, string> = {
+  wrong: 'The position or the details aren’t right.',
+  unsafe: 'It hides a danger, or leads people into one.',
+  private: 'Access isn’t allowed, or the site is protected.',
+  offensive: 'The words or photos are abusive, or spam.',
+};
 
 interface Props {
   placeId: string;
@@ -35,9 +43,10 @@ export function ReportForm({ placeId, onSent }: Props): ReactNode {
       </Text>
       <View role="radiogroup">
         {REPORT_REASONS.map(option => (
-          <ReasonOption
+          <RadioRow
             key={option}
-            reason={option}
+            title={REPORT_REASON_LABELS[option]}
+            detail={MEANINGS[option]}
             isSelected={option === reason}
             onPress={() => setReason(option)}
           />

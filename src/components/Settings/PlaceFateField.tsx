@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
@@ -7,8 +5,8 @@ import type {
   DeletionRequest,
   PlaceFate,
 } from '../../../domain/account/deletion';
-import { colors } from '../../theme';
-import { Field, Row, RowGroup, Tappable } from '../ui';
+import { RadioRow } from '../Places/RadioRow';
+import { Field, RowGroup } from '../ui';
 
 const LABEL = 'The places that you shared';
 
@@ -37,24 +35,14 @@ export function PlaceFateField({
     <Field label={LABEL} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={LABEL}>
         <RowGroup>
-          {CHOICES.map(({ fate, ...words }) => {
-            const isChosen = fate === field.value;
-            const mark = isChosen ? (
-              <CircleCheck size={22} color={colors.navy} />
-            ) : (
-              <Circle size={22} color={colors.faint} />
-            );
-            return (
-              <Tappable
-                key={fate}
-                role="radio"
-                aria-checked={isChosen}
-                onPress={() => field.onChange(fate)}
-              >
-                <Row {...words} leading={mark} />
-              </Tappable>
-            );
-          })}
+          {CHOICES.map(({ fate, ...words }) => (
+            <RadioRow
+              key={fate}
+              {...words}
+              isSelected={fate === field.value}
+              onPress={() => field.onChange(fate)}
+            />
+          ))}
         </RowGroup>
       </View>
     </Field>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import type { Session } from '../../../domain/logbook/session';
 import { SessionHeadline } from '../../components/Logbook/SessionHeadline';
 import { SessionPhotos } from '../../components/Logbook/SessionPhotos';
-import { SyncRow } from '../../components/Logbook/SyncSign';
+import { SyncSignRow } from '../../components/Logbook/SyncSign';
 import { UploadNotice } from '../../components/Photos/UploadNotice';
 import { ExerciseList } from '../../components/Plan/ExerciseList';
 import {
@@ -98,7 +98,7 @@ function Details({ session }: { session: Saved<Session> }): ReactNode {
             onPress={() => navigate('PlaceDetail', { placeId })}
           />
         ) : null}
-        <SyncRow mark={session} />
+        <SyncSignRow mark={session} />
       </RowGroup>
     </ScrollBody>
   );
