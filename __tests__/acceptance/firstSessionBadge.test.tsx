@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { seedMember } from '../../dev/seed/member';
 import { openAppAs, tap } from '../support/app';
-import { storedRecords } from '../support/twoPhones';
+import { storedRecords } from '../support/backstage';
 
 const CELEBRATION = 'impact';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { seedMember } from '../../dev/seed/member';
 import { openAppAs, tap, type } from '../support/app';
-import { storedRecords } from '../support/twoPhones';
+import { storedRecords } from '../support/backstage';
 
 it('marks a session logged in airplane mode local, then synced after reconnecting', async () => {
   const member = await seedMember();

@@ -2,12 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { aPhone, openAppAs, restartApp, tap, type } from '../support/app';
-import {
-  aConsentingMember,
-  aQuestion,
-  heldFor,
-  setUsage,
-} from '../support/assistant';
+import { aConsentingMember, aQuestion, setUsage } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
 import { membersPhone } from '../support/phones';
 import { cutConnection, relayTo } from '../support/relay';
@@ -61,17 +57,24 @@ describe('a proposal', () => {
     expect(screen.getByText(/: from .+ to .+/)).toBeOnTheScreen();
   });
 
-  it('changes the cycle on Apply, and cannot be applied again', async () => {
+  it('changes the cycle on Apply', async () => {
     const member = await getProposal();
 
     await tap('Apply');
 
-    expect(screen.queryByLabelText('Apply')).toBeNull();
     await eventually(async () =>
-      expect(await heldFor(member, 'cycles')).toMatchObject([
+      expect(await storedRecords(member, 'cycles')).toMatchObject([
         { intensityFactor: 0.9 },
       ]),
     );
+  });
+
+  it('cannot be applied again', async () => {
+    await getProposal();
+
+    await tap('Apply');
+
+    expect(screen.queryByLabelText('Apply')).toBeNull();
   });
 
   it('changes nothing on Dismiss', async () => {
@@ -80,7 +83,7 @@ describe('a proposal', () => {
     await tap('Dismiss');
 
     expect(screen.getByText('Dismissed')).toBeOnTheScreen();
-    expect(await heldFor(member, 'cycles')).toMatchObject([
+    expect(await storedRecords(member, 'cycles')).toMatchObject([
       { intensityFactor: 1 },
     ]);
   });
@@ -161,8 +164,10 @@ describe('conversations', () => {
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('How lo');
   });
+});
 
-  it('can be read offline, but not added to', async () => {
+describe('offline', () => {
+  beforeEach(async () => {
     const phone = await openAssistantAs(await aConsentingMember());
     await send('How long?');
     await screen.findByText(REPLY);
@@ -170,9 +175,15 @@ describe('conversations', () => {
 
     restartApp(phone);
     await tap('Ask coach');
+  });
+
+  it('a conversation can be read', async () => {
+    expect(await screen.findByText(REPLY)).toBeOnTheScreen();
+  });
+
+  it('sending is disabled, and says why', async () => {
     await type('Message', 'And then?');
 
-    expect(screen.getByText(REPLY)).toBeOnTheScreen();
     expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Send')).toBeDisabled();
   });

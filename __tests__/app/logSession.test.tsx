@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { onboard, seedMember } from '../../dev/seed/member';
+import { savePlace } from '../../src/stores/map/saves';
 import { answer, aPhone, openAppAs, tap, type } from '../support/app';
+import { storedRecords } from '../support/backstage';
 import { at } from '../support/logbook';
-import { aMember, publishAs } from '../support/places';
-import { storedRecords } from '../support/twoPhones';
+import { aMember, publishAs, uniqueName } from '../support/places';
+import { openMenuOf } from '../support/placeScreens';
 
 async function openForm(story?) {
   const member = await seedMember(story);
@@ -107,8 +109,7 @@ describe('the linked place', () => {
   let place;
 
   beforeEach(async () => {
-    const name = `Col ${crypto.randomUUID().slice(0, 8)}`;
-    place = await publishAs(await aMember(), { name });
+    place = await publishAs(await aMember(), { name: uniqueName() });
   });
 
   async function linkAndExpectStored(member) {
@@ -122,11 +123,7 @@ describe('the linked place', () => {
   it('comes from the saved places', async () => {
     const { member } = await openForm(account => {
       onboard(account);
-      account.records.save('saves', {
-        id: place.id,
-        placeId: place.id,
-        savedAt: 1,
-      });
+      savePlace(account, place.id);
     });
 
     await tap(/^Place:/);
@@ -142,6 +139,18 @@ describe('the linked place', () => {
     await tap('Use my location');
 
     await linkAndExpectStored(member);
+  });
+
+  it('comes from “Log a session here” on Place detail', async () => {
+    const member = await seedMember();
+    await openMenuOf(place, member);
+
+    await tap('Log a session here');
+
+    await saveAndExpectStored(member, {
+      placeId: place.id,
+      placeName: place.name,
+    });
   });
 
   it('comes from a search', async () => {

@@ -12,13 +12,13 @@ import {
   reportAs,
   reportUntilHidden,
   storedPlace,
+  uniqueName,
 } from '../support/places';
 import {
   cardOf,
   firstInQueue,
   openMenuOf,
   openQueue,
-  uniqueName,
 } from '../support/placeScreens';
 
 let author;

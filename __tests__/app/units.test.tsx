@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { updateProfile } from '../../src/stores/profile';
 import { openAppAs, tap, type } from '../support/app';
+import { storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
 import { answerNoToEveryHealthQuestion } from '../support/onboarding';
-import { storedRecords } from '../support/twoPhones';
 
 let member;
 

@@ -3,12 +3,8 @@ import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { askAssistant } from '../../functions/src/assistant';
 import { saveHealthCheck } from '../../src/stores/profile';
-import {
-  aConsentingMember,
-  aQuestion,
-  heldFor,
-  logRun,
-} from '../support/assistant';
+import { aConsentingMember, aQuestion, logRun } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { aProvider, runAs } from '../support/languageModel';
 
 let provider;
@@ -174,7 +170,7 @@ describe('a proposal', () => {
 
   it('is tied to the open cycle', async () => {
     const member = await aConsentingMember(startCycle);
-    const [cycle] = await heldFor(member, 'cycles');
+    const [cycle] = await storedRecords(member, 'cycles');
     propose(90);
 
     const reply = await replyTo(member);

@@ -1,11 +1,7 @@
 import { standInCompletion } from '../../dev/languageModel/replies';
 import { askAssistant } from '../../functions/src/assistant';
-import {
-  aConsentingMember,
-  aQuestion,
-  heldFor,
-  setUsage,
-} from '../support/assistant';
+import { aConsentingMember, aQuestion, setUsage } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { aProvider, runAs } from '../support/languageModel';
 import { membersPhone } from '../support/phones';
 
@@ -40,7 +36,7 @@ it('gives the last message to one of two instances that want it', async () => {
     server.call('askAssistant', aQuestion()),
   ]);
 
-  expect(await heldFor(member, 'usage')).toMatchObject([{ used: 30 }]);
+  expect(await storedRecords(member, 'usage')).toMatchObject([{ used: 30 }]);
 });
 
 it('gives no more messages to a phone in another time zone', async () => {
@@ -88,5 +84,5 @@ it('gives one reply when a retry overtakes the first try', async () => {
   await ask({ id: 'once' });
 
   expect(retry.message).toContain('still working on this');
-  expect(await heldFor(member, 'chatMessages')).toHaveLength(2);
+  expect(await storedRecords(member, 'chatMessages')).toHaveLength(2);
 });

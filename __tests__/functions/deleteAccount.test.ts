@@ -5,7 +5,8 @@ import {
 } from '../../dev/emulators/connection';
 import { sweepDeletions } from '../../functions/src/account';
 import { db } from '../../functions/src/firebase';
-import { aQuestion, heldFor, logRun } from '../support/assistant';
+import { aQuestion, logRun } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
 import { aMemberWithEverything } from '../support/fullAccount';
 import { membersPhone, visitorsPhone } from '../support/phones';
@@ -109,7 +110,7 @@ describe('once the server has accepted', () => {
 
     await secondPhone.account.sync.run();
 
-    expect(await heldFor(member, 'sessions')).toEqual([]);
+    expect(await storedRecords(member, 'sessions')).toEqual([]);
   });
 
   it.each(['askAssistant', 'writeSummary', 'exportData'])(
@@ -133,7 +134,7 @@ describe('once the server has accepted', () => {
 
     await sweepDeletions.run({});
 
-    expect(await heldFor(member, 'workouts')).toEqual([]);
+    expect(await storedRecords(member, 'workouts')).toEqual([]);
   });
 
   it('the sweep keeps the entry while a token may be valid', async () => {

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '../../domain/records';
-import { heldFor } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { aMemberWithEverything } from '../support/fullAccount';
 import { visitorsPhone } from '../support/phones';
 import { aMember, publishAs } from '../support/places';
@@ -21,10 +21,15 @@ it('holds everything in every collection', async () => {
   const data = await member.server.call('exportData', {});
 
   for (const name of OWN_COLLECTIONS) {
-    const held = await heldFor(member, name);
+    const held = await storedRecords(member, name);
     expect(withoutSyncTime(data[name])).toEqual(withoutSyncTime(held));
   }
-  expect(data).toMatchObject({
+});
+
+it('holds the account, the profile, the places and the reports', async () => {
+  const member = await aMemberWithEverything();
+
+  expect(await member.server.call('exportData', {})).toMatchObject({
     account: { id: member.uid, email: member.email },
     profile: { displayName: member.displayName },
     places: [{ id: member.place.id, name: member.place.name }],

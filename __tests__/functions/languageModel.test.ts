@@ -1,7 +1,8 @@
 import { completion } from '../../dev/languageModel/server';
 import { askAssistant } from '../../functions/src/assistant';
 import { requireModelSettings } from '../../functions/src/assistant/modelSettings';
-import { aConsentingMember, aQuestion, heldFor } from '../support/assistant';
+import { aConsentingMember, aQuestion } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { aProvider, breakDown, runAs } from '../support/languageModel';
 
 jest.mock('firebase-functions/logger');
@@ -28,9 +29,9 @@ function proposing(intensityPercent) {
 }
 
 async function expectNothingLost() {
-  const [usage] = await heldFor(member, 'usage');
+  const [usage] = await storedRecords(member, 'usage');
   expect([usage.used, usage.holds]).toEqual([0, {}]);
-  expect(await heldFor(member, 'chatMessages')).toEqual([]);
+  expect(await storedRecords(member, 'chatMessages')).toEqual([]);
 }
 
 it.each([

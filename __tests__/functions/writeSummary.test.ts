@@ -2,12 +2,8 @@ import { reachMidCycle, startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { writeSummary } from '../../functions/src/assistant';
 import { updateProfile } from '../../src/stores/profile';
-import {
-  aConsentingMember,
-  heldFor,
-  logRun,
-  setUsage,
-} from '../support/assistant';
+import { aConsentingMember, logRun, setUsage } from '../support/assistant';
+import { storedRecords } from '../support/backstage';
 import { aProvider, breakDown, runAs } from '../support/languageModel';
 
 jest.mock('firebase-functions/logger');
@@ -69,7 +65,7 @@ describe('the figures', () => {
 
   it('cover a finished cycle, and nothing of the next', async () => {
     const member = await aConsentingMember(reachMidCycle);
-    const cycles = await heldFor(member, 'cycles');
+    const cycles = await storedRecords(member, 'cycles');
     const { id } = cycles.find(cycle => cycle.state === 'completed');
 
     await summaryFor(member, { scope: 'cycle', periodId: id });
@@ -112,7 +108,7 @@ describe('the text', () => {
 
     await summaryFor(member);
 
-    expect(await heldFor(member, 'summaries')).toMatchObject([
+    expect(await storedRecords(member, 'summaries')).toMatchObject([
       { text: 'Said anew.' },
     ]);
   });
@@ -124,7 +120,7 @@ describe('the text', () => {
 
     await expect(summaryFor(member)).rejects.toThrow('isn’t available');
 
-    expect(await heldFor(member, 'summaries')).toEqual([first]);
+    expect(await storedRecords(member, 'summaries')).toEqual([first]);
   });
 });
 
@@ -140,7 +136,10 @@ describe('nothing goes to the provider for', () => {
   });
 
   it('another member’s cycle', async () => {
-    const [{ id }] = await heldFor(await seedMember(startCycle), 'cycles');
+    const [{ id }] = await storedRecords(
+      await seedMember(startCycle),
+      'cycles',
+    );
 
     await expect(
       summaryFor(await aRunner(), { scope: 'cycle', periodId: id }),

@@ -1,4 +1,4 @@
-import { collection, doc, getDocs, setDoc } from 'firebase/firestore/lite';
+import { doc, setDoc } from 'firebase/firestore/lite';
 import { nextReset } from '../../domain/assistant/allowance';
 import { agreeToAssistant } from '../../dev/seed/assistant';
 import { onboard, seedMember } from '../../dev/seed/member';
@@ -24,12 +24,6 @@ export function setUsage({ uid }, kind, usage) {
     resetsAt: nextReset(Date.now()),
     ...usage,
   });
-}
-
-/** What the server holds in one of a member's collections. */
-export async function heldFor({ uid }, name) {
-  const { docs } = await getDocs(collection(backstage, 'users', uid, name));
-  return docs.map(held => ({ ...held.data(), id: held.id }));
 }
 
 /** What `askAssistant` takes. */

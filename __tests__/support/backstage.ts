@@ -1,6 +1,8 @@
 import { initializeApp } from 'firebase/app';
 import {
+  collection,
   connectFirestoreEmulator,
+  getDocs,
   getFirestore,
 } from 'firebase/firestore/lite';
 import {
@@ -18,3 +20,9 @@ connectFirestoreEmulator(backstage, LOCALHOST, EMULATOR_PORTS.firestore, {
 });
 
 export const FIRESTORE_EMULATOR = `http://${LOCALHOST}:${EMULATOR_PORTS.firestore}`;
+
+/** What the server holds in one of a member's collections. */
+export async function storedRecords({ uid }, name) {
+  const { docs } = await getDocs(collection(backstage, 'users', uid, name));
+  return docs.map(stored => ({ ...stored.data(), id: stored.id }));
+}

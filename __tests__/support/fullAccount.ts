@@ -8,7 +8,13 @@ import { buildCycle } from '../../src/stores/cycles';
 import { generateSummary } from '../../src/stores/summaries';
 import { aQuestion, logRun } from './assistant';
 import { uploadToPlace, uploadToSession } from './photos';
-import { aMember, expectPlaceToBecome, publishAs, reportAs } from './places';
+import {
+  aMember,
+  expectPlaceToBecome,
+  publishAs,
+  reportAs,
+  saveAs,
+} from './places';
 
 /** A member who has put something into every collection. */
 export async function aMemberWithEverything() {
@@ -24,8 +30,7 @@ export async function aMemberWithEverything() {
   buildCycle(account);
   awardBadge(account, 'firstPlace');
   logRun(account, { id: 'run', photoIds: [photoIds.session] });
-  const { id } = othersPlace;
-  account.records.save('saves', { id, placeId: id, savedAt: account.now() });
+  await saveAs(member, othersPlace);
   await generateSummary(account, weekPeriod(mondayOf(dayOf(account.now()))));
   await server.call('askAssistant', aQuestion());
   await uploadToSession(member, { id: 'run' }, photoIds.session);

@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openAppAs, tap, type } from './app';
+import { searchFor } from './search';
 
 export async function openMyPlaces(member, phone?) {
   const opened = await openAppAs(member, phone);
@@ -27,16 +28,10 @@ export async function describeBivouac(name, position) {
   await tap('2, Moderate');
 }
 
-/** A name that search finds in no other test. */
-export function uniqueName() {
-  return `Camp ${crypto.randomUUID().slice(0, 8)}`;
-}
-
 /** Opens the app, finds the place by its name, and opens its menu. */
 export async function openMenuOf(place, member) {
   const phone = await openAppAs(member);
-  await tap('Search');
-  await type('Places, towns, your sessions', place.name);
+  await searchFor(place.name);
   await tap(new RegExp(`^${place.name}`));
   await tap('More actions');
   return phone;

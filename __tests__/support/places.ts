@@ -2,6 +2,8 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { accountOf, onboard, unusedLogin } from '../../dev/seed/member';
 import { makeModerator } from '../../dev/seed/moderator';
 import { reportPlace } from '../../src/api/reports.api';
+import { savePlace } from '../../src/stores/map/saves';
+import { kmFrom } from './aPlace';
 import { backstage } from './backstage';
 import { eventually } from './eventually';
 import { visitorsPhone } from './phones';
@@ -29,8 +31,13 @@ export function somewhereRemote() {
   return { lat: -60 + 40 * Math.random(), lng: -170 + 80 * Math.random() };
 }
 
-export function metresNorthOf({ lat, lng }, metres) {
-  return { lat: lat + metres / 111_195, lng };
+export function metresNorthOf(position, metres) {
+  return kmFrom(position, metres / 1000);
+}
+
+/** A name that search finds in no other test. */
+export function uniqueName() {
+  return `Camp ${crypto.randomUUID().slice(0, 8)}`;
 }
 
 /** What `publishPlace` takes. */
@@ -66,7 +73,7 @@ export function expectPlaceToBecome({ id }, fields) {
 }
 
 export function saveAs({ account }, { id }) {
-  account.records.save('saves', { id, placeId: id, savedAt: account.now() });
+  savePlace(account, id);
   return account.sync.run();
 }
 

@@ -1,7 +1,5 @@
-import { collection, getDocs } from 'firebase/firestore/lite';
 import { accountOf, onboard, seedMember } from '../../dev/seed/member';
 import { coreStandIns } from '../../dev/standIns/core';
-import { backstage } from './backstage';
 import { membersPhone, visitorsPhone } from './phones';
 import { relayTo } from './relay';
 
@@ -50,12 +48,6 @@ export function recordsOn(app) {
       [...list].sort((one, other) => one.id.localeCompare(other.id)),
     ]),
   );
-}
-
-/** What the server holds in one of a member's collections. */
-export async function storedRecords({ uid }, name) {
-  const { docs } = await getDocs(collection(backstage, 'users', uid, name));
-  return docs.map(stored => ({ id: stored.id, ...stored.data() }));
 }
 
 export function save(app, ...sessions) {

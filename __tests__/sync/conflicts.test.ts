@@ -1,11 +1,11 @@
 import { deleteSession } from '../../src/stores/sessions';
+import { storedRecords } from '../support/backstage';
 import { aSession } from '../support/logbook';
 import {
   goOffline,
   memberWith,
   recordsOn,
   save,
-  storedRecords,
   syncInTurn,
   twoPhones,
 } from '../support/twoPhones';
