@@ -82,6 +82,26 @@ it('names the fields that are missing', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('a location that is good to only 2 km', () => {
+  beforeEach(async () => {
+    const phone = await openPlaceForm(member);
+    phone.setLocation({ ...somewhereRemote(), accuracyM: 2000 });
+    await tap('Use my location');
+  });
+
+  it('is said to be rough', async () => {
+    expect(await screen.findByText(/only roughly/)).toBeOnTheScreen();
+  });
+
+  it('is no longer mentioned once the pin is moved', async () => {
+    const notice = await screen.findByText(/only roughly/);
+
+    await dropPin(somewhereRemote());
+
+    await waitFor(() => expect(notice).not.toBeOnTheScreen());
+  });
+});
+
 describe('the elevation', () => {
   async function measureAt(phone, altitudeM) {
     phone.setLocation({

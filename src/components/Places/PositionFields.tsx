@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import type { PlaceDetails } from '../../../domain/places/details';
 import { goodAltitudeM } from '../../../domain/places/elevation';
@@ -7,8 +7,10 @@ import { formatPosition } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
 import { useLocation } from '../../hooks/useLocation';
 import { PinPicker } from '../Map/PinPicker';
-import { Button, Field } from '../ui';
+import { Button, Field, Notice } from '../ui';
 import { ElevationField } from './ElevationField';
+
+const ROUGH_BEYOND_M = 100;
 
 export function PositionFields({ near }: { near?: Position }): ReactNode {
   const { control, getValues, setValue } = useFormContext<PlaceDetails>();
@@ -21,6 +23,7 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
       ? undefined
       : { lat: lat.value, lng: lng.value };
   const measuredM = useRef<number>(undefined);
+  const [isRough, setIsRough] = useState(false);
 
   /** A measured height belongs to where it was measured. A typed one stays. */
   function moveTo(next: Position, altitudeM?: number): void {
@@ -30,11 +33,13 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
       setValue('elevationM', altitudeM);
     }
     measuredM.current = altitudeM;
+    setIsRough(false);
   }
 
   async function moveHere(): Promise<void> {
     const fix = await locate();
     moveTo(fix, goodAltitudeM(fix));
+    setIsRough(fix.accuracyM > ROUGH_BEYOND_M);
   }
 
   return (
@@ -58,6 +63,13 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
           onChange={next => moveTo(next)}
         />
       </Field>
+      {isRough && (
+        <Notice
+          tone="amber"
+          icon={LocateFixed}
+          message="Your phone knows only roughly where you are. Drag the pin to the exact place."
+        />
+      )}
       <Button
         label="Use my location"
         icon={LocateFixed}
