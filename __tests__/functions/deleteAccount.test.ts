@@ -1,12 +1,8 @@
-import {
-  DEMO_FIREBASE,
-  EMULATOR_PORTS,
-  LOCALHOST,
-} from '../../dev/emulators/connection';
+import { DEMO_FIREBASE } from '../../dev/emulators/connection';
 import { sweepDeletions } from '../../functions/src/account';
 import { db } from '../../functions/src/firebase';
 import { aQuestion, logRun } from '../support/assistant';
-import { storedRecords } from '../support/backstage';
+import { FIRESTORE_EMULATOR, storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
 import { aMemberWithEverything } from '../support/fullAccount';
 import { membersPhone, visitorsPhone } from '../support/phones';
@@ -32,7 +28,7 @@ function entryOf({ uid }) {
 /** The path of each document in the whole database that holds one of the texts. */
 async function documentsHolding(...texts) {
   const response = await fetch(
-    `http://${LOCALHOST}:${EMULATOR_PORTS.firestore}/v1/projects/${DEMO_FIREBASE.projectId}/databases/(default)/documents:runQuery`,
+    `${FIRESTORE_EMULATOR}/v1/projects/${DEMO_FIREBASE.projectId}/databases/(default)/documents:runQuery`,
     {
       method: 'POST',
       headers: { Authorization: 'Bearer owner' },

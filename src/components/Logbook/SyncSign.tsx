@@ -16,7 +16,7 @@ export function SyncSign({ mark }: { mark: SyncMark }): ReactNode {
     return <Pill tone="amber" icon={CloudOff} label="Local" />;
   }
   return (
-    <View role="img" aria-label="Synced">
+    <View accessible role="img" aria-label="Synced">
       <CloudCheck size={18} color={colors.meta} />
     </View>
   );

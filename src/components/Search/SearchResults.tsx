@@ -92,7 +92,7 @@ export function SearchResults({
             from={from}
             onPress={() => {
               onOpenResult();
-              showOnMap(location, VALLEY_ZOOM);
+              showOnMap({ lat: location.lat, lng: location.lng }, VALLEY_ZOOM);
             }}
           />
         )}
