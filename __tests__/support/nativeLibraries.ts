@@ -16,3 +16,13 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A toast's timer outlives its component, and would fire during the next file.
+const timers = [];
+const startTimer = setTimeout;
+globalThis.setTimeout = (...args) => {
+  const timer = startTimer(...args);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(timer => clearTimeout(timer)));
