@@ -107,7 +107,10 @@ async function moderating(app: Driver, moderator: SeededMember): Promise<void> {
   await app.see('Place restored');
   await app.picture('moderation-empty');
 
-  await app.tap('Reported');
+  await app.tap('Back');
+  await app.tap('Back');
+  await app.tap('Search');
+  await app.type('Places, towns, your sessions', 'quarry wall');
   await app.tap('Quarry Wall');
   await app.tap('More actions');
   await app.picture('place-menu-moderator');
