@@ -66,7 +66,12 @@ export function sessionsInWeeks(
 ): Session[] {
   const from = startOfISOWeek(first).getTime();
   const until = endOfISOWeek(last).getTime();
-  return sessions.filter(
-    ({ startedAt }) => startedAt >= from && startedAt <= until,
-  );
+  // Every save runs this over all sessions, and a loop is quicker than `filter`.
+  const inWeeks: Session[] = [];
+  for (const session of sessions) {
+    if (session.startedAt >= from && session.startedAt <= until) {
+      inWeeks.push(session);
+    }
+  }
+  return inWeeks;
 }
