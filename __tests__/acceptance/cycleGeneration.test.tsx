@@ -3,7 +3,7 @@ import { DEMO_RESULTS } from '../../dev/seed/coach';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { saveAssessment } from '../../src/stores/assessments';
 import { openAppAs, tap } from '../support/app';
-import { onServer } from '../support/coach';
+import { storedRecords } from '../support/backstage';
 import { secondsOfWork, weekOf } from '../support/plans';
 
 async function buildMyCycle() {
@@ -30,9 +30,9 @@ it('makes 18 workouts, and those of week 4 hold 70% of the work', async () => {
   const { uid } = await buildMyCycle();
 
   await waitFor(async () =>
-    expect(await onServer(uid, 'workouts')).toHaveLength(18),
+    expect(await storedRecords({ uid }, 'workouts')).toHaveLength(18),
   );
-  const plan = { workouts: await onServer(uid, 'workouts') };
+  const plan = { workouts: await storedRecords({ uid }, 'workouts') };
   const share = secondsOfWork(weekOf(plan, 4)) / secondsOfWork(weekOf(plan, 3));
   expect(Math.abs(share - 0.7)).toBeLessThanOrEqual(0.03);
 });

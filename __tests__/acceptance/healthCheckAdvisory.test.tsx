@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_PROFILE, seedMember } from '../../dev/seed/member';
 import { saveProfileDetails } from '../../src/stores/profile';
 import { openAppAs, tap } from '../support/app';
-import { onServer } from '../support/coach';
+import { storedRecords } from '../support/backstage';
 import { answerNoToEveryHealthQuestion } from '../support/onboarding';
 
 async function answerOneYes() {
@@ -20,7 +20,7 @@ it('sets the status to advisory after one "yes"', async () => {
   const { uid } = await answerOneYes();
 
   await waitFor(async () =>
-    expect(await onServer(uid, 'healthChecks')).toMatchObject([
+    expect(await storedRecords({ uid }, 'healthChecks')).toMatchObject([
       { status: 'advisory' },
     ]),
   );

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { openAppAs, tap } from '../support/app';
-import { onServer, playAndRate } from '../support/coach';
+import { storedRecords } from '../support/backstage';
+import { playAndRate } from '../support/coach';
 
 it('lowers the factor to 0.9 after efforts of 9, 10 and 9', async () => {
   const member = await seedMember(startCycle);
@@ -17,7 +18,7 @@ it('lowers the factor to 0.9 after efforts of 9, 10 and 9', async () => {
 
   expect(await screen.findByText('Eased to 90%')).toBeOnTheScreen();
   await waitFor(async () =>
-    expect(await onServer(member.uid, 'cycles')).toMatchObject([
+    expect(await storedRecords(member, 'cycles')).toMatchObject([
       { intensityFactor: 0.9 },
     ]),
   );

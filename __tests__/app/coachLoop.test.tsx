@@ -9,16 +9,14 @@ import {
   tap,
   type,
 } from '../support/app';
-import {
-  letSecondsPass,
-  onServer,
-  playAndRate,
-  takeAllTests,
-} from '../support/coach';
+import { storedRecords } from '../support/backstage';
+import { letSecondsPass, playAndRate, takeAllTests } from '../support/coach';
 import { joinUpToAssessment } from '../support/onboarding';
 
 async function cycleStates(uid) {
-  return (await onServer(uid, 'cycles')).map(({ state }) => state).sort();
+  return (await storedRecords({ uid }, 'cycles'))
+    .map(({ state }) => state)
+    .sort();
 }
 
 it('goes from Welcome to a second cycle with no signal, then catches up', async () => {

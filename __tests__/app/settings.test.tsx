@@ -3,7 +3,7 @@ import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
 import { formatTime } from '../../domain/calendar/format';
 import { answer, openAppAs, signIn, tap, type } from '../support/app';
-import { onServer } from '../support/coach';
+import { storedRecords } from '../support/backstage';
 
 let member, phone;
 beforeEach(async () => {
@@ -44,7 +44,7 @@ it('stores a weight that was typed in pounds as kilograms', async () => {
   await tap('Save answers');
 
   await waitFor(async () =>
-    expect(await onServer(member.uid, 'healthChecks')).toContainEqual(
+    expect(await storedRecords(member, 'healthChecks')).toContainEqual(
       expect.objectContaining({ weightKg: 68.492 }),
     ),
   );

@@ -1,7 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { collection, getDocs } from 'firebase/firestore/lite';
 import { tap, type } from './app';
-import { backstage } from './backstage';
 
 const RESULT_FIELDS = [
   'Pull-ups',
@@ -46,9 +44,4 @@ export async function playAndRate(phone, rpe) {
   await tap(/Save what I did/);
   await tap(new RegExp(`^${rpe}, `));
   await tap('Finish');
-}
-
-export async function onServer(uid, name) {
-  const { docs } = await getDocs(collection(backstage, 'users', uid, name));
-  return docs.map(snapshot => snapshot.data());
 }

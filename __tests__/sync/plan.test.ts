@@ -1,6 +1,11 @@
 import { playWorkouts, setEvening, startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
-import { endCycle, shiftCycle } from '../../src/stores/cycles';
+import {
+  buildCycle,
+  endCycle,
+  reconcileCycles,
+  shiftCycle,
+} from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
 import { deleteSession, saveSession } from '../../src/stores/sessions';
 import { skipWorkouts } from '../../src/stores/workouts';
@@ -35,6 +40,34 @@ it('keeps a workout finished on one phone while the other shifts the plan', asyn
     { kind: 'shift' },
   ]);
   expect(recordsOn(other)).toEqual(recordsOn(one));
+});
+
+it('keeps the newer of two cycles that were started apart', async () => {
+  buildCycle(one.account);
+  setEvening(other.phone, 1);
+  buildCycle(other.account);
+  const newer = currentPlan(other.account).cycle;
+
+  await syncInTurn(one, other);
+  reconcileCycles(one.account);
+
+  expect(
+    recordsOn(one).cycles.filter(({ state }) => state !== 'abandoned'),
+  ).toMatchObject([{ id: newer.id }]);
+});
+
+it('redoes a change of intensity that the other phone’s shift overwrote', async () => {
+  playWorkouts(one.account, one.phone, [9, 10, 9]);
+  setEvening(other.phone, 6);
+  shiftCycle(other.account);
+
+  await syncInTurn(one, other);
+  reconcileCycles(one.account);
+
+  expect(currentPlan(one.account).cycle).toMatchObject({
+    intensityFactor: 0.9,
+    changes: [{ kind: 'shift' }, { kind: 'effort' }],
+  });
 });
 
 it('keeps a workout finished on one phone and later skipped on the other', async () => {

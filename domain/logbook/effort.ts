@@ -1,4 +1,5 @@
-const EFFORT_WORDS = [
+/** The ratings of perceived exertion, 1 to 10. */
+export const EFFORT_WORDS = [
   'Very easy',
   'Easy',
   'Light',
@@ -10,9 +11,6 @@ const EFFORT_WORDS = [
   'Near my limit',
   'All out',
 ];
-
-/** The ratings of perceived exertion, 1 to 10. */
-export const EFFORT_RATINGS = EFFORT_WORDS.map((_, index) => index + 1);
 
 export function effortWord(rpe: number): string {
   return EFFORT_WORDS[rpe - 1] ?? '';

@@ -11,7 +11,7 @@ import { atTimeOfDay, dayOf, timeOfDay, type Instant } from '../calendar/days';
 import { maxBy } from '../lists';
 import { formatNumber } from '../units/format';
 import { measureSchema } from '../units/measure';
-import { EFFORT_RATINGS } from './effort';
+import { EFFORT_WORDS } from './effort';
 import {
   DISTANCE,
   DURATION,
@@ -48,7 +48,7 @@ export function sessionSchema(latest: Instant): ObjectSchema<SessionDetails> {
     elevationGainM: measureSchema(ELEVATION_GAIN).test(
       atMostAnHour(FASTEST_GAIN_M_AN_HOUR, 'Too much for this duration.'),
     ),
-    rpe: number().oneOf(EFFORT_RATINGS).required(),
+    rpe: number().integer().min(1).max(EFFORT_WORDS.length).required(),
     notes: string()
       .trim()
       .defined()

@@ -1,5 +1,4 @@
-export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
-export type Units = (typeof UNIT_SYSTEMS)[number];
+export type Units = 'metric' | 'imperial';
 
 export interface Unit {
   symbol: string;

@@ -25,7 +25,7 @@ export async function tour(app: Driver): Promise<void> {
 
 const ANY_PIN = /^(Spot|Session|Bivouac): |^\d+ places$/;
 const SEE_ALL = /^See all$|^All \d+ nearby$/;
-const ANY_CARD = / · difficulty \d$/;
+const ANY_CARD = /difficulty\s\d$/;
 
 async function browsing(app: Driver): Promise<void> {
   await app.see(ANY_PIN);

@@ -7,8 +7,7 @@ import {
   type ReportReason,
 } from '../../../domain/places/moderation';
 import { useReport } from '../../hooks/useReport';
-import { Button, Notice, ProblemNotice, Text } from '../ui';
-import { RadioRow } from './RadioRow';
+import { Button, Notice, ProblemNotice, RadioRow, Text } from '../ui';
 
 const MEANINGS: Record<ReportReason, string> = {
   wrong: 'The position or the details aren’t right.',

@@ -5,8 +5,7 @@ import type {
   DeletionRequest,
   PlaceFate,
 } from '../../../domain/account/deletion';
-import { RadioRow } from '../Places/RadioRow';
-import { Field, RowGroup } from '../ui';
+import { Field, RadioRow, RowGroup } from '../ui';
 
 const LABEL = 'The places that you shared';
 

@@ -22,6 +22,8 @@ export * from './PickerField';
 export * from './Pill';
 export * from './ProblemNotice';
 export * from './ProgressRing';
+export * from './RadioRow';
+export * from './RatingScale';
 export * from './RidgeCard';
 export * from './Row';
 export * from './RowGroup';

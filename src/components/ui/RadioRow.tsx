@@ -2,7 +2,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { colors } from '../../theme';
-import { Row, Tappable } from '../ui';
+import { Row } from './Row';
+import { Tappable } from './Tappable';
 
 interface Props {
   title: string;
