@@ -9,7 +9,6 @@ const UNCOMPILED_PACKAGES = [
   '@?firebase',
   '@notifee',
   '@rnmapbox',
-  '@shopify/flash-list',
   'kdbush',
   'lucide-react-native',
   'supercluster',

@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 // These libraries draw natively, and each ships its own double for Jest.

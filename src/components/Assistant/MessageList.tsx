@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { replyIdOf } from '../../../domain/assistant/chat';
 import type { Conversation } from '../../hooks/useConversation';
 import type { KeptMessage } from '../../stores/conversations';
@@ -9,12 +8,6 @@ import { space } from '../../theme';
 import { Button, Columns, Notice } from '../ui';
 import { Bubble, ThinkingBubble } from './Bubble';
 import { ProposalCard } from './ProposalCard';
-
-/** Stays at the end when the keyboard opens or a card grows. */
-const FOLLOW_END = {
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 
 interface Props {
   conversation: Conversation;
@@ -27,10 +20,10 @@ export function MessageList({
   canSend,
   onEdit,
 }: Props): ReactNode {
-  const list = useRef<FlashListRef<KeptMessage>>(null);
+  const list = useRef<FlatList<KeptMessage>>(null);
 
   useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [messages.length, awaitedId]);
 
   function renderMessage({ item }: { item: KeptMessage }): ReactElement {
@@ -68,13 +61,13 @@ export function MessageList({
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
-      data={messages}
+      // Drawn from the bottom, it stays at the end when the keyboard opens.
+      inverted
+      data={[...messages].reverse()}
       renderItem={renderMessage}
       keyExtractor={message => message.id}
-      getItemType={message => message.role}
-      maintainVisibleContentPosition={FOLLOW_END}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
@@ -83,6 +76,12 @@ export function MessageList({
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: space.gutter, paddingTop: space.gutter },
+  // Upside down, so a short conversation sits at the top.
+  list: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.gutter,
+  },
   message: { gap: 14, paddingBottom: 14 },
 });

@@ -1,9 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   SESSION_TYPE_LABELS,
@@ -25,7 +24,7 @@ const FILTER_LABELS = { ...SESSION_TYPE_LABELS, discovery: 'Discovery' };
 
 export function History(): ReactNode {
   const { params } = useRoute();
-  const list = useRef<FlashListRef<Saved<Session>>>(null);
+  const list = useRef<FlatList<Saved<Session>>>(null);
   const hasSessions = useRecords(lists => lists.sessions.length > 0);
   const hasScores = useRecords(lists => lists.assessments.length > 0);
   const [text, setText] = useState('');
@@ -41,14 +40,14 @@ export function History(): ReactNode {
   function showAll(): void {
     setText('');
     setType(undefined);
-    list.current?.scrollToTop();
+    list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   // Saving a session arrives with new params, and no filter may hide that session.
   useEffect(showAll, [params]);
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={shown}
       keyExtractor={session => session.id}
@@ -59,7 +58,6 @@ export function History(): ReactNode {
           below={shown[index + 1]}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { DAILY_LIMITS } from '../../../domain/assistant/allowance';
 import { listCycles, listWeeks } from '../../../domain/assistant/periods';
 import {
@@ -67,7 +66,7 @@ export function PeriodList({
 
   return (
     <>
-      <FlashList
+      <FlatList
         key={scope}
         data={periods}
         keyExtractor={summaryIdOf}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listPlaces, type ListOrder } from '../../../domain/places/listing';
 import { FilterButton } from '../../components/Map/FilterButton';
@@ -89,7 +88,7 @@ export function PlaceList({
       {rows.length === 0 ? (
         <NoRows nearby={nearby} isLoading={!origin || nearby.isLoading} />
       ) : (
-        <FlashList
+        <FlatList
           key={order}
           data={rows}
           keyExtractor={({ place }) => place.id}
@@ -103,7 +102,6 @@ export function PlaceList({
               }
             />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           ListFooterComponent={footer}
           contentContainerStyle={styles.list}
