@@ -1,14 +1,8 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { artColors, colors } from '../../theme';
+import { GradientRect } from '../ui';
 
 const WIDTH = 390;
 const HEIGHT = 260;
@@ -16,9 +10,6 @@ export const RIDGE_ASPECT_RATIO = WIDTH / HEIGHT;
 
 /** Fills its parent with an evening sky, and the ridge and sun along its foot. */
 export function RidgeScene(): ReactNode {
-  const skyId = useId();
-  const duskId = useId();
-
   return (
     <View aria-hidden style={styles.scene}>
       <Svg
@@ -27,13 +18,14 @@ export function RidgeScene(): ReactNode {
         viewBox="0 0 1 1"
         preserveAspectRatio="none"
       >
-        <Defs>
-          <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.navy} />
-            <Stop offset="0.7" stopColor={artColors.sky} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="1" height="1" fill={`url(#${skyId})`} />
+        <GradientRect
+          width={1}
+          height={1}
+          stops={[
+            { offset: 0, stopColor: colors.navy },
+            { offset: 0.7, stopColor: artColors.sky },
+          ]}
+        />
       </Svg>
       <View style={styles.ridge}>
         <Svg
@@ -42,13 +34,15 @@ export function RidgeScene(): ReactNode {
           viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
           preserveAspectRatio="none"
         >
-          <Defs>
-            <LinearGradient id={duskId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={artColors.dusk} stopOpacity={0} />
-              <Stop offset="1" stopColor={artColors.dusk} />
-            </LinearGradient>
-          </Defs>
-          <Rect y={60} width={WIDTH} height={90} fill={`url(#${duskId})`} />
+          <GradientRect
+            y={60}
+            width={WIDTH}
+            height={90}
+            stops={[
+              { offset: 0, stopColor: artColors.dusk, stopOpacity: 0 },
+              { offset: 1, stopColor: artColors.dusk },
+            ]}
+          />
           <Circle cx={268} cy={88} r={34} fill={colors.orange} />
           <Path
             d="M0 134 58 86l34 26 72-104 58 84 22-14 46 50 46-48 54 46v134H0z"

@@ -1,16 +1,10 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Path,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import type { Place } from '../../../domain/places/place';
 import { artColors, colors, placeColors } from '../../theme';
 import { Photo } from '../Photos/Photo';
+import { GradientRect } from '../ui';
 
 interface Props {
   place: Place;
@@ -25,7 +19,6 @@ const SKYLINES = {
 
 /** A place's first photo or, without one, a dusk in the colour of its kind. */
 export function PlacePicture({ place, style }: Props): ReactNode {
-  const skyId = useId();
   const [photoId] = place.photoIds;
   if (photoId) {
     return <Photo id={photoId} size="thumb" style={style} />;
@@ -39,14 +32,15 @@ export function PlacePicture({ place, style }: Props): ReactNode {
         viewBox="0 0 320 200"
         preserveAspectRatio="xMidYMid slice"
       >
-        <Defs>
-          <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.navyLight} />
-            <Stop offset="0.5" stopColor={placeColors[place.kind]} />
-            <Stop offset="0.75" stopColor={colors.orangeOnNavy} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={320} height={200} fill={`url(#${skyId})`} />
+        <GradientRect
+          width={320}
+          height={200}
+          stops={[
+            { offset: 0, stopColor: colors.navyLight },
+            { offset: 0.5, stopColor: placeColors[place.kind] },
+            { offset: 0.75, stopColor: colors.orangeOnNavy },
+          ]}
+        />
         <Circle cx={240} cy={96} r={22} fill={colors.orange} />
         <Path d={SKYLINES[place.kind]} fill={artColors.farRidge} />
         <Path

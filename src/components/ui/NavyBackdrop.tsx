@@ -1,12 +1,11 @@
-import { useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../theme';
+import { GradientRect } from './GradientRect';
 
 /** Fills its parent with the brand's gradient, and a faint ridge if asked. */
 export function NavyBackdrop({ hasRidge }: { hasRidge?: boolean }): ReactNode {
-  const gradientId = useId();
-
   return (
     <View aria-hidden style={styles.backdrop}>
       <Svg
@@ -15,19 +14,15 @@ export function NavyBackdrop({ hasRidge }: { hasRidge?: boolean }): ReactNode {
         viewBox="0 0 100 100"
         preserveAspectRatio="none"
       >
-        <Defs>
-          <LinearGradient
-            id={gradientId}
-            x1="0"
-            y1="0"
-            x2={hasRidge ? '0.8' : '0'}
-            y2="1"
-          >
-            <Stop offset="0" stopColor={colors.navyLight} />
-            <Stop offset="1" stopColor={colors.navy} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100" height="100" fill={`url(#${gradientId})`} />
+        <GradientRect
+          width={100}
+          height={100}
+          slant={hasRidge ? 0.8 : 0}
+          stops={[
+            { offset: 0, stopColor: colors.navyLight },
+            { offset: 1, stopColor: colors.navy },
+          ]}
+        />
       </Svg>
       {hasRidge && (
         <View style={styles.ridge}>

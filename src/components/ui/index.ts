@@ -9,6 +9,7 @@ export * from './EmptyState';
 export * from './ErrorState';
 export * from './Field';
 export * from './FormBody';
+export * from './GradientRect';
 export * from './Headline';
 export * from './IconButton';
 export * from './IconTile';
