@@ -260,9 +260,15 @@ service cloud.firestore {
           && get(/databases/$(database)/documents/places/$(data.placeId)).data.state == 'visible';
       }
 
+      function isAuthorOf(placeId) {
+        let place = /databases/$(database)/documents/places/$(placeId);
+        return exists(place) && isUser(get(place).data.get('authorId', ''));
+      }
+
       // By its id, so that a member can also learn that they have not reported yet.
       allow get: if isUser(id.split('_')[id.split('_').size() - 1]);
-      allow read: if isModerator();
+      // An author never learns who reported, not even one who is a moderator.
+      allow read: if isModerator() && !isAuthorOf(resource.data.placeId);
       allow create: if isUser(request.resource.data.reporterId)
         && isReport(request.resource.data)
         && isNotDeleted();

@@ -106,6 +106,16 @@ describe('reports', () => {
     await expect(read(author, path)).rejects.toMatchObject(DENIED);
   });
 
+  it('are not read by an author who is a moderator', async () => {
+    await setDoc(doc(server.db, 'places', placeId), {
+      authorId: moderator.uid,
+      state: 'visible',
+    });
+    await report(member);
+
+    await expect(read(moderator, path)).rejects.toMatchObject(DENIED);
+  });
+
   it('are made only once', async () => {
     await report(member);
 

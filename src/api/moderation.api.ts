@@ -14,7 +14,6 @@ import type { RoleChange } from '../../domain/places/role';
 import { toPlace } from './map.api';
 import type { Server } from './server';
 
-/** An `in` filter takes up to 30 values. */
 const PAGE_SIZE = 20;
 
 const LISTS = {
@@ -49,32 +48,24 @@ export async function fetchQueuePage(
     limit(PAGE_SIZE),
   );
   const { docs } = await server.request(() => getDocs(page));
-  const places = await withReasons(server, docs.map(toPlace));
+  const places = await Promise.all(
+    docs.map(place => withReasons(server, toPlace(place))),
+  );
   return { places, next: docs[PAGE_SIZE - 1] };
 }
 
-async function withReasons(
-  server: Server,
-  places: Place[],
-): Promise<QueuedPlace[]> {
-  if (places.length === 0) {
-    return [];
+async function withReasons(server: Server, place: Place): Promise<QueuedPlace> {
+  // The rules keep the reports on a moderator's own place from them.
+  if (place.authorId === server.auth.currentUser?.uid) {
+    return { ...place, reasons: [] };
   }
-  const ids = places.map(place => place.id);
   const { docs } = await server.request(() =>
     getDocs(
-      query(collection(server.db, 'reports'), where('placeId', 'in', ids)),
+      query(collection(server.db, 'reports'), where('placeId', '==', place.id)),
     ),
   );
-  const open = docs
-    .map(report => report.data())
-    .filter(report => !report.isReviewed);
-  return places.map(place => ({
-    ...place,
-    reasons: open
-      .filter(report => report.placeId === place.id)
-      .map(report => report.reason),
-  }));
+  const open = docs.filter(report => !report.get('isReviewed'));
+  return { ...place, reasons: open.map(report => report.get('reason')) };
 }
 
 export function moderatePlace(
