@@ -1,8 +1,10 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { createStore } from 'zustand/vanilla';
+import type { KeyValueStore } from '../services/core';
 import type { Account } from '../stores/account';
 import { NO_RECORDS, type RecordLists } from '../stores/records';
+import { useRuntime } from './useRuntime';
 
 export const AccountContext = createContext<Account | undefined>(undefined);
 
@@ -17,6 +19,12 @@ export function useAccount(): Account {
     throw new Error('useAccount must be used on a screen for members.');
   }
   return account;
+}
+
+/** The member's own storage or, for a visitor, the phone's. */
+export function useUserStorage(): KeyValueStore {
+  const { phoneStorage } = useRuntime();
+  return useOptionalAccount()?.storage ?? phoneStorage;
 }
 
 const VISITOR_LISTS = createStore(() => NO_RECORDS);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { selectProfile, updateProfile } from '../stores/profile';
+import { selectHasConsent, updateProfile } from '../stores/profile';
 import { useAccount, useRecords } from './useAccount';
 
 export interface AssistantConsent {
@@ -11,9 +11,7 @@ export interface AssistantConsent {
 
 export function useAssistantConsent(): AssistantConsent {
   const account = useAccount();
-  const hasConsent = useRecords(
-    lists => selectProfile(lists)?.assistantConsentAt !== undefined,
-  );
+  const hasConsent = useRecords(selectHasConsent);
   const [waiting, setWaiting] = useState<{ action: () => void }>();
 
   function answer(hasAgreed: boolean): void {

@@ -6,8 +6,7 @@ import {
   photoIdsAfter,
   type PhotoTask,
 } from '../stores/photoTasks';
-import { useOptionalAccount } from './useAccount';
-import { useRuntime } from './useRuntime';
+import { useUserStorage } from './useAccount';
 import { useStoredValue } from './useStoredValue';
 
 export const PhotoQueueContext = createContext<PhotoQueue | undefined>(
@@ -24,8 +23,7 @@ export function usePhotoQueue(): PhotoQueue {
 
 /** What waits in the queue. A visitor has nothing there. */
 export function usePhotoTasks(): PhotoTask[] {
-  const { phoneStorage } = useRuntime();
-  const storage = useOptionalAccount()?.storage ?? phoneStorage;
+  const storage = useUserStorage();
   const [tasks = []] = useStoredValue<PhotoTask[]>(storage, PHOTO_TASKS_KEY);
   return tasks;
 }

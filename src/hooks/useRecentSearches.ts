@@ -1,6 +1,5 @@
 import { fold } from '../../domain/text/fold';
-import { useOptionalAccount } from './useAccount';
-import { useRuntime } from './useRuntime';
+import { useUserStorage } from './useAccount';
 import { useStoredValue } from './useStoredValue';
 
 const KEY = 'search/recent';
@@ -14,8 +13,7 @@ export interface RecentSearches {
 }
 
 export function useRecentSearches(): RecentSearches {
-  const { phoneStorage } = useRuntime();
-  const storage = useOptionalAccount()?.storage ?? phoneStorage;
+  const storage = useUserStorage();
   const [texts = [], setTexts] = useStoredValue<string[]>(storage, KEY);
 
   function remember(text: string): void {

@@ -5,7 +5,9 @@ import type { Saved } from '../stores/records';
 import { useRecords } from './useAccount';
 
 export function useSession(id: string | undefined): Saved<Session> | undefined {
-  return useRecords(lists => lists.sessions.find(session => session.id === id));
+  return useRecords(lists =>
+    id ? lists.sessions.find(session => session.id === id) : undefined,
+  );
 }
 
 /** The member's sessions that match, newest first. Blank text matches all. */

@@ -37,7 +37,7 @@ export function useSummaries(): {
   return { summaries, refresh };
 }
 
-/** The state is kept by period, because a list reuses a card for another one. */
+/** The state is kept by period, so that it outlives a card that scrolls away. */
 export function useSummaryWriter(period: Period): {
   write: () => void;
   isWriting: boolean;

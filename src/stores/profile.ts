@@ -13,6 +13,10 @@ export function selectProfile(lists: RecordLists): Profile | undefined {
   return lists.profile[0];
 }
 
+export function selectHasConsent(lists: RecordLists): boolean {
+  return selectProfile(lists)?.assistantConsentAt !== undefined;
+}
+
 export function selectLatestHealthCheck(
   lists: RecordLists,
 ): HealthCheck | undefined {

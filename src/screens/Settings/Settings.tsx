@@ -21,17 +21,19 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
+import { useRecords } from '../../hooks/useAccount';
 import { useExportData } from '../../hooks/useExportData';
 import { useIsModerator } from '../../hooks/useIsModerator';
-import { useHasAdvisory, useProfile } from '../../hooks/useProfile';
+import { useHasAdvisory } from '../../hooks/useProfile';
 import { useSignOut } from '../../hooks/useSignOut';
 import type { ScreenProps } from '../../routes';
+import { selectHasConsent } from '../../stores/profile';
 
 export function Settings({
   navigation: { navigate },
 }: ScreenProps<'Settings'>): ReactNode {
   const hasAdvisory = useHasAdvisory();
-  const hasConsented = useProfile()?.assistantConsentAt !== undefined;
+  const hasConsented = useRecords(selectHasConsent);
   const isModerator = useIsModerator();
   const exportData = useExportData();
   const signOut = useSignOut();
