@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { Toasts } from './src/components/ui';
-import { RuntimeContext, type AppRuntime } from './src/hooks/useRuntime';
+import { RuntimeContext, type AppRuntime } from './src/hooks/app/useRuntime';
 import { RootNavigator } from './src/navigators/RootNavigator';
 import type { Services } from './src/services';
 import { startRuntime } from './src/stores/runtime';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { BadgeCelebration } from '../components/Badges/BadgeCelebration';
 import { PhotoUploadsProvider } from '../components/Photos/PhotoUploadsProvider';
-import { useAccount } from '../hooks/useAccount';
-import { useKeepDiscoverySession } from '../hooks/useKeepDiscoverySession';
-import { useOnForeground } from '../hooks/useOnForeground';
-import { useReconciledCycles } from '../hooks/useReconciledCycles';
-import { useScheduledReminders } from '../hooks/useReminders';
+import { useAccount } from '../hooks/account/useAccount';
+import { useKeepDiscoverySession } from '../hooks/account/useKeepDiscoverySession';
+import { useOnForeground } from '../hooks/app/useOnForeground';
+import { useReconciledCycles } from '../hooks/plan/useReconciledCycles';
+import { useScheduledReminders } from '../hooks/reminders/useReminders';
 import { FirstSync } from '../screens/Auth/FirstSync';
 import { MemberNavigator } from './MemberNavigator';
 

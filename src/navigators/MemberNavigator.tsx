@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useAccount } from '../hooks/useAccount';
+import { useAccount } from '../hooks/account/useAccount';
 import { Assessment } from '../screens/Assessment/Assessment';
 import { AssessmentResult } from '../screens/Assessment/AssessmentResult';
 import { Assistant } from '../screens/Assistant/Assistant';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useClearedReminders } from '../hooks/useReminders';
+import { useClearedReminders } from '../hooks/reminders/useReminders';
 import { PasswordReset } from '../screens/Auth/PasswordReset';
 import { SignIn } from '../screens/Auth/SignIn';
 import { Welcome } from '../screens/Auth/Welcome';

@@ -11,7 +11,7 @@ import {
   type Axis,
 } from '../../../domain/coach/scoring';
 import { describeResult } from '../../../domain/coach/tests';
-import { useUnits } from '../../hooks/useProfile';
+import { useUnits } from '../../hooks/profile/useProfile';
 import type { Tone } from '../../theme';
 import { Pill, Row, RowGroup } from '../ui';
 import { AXIS_ICONS } from './axisIcons';

@@ -9,7 +9,7 @@ import {
   BATTERY_KEYS,
   type BatteryKey,
 } from '../../../domain/coach/tests';
-import { useHasAdvisory } from '../../hooks/useProfile';
+import { useHasAdvisory } from '../../hooks/profile/useProfile';
 import {
   Headline,
   Notice,

@@ -5,9 +5,9 @@ import type { Instant } from '../../../domain/calendar/days';
 import { readTestClock, testAlerts } from '../../../domain/coach/testClock';
 import type { Timing } from '../../../domain/coach/tests';
 import { formatClock } from '../../../domain/units/format';
-import { useClock } from '../../hooks/useClock';
-import { useCountdownCue, useCue } from '../../hooks/useCues';
-import { useTimerWatch } from '../../hooks/useTimerWatch';
+import { useClock } from '../../hooks/app/useClock';
+import { useCountdownCue, useCue } from '../../hooks/player/useCues';
+import { useTimerWatch } from '../../hooks/player/useTimerWatch';
 import { Button, RidgeCard, Text } from '../ui';
 
 const BEAT_WORDS = ['Up', 'Up', 'Down', 'Down'];

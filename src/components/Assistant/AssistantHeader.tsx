@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { DAILY_LIMITS } from '../../../domain/assistant/allowance';
-import type { Allowance } from '../../hooks/useAllowance';
+import type { Allowance } from '../../hooks/assistant/useAllowance';
 import { colors, space } from '../../theme';
 import { IconButton, NavyBackdrop, Text, TopBar } from '../ui';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatDayWithYear } from '../../../domain/calendar/format';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { listConversations } from '../../stores/conversations';
 import { Button, EmptyState, Row, Sheet } from '../ui';
 

@@ -4,8 +4,8 @@ import {
   DAILY_LIMITS,
   describeReset,
 } from '../../../domain/assistant/allowance';
-import type { Allowance } from '../../hooks/useAllowance';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/app/useToday';
+import type { Allowance } from '../../hooks/assistant/useAllowance';
 import { Notice } from '../ui';
 
 /** It shows nothing until the allowance is used up. */

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { replyIdOf } from '../../../domain/assistant/chat';
-import type { Conversation } from '../../hooks/useConversation';
+import type { Conversation } from '../../hooks/assistant/useConversation';
 import type { KeptMessage } from '../../stores/conversations';
 import { space } from '../../theme';
 import { Button, Columns, Notice } from '../ui';

@@ -7,10 +7,10 @@ import {
 } from '../../../domain/assistant/chat';
 import { effectOfIntensity } from '../../../domain/coach/effect';
 import { formatPercent } from '../../../domain/units/format';
-import { useAccount, useRecords } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
-import { usePlan } from '../../hooks/usePlan';
-import { useStoredValue } from '../../hooks/useStoredValue';
+import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useStoredValue } from '../../hooks/app/useStoredValue';
+import { usePlan } from '../../hooks/plan/usePlan';
 import { applyProposal } from '../../stores/cycles';
 import { colors, radius, space } from '../../theme';
 import { Button, Card, Columns, Pill, Text } from '../ui';

@@ -2,9 +2,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { openingSuggestions } from '../../../domain/assistant/suggestions';
 import { maxBy } from '../../../domain/lists';
-import { useRecords } from '../../hooks/useAccount';
-import { usePlan } from '../../hooks/usePlan';
-import { useProfile } from '../../hooks/useProfile';
+import { useRecords } from '../../hooks/account/useAccount';
+import { usePlan } from '../../hooks/plan/usePlan';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { selectLatestAssessment } from '../../stores/profile';
 import { EmptyState, Row, RowGroup, ScrollBody } from '../ui';
 

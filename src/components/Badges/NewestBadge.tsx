@@ -12,9 +12,9 @@ import {
 } from '../../../domain/calendar/format';
 import { badgeGoals } from '../../../domain/logbook/badgeGoals';
 import { newestBadge } from '../../../domain/logbook/badges';
-import { useRecords } from '../../hooks/useAccount';
-import { useUnits } from '../../hooks/useProfile';
-import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/app/useToday';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { TOUCH_TARGET } from '../../theme';
 import { Row } from '../ui';
 import { Emblem } from './Emblem';

@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { AXES, AXIS_LABELS, type Axis } from '../../../domain/coach/scoring';
 import { scoresChart } from '../../../domain/logbook/charts';
-import { useRecords } from '../../hooks/useAccount';
+import { useRecords } from '../../hooks/account/useAccount';
 import { FilterChips } from '../Logbook/FilterChips';
 import { EmptyState } from '../ui';
 import { Chart } from './Chart';

@@ -4,9 +4,9 @@ import {
   weeklyChart,
   type WeeklyView,
 } from '../../../domain/logbook/charts';
-import { useRecords } from '../../hooks/useAccount';
-import { useUnits } from '../../hooks/useProfile';
-import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useToday } from '../../hooks/app/useToday';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { Chart } from './Chart';
 
 const NAMES = { minutes: 'Weekly volume', elevationM: 'Weekly elevation' };

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { usePlan } from '../../hooks/usePlan';
+import { usePlan } from '../../hooks/plan/usePlan';
 import { MissedNotice } from '../Plan/MissedNotice';
 import { CycleProgress } from './CycleProgress';
 import { NextStepCard } from './NextStepCard';

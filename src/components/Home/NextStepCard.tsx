@@ -6,9 +6,9 @@ import {
   isReassessmentDue,
   reassessmentAdvice,
 } from '../../../domain/coach/progress';
-import { useRecords } from '../../hooks/useAccount';
-import { useBuildCycle } from '../../hooks/useBuildCycle';
-import { useCycleActions } from '../../hooks/useCycleActions';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { selectLatestAssessment } from '../../stores/profile';
 import { Button, Headline, RidgeCard } from '../ui';
 import { WorkoutCard } from './WorkoutCard';

@@ -10,8 +10,8 @@ import {
   type Session,
   type SessionType,
 } from '../../../domain/logbook/session';
-import { useRecords } from '../../hooks/useAccount';
-import { useSessionSearch } from '../../hooks/useSessions';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useSessionSearch } from '../../hooks/logbook/useSessions';
 import type { Saved } from '../../stores/records';
 import { space } from '../../theme';
 import { ProgressCharts } from '../Charts/ProgressCharts';

@@ -4,10 +4,10 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place, Position } from '../../../domain/places/place';
-import { useLocation } from '../../hooks/useLocation';
-import { useNearbyPlaces } from '../../hooks/useNearbyPlaces';
-import { usePlaceSearch } from '../../hooks/usePlaceSearch';
-import { useSavedPlaces } from '../../hooks/useSavedPlaces';
+import { useLocation } from '../../hooks/map/useLocation';
+import { useNearbyPlaces } from '../../hooks/map/useNearbyPlaces';
+import { useSavedPlaces } from '../../hooks/map/useSavedPlaces';
+import { usePlaceSearch } from '../../hooks/search/usePlaceSearch';
 import { PlaceRow } from '../Map/PlaceRow';
 import { RowsSkeleton } from '../skeletons/RowsSkeleton';
 import {

@@ -5,10 +5,10 @@ import { DIFFICULTY_WORDS } from '../../../domain/places/details';
 import { NO_FILTERS } from '../../../domain/places/filters';
 import { nearbyOrAll } from '../../../domain/places/nearest';
 import { byPopularity } from '../../../domain/places/tags';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useFilters } from '../../hooks/useMapStores';
-import { useOrigin } from '../../hooks/useOrigin';
-import { useCachedPlaces } from '../../hooks/usePlaceCache';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useFilters } from '../../hooks/map/useMapStores';
+import { useOrigin } from '../../hooks/map/useOrigin';
+import { useCachedPlaces } from '../../hooks/map/usePlaceCache';
 import {
   Button,
   Chip,

@@ -5,11 +5,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VALLEY_ZOOM } from '../../../domain/places/camera';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useAction } from '../../hooks/useAction';
-import { useLocateOrOfferSettings } from '../../hooks/useLocation';
-import { useMapStores } from '../../hooks/useMapStores';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useAction } from '../../hooks/app/useAction';
+import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useLocateOrOfferSettings } from '../../hooks/map/useLocation';
+import { useMapStores } from '../../hooks/map/useMapStores';
 import { colors, floating, radius, space } from '../../theme';
 import { IconButton, Tappable, Text } from '../ui';
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Viewport } from '../../../domain/places/camera';
 import { wrapBounds, wrapLng } from '../../../domain/places/geometry';
-import { useMapState, useMapStores } from '../../hooks/useMapStores';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
 import { colors, radius } from '../../theme';
 import { Chip } from '../ui';
 

@@ -8,8 +8,8 @@ import {
 import { wrapLng } from '../../../domain/places/geometry';
 import type { PlaceKind, Position } from '../../../domain/places/place';
 import { roundTo } from '../../../domain/units/quantities';
-import { useMapStores } from '../../hooks/useMapStores';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useMapStores } from '../../hooks/map/useMapStores';
 import { colors, placeColors, radius, TOUCH_TARGET } from '../../theme';
 
 /** About a metre. */

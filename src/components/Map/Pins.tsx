@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Marker } from '../../../domain/places/clusters';
 import { PLACE_KIND_LABELS, type Place } from '../../../domain/places/place';
 import { formatCount, formatNumber } from '../../../domain/units/format';
-import { useLocation } from '../../hooks/useLocation';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useLocation } from '../../hooks/map/useLocation';
 import {
   colors,
   floating,

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { MapStoresContext } from '../../hooks/useMapStores';
+import { useRuntime } from '../../hooks/app/useRuntime';
+import { MapStoresContext } from '../../hooks/map/useMapStores';
 import {
   useKeepPlacesOffline,
   useRecheckOnContact,
-} from '../../hooks/useMapUpkeep';
-import { usePhotoCache } from '../../hooks/usePhotoCache';
-import { useRuntime } from '../../hooks/useRuntime';
+} from '../../hooks/map/useMapUpkeep';
+import { usePhotoCache } from '../../hooks/photos/usePhotoCache';
 import { openMapStores } from '../../stores/map/mapStores';
 
 export function PlacesProvider({

@@ -6,9 +6,9 @@ import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import type { ComponentProps } from 'react';
 import { countFilters, NO_FILTERS } from '../../../domain/places/filters';
 import { describeError } from '../../api/errors';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useFilters } from '../../hooks/useMapStores';
-import type { NearbyPlaces } from '../../hooks/useNearbyPlaces';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useFilters } from '../../hooks/map/useMapStores';
+import type { NearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import type { EmptyState } from '../ui';
 
 /** What the sheet and the list say when they have nothing to show. */

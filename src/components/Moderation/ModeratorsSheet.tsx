@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { emailSchema } from '../../../domain/profile/credentials';
 import { describeError } from '../../api/errors';
 import { setModerator } from '../../api/moderation.api';
-import type { Action } from '../../hooks/useAction';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useServer } from '../../hooks/useRuntime';
+import type { Action } from '../../hooks/app/useAction';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useServer } from '../../hooks/app/useRuntime';
 import { Button, Columns, Sheet, Text, TextField } from '../ui';
 
 export function ModeratorsSheet({

@@ -5,8 +5,8 @@ import {
   REPORT_REASONS,
 } from '../../../domain/places/moderation';
 import type { QueuedPlace } from '../../api/moderation.api';
-import { usePlaceActions } from '../../hooks/usePlaceActions';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useIsOnline } from '../../hooks/app/useRuntime';
+import { usePlaceActions } from '../../hooks/places/usePlaceActions';
 import { PlaceStateCard } from '../Places/PlaceStateCard';
 import { Button, Columns, Pill, Text } from '../ui';
 

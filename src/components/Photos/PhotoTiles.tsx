@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/app/useAction';
 import { colors, radius, space, TOUCH_TARGET } from '../../theme';
 import { Tappable, Text } from '../ui';
 import { Photo } from './Photo';

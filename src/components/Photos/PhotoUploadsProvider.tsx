@@ -1,9 +1,9 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { useOnForeground } from '../../hooks/useOnForeground';
-import { usePhotoCache } from '../../hooks/usePhotoCache';
-import { PhotoQueueContext } from '../../hooks/usePhotoQueue';
-import { usePlaceCache } from '../../hooks/usePlaceCache';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useOnForeground } from '../../hooks/app/useOnForeground';
+import { usePlaceCache } from '../../hooks/map/usePlaceCache';
+import { usePhotoCache } from '../../hooks/photos/usePhotoCache';
+import { PhotoQueueContext } from '../../hooks/photos/usePhotoQueue';
 import { createPhotoQueue } from '../../stores/photoQueue';
 
 /** Works through the member's photo queue for as long as they are signed in. */

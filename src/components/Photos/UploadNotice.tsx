@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../../domain/units/format';
-import { usePhotoQueue, usePhotoTasks } from '../../hooks/usePhotoQueue';
+import { usePhotoQueue, usePhotoTasks } from '../../hooks/photos/usePhotoQueue';
 import type { PhotoTask } from '../../stores/photoTasks';
 import { Button, Notice } from '../ui';
 

@@ -3,9 +3,9 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { describeDaylight } from '../../../domain/places/daylight';
 import { isNearby } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
-import { useLocation } from '../../hooks/useLocation';
-import { useOnForeground } from '../../hooks/useOnForeground';
-import { useServices } from '../../hooks/useRuntime';
+import { useOnForeground } from '../../hooks/app/useOnForeground';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useLocation } from '../../hooks/map/useLocation';
 import { Notice } from '../ui';
 
 const TICK_MS = 30_000;

@@ -9,9 +9,12 @@ import {
   RIGHT_HERE_KM,
 } from '../../../domain/places/geometry';
 import type { Place } from '../../../domain/places/place';
-import { useAction } from '../../hooks/useAction';
-import { useLocateOrOfferSettings, useLocation } from '../../hooks/useLocation';
-import { useUnits } from '../../hooks/useProfile';
+import { useAction } from '../../hooks/app/useAction';
+import {
+  useLocateOrOfferSettings,
+  useLocation,
+} from '../../hooks/map/useLocation';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { Card, Tappable, Text } from '../ui';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../domain/places/place';
-import { usePhotoIds } from '../../hooks/usePhotoQueue';
+import { usePhotoIds } from '../../hooks/photos/usePhotoQueue';
 import { PlacePicture } from '../Map/PlacePicture';
 import { PhotoPager } from '../Photos/PhotoPager';
 import { PhotoViewer } from '../Photos/PhotoViewer';

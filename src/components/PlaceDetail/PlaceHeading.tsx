@@ -6,7 +6,7 @@ import {
   type PlaceKind,
 } from '../../../domain/places/place';
 import { formatCount } from '../../../domain/units/format';
-import { useSavedIds } from '../../hooks/useSavedPlaces';
+import { useSavedIds } from '../../hooks/map/useSavedPlaces';
 import { space, type Tone } from '../../theme';
 import { PLACE_ICONS } from '../Map/kinds';
 import { Pill, Text } from '../ui';

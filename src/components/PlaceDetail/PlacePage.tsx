@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatPosition } from '../../../domain/places/geometry';
 import type { Place } from '../../../domain/places/place';
-import { useShowOnMap } from '../../hooks/useShowOnMap';
+import { useShowOnMap } from '../../hooks/map/useShowOnMap';
 import { colors, radius, space } from '../../theme';
 import { UploadNotice } from '../Photos/UploadNotice';
 import { HiddenNotice } from '../Places/HiddenNotice';

@@ -2,10 +2,10 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useAccount, useOptionalAccount } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSavedIds } from '../../hooks/useSavedPlaces';
+import { useAccount, useOptionalAccount } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useRuntime } from '../../hooks/app/useRuntime';
+import { useSavedIds } from '../../hooks/map/useSavedPlaces';
 import { holdSave, savePlace, takeHeldSave } from '../../stores/map/saves';
 import { Button, Sheet, Text } from '../ui';
 

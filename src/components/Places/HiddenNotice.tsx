@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import type { Place } from '../../../domain/places/place';
-import { useOptionalAccount } from '../../hooks/useAccount';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { Notice } from '../ui';
 import { describeHiding } from './describeHiding';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../domain/places/place';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/app/useAction';
 import { space } from '../../theme';
 import { PlaceCardsSkeleton } from '../skeletons/PlaceCardsSkeleton';
 import { bodyLayout, ErrorState } from '../ui';

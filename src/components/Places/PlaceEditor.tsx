@@ -10,11 +10,11 @@ import {
 } from '../../../domain/places/details';
 import type { Place, Position } from '../../../domain/places/place';
 import { publishPlace } from '../../api/places.api';
-import { useAccount } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { usePhotoDraft } from '../../hooks/usePhotoDraft';
-import { useRefreshPlace } from '../../hooks/usePlaceLists';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
+import { useRefreshPlace } from '../../hooks/places/usePlaceLists';
 import { awardBadge } from '../../stores/badges';
 import { PhotosField } from '../Photos/PhotosField';
 import { Card, FormBody, Notice, TextField } from '../ui';

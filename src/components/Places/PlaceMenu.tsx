@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import type { Place } from '../../../domain/places/place';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useIsModerator } from '../../hooks/useIsModerator';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useIsModerator } from '../../hooks/places/useIsModerator';
 import { IconButton, Sheet } from '../ui';
 import { PlaceMenuRows } from './PlaceMenuRows';
 import { ReportForm } from './ReportForm';

@@ -11,8 +11,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { isHiddenBy } from '../../../domain/places/moderation';
 import type { Place } from '../../../domain/places/place';
-import type { Action } from '../../hooks/useAction';
-import { usePlaceActions } from '../../hooks/usePlaceActions';
+import type { Action } from '../../hooks/app/useAction';
+import { usePlaceActions } from '../../hooks/places/usePlaceActions';
 import { Row } from '../ui';
 
 interface Props {

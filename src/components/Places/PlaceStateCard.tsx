@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../domain/places/place';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
 import { space } from '../../theme';
 import { PlaceRow } from '../Map/PlaceRow';
 import { Card, Pill } from '../ui';

@@ -5,7 +5,7 @@ import type { PlaceDetails } from '../../../domain/places/details';
 import { goodAltitudeM } from '../../../domain/places/elevation';
 import { formatPosition } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
-import { useLocation } from '../../hooks/useLocation';
+import { useLocation } from '../../hooks/map/useLocation';
 import { PinPicker } from '../Map/PinPicker';
 import { Button, Field, Notice } from '../ui';
 import { ElevationField } from './ElevationField';

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { describeError } from '../../api/errors';
 import { duplicatedPlaceId } from '../../api/places.api';
-import type { Action } from '../../hooks/useAction';
-import { useIsOnline } from '../../hooks/useRuntime';
+import type { Action } from '../../hooks/app/useAction';
+import { useIsOnline } from '../../hooks/app/useRuntime';
 import { Button, Columns, ProblemNotice } from '../ui';
 
 const FIELD_WORDS = {

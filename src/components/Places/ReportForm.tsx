@@ -6,7 +6,7 @@ import {
   REPORT_REASONS,
   type ReportReason,
 } from '../../../domain/places/moderation';
-import { useReport } from '../../hooks/useReport';
+import { useReport } from '../../hooks/places/useReport';
 import { Button, Notice, ProblemNotice, RadioRow, Text } from '../ui';
 
 const MEANINGS: Record<ReportReason, string> = {

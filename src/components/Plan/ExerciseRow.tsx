@@ -6,7 +6,7 @@ import {
   describeSeconds,
 } from '../../../domain/coach/describeDose';
 import type { WorkoutExercise } from '../../../domain/coach/workout';
-import { useUnits } from '../../hooks/useProfile';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Row } from '../ui';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Plan } from '../../../domain/coach/plan';
 import { missedInARow } from '../../../domain/coach/progress';
-import { useCycleActions } from '../../hooks/useCycleActions';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { Button, Columns, Notice } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';
 

@@ -3,7 +3,7 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { useCycleActions } from '../../hooks/useCycleActions';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { IconButton, MenuSheet, type MenuItem } from '../ui';
 
 export function PlanMenu({ isPaused }: { isPaused: boolean }): ReactNode {

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/coach/cycle';
 import { describeEquipment } from '../../../domain/coach/reschedule';
 import { WORKOUTS_IN_WEEK } from '../../../domain/coach/weeks';
-import { useCycleActions } from '../../hooks/useCycleActions';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { Row, RowGroup } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';
 import { ChoicesSheet } from './ChoicesSheet';

@@ -3,7 +3,7 @@ import { formatRelativeDay } from '../../../domain/calendar/format';
 import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan';
 import { AXIS_LABELS } from '../../../domain/coach/scoring';
 import { formatCount } from '../../../domain/units/format';
-import { useWorkoutLength } from '../../hooks/useWorkoutLength';
+import { useWorkoutLength } from '../../hooks/plan/useWorkoutLength';
 import { Headline } from '../ui';
 
 export function WorkoutHeadline({

@@ -5,7 +5,7 @@ import { formatShortWeekday } from '../../../domain/calendar/format';
 import { isOpen } from '../../../domain/coach/cycle';
 import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan';
 import { isMissed } from '../../../domain/coach/progress';
-import { useWorkoutLength } from '../../hooks/useWorkoutLength';
+import { useWorkoutLength } from '../../hooks/plan/useWorkoutLength';
 import { AXIS_ICONS } from '../Assessment/axisIcons';
 import { Pill, Row } from '../ui';
 

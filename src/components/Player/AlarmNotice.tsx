@@ -1,7 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
 import { Button, Notice } from '../ui';
 
 export function AlarmNotice(): ReactNode {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/app/useRuntime';
 import { AuthCard } from '../Auth/AuthCard';
 import { Button } from '../ui';
 

@@ -1,7 +1,7 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactNode } from 'react';
-import { useIsMuted } from '../../hooks/useCues';
+import { useIsMuted } from '../../hooks/player/useCues';
 import { IconButton } from '../ui';
 
 export function MuteButton({

@@ -11,7 +11,7 @@ import {
   adjustRest,
   type Control,
 } from '../../../domain/coach/player/controls';
-import { useHasAdvisory, useUnits } from '../../hooks/useProfile';
+import { useHasAdvisory, useUnits } from '../../hooks/profile/useProfile';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';

@@ -8,8 +8,8 @@ import {
 import { setsBehind, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/swaps';
 import type { WorkoutExercise } from '../../../domain/coach/workout';
-import { useRunClock } from '../../hooks/useRunClock';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useRunClock } from '../../hooks/player/useRunClock';
 import { colors } from '../../theme';
 import { NavyBackdrop, Screen, StepBar, TopBar } from '../ui';
 import { ExerciseSheet } from './ExerciseSheet';

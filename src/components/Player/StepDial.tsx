@@ -11,8 +11,8 @@ import {
 import type { Step } from '../../../domain/coach/player/steps';
 import type { WorkoutExercise } from '../../../domain/coach/workout';
 import { formatClock } from '../../../domain/units/format';
-import { useClock } from '../../hooks/useClock';
-import { useCountdownCue } from '../../hooks/useCues';
+import { useClock } from '../../hooks/app/useClock';
+import { useCountdownCue } from '../../hooks/player/useCues';
 import { colors } from '../../theme';
 import { ProgressRing, Text } from '../ui';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { isOpen } from '../../../domain/coach/cycle';
 import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan';
 import { terrainsOf } from '../../../domain/coach/terrain';
-import { useCycleActions } from '../../hooks/useCycleActions';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { ExerciseList } from '../Plan/ExerciseList';
 import { WorkoutHeadline } from '../Plan/WorkoutHeadline';
 import {

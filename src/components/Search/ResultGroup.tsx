@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/errors';
-import type { Action } from '../../hooks/useAction';
+import type { Action } from '../../hooks/app/useAction';
 import { space } from '../../theme';
 import { RowsSkeleton } from '../skeletons/RowsSkeleton';
 import { Button, Row, RowGroup, Text } from '../ui';

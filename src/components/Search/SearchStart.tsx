@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useRecentSearches } from '../../hooks/useRecentSearches';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useRecentSearches } from '../../hooks/search/useRecentSearches';
 import { Button, EmptyState, Row, RowGroup } from '../ui';
 
 /** What shows before anything is typed. */

@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useAccount } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
 import { updateProfile } from '../../stores/profile';
 import { Row } from '../ui';
 

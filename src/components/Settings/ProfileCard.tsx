@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SPORT_LABELS } from '../../../domain/profile/profile';
-import { useAccount } from '../../hooks/useAccount';
-import { useProfile } from '../../hooks/useProfile';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { Headline, RidgeCard } from '../ui';
 
 export function ProfileCard(): ReactNode {

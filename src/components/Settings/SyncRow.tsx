@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { formatCount } from '../../../domain/units/format';
-import { useAccount, useRecords } from '../../hooks/useAccount';
+import { useAccount, useRecords } from '../../hooks/account/useAccount';
 import { Row } from '../ui';
 
 /** How many records are only on this phone, and why. Tapping it syncs. */

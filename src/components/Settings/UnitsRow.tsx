@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Units } from '../../../domain/units/quantities';
-import { useAccount } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useUnits } from '../../hooks/useProfile';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { updateProfile } from '../../stores/profile';
 import { space } from '../../theme';
 import { Segmented } from '../ui';

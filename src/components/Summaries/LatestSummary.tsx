@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { periodTitle } from '../../../domain/assistant/periods';
 import { maxBy } from '../../../domain/lists';
-import { useSummaries } from '../../hooks/useSummaries';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/app/useToday';
+import { useSummaries } from '../../hooks/assistant/useSummaries';
 import { colors, space } from '../../theme';
 import { Row, Tappable, Text } from '../ui';
 

@@ -8,11 +8,11 @@ import {
   summaryIdOf,
   type SummaryScope,
 } from '../../../domain/assistant/summary';
-import { useRecords } from '../../hooks/useAccount';
-import { useAllowance } from '../../hooks/useAllowance';
-import { useAssistantConsent } from '../../hooks/useAssistantConsent';
-import { useIsOnline } from '../../hooks/useRuntime';
-import { useToday } from '../../hooks/useToday';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useToday } from '../../hooks/app/useToday';
+import { useAllowance } from '../../hooks/assistant/useAllowance';
+import { useAssistantConsent } from '../../hooks/assistant/useAssistantConsent';
 import type { SummariesById } from '../../stores/summaries';
 import { space } from '../../theme';
 import { ConsentSheet } from '../Assistant/ConsentSheet';

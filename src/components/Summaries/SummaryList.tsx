@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSummaries } from '../../hooks/useSummaries';
+import { useSummaries } from '../../hooks/assistant/useSummaries';
 import { SummariesSkeleton } from '../skeletons/SummariesSkeleton';
 import { ErrorState, OfflineBanner } from '../ui';
 import { PeriodList } from './PeriodList';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/app/useAction';
 import { colors, radius, space, type ColorName } from '../../theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Action } from '../../hooks/useAction';
+import type { Action } from '../../hooks/app/useAction';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { Text } from './Text';

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { describeError, OfflineError } from '../../api/errors';
-import type { Action } from '../../hooks/useAction';
+import type { Action } from '../../hooks/app/useAction';
 import { EmptyState } from './EmptyState';
 
 interface Props {

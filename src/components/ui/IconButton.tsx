@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/app/useAction';
 import { colors, floating, radius, TOUCH_TARGET } from '../../theme';
 import { Tappable } from './Tappable';
 

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Action } from '../../hooks/useAction';
+import type { Action } from '../../hooks/app/useAction';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 

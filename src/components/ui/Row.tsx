@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useAction, type Action } from '../../hooks/useAction';
+import { useAction, type Action } from '../../hooks/app/useAction';
 import { colors, space } from '../../theme';
 import { IconTile } from './IconTile';
 import { Tappable } from './Tappable';

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Action } from '../../hooks/useAction';
+import type { Action } from '../../hooks/app/useAction';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -18,11 +18,11 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useIsOnboarding } from '../../hooks/useIsOnboarding';
-import { useStoredValue } from '../../hooks/useStoredValue';
-import { useToday } from '../../hooks/useToday';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useStoredValue } from '../../hooks/app/useStoredValue';
+import { useToday } from '../../hooks/app/useToday';
+import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
 import type { ScreenProps } from '../../routes';
 import { saveAssessment } from '../../stores/assessments';
 import { postponeFirstAssessment } from '../../stores/onboarding';

@@ -13,8 +13,8 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/useAccount';
-import { useBuildCycle } from '../../hooks/useBuildCycle';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import type { ScreenProps } from '../../routes';
 import { selectOpenCycle } from '../../stores/plan';
 

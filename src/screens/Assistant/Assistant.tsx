@@ -12,12 +12,15 @@ import { MessageList } from '../../components/Assistant/MessageList';
 import { Suggestions } from '../../components/Assistant/Suggestions';
 import { ChatSkeleton } from '../../components/skeletons/ChatSkeleton';
 import { ErrorState, Footer, OfflineBanner } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
-import { useAllowance } from '../../hooks/useAllowance';
-import { useAssistantConsent } from '../../hooks/useAssistantConsent';
-import { useChatRefresh, useConversation } from '../../hooks/useConversation';
-import { useMessageDraft } from '../../hooks/useMessageDraft';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useAllowance } from '../../hooks/assistant/useAllowance';
+import { useAssistantConsent } from '../../hooks/assistant/useAssistantConsent';
+import {
+  useChatRefresh,
+  useConversation,
+} from '../../hooks/assistant/useConversation';
+import { useMessageDraft } from '../../hooks/assistant/useMessageDraft';
 import { withdrawQuestion } from '../../stores/conversations';
 import { colors } from '../../theme';
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { HomeSkeleton } from '../../components/skeletons/HomeSkeleton';
 import { Button, EmptyState, Footer, Screen } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRuntime } from '../../hooks/app/useRuntime';
 
 /** Shown on a new phone, until the server has said what the account holds. */
 export function FirstSync(): ReactNode {

@@ -5,7 +5,7 @@ import { emailSchema } from '../../../domain/profile/credentials';
 import { describeError } from '../../api/errors';
 import { AuthCard } from '../../components/Auth/AuthCard';
 import { Button, ProblemNotice, TextField } from '../../components/ui';
-import { usePasswordReset } from '../../hooks/usePasswordReset';
+import { usePasswordReset } from '../../hooks/account/usePasswordReset';
 import type { ScreenProps } from '../../routes';
 
 export function PasswordReset({

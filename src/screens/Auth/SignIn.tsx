@@ -18,8 +18,8 @@ import {
   Segmented,
   TextField,
 } from '../../components/ui';
-import { useRuntime } from '../../hooks/useRuntime';
-import { useSignInAttempt } from '../../hooks/useSignInAttempt';
+import { useSignInAttempt } from '../../hooks/account/useSignInAttempt';
+import { useRuntime } from '../../hooks/app/useRuntime';
 import type { ScreenProps } from '../../routes';
 
 const CHOICES = [

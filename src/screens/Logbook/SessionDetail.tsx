@@ -24,11 +24,11 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useAccount, useRecords } from '../../hooks/useAccount';
-import { useFeedback } from '../../hooks/useFeedback';
-import { usePlan } from '../../hooks/usePlan';
-import { useServices } from '../../hooks/useRuntime';
-import { useSession } from '../../hooks/useSessions';
+import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useSession } from '../../hooks/logbook/useSessions';
+import { usePlan } from '../../hooks/plan/usePlan';
 import type { ScreenProps } from '../../routes';
 import type { Saved } from '../../stores/records';
 import { deleteSession } from '../../stores/sessions';

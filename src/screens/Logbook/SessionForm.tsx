@@ -24,10 +24,10 @@ import {
   TextField,
   TopBar,
 } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { usePhotoDraft } from '../../hooks/usePhotoDraft';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
 import type { ScreenProps } from '../../routes';
 import { saveSession } from '../../stores/sessions';
 

@@ -5,8 +5,8 @@ import { MapHeader } from '../../components/Map/MapHeader';
 import { PlaceMap } from '../../components/Map/PlaceMap';
 import { WorthTheTrip } from '../../components/Map/WorthTheTrip';
 import { Screen } from '../../components/ui';
-import { useFreshLocation } from '../../hooks/useLocation';
-import { useOpenMap } from '../../hooks/useOrigin';
+import { useFreshLocation } from '../../hooks/map/useLocation';
+import { useOpenMap } from '../../hooks/map/useOrigin';
 
 export function MapScreen(): ReactNode {
   useOpenMap();

@@ -14,11 +14,11 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useMapState, useMapStores } from '../../hooks/useMapStores';
-import { useUnits } from '../../hooks/useProfile';
-import { useIsOnline, useRuntime } from '../../hooks/useRuntime';
-import { useShowOnMap } from '../../hooks/useShowOnMap';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useIsOnline, useRuntime } from '../../hooks/app/useRuntime';
+import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
+import { useShowOnMap } from '../../hooks/map/useShowOnMap';
+import { useUnits } from '../../hooks/profile/useProfile';
 import { downloadArea, LARGEST_AREA_KM } from '../../stores/map/downloadArea';
 
 export function OfflineAreas(): ReactNode {

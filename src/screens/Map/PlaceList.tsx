@@ -18,14 +18,14 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useLocation } from '../../hooks/useLocation';
-import { useFilters } from '../../hooks/useMapStores';
+import { useLocation } from '../../hooks/map/useLocation';
+import { useFilters } from '../../hooks/map/useMapStores';
 import {
   useNearbyPlaces,
   type NearbyPlaces,
-} from '../../hooks/useNearbyPlaces';
-import { useOpenMap, useOrigin } from '../../hooks/useOrigin';
-import { useSeeker } from '../../hooks/useSeeker';
+} from '../../hooks/map/useNearbyPlaces';
+import { useOpenMap, useOrigin } from '../../hooks/map/useOrigin';
+import { useSeeker } from '../../hooks/map/useSeeker';
 import type { ScreenProps } from '../../routes';
 import { colors, space } from '../../theme';
 

@@ -13,7 +13,7 @@ import {
   Segmented,
   TopBar,
 } from '../../components/ui';
-import { useModerationQueue } from '../../hooks/usePlaceLists';
+import { useModerationQueue } from '../../hooks/places/usePlaceLists';
 
 const LISTS: { value: QueueList; label: string }[] = [
   { value: 'reported', label: 'Reported' },

@@ -14,10 +14,10 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { useFreshLocation } from '../../hooks/useLocation';
-import { useMapStores } from '../../hooks/useMapStores';
-import { usePlace } from '../../hooks/usePlace';
-import { useServices } from '../../hooks/useRuntime';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useFreshLocation } from '../../hooks/map/useLocation';
+import { useMapStores } from '../../hooks/map/useMapStores';
+import { usePlace } from '../../hooks/places/usePlace';
 import type { ScreenProps } from '../../routes';
 import { noteViewed } from '../../stores/map/opening';
 

@@ -9,7 +9,7 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { usePlace } from '../../hooks/usePlace';
+import { usePlace } from '../../hooks/places/usePlace';
 import type { ScreenProps } from '../../routes';
 
 export function PlaceForm({

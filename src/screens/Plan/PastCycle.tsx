@@ -3,7 +3,7 @@ import { CycleHeader } from '../../components/Plan/CycleHeader';
 import { PlanStory } from '../../components/Plan/PlanStory';
 import { WeekList } from '../../components/Plan/WeekList';
 import { Screen, ScrollBody, TopBar } from '../../components/ui';
-import { usePlanOf } from '../../hooks/usePlan';
+import { usePlanOf } from '../../hooks/plan/usePlan';
 import type { ScreenProps } from '../../routes';
 
 export function PastCycle({ route }: ScreenProps<'PastCycle'>): ReactNode {

@@ -16,8 +16,8 @@ import {
   Segmented,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/useAccount';
-import { usePlan } from '../../hooks/usePlan';
+import { useRecords } from '../../hooks/account/useAccount';
+import { usePlan } from '../../hooks/plan/usePlan';
 
 const SECTIONS = [
   { value: 'weeks', label: 'Workouts' },

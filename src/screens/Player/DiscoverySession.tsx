@@ -18,7 +18,7 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/app/useRuntime';
 
 export function DiscoverySession(): ReactNode {
   const { services, visit } = useRuntime();

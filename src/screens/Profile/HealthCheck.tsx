@@ -25,10 +25,10 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useAccount, useRecords } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useIsOnboarding } from '../../hooks/useIsOnboarding';
+import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
 import type { ScreenProps } from '../../routes';
 import { offerFirstAssessment } from '../../stores/onboarding';
 import { saveHealthCheck, selectLatestHealthCheck } from '../../stores/profile';

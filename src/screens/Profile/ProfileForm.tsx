@@ -28,13 +28,13 @@ import {
   TextField,
   TopBar,
 } from '../../components/ui';
-import { useAccount } from '../../hooks/useAccount';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useIsOnboarding } from '../../hooks/useIsOnboarding';
-import { useProfile } from '../../hooks/useProfile';
-import { useSignOut } from '../../hooks/useSignOut';
-import { useToday } from '../../hooks/useToday';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useToday } from '../../hooks/app/useToday';
+import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
+import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../routes';
 import { saveProfileDetails } from '../../stores/profile';
 

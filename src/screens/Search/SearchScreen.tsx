@@ -11,8 +11,8 @@ import {
   SearchBox,
   TopBar,
 } from '../../components/ui';
-import { useOptionalAccount } from '../../hooks/useAccount';
-import { useRecentSearches } from '../../hooks/useRecentSearches';
+import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useRecentSearches } from '../../hooks/search/useRecentSearches';
 import type { ScreenProps } from '../../routes';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactNode {

@@ -18,9 +18,9 @@ import {
   TextField,
   TopBar,
 } from '../../components/ui';
-import { useDeleteAccount } from '../../hooks/useDeleteAccount';
-import { useExportData } from '../../hooks/useExportData';
-import { useIsOnline } from '../../hooks/useRuntime';
+import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
+import { useExportData } from '../../hooks/account/useExportData';
+import { useIsOnline } from '../../hooks/app/useRuntime';
 
 export function DeleteAccount(): ReactNode {
   const deleteAccount = useDeleteAccount();

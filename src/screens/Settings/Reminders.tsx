@@ -20,11 +20,11 @@ import {
   SwitchRow,
   TopBar,
 } from '../../components/ui';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { useReminders } from '../../hooks/useReminders';
-import { useServices } from '../../hooks/useRuntime';
-import { useToday } from '../../hooks/useToday';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useServices } from '../../hooks/app/useRuntime';
+import { useToday } from '../../hooks/app/useToday';
+import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
+import { useReminders } from '../../hooks/reminders/useReminders';
 
 const REMINDERS_SHOWN = 4;
 

@@ -21,11 +21,11 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/useAccount';
-import { useExportData } from '../../hooks/useExportData';
-import { useIsModerator } from '../../hooks/useIsModerator';
-import { useHasAdvisory } from '../../hooks/useProfile';
-import { useSignOut } from '../../hooks/useSignOut';
+import { useRecords } from '../../hooks/account/useAccount';
+import { useExportData } from '../../hooks/account/useExportData';
+import { useSignOut } from '../../hooks/account/useSignOut';
+import { useIsModerator } from '../../hooks/places/useIsModerator';
+import { useHasAdvisory } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../routes';
 import { selectHasConsent } from '../../stores/profile';
 

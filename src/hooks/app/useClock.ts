@@ -1,0 +1,20 @@
+import { useEffect, useReducer } from 'react';
+import type { Instant } from '../../../domain/calendar/days';
+import { useServices } from './useRuntime';
+
+const TICK_MS = 100;
+
+/** The time, ticking. Use it in the smallest component, since each tick renders. */
+export function useClock(isTicking: boolean): Instant {
+  const { now } = useServices();
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+
+  useEffect(() => {
+    if (isTicking) {
+      const timer = setInterval(tick, TICK_MS);
+      return () => clearInterval(timer);
+    }
+  }, [isTicking]);
+
+  return now();
+}

@@ -1,0 +1,31 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { Server } from '../../api/server';
+import type { Services } from '../../services';
+import type { Runtime } from '../../stores/runtime';
+
+export interface AppRuntime extends Runtime {
+  services: Services;
+}
+
+export const RuntimeContext = createContext<AppRuntime | undefined>(undefined);
+
+export function useRuntime(): AppRuntime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime must be used inside App.');
+  }
+  return runtime;
+}
+
+export function useServices(): Services {
+  return useRuntime().services;
+}
+
+export function useServer(): Server {
+  return useRuntime().server;
+}
+
+export function useIsOnline(): boolean {
+  return useStore(useServer().status, status => status.isOnline);
+}

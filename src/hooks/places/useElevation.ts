@@ -1,0 +1,23 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { Position } from '../../../domain/places/place';
+import { lookUpElevation } from '../../api/geo.api';
+import { useIsOnline, useServer } from '../app/useRuntime';
+import { afterPause } from '../search/afterPause';
+
+/** The estimated height here. It is never that of an earlier position. */
+export function useElevation(position: Position | undefined): {
+  elevationM?: number;
+  isLoading: boolean;
+} {
+  const server = useServer();
+  const { data, isLoading } = useQuery({
+    queryKey: ['elevation', position?.lat, position?.lng],
+    queryFn: position
+      ? ({ signal }) =>
+          afterPause(signal).then(() => lookUpElevation(server, position))
+      : skipToken,
+    enabled: useIsOnline(),
+    staleTime: Infinity,
+  });
+  return { elevationM: data?.elevationM, isLoading };
+}

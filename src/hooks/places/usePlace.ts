@@ -1,0 +1,33 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { Place } from '../../../domain/places/place';
+import { readPlace } from '../../stores/map/recheck';
+import { useServer } from '../app/useRuntime';
+import { MAP_QUERIES, useMapStores } from '../map/useMapStores';
+
+interface PlaceReading {
+  place?: Place;
+  /** It was deleted, or is hidden from this user. */
+  isGone: boolean;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+}
+
+/** The cached copy at once, then the server's. */
+export function usePlace(id: string | undefined): PlaceReading {
+  const server = useServer();
+  const { cache } = useMapStores();
+  const cached = useStore(cache.state, ({ places }) =>
+    places.find(place => place.id === id),
+  );
+  const { data, error, refetch } = useQuery({
+    queryKey: [MAP_QUERIES, 'place', id],
+    queryFn: id
+      ? async () => (await readPlace(server, cache, id)) ?? null
+      : skipToken,
+    gcTime: 0,
+  });
+
+  const place = cached ?? data ?? undefined;
+  return { place, isGone: !place && data === null, error, refetch };
+}

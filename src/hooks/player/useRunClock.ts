@@ -1,0 +1,26 @@
+import { useCallback, useEffect } from 'react';
+import { alertsAhead } from '../../../domain/coach/player/announce';
+import { catchUp, type Run } from '../../../domain/coach/player/run';
+import { useOnForeground } from '../app/useOnForeground';
+import { useServices } from '../app/useRuntime';
+import { useTimerWatch } from './useTimerWatch';
+
+const CHECK_INTERVAL_MS = 100;
+
+/** Moves a run on by the clock, so time that passed in a locked phone counts too. */
+export function useRunClock(run: Run, onChange: (run: Run) => void): void {
+  const { now } = useServices();
+  const check = useCallback(() => {
+    const caughtUp = catchUp(run, now());
+    if (caughtUp !== run) {
+      onChange(caughtUp);
+    }
+  }, [run, now, onChange]);
+
+  useTimerWatch(() => alertsAhead(run));
+  useOnForeground(check);
+  useEffect(() => {
+    const timer = setInterval(check, CHECK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [check]);
+}

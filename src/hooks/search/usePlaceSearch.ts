@@ -1,0 +1,16 @@
+import type { Place, Position } from '../../../domain/places/place';
+import { rankPlaces } from '../../../domain/search/rankPlaces';
+import { searchPlaces } from '../../api/search.api';
+import { useOptionalAccount } from '../account/useAccount';
+import { useCachedPlaces } from '../map/usePlaceCache';
+import { PLACE_LISTS } from '../places/usePlaceLists';
+import { useServerSearch, type Search } from './useServerSearch';
+
+/** Until the server answers, and if it never does, the cached places serve. */
+export function usePlaceSearch(text: string, near?: Position): Search<Place> {
+  const uid = useOptionalAccount()?.uid;
+  const search = useServerSearch(PLACE_LISTS, searchPlaces, text, near);
+  const cached = useCachedPlaces().filter(place => place.state === 'visible');
+  const places = search.isAnswered ? search.found : cached;
+  return { ...search, found: rankPlaces(places, text, { near, uid }) };
+}
