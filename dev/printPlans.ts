@@ -1,6 +1,9 @@
 import { formatDay } from '../domain/calendar/format';
-import { describeDose, describePace } from '../domain/coach/describeDose';
-import type { WorkoutExercise } from '../domain/coach/workout';
+import {
+  describeDose,
+  describePace,
+} from '../domain/coach/workouts/describeDose';
+import type { WorkoutExercise } from '../domain/coach/workouts/workout';
 import { samplePlan, SAMPLES } from './samplePlans';
 
 // Prints the five sample plans in full, to read after a change to the coach.

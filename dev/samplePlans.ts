@@ -1,8 +1,8 @@
 import { addDays, startOfDay } from '../domain/calendar/days';
-import { assess } from '../domain/coach/assessment';
-import type { Athlete } from '../domain/coach/athlete';
-import { generateCycle } from '../domain/coach/generate';
-import { readPlan, type Plan } from '../domain/coach/plan';
+import { assess } from '../domain/coach/assessment/assessment';
+import { generateCycle } from '../domain/coach/plan/generate';
+import { readPlan, type Plan } from '../domain/coach/plan/plan';
+import type { Athlete } from '../domain/coach/workouts/athlete';
 import type { Sport } from '../domain/profile/profile';
 
 /** A Monday. */

@@ -1,7 +1,7 @@
 import type { Instant } from './calendar/days';
-import type { Assessment } from './coach/assessment';
-import type { Cycle } from './coach/cycle';
-import type { Workout } from './coach/workout';
+import type { Assessment } from './coach/assessment/assessment';
+import type { Cycle } from './coach/plan/cycle';
+import type { Workout } from './coach/workouts/workout';
 import type { EarnedBadge } from './logbook/badges';
 import type { Session } from './logbook/session';
 import type { PlaceSave } from './places/place';

@@ -8,9 +8,9 @@ import {
   setDoc,
 } from 'firebase/firestore/lite';
 import { DEMO_PROFILE } from '../../dev/seed/member';
-import { assess } from '../../domain/coach/assessment';
-import { toRecord } from '../../domain/coach/plan';
-import { TESTS } from '../../domain/coach/tests';
+import { assess } from '../../domain/coach/assessment/assessment';
+import { TESTS } from '../../domain/coach/assessment/fitnessTests';
+import { toRecord } from '../../domain/coach/plan/plan';
 import {
   DISTANCE,
   DURATION,

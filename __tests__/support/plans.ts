@@ -1,7 +1,7 @@
 import { samplePlan, SAMPLES } from '../../dev/samplePlans';
 import { startOfDay } from '../../domain/calendar/days';
-import { adaptToEffort } from '../../domain/coach/adaptation';
-import { readPlan, rereadPlan } from '../../domain/coach/plan';
+import { adaptToEffort } from '../../domain/coach/plan/adaptation';
+import { readPlan, rereadPlan } from '../../domain/coach/plan/plan';
 import { workSeconds } from '../../domain/coach/player/steps';
 import { sumBy } from '../../domain/lists';
 

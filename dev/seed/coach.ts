@@ -1,5 +1,5 @@
 import { addDays, dayOf, startOfDay } from '../../domain/calendar/days';
-import type { TestResults } from '../../domain/coach/scoring';
+import type { TestResults } from '../../domain/coach/assessment/scoring';
 import type { Account } from '../../src/stores/account';
 import { saveAssessment } from '../../src/stores/assessments';
 import { buildCycle } from '../../src/stores/cycles';

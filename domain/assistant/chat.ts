@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar/days';
-import type { Proposal } from '../coach/adaptation';
-import { isOpen, type Cycle } from '../coach/cycle';
+import type { Proposal } from '../coach/plan/adaptation';
+import { isOpen, type Cycle } from '../coach/plan/cycle';
 import type { Usage } from './allowance';
 
 export interface ChatProposal extends Proposal {

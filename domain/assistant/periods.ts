@@ -9,7 +9,7 @@ import {
 } from '../calendar/days';
 import { formatShortDay } from '../calendar/format';
 import { formatSpan } from '../calendar/formatSpan';
-import type { Cycle } from '../coach/cycle';
+import type { Cycle } from '../coach/plan/cycle';
 import { sortBy } from '../lists';
 import type { Session } from '../logbook/session';
 import { totalsByWeek } from '../logbook/weeks';

@@ -1,6 +1,6 @@
-import type { Assessment } from '../coach/assessment';
-import type { Cycle } from '../coach/cycle';
-import { AXIS_LABELS, rankAxes } from '../coach/scoring';
+import type { Assessment } from '../coach/assessment/assessment';
+import { AXIS_LABELS, rankAxes } from '../coach/assessment/scoring';
+import type { Cycle } from '../coach/plan/cycle';
 
 const HARD_EFFORT = 8;
 const EASY_EFFORT = 4;

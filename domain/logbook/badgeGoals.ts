@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/days';
-import { TOP_LEVEL, type Scores } from '../coach/scoring';
-import type { Workout } from '../coach/workout';
+import { TOP_LEVEL, type Scores } from '../coach/assessment/scoring';
+import type { Workout } from '../coach/workouts/workout';
 import { formatNumber, formatQuantity } from '../units/format';
 import { toShown, unitOf, type Units } from '../units/quantities';
 import { SESSIONS_GOAL, WEEK_GAIN_GOAL_M, type BadgeKey } from './badges';

@@ -1,5 +1,5 @@
 import { aSession, at, manySessions } from '../../__tests__/support/logbook';
-import { scoreAssessment } from '../coach/scoring';
+import { scoreAssessment } from '../coach/assessment/scoring';
 import { badgeProgress } from './badgeGoals';
 import { dueBadges, newestBadge } from './badges';
 

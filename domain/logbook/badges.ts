@@ -1,6 +1,6 @@
 import type { Instant } from '../calendar/days';
-import { hasLevelledUp, type Assessment } from '../coach/assessment';
-import type { Cycle } from '../coach/cycle';
+import { hasLevelledUp, type Assessment } from '../coach/assessment/assessment';
+import type { Cycle } from '../coach/plan/cycle';
 import { maxBy, sortBy } from '../lists';
 import type { Session } from './session';
 import { sessionsInWeeks, totalsByWeek } from './weeks';

@@ -8,8 +8,8 @@ import {
 } from '../calendar/days';
 import { formatDayWithYear, formatShortDay } from '../calendar/format';
 import { formatSpan } from '../calendar/formatSpan';
-import type { Assessment } from '../coach/assessment';
-import type { Axis, Scores } from '../coach/scoring';
+import type { Assessment } from '../coach/assessment/assessment';
+import type { Axis, Scores } from '../coach/assessment/scoring';
 import { maxBy, sortBy, sumBy } from '../lists';
 import { formatQuantity } from '../units/format';
 import { toShown, unitOf, type Units } from '../units/quantities';

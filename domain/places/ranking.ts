@@ -1,4 +1,4 @@
-import type { Terrain } from '../coach/terrain';
+import type { Terrain } from '../coach/workouts/terrain';
 import { sortBy } from '../lists';
 import { SPORT_LABELS, type Sport } from '../profile/profile';
 import { formatCount } from '../units/format';

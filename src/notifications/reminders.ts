@@ -1,4 +1,4 @@
-import type { Reminder } from '../../domain/coach/reminders';
+import type { Reminder } from '../../domain/coach/plan/reminders';
 import type { PlannedNotification } from '../services/phone';
 
 // A notification's id says which screen it opens.

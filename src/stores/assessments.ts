@@ -1,6 +1,6 @@
-import { assess } from '../../domain/coach/assessment';
-import { isReassessmentDue } from '../../domain/coach/progress';
-import type { TestResults } from '../../domain/coach/scoring';
+import { assess } from '../../domain/coach/assessment/assessment';
+import type { TestResults } from '../../domain/coach/assessment/scoring';
+import { isReassessmentDue } from '../../domain/coach/plan/progress';
 import type { Account } from './account';
 import { endCycle } from './cycles';
 import { currentPlan } from './plan';

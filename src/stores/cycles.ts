@@ -2,17 +2,21 @@ import {
   adaptToEffort,
   adaptToProposal,
   type Proposal,
-} from '../../domain/coach/adaptation';
-import { isOpen, type Cycle, type Equipment } from '../../domain/coach/cycle';
-import { generateCycle } from '../../domain/coach/generate';
-import { toRecord, type Plan } from '../../domain/coach/plan';
+} from '../../domain/coach/plan/adaptation';
+import {
+  isOpen,
+  type Cycle,
+  type Equipment,
+} from '../../domain/coach/plan/cycle';
+import { generateCycle } from '../../domain/coach/plan/generate';
+import { toRecord, type Plan } from '../../domain/coach/plan/plan';
 import {
   changeEquipment,
   changeTrainingDays,
   resumePlan,
   shiftPlan,
   type Stamp,
-} from '../../domain/coach/reschedule';
+} from '../../domain/coach/plan/reschedule';
 import { ExplainedError } from '../api/errors';
 import type { Account } from './account';
 import { currentPlan, selectOpenCycle } from './plan';

@@ -1,7 +1,7 @@
 import { dayOf, yearOf, type Day } from '../../domain/calendar/days';
-import type { Condition } from '../../domain/coach/athlete';
-import { isOpen, type Cycle } from '../../domain/coach/cycle';
-import { readPlan, type Plan } from '../../domain/coach/plan';
+import { isOpen, type Cycle } from '../../domain/coach/plan/cycle';
+import { readPlan, type Plan } from '../../domain/coach/plan/plan';
+import type { Condition } from '../../domain/coach/workouts/athlete';
 import { maxBy } from '../../domain/lists';
 import type { Account } from './account';
 import { selectHasAdvisory, selectProfile } from './profile';

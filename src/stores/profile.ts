@@ -1,4 +1,4 @@
-import type { Assessment } from '../../domain/coach/assessment';
+import type { Assessment } from '../../domain/coach/assessment/assessment';
 import { maxBy } from '../../domain/lists';
 import {
   healthStatus,

@@ -1,6 +1,6 @@
-import { toRecord } from '../../domain/coach/plan';
+import { toRecord } from '../../domain/coach/plan/plan';
 import type { Outcome } from '../../domain/coach/player/outcome';
-import type { Workout } from '../../domain/coach/workout';
+import type { Workout } from '../../domain/coach/workouts/workout';
 import type { Account } from './account';
 import { adaptCycle } from './cycles';
 import { selectOpenCycle } from './plan';

@@ -1,5 +1,9 @@
 import type { Instant } from '../../calendar/days';
-import { describeDose, describeSeconds, describeSet } from '../describeDose';
+import {
+  describeDose,
+  describeSeconds,
+  describeSet,
+} from '../workouts/describeDose';
 import { currentStep, endStep, isTimedHold, stepEndsAt, type Run } from './run';
 import { stepsOf } from './steps';
 

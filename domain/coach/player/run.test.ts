@@ -1,4 +1,4 @@
-import { withSize } from '../dose';
+import { withSize } from '../workouts/dose';
 import { alertsAhead, describeNext } from './announce';
 import {
   adjustRest,

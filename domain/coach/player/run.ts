@@ -1,6 +1,6 @@
 import type { Instant } from '../../calendar/days';
-import { isAerobic } from '../library';
-import type { WorkoutExercise } from '../workout';
+import { isAerobic } from '../workouts/library';
+import type { WorkoutExercise } from '../workouts/workout';
 import { stepsOf, type Step } from './steps';
 
 /** A step that ended longer ago than this ended while nobody was watching. */

@@ -1,6 +1,6 @@
 import { sumBy } from '../../lists';
-import { EXERCISES } from '../library';
-import type { WorkoutExercise } from '../workout';
+import { EXERCISES } from '../workouts/library';
+import type { WorkoutExercise } from '../workouts/workout';
 
 const SECONDS_PER_REP = 3;
 export const LEAD_IN_SEC = 10;

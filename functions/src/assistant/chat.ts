@@ -7,7 +7,7 @@ import {
 } from '../../../domain/assistant/chat';
 import type { ChatRequest } from '../../../domain/assistant/requests';
 import { SAFETY_NOTE, touchesHealth } from '../../../domain/assistant/safety';
-import type { Cycle } from '../../../domain/coach/cycle';
+import type { Cycle } from '../../../domain/coach/plan/cycle';
 import type { Profile } from '../../../domain/profile/profile';
 import { readAll, recordsOf } from '../records';
 import { readUsage, spendAllowance } from './allowance';

@@ -3,8 +3,8 @@ import type { ChatRequest } from '../../../domain/assistant/requests';
 import { calendarIn } from '../../../domain/assistant/timeZone';
 import { yearOf } from '../../../domain/calendar/days';
 import { formatWeekday } from '../../../domain/calendar/format';
-import { describeDose } from '../../../domain/coach/describeDose';
-import { readPlan, type Plan } from '../../../domain/coach/plan';
+import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
+import { describeDose } from '../../../domain/coach/workouts/describeDose';
 import { sessionTitle } from '../../../domain/logbook/session';
 import type { Training } from './training';
 

@@ -10,7 +10,7 @@ import {
 import type { Period } from '../../../domain/assistant/summary';
 import type { Calendar } from '../../../domain/assistant/timeZone';
 import { addDays, DAYS_IN_WEEK, type Day } from '../../../domain/calendar/days';
-import type { Cycle } from '../../../domain/coach/cycle';
+import type { Cycle } from '../../../domain/coach/plan/cycle';
 import type { Session } from '../../../domain/logbook/session';
 import type { Profile } from '../../../domain/profile/profile';
 import { formatPercent } from '../../../domain/units/format';

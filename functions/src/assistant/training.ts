@@ -1,7 +1,7 @@
 import type { ChatMessage } from '../../../domain/assistant/chat';
-import type { Assessment } from '../../../domain/coach/assessment';
-import type { Cycle } from '../../../domain/coach/cycle';
-import type { Workout } from '../../../domain/coach/workout';
+import type { Assessment } from '../../../domain/coach/assessment/assessment';
+import type { Cycle } from '../../../domain/coach/plan/cycle';
+import type { Workout } from '../../../domain/coach/workouts/workout';
 import { maxBy } from '../../../domain/lists';
 import type { Session } from '../../../domain/logbook/session';
 import type { HealthCheck } from '../../../domain/profile/healthCheck';

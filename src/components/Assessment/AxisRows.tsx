@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import {
   scoreChanges,
   type Assessment,
-} from '../../../domain/coach/assessment';
+} from '../../../domain/coach/assessment/assessment';
+import { describeResult } from '../../../domain/coach/assessment/fitnessTests';
 import {
   AXIS_LABELS,
   focusAxes,
   rankAxes,
   TEST_OF_AXIS,
   type Axis,
-} from '../../../domain/coach/scoring';
-import { describeResult } from '../../../domain/coach/tests';
+} from '../../../domain/coach/assessment/scoring';
 import { useUnits } from '../../hooks/profile/useProfile';
 import type { Tone } from '../../theme';
 import { Pill, Row, RowGroup } from '../ui';

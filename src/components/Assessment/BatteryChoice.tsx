@@ -8,7 +8,7 @@ import {
   BATTERIES,
   BATTERY_KEYS,
   type BatteryKey,
-} from '../../../domain/coach/tests';
+} from '../../../domain/coach/assessment/fitnessTests';
 import { useHasAdvisory } from '../../hooks/profile/useProfile';
 import {
   Headline,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeLevel } from '../../../domain/coach/assessment';
-import { TOP_LEVEL } from '../../../domain/coach/scoring';
+import { describeLevel } from '../../../domain/coach/assessment/assessment';
+import { TOP_LEVEL } from '../../../domain/coach/assessment/scoring';
 import { colors } from '../../theme';
 import { Headline, RidgeCard } from '../ui';
 import type { ResultProps } from './ScoresCard';

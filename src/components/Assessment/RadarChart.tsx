@@ -12,7 +12,7 @@ import {
   AXIS_LABELS,
   type Axis,
   type AxisScores,
-} from '../../../domain/coach/scoring';
+} from '../../../domain/coach/assessment/scoring';
 import { colors, fonts } from '../../theme';
 
 const WIDTH = 324;

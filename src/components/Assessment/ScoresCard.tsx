@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatShortDay } from '../../../domain/calendar/format';
-import type { Assessment } from '../../../domain/coach/assessment';
+import type { Assessment } from '../../../domain/coach/assessment/assessment';
 import { colors, space } from '../../theme';
 import { Card, Text } from '../ui';
 import { RadarChart } from './RadarChart';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import type { Instant } from '../../../domain/calendar/days';
-import type { FitnessTest } from '../../../domain/coach/tests';
+import type { FitnessTest } from '../../../domain/coach/assessment/fitnessTests';
 import { measureSchema } from '../../../domain/units/measure';
 import { useServices } from '../../hooks/app/useRuntime';
 import { Button, Card, Columns, FormBody, NumberField } from '../ui';

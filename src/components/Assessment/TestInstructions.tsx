@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { FitnessTest } from '../../../domain/coach/tests';
+import type { FitnessTest } from '../../../domain/coach/assessment/fitnessTests';
 import { space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Card, Text } from '../ui';

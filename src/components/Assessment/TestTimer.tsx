@@ -2,8 +2,11 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Instant } from '../../../domain/calendar/days';
-import { readTestClock, testAlerts } from '../../../domain/coach/testClock';
-import type { Timing } from '../../../domain/coach/tests';
+import type { Timing } from '../../../domain/coach/assessment/fitnessTests';
+import {
+  readTestClock,
+  testAlerts,
+} from '../../../domain/coach/assessment/testClock';
 import { formatClock } from '../../../domain/units/format';
 import { useClock } from '../../hooks/app/useClock';
 import { useCountdownCue, useCue } from '../../hooks/player/useCues';

@@ -5,7 +5,7 @@ import {
   proposalState,
   type ChatProposal,
 } from '../../../domain/assistant/chat';
-import { effectOfIntensity } from '../../../domain/coach/effect';
+import { effectOfIntensity } from '../../../domain/coach/plan/effect';
 import { formatPercent } from '../../../domain/units/format';
 import { useAccount, useRecords } from '../../hooks/account/useAccount';
 import { useFeedback } from '../../hooks/app/useFeedback';

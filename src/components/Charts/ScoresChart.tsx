@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
-import { AXES, AXIS_LABELS, type Axis } from '../../../domain/coach/scoring';
+import {
+  AXES,
+  AXIS_LABELS,
+  type Axis,
+} from '../../../domain/coach/assessment/scoring';
 import { scoresChart } from '../../../domain/logbook/charts';
 import { useRecords } from '../../hooks/account/useAccount';
 import { FilterChips } from '../Logbook/FilterChips';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
-import type { ExerciseId } from '../../../domain/coach/library';
+import type { ExerciseId } from '../../../domain/coach/workouts/library';
 import { artColors, colors, radius } from '../../theme';
 import { Body } from './Body';
 import { FLOOR_POSES } from './floorPoses';

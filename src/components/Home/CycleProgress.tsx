@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Plan } from '../../../domain/coach/plan';
-import { doneCount } from '../../../domain/coach/progress';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { doneCount } from '../../../domain/coach/plan/progress';
 import { formatPercent } from '../../../domain/units/format';
 import { space } from '../../theme';
 import { Card, ProgressRing, Tappable, Text } from '../ui';

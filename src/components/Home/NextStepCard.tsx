@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatDay } from '../../../domain/calendar/format';
-import type { Plan } from '../../../domain/coach/plan';
+import type { Plan } from '../../../domain/coach/plan/plan';
 import {
   isReassessmentDue,
   reassessmentAdvice,
-} from '../../../domain/coach/progress';
+} from '../../../domain/coach/plan/progress';
 import { useRecords } from '../../hooks/account/useAccount';
 import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays, mondayOf } from '../../../domain/calendar/days';
 import { formatWeekday, WEEKDAY_NAMES } from '../../../domain/calendar/format';
-import type { Plan } from '../../../domain/coach/plan';
+import type { Plan } from '../../../domain/coach/plan/plan';
 import { colors, radius } from '../../theme';
 import { Text } from '../ui';
 

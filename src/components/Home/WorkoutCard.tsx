@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan';
+import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan/plan';
 import { WorkoutHeadline } from '../Plan/WorkoutHeadline';
 import { Button, RidgeCard } from '../ui';
 

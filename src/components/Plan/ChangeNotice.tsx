@@ -6,7 +6,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Play from 'lucide-react-native/icons/play';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import type { CycleChange } from '../../../domain/coach/cycle';
+import type { CycleChange } from '../../../domain/coach/plan/cycle';
 import { Notice } from '../ui';
 
 export const CHANGE_ICONS: Record<CycleChange['kind'], LucideIcon> = {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatDayWithYear } from '../../../domain/calendar/format';
-import { isOpen } from '../../../domain/coach/cycle';
+import { isOpen } from '../../../domain/coach/plan/cycle';
 import { sortBy } from '../../../domain/lists';
 import { useRecords } from '../../hooks/account/useAccount';
 import { selectLatestAssessment } from '../../stores/profile';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, formatDayWithYear } from '../../../domain/calendar/format';
-import { isOpen } from '../../../domain/coach/cycle';
-import { weeklyVolumes } from '../../../domain/coach/easing';
-import type { Plan } from '../../../domain/coach/plan';
-import { currentWeek, doneCount } from '../../../domain/coach/progress';
+import { isOpen } from '../../../domain/coach/plan/cycle';
+import { weeklyVolumes } from '../../../domain/coach/plan/easing';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { currentWeek, doneCount } from '../../../domain/coach/plan/progress';
 import { formatPercent } from '../../../domain/units/format';
 import { space } from '../../theme';
 import { Card, Text } from '../ui';

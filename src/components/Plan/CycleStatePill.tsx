@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CycleState } from '../../../domain/coach/cycle';
+import type { CycleState } from '../../../domain/coach/plan/cycle';
 import type { Tone } from '../../theme';
 import { Pill } from '../ui';
 

@@ -1,7 +1,10 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { EXERCISES, type ExerciseId } from '../../../domain/coach/library';
+import {
+  EXERCISES,
+  type ExerciseId,
+} from '../../../domain/coach/workouts/library';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Notice, Text } from '../ui';
 

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type {
   WorkoutExercise,
   WorkoutPart,
-} from '../../../domain/coach/workout';
+} from '../../../domain/coach/workouts/workout';
 import { RowGroup, Sheet } from '../ui';
 import { ExerciseGuide } from './ExerciseGuide';
 import { ExerciseRow } from './ExerciseRow';

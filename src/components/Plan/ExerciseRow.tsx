@@ -4,8 +4,8 @@ import {
   describeDose,
   describePace,
   describeSeconds,
-} from '../../../domain/coach/describeDose';
-import type { WorkoutExercise } from '../../../domain/coach/workout';
+} from '../../../domain/coach/workouts/describeDose';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
 import { useUnits } from '../../hooks/profile/useProfile';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Row } from '../ui';

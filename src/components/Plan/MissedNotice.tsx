@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Plan } from '../../../domain/coach/plan';
-import { missedInARow } from '../../../domain/coach/progress';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { missedInARow } from '../../../domain/coach/plan/progress';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { Button, Columns, Notice } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';

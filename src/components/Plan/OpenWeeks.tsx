@@ -5,8 +5,8 @@ import {
   DAYS_IN_WEEK,
   daysBetween,
 } from '../../../domain/calendar/days';
-import type { Plan } from '../../../domain/coach/plan';
-import { isReassessmentDue } from '../../../domain/coach/progress';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { isReassessmentDue } from '../../../domain/coach/plan/progress';
 import { NextStepCard } from '../Home/NextStepCard';
 import { Button } from '../ui';
 import { ChangeNotice } from './ChangeNotice';

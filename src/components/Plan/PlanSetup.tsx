@@ -4,9 +4,9 @@ import {
   EQUIPMENT,
   EQUIPMENT_LABELS,
   type Cycle,
-} from '../../../domain/coach/cycle';
-import { describeEquipment } from '../../../domain/coach/reschedule';
-import { WORKOUTS_IN_WEEK } from '../../../domain/coach/weeks';
+} from '../../../domain/coach/plan/cycle';
+import { describeEquipment } from '../../../domain/coach/plan/reschedule';
+import { WORKOUTS_IN_WEEK } from '../../../domain/coach/plan/weeks';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { Row, RowGroup } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';

@@ -6,8 +6,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatShortDay } from '../../../domain/calendar/format';
-import type { Plan } from '../../../domain/coach/plan';
-import { reasonsFor, type Reason } from '../../../domain/coach/rationale';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { reasonsFor, type Reason } from '../../../domain/coach/plan/rationale';
 import { Row, RowGroup } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isDeload } from '../../../domain/coach/weeks';
+import { isDeload } from '../../../domain/coach/plan/weeks';
 import { formatPercent } from '../../../domain/units/format';
 import { colors, space, tones } from '../../theme';
 import { Text } from '../ui';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatDayRange } from '../../../domain/calendar/format';
-import type { Plan } from '../../../domain/coach/plan';
-import { isDeload, WORKOUTS_IN_WEEK } from '../../../domain/coach/weeks';
+import type { Plan } from '../../../domain/coach/plan/plan';
+import { isDeload, WORKOUTS_IN_WEEK } from '../../../domain/coach/plan/weeks';
 import { inChunks } from '../../../domain/lists';
 import { RowGroup } from '../ui';
 import { WorkoutRow } from './WorkoutRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { formatRelativeDay } from '../../../domain/calendar/format';
-import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan';
-import { AXIS_LABELS } from '../../../domain/coach/scoring';
+import { AXIS_LABELS } from '../../../domain/coach/assessment/scoring';
+import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan/plan';
 import { formatCount } from '../../../domain/units/format';
 import { useWorkoutLength } from '../../hooks/plan/useWorkoutLength';
 import { Headline } from '../ui';

@@ -5,8 +5,8 @@ import {
   swapExercise,
   type Control,
 } from '../../../domain/coach/player/controls';
-import type { Swap } from '../../../domain/coach/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workout';
+import type { Swap } from '../../../domain/coach/workouts/swaps';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
 import { ExerciseGuide } from '../Plan/ExerciseGuide';
 import { ExerciseRow } from '../Plan/ExerciseRow';
 import { Button, Pill, RowGroup, Sheet } from '../ui';

@@ -5,12 +5,12 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import { describePace } from '../../../domain/coach/describeDose';
-import { EXERCISES } from '../../../domain/coach/library';
 import {
   adjustRest,
   type Control,
 } from '../../../domain/coach/player/controls';
+import { describePace } from '../../../domain/coach/workouts/describeDose';
+import { EXERCISES } from '../../../domain/coach/workouts/library';
 import { useHasAdvisory, useUnits } from '../../hooks/profile/useProfile';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';

@@ -6,8 +6,8 @@ import {
   type Control,
 } from '../../../domain/coach/player/controls';
 import { setsBehind, type Run } from '../../../domain/coach/player/run';
-import type { Swap } from '../../../domain/coach/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workout';
+import type { Swap } from '../../../domain/coach/workouts/swaps';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
 import { useServices } from '../../hooks/app/useRuntime';
 import { useRunClock } from '../../hooks/player/useRunClock';
 import { colors } from '../../theme';

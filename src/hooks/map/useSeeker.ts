@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { formatWeekday } from '../../../domain/calendar/format';
-import { terrainsOf } from '../../../domain/coach/terrain';
+import { terrainsOf } from '../../../domain/coach/workouts/terrain';
 import type { Seeker } from '../../../domain/places/ranking';
 import { selectLatestAssessment } from '../../stores/profile';
 import { useRecords } from '../account/useAccount';

@@ -1,5 +1,5 @@
-import type { Equipment } from '../../../domain/coach/cycle';
-import type { Workout } from '../../../domain/coach/workout';
+import type { Equipment } from '../../../domain/coach/plan/cycle';
+import type { Workout } from '../../../domain/coach/workouts/workout';
 import { formatCount } from '../../../domain/units/format';
 import {
   endCycle,

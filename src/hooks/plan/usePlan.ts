@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { readPlan, type Plan } from '../../../domain/coach/plan';
+import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
 import { selectCondition, selectOpenCycle } from '../../stores/plan';
 import { useRecords } from '../account/useAccount';
 import { useToday } from '../app/useToday';

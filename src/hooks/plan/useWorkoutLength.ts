@@ -1,4 +1,4 @@
-import type { ScheduledWorkout } from '../../../domain/coach/plan';
+import type { ScheduledWorkout } from '../../../domain/coach/plan/plan';
 import { formatMinutes } from '../../../domain/units/format';
 import { useSession } from '../logbook/useSessions';
 

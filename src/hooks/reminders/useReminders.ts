@@ -1,6 +1,9 @@
 import { useCallback, useEffect } from 'react';
 import type { TimeOfDay } from '../../../domain/calendar/days';
-import { remindersFor, type Reminder } from '../../../domain/coach/reminders';
+import {
+  remindersFor,
+  type Reminder,
+} from '../../../domain/coach/plan/reminders';
 import { toNotification } from '../../notifications/reminders';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';

@@ -5,8 +5,12 @@ import {
   type Day,
   type Instant,
 } from '../../../domain/calendar/days';
-import type { TestResults } from '../../../domain/coach/scoring';
-import { BATTERIES, TESTS, type BatteryKey } from '../../../domain/coach/tests';
+import {
+  BATTERIES,
+  TESTS,
+  type BatteryKey,
+} from '../../../domain/coach/assessment/fitnessTests';
+import type { TestResults } from '../../../domain/coach/assessment/scoring';
 import { BatteryChoice } from '../../components/Assessment/BatteryChoice';
 import { TestForm } from '../../components/Assessment/TestForm';
 import { MuteButton } from '../../components/Player/MuteButton';

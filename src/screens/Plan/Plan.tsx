@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import type { Plan as OpenPlan } from '../../../domain/coach/plan';
+import type { Plan as OpenPlan } from '../../../domain/coach/plan/plan';
 import { NextStepCard } from '../../components/Home/NextStepCard';
 import { CoachHistory } from '../../components/Plan/CoachHistory';
 import { OpenWeeks } from '../../components/Plan/OpenWeeks';

@@ -1,10 +1,10 @@
 import Info from 'lucide-react-native/icons/info';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { DISCOVERY_EXERCISES } from '../../../domain/coach/discoverySession';
 import type { Outcome } from '../../../domain/coach/player/outcome';
 import { startRun, type Run } from '../../../domain/coach/player/run';
 import { estimateMinutes } from '../../../domain/coach/player/steps';
+import { DISCOVERY_EXERCISES } from '../../../domain/coach/workouts/discoverySession';
 import { ExerciseList } from '../../components/Plan/ExerciseList';
 import { JoinInvitation } from '../../components/Player/JoinInvitation';
 import { Player } from '../../components/Player/Player';

@@ -6,9 +6,9 @@ import {
   withEasyFingers,
   type Plan,
   type ScheduledWorkout,
-} from '../../../domain/coach/plan';
+} from '../../../domain/coach/plan/plan';
 import { startRun, type Run } from '../../../domain/coach/player/run';
-import { swapsFor } from '../../../domain/coach/swaps';
+import { swapsFor } from '../../../domain/coach/workouts/swaps';
 import { Player } from '../../components/Player/Player';
 import { WorkoutOverview } from '../../components/Player/WorkoutOverview';
 import { EmptyState, Screen, TopBar } from '../../components/ui';

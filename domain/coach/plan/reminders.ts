@@ -1,0 +1,36 @@
+import { atTimeOfDay, type Instant, type TimeOfDay } from '../../calendar/days';
+import type { Plan } from './plan';
+import { reassessmentAdvice, upcomingWorkouts } from './progress';
+
+export interface Reminder {
+  /** Absent for the reassessment. */
+  workoutId?: string;
+  at: Instant;
+  title: string;
+  body: string;
+}
+
+/** One for each workout ahead, and one for the reassessment. A paused plan has none. */
+export function remindersFor(
+  plan: Plan,
+  time: TimeOfDay,
+  now: Instant,
+): Reminder[] {
+  if (plan.cycle.state !== 'active') {
+    return [];
+  }
+  const workouts = upcomingWorkouts(plan).map(
+    ({ id, date, title, minutes }) => ({
+      workoutId: id,
+      at: atTimeOfDay(date, time),
+      title,
+      body: `Today’s workout takes about ${minutes} minutes.`,
+    }),
+  );
+  const reassessment = {
+    at: atTimeOfDay(plan.cycle.nextReassessment, time),
+    title: 'Reassessment',
+    body: reassessmentAdvice(plan.cycle, plan.cycle.nextReassessment),
+  };
+  return [...workouts, reassessment].filter(({ at }) => at > now);
+}

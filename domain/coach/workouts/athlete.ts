@@ -1,0 +1,53 @@
+import type { Cycle } from '../plan/cycle';
+import { demands, EXERCISES, type ExerciseId } from './library';
+
+/** What can change during a cycle without the cycle being edited. */
+export interface Condition {
+  hasAdvisory: boolean;
+  /** The age that they reach this calendar year. */
+  age: number;
+}
+
+/** All that decides which exercises someone gets, and how much of each. */
+export interface Athlete
+  extends
+    Condition,
+    Pick<Cycle, 'results' | 'equipment' | 'sports' | 'goalSport'> {}
+
+const ADULT_AGE = 18;
+const VETERAN_AGE = 55;
+export const PULL_UPS_FOR_SETS = 5;
+
+/** The one safety rule, for new plans, swaps and changes in mid-cycle. */
+export function isAllowed(id: ExerciseId, athlete: Athlete): boolean {
+  const { equipment = [], needs } = EXERCISES[id];
+
+  if (!equipment.every(item => athlete.equipment.includes(item))) {
+    return false;
+  }
+  if (needs && (athlete.results[needs.test] ?? 0) < needs.atLeast) {
+    return false;
+  }
+  if (
+    mayBeMinor(athlete) &&
+    (equipment.includes('edge') || demands(id, 'addedLoad'))
+  ) {
+    return false;
+  }
+  return !(athlete.hasAdvisory && isStrenuous(id, athlete));
+}
+
+/** Someone who turns 18 this year may not have had the birthday yet. */
+export function mayBeMinor({ age }: Condition): boolean {
+  return age <= ADULT_AGE;
+}
+
+export function isVeteran({ age }: Condition): boolean {
+  return age >= VETERAN_AGE;
+}
+
+function isStrenuous(id: ExerciseId, { results }: Athlete): boolean {
+  const isNearLimit =
+    demands(id, 'maximalPull') && (results.pullUps ?? 0) < PULL_UPS_FOR_SETS;
+  return isNearLimit || demands(id, 'intervals') || demands(id, 'addedLoad');
+}

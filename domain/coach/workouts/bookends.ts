@@ -1,0 +1,70 @@
+import type { Axis } from '../assessment/scoring';
+import { isAllowed, isVeteran, type Athlete } from './athlete';
+import { withSize } from './dose';
+import {
+  demands,
+  EXERCISES,
+  isAerobic,
+  worksArms,
+  worksLegs,
+  type ExerciseId,
+} from './library';
+import type { WorkoutExercise } from './workout';
+
+const OPENING_WALK_SEC = 240;
+const GENTLE_START_EXTRA_SEC = 60;
+const MOBILITY_ROUTINE: ExerciseId[] = [
+  'calfStretch',
+  'hipStretch',
+  'gluteBridge',
+  'catCow',
+  'childsPose',
+];
+const WARM_UP_HANGS = { sets: 2, amount: 15 };
+
+/** Raises the pulse, then readies the parts that the main work uses. */
+export function warmUpFor(
+  main: ExerciseId[],
+  athlete: Athlete,
+): WorkoutExercise[] {
+  const startsOutdoors = main.slice(0, 1).every(isAerobic);
+  const extraSec =
+    athlete.hasAdvisory || isVeteran(athlete) ? GENTLE_START_EXTRA_SEC : 0;
+  const opening = withSize(startsOutdoors ? 'easyWalk' : 'march', 'warmUp', {
+    sets: 1,
+    amount:
+      (startsOutdoors ? OPENING_WALK_SEC : EXERCISES.march.amount) + extraSec,
+  });
+
+  const drills: ExerciseId[] = [];
+  if (main.some(worksLegs)) {
+    drills.push('legSwings');
+  }
+  if (main.some(worksArms)) {
+    drills.push('armCircles', 'wristCircles');
+  }
+  const warmUp = [
+    opening,
+    ...drills.map(id => withSize(id, 'warmUp', EXERCISES[id])),
+  ];
+
+  const hasFingerIntervals = main.some(
+    id => demands(id, 'hardFingers') && demands(id, 'intervals'),
+  );
+  if (hasFingerIntervals && isAllowed('assistedHang', athlete)) {
+    warmUp.push(withSize('assistedHang', 'warmUp', WARM_UP_HANGS));
+  }
+  return warmUp;
+}
+
+export function coolDownFor(
+  main: ExerciseId[],
+  focus?: Axis,
+): WorkoutExercise[] {
+  const stretches: ExerciseId[] = [
+    main.some(worksArms) ? 'forearmStretch' : 'hipStretch',
+    main.some(worksLegs) ? 'calfStretch' : 'childsPose',
+  ];
+  const routine = focus === 'recovery' ? MOBILITY_ROUTINE : stretches;
+  return routine.map(id => withSize(id, 'coolDown', EXERCISES[id]));
+}

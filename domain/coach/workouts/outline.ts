@@ -1,0 +1,34 @@
+import type { Block } from './dose';
+import { EXERCISES, type ExerciseId } from './library';
+
+/** A session's title and main work, before the doses. */
+export interface Outline {
+  title: string;
+  blocks: Block[];
+}
+
+const UPKEEP_SETS = 2;
+
+export function outline(
+  title: string,
+  ...work: (ExerciseId | Block)[]
+): Outline {
+  return {
+    title,
+    blocks: work.map(item => (typeof item === 'string' ? { id: item } : item)),
+  };
+}
+
+/** Enough of an exercise to keep what has been gained. */
+export function brief(id: ExerciseId): Block {
+  return { id, sets: UPKEEP_SETS };
+}
+
+export function nameOf(id: ExerciseId): string {
+  return EXERCISES[id].name;
+}
+
+/** "Grip and easy run" */
+export function titleWith(lead: string, id: ExerciseId): string {
+  return `${lead} and ${nameOf(id).toLowerCase()}`;
+}
