@@ -1,6 +1,8 @@
 export { renameAuthor } from './authors';
+export { setPlaceHidden } from './hiding';
+export { moderatePlace } from './moderation';
 export { setModerator } from './moderators';
 export { publishPlace } from './publishing';
-export { deletePlace, moderatePlace, setPlaceHidden } from './removal';
+export { deletePlace } from './removal';
 export { countReports } from './reports';
 export { countSaves } from './saves';

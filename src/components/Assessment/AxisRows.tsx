@@ -11,7 +11,7 @@ import {
   TEST_OF_AXIS,
   type Axis,
 } from '../../../domain/coach/assessment/scoring';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import type { Tone } from '../../theme';
 import { Pill, Row, RowGroup } from '../ui';
 import { AXIS_ICONS } from './axisIcons';

@@ -9,7 +9,7 @@ import {
   BATTERY_KEYS,
   type BatteryKey,
 } from '../../../domain/coach/assessment/fitnessTests';
-import { useHasAdvisory } from '../../hooks/profile/useProfile';
+import { useHasAdvisory } from '../../hooks/profile/useHasAdvisory';
 import {
   Headline,
   Notice,

@@ -6,7 +6,7 @@ import { object } from 'yup';
 import type { Instant } from '../../../domain/calendar/days';
 import type { FitnessTest } from '../../../domain/coach/assessment/fitnessTests';
 import { measureSchema } from '../../../domain/units/measure';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { Button, Card, Columns, FormBody, NumberField } from '../ui';
 import { TestInstructions } from './TestInstructions';
 import { TestTimer } from './TestTimer';

@@ -7,7 +7,8 @@ import {
 } from '../../../domain/assistant/chat';
 import { effectOfIntensity } from '../../../domain/coach/plan/effect';
 import { formatPercent } from '../../../domain/units/format';
-import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useStoredValue } from '../../hooks/app/useStoredValue';
 import { usePlan } from '../../hooks/plan/usePlan';

@@ -2,7 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { openingSuggestions } from '../../../domain/assistant/suggestions';
 import { maxBy } from '../../../domain/lists';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { selectLatestAssessment } from '../../stores/profile';

@@ -9,8 +9,8 @@ import {
   type BadgeProgress,
 } from '../../../domain/logbook/badgeGoals';
 import type { BadgeKey } from '../../../domain/logbook/badges';
-import { useRecords } from '../../hooks/account/useAccount';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useRecords } from '../../hooks/account/useRecords';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { colors, space } from '../../theme';
 import { Card, Pill, StepBar, Text } from '../ui';
 import { Emblem } from './Emblem';

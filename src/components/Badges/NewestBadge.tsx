@@ -12,9 +12,9 @@ import {
 } from '../../../domain/calendar/format';
 import { badgeGoals } from '../../../domain/logbook/badgeGoals';
 import { newestBadge } from '../../../domain/logbook/badges';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useToday } from '../../hooks/app/useToday';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { TOUCH_TARGET } from '../../theme';
 import { Row } from '../ui';
 import { Emblem } from './Emblem';

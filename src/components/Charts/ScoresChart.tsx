@@ -7,7 +7,7 @@ import {
   type Axis,
 } from '../../../domain/coach/assessment/scoring';
 import { scoresChart } from '../../../domain/logbook/charts';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { FilterChips } from '../Logbook/FilterChips';
 import { EmptyState } from '../ui';
 import { Chart } from './Chart';

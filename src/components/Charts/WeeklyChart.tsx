@@ -4,9 +4,9 @@ import {
   weeklyChart,
   type WeeklyView,
 } from '../../../domain/logbook/charts';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useToday } from '../../hooks/app/useToday';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { Chart } from './Chart';
 
 const NAMES = { minutes: 'Weekly volume', elevationM: 'Weekly elevation' };

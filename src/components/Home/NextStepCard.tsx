@@ -6,7 +6,7 @@ import {
   isReassessmentDue,
   reassessmentAdvice,
 } from '../../../domain/coach/plan/progress';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { selectLatestAssessment } from '../../stores/profile';

@@ -11,7 +11,7 @@ import {
   dayAtTime,
   type SessionDetails,
 } from '../../../domain/logbook/sessionDetails';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { Card, Columns, DateField, NumberField } from '../ui';
 
 interface Props {

@@ -10,7 +10,7 @@ import {
   type Session,
   type SessionType,
 } from '../../../domain/logbook/session';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useSessionSearch } from '../../hooks/logbook/useSessions';
 import type { Saved } from '../../stores/records';
 import { space } from '../../theme';

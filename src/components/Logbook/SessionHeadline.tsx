@@ -9,7 +9,7 @@ import {
 import { effortWord } from '../../../domain/logbook/effort';
 import { sessionTitle, type Session } from '../../../domain/logbook/session';
 import { formatMinutes, formatQuantity } from '../../../domain/units/format';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { space } from '../../theme';
 import { RidgeCard, Text } from '../ui';
 

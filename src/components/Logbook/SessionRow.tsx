@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { sessionTitle, type Session } from '../../../domain/logbook/session';
 import { formatMinutes, formatQuantity } from '../../../domain/units/format';
 import type { Units } from '../../../domain/units/quantities';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import type { Saved } from '../../stores/records';
 import { Row } from '../ui';
 import { SESSION_ICONS } from './sessionIcons';

@@ -6,7 +6,7 @@ import { NO_FILTERS } from '../../../domain/places/filters';
 import { nearbyOrAll } from '../../../domain/places/nearest';
 import { byPopularity } from '../../../domain/places/tags';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
-import { useFilters } from '../../hooks/map/useMapStores';
+import { useFilters } from '../../hooks/map/useFilters';
 import { useOrigin } from '../../hooks/map/useOrigin';
 import { useCachedPlaces } from '../../hooks/map/usePlaceCache';
 import {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { toggled } from '../../../domain/lists';
 import { PLACE_KIND_LABELS, PLACE_KINDS } from '../../../domain/places/place';
-import { useFilters } from '../../hooks/map/useMapStores';
+import { useFilters } from '../../hooks/map/useFilters';
 import { space } from '../../theme';
 import { Chip } from '../ui';
 import { PLACE_ICONS } from './kinds';

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { VALLEY_ZOOM } from '../../../domain/places/camera';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { useAction } from '../../hooks/app/useAction';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useLocateOrOfferSettings } from '../../hooks/map/useLocation';
 import { useMapStores } from '../../hooks/map/useMapStores';
 import { colors, floating, radius, space } from '../../theme';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Viewport } from '../../../domain/places/camera';
 import { wrapBounds, wrapLng } from '../../../domain/places/geometry';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
 import { colors, radius } from '../../theme';
 import { Chip } from '../ui';

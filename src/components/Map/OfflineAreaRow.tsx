@@ -9,7 +9,7 @@ import { VALLEY_ZOOM } from '../../../domain/places/camera';
 import { centreOf } from '../../../domain/places/geometry';
 import { formatCount, formatPercent } from '../../../domain/units/format';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useMapStores } from '../../hooks/map/useMapStores';
 import { useShowOnMap } from '../../hooks/map/useShowOnMap';
 import type { OfflineArea } from '../../stores/map/offlineAreas';

@@ -8,7 +8,7 @@ import {
 import { wrapLng } from '../../../domain/places/geometry';
 import type { PlaceKind, Position } from '../../../domain/places/place';
 import { roundTo } from '../../../domain/units/quantities';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useMapStores } from '../../hooks/map/useMapStores';
 import { colors, placeColors, radius, TOUCH_TARGET } from '../../theme';
 

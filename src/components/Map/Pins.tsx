@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Marker } from '../../../domain/places/clusters';
 import { PLACE_KIND_LABELS, type Place } from '../../../domain/places/place';
 import { formatCount, formatNumber } from '../../../domain/units/format';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useLocation } from '../../hooks/map/useLocation';
 import {
   colors,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { summarizePlace } from '../../../domain/places/format';
 import type { Place, Position } from '../../../domain/places/place';
 import type { Action } from '../../hooks/app/useAction';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { placeColors, radius, TOUCH_TARGET } from '../../theme';
 import { Photo } from '../Photos/Photo';
 import { IconTile, Row } from '../ui';

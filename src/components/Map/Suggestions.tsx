@@ -5,7 +5,7 @@ import type { Position } from '../../../domain/places/place';
 import { rankPlaces } from '../../../domain/places/ranking';
 import type { NearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import { useSeeker } from '../../hooks/map/useSeeker';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { space } from '../../theme';
 import { Button, Row } from '../ui';
 import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';

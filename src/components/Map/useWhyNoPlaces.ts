@@ -7,7 +7,7 @@ import type { ComponentProps } from 'react';
 import { countFilters, NO_FILTERS } from '../../../domain/places/filters';
 import { describeError } from '../../api/errors';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
-import { useFilters } from '../../hooks/map/useMapStores';
+import { useFilters } from '../../hooks/map/useFilters';
 import type { NearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import type { EmptyState } from '../ui';
 

@@ -6,7 +6,7 @@ import { describeError } from '../../api/errors';
 import { setModerator } from '../../api/moderation.api';
 import type { Action } from '../../hooks/app/useAction';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useServer } from '../../hooks/app/useRuntime';
+import { useServer } from '../../hooks/app/useServer';
 import { Button, Columns, Sheet, Text, TextField } from '../ui';
 
 export function ModeratorsSheet({

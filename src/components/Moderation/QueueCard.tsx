@@ -5,7 +5,7 @@ import {
   REPORT_REASONS,
 } from '../../../domain/places/moderation';
 import type { QueuedPlace } from '../../api/moderation.api';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { usePlaceActions } from '../../hooks/places/usePlaceActions';
 import { PlaceStateCard } from '../Places/PlaceStateCard';
 import { Button, Columns, Pill, Text } from '../ui';

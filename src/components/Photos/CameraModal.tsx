@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../hooks/app/useAction';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import type { Shutter } from '../../services/photos';
 import { colors, radius, space } from '../../theme';
 import { IconButton, Tappable, Text } from '../ui';

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import type { PhotoDraft } from '../../hooks/photos/usePhotoDraft';
 import { space } from '../../theme';
 import { Button, Field, Notice } from '../ui';

@@ -4,7 +4,7 @@ import { describeDaylight } from '../../../domain/places/daylight';
 import { isNearby } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
 import { useOnForeground } from '../../hooks/app/useOnForeground';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useLocation } from '../../hooks/map/useLocation';
 import { Notice } from '../ui';
 

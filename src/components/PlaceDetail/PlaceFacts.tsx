@@ -14,7 +14,7 @@ import {
   useLocateOrOfferSettings,
   useLocation,
 } from '../../hooks/map/useLocation';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { colors, space, TOUCH_TARGET } from '../../theme';
 import { Card, Tappable, Text } from '../ui';
 

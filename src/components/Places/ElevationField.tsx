@@ -4,7 +4,7 @@ import { ELEVATION, type PlaceDetails } from '../../../domain/places/details';
 import { formatElevation } from '../../../domain/places/elevation';
 import type { Position } from '../../../domain/places/place';
 import { useElevation } from '../../hooks/places/useElevation';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { Chip, NumberField, Row } from '../ui';
 
 /** The form holds only a known height. Without one, the server stores its estimate. */

@@ -14,7 +14,7 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
-import { useRefreshPlace } from '../../hooks/places/usePlaceLists';
+import { useRefreshPlace } from '../../hooks/places/useRefreshPlace';
 import { awardBadge } from '../../stores/badges';
 import { PhotosField } from '../Photos/PhotosField';
 import { Card, FormBody, Notice, TextField } from '../ui';

@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { describeError } from '../../api/errors';
 import { duplicatedPlaceId } from '../../api/places.api';
 import type { Action } from '../../hooks/app/useAction';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { Button, Columns, ProblemNotice } from '../ui';
 
 const FIELD_WORDS = {

@@ -4,7 +4,7 @@ import { dayOf } from '../../../domain/calendar/days';
 import { formatDayWithYear } from '../../../domain/calendar/format';
 import { isOpen } from '../../../domain/coach/plan/cycle';
 import { sortBy } from '../../../domain/lists';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { selectLatestAssessment } from '../../stores/profile';
 import { Row, RowGroup } from '../ui';
 import { CycleStatePill } from './CycleStatePill';

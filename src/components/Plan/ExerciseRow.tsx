@@ -6,7 +6,7 @@ import {
   describeSeconds,
 } from '../../../domain/coach/workouts/describeDose';
 import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Row } from '../ui';
 

@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
 import { Button, Notice } from '../ui';
 

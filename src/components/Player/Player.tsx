@@ -8,7 +8,7 @@ import { outcomeOf, type Outcome } from '../../../domain/coach/player/outcome';
 import { currentStep, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/workouts/swaps';
 import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useCue } from '../../hooks/player/useCues';
 import { MenuSheet, type MenuItem } from '../ui';
 import { EffortRating } from './EffortRating';

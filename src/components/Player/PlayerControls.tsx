@@ -20,7 +20,7 @@ import {
   stepLengthMs,
   type Run,
 } from '../../../domain/coach/player/run';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../ui';
 import { RoundButton } from './RoundButton';

@@ -11,7 +11,8 @@ import {
 } from '../../../domain/coach/player/controls';
 import { describePace } from '../../../domain/coach/workouts/describeDose';
 import { EXERCISES } from '../../../domain/coach/workouts/library';
-import { useHasAdvisory, useUnits } from '../../hooks/profile/useProfile';
+import { useHasAdvisory } from '../../hooks/profile/useHasAdvisory';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';

@@ -8,7 +8,7 @@ import {
 import { setsBehind, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/workouts/swaps';
 import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useRunClock } from '../../hooks/player/useRunClock';
 import { colors } from '../../theme';
 import { NavyBackdrop, Screen, StepBar, TopBar } from '../ui';

@@ -1,6 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
-import { useHasAdvisory } from '../../hooks/profile/useProfile';
+import { useHasAdvisory } from '../../hooks/profile/useHasAdvisory';
 import { Notice } from '../ui';
 
 /** Shows until the health check is retaken with every answer "no". */

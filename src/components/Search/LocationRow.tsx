@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { FoundLocation } from '../../../domain/geo/location';
 import { formatWay } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { Row } from '../ui';
 
 interface Props {

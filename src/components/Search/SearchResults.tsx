@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
 import { VALLEY_ZOOM } from '../../../domain/places/camera';
 import type { Position } from '../../../domain/places/place';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useSessionSearch } from '../../hooks/logbook/useSessions';
 import { useLocation } from '../../hooks/map/useLocation';
 import { useShowOnMap } from '../../hooks/map/useShowOnMap';

@@ -3,7 +3,8 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { formatCount } from '../../../domain/units/format';
-import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { Row } from '../ui';
 
 /** How many records are only on this phone, and why. Tapping it syncs. */

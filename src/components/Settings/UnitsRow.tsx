@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Units } from '../../../domain/units/quantities';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { updateProfile } from '../../stores/profile';
 import { space } from '../../theme';
 import { Segmented } from '../ui';

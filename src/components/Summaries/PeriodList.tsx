@@ -8,8 +8,8 @@ import {
   summaryIdOf,
   type SummaryScope,
 } from '../../../domain/assistant/summary';
-import { useRecords } from '../../hooks/account/useAccount';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useRecords } from '../../hooks/account/useRecords';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useToday } from '../../hooks/app/useToday';
 import { useAllowance } from '../../hooks/assistant/useAllowance';
 import { useAssistantConsent } from '../../hooks/assistant/useAssistantConsent';

@@ -7,10 +7,10 @@ import { periodTitle, sessionsIn } from '../../../domain/assistant/periods';
 import type { Period, Summary } from '../../../domain/assistant/summary';
 import { dayOf, type Day } from '../../../domain/calendar/days';
 import { formatDay } from '../../../domain/calendar/format';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import type { AssistantConsent } from '../../hooks/assistant/useAssistantConsent';
 import { useSummaryWriter } from '../../hooks/assistant/useSummaries';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { space } from '../../theme';
 import { Button, Card, Text } from '../ui';
 

@@ -7,7 +7,7 @@ import {
   formatDayWithYear,
   formatTime,
 } from '../../../domain/calendar/format';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { PickerField, type PickerFieldProps } from './PickerField';
 
 interface Props extends Omit<PickerFieldProps, 'text' | 'icon' | 'onOpen'> {

@@ -4,7 +4,7 @@ import type { KeyboardTypeOptions } from 'react-native';
 import type { Measure } from '../../../domain/units/measure';
 import { toShown, unitOf, type Unit } from '../../../domain/units/quantities';
 import { askForRange, readNumber } from '../../../domain/units/readNumber';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { Field } from './Field';
 import { InputBox } from './InputBox';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { space, tones } from '../../theme';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
 import { dayOf } from '../../../domain/calendar/days';
 import { formatCount } from '../../../domain/units/format';
 import { fetchExport } from '../../api/account.api';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { useAccount } from './useAccount';
 import { useSendWaiting } from './useSendWaiting';
 

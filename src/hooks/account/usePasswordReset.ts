@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { sendPasswordReset } from '../../api/auth.api';
-import { useServer } from '../app/useRuntime';
+import { useServer } from '../app/useServer';
 
 export function usePasswordReset(): UseMutationResult<void, Error, string> {
   const server = useServer();

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 import type { Instant } from '../../../domain/calendar/days';
-import { useServices } from './useRuntime';
+import { useServices } from './useServices';
 
 const TICK_MS = 100;
 

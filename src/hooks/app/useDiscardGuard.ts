@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useServices } from './useRuntime';
+import { useServices } from './useServices';
 
 /**
  * Asks before a screen with typed work is left. Call the function that it

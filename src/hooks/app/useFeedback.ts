@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { describeError } from '../../api/errors';
-import { useServices } from './useRuntime';
+import { useServices } from './useServices';
 
 const SUCCESS_MS = 2200;
 const FAILURE_MS = 5000;

@@ -1,6 +1,4 @@
 import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
-import type { Server } from '../../api/server';
 import type { Services } from '../../services';
 import type { Runtime } from '../../stores/runtime';
 
@@ -16,16 +14,4 @@ export function useRuntime(): AppRuntime {
     throw new Error('useRuntime must be used inside App.');
   }
   return runtime;
-}
-
-export function useServices(): Services {
-  return useRuntime().services;
-}
-
-export function useServer(): Server {
-  return useRuntime().server;
-}
-
-export function useIsOnline(): boolean {
-  return useStore(useServer().status, status => status.isOnline);
 }

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { dayOf, type Day } from '../../../domain/calendar/days';
 import { useOnForeground } from './useOnForeground';
-import { useServices } from './useRuntime';
+import { useServices } from './useServices';
 
 const CHECK_INTERVAL_MS = 60_000;
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { selectHasConsent, updateProfile } from '../../stores/profile';
-import { useAccount, useRecords } from '../account/useAccount';
+import { useAccount } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 
 export interface AssistantConsent {
   /** Runs the action now, or once the member has agreed. */

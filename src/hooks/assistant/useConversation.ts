@@ -18,7 +18,8 @@ import {
   type KeptMessage,
 } from '../../stores/conversations';
 import { useAccount } from '../account/useAccount';
-import { useIsOnline, useServices } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
+import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 
 const OPEN_CONVERSATION_KEY = 'assistant/openConversation';

@@ -15,7 +15,7 @@ import {
 } from '../../stores/summaries';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
-import { useIsOnline } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
 import { useStoredValue } from '../app/useStoredValue';
 
 /** `summaries` is absent until this phone has fetched them once. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { searchSessions } from '../../../domain/logbook/search';
 import { newestFirst, type Session } from '../../../domain/logbook/session';
 import type { Saved } from '../../stores/records';
-import { useRecords } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 
 export function useSession(id: string | undefined): Saved<Session> | undefined {
   return useRecords(lists =>

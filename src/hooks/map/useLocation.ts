@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { Fix } from '../../services/map';
 import { LocationDeniedError } from '../../stores/map/location';
 import { useOnForeground } from '../app/useOnForeground';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { useMapStores } from './useMapStores';
 
 /** `locate` asks for the permission if need be, and throws with the reason if it fails. */

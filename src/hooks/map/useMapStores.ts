@@ -1,6 +1,5 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import type { Filters } from '../../../domain/places/filters';
 import type { MapState, MapStores } from '../../stores/map/mapStores';
 
 /** The start of the key of every query that fills the place cache. */
@@ -20,14 +19,4 @@ export function useMapState<Selected>(
   select: (state: MapState) => Selected,
 ): Selected {
   return useStore(useMapStores().state, select);
-}
-
-/** One set of filters serves the pins, the sheet and the list. */
-export function useFilters(): [Filters, (change: Partial<Filters>) => void] {
-  const { state } = useMapStores();
-  return [
-    useMapState(({ filters }) => filters),
-    change =>
-      state.setState(({ filters }) => ({ filters: { ...filters, ...change } })),
-  ];
 }

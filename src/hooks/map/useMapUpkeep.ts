@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { keptIds } from '../../stores/map/mapStores';
 import { dropGonePlaces, renewKeptPlaces } from '../../stores/map/recheck';
-import { useRecords } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 import { useOnForeground } from '../app/useOnForeground';
-import { useServer } from '../app/useRuntime';
+import { useServer } from '../app/useServer';
 import { useOfflinePhotos } from '../photos/usePhotoCache';
 import { MAP_QUERIES, useMapStores } from './useMapStores';
 

@@ -11,7 +11,7 @@ import {
   PLACES_PER_PAGE,
 } from '../../../domain/places/nearest';
 import type { Place, Position } from '../../../domain/places/place';
-import { useIsOnline } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
 import { MAP_QUERIES, useMapStores } from './useMapStores';
 import { useCachedPlaces } from './usePlaceCache';
 import { useSavedIds } from './useSavedPlaces';

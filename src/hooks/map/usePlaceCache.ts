@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Place } from '../../../domain/places/place';
 import { readPlace } from '../../stores/map/recheck';
-import { useServer } from '../app/useRuntime';
+import { useServer } from '../app/useServer';
 import { MAP_QUERIES, useMapStores } from './useMapStores';
 
 export function useCachedPlaces(): Place[] {

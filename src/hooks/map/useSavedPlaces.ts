@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Place } from '../../../domain/places/place';
-import { useRecords } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 import { useCachedPlaces } from './usePlaceCache';
 
 export function useSavedIds(): ReadonlySet<string> {

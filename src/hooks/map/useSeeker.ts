@@ -3,7 +3,7 @@ import { formatWeekday } from '../../../domain/calendar/format';
 import { terrainsOf } from '../../../domain/coach/workouts/terrain';
 import type { Seeker } from '../../../domain/places/ranking';
 import { selectLatestAssessment } from '../../stores/profile';
-import { useRecords } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 import { useToday } from '../app/useToday';
 import { usePlan } from '../plan/usePlan';
 import { useProfile } from '../profile/useProfile';

@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { MOST_PLACES_IN_VIEW } from '../../../domain/places/survey';
 import type { Survey } from '../../stores/map/explorer';
-import { useIsOnline } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
 import { MAP_QUERIES, useMapState, useMapStores } from './useMapStores';
 
 interface SurveyReading {

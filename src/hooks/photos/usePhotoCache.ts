@@ -4,8 +4,9 @@ import type { PhotoSize } from '../../../domain/photos/photo';
 import { openPhotoCache, type PhotoCache } from '../../stores/photoCache';
 import { readPhotoTasks } from '../../stores/photoTasks';
 import { useOptionalAccount } from '../account/useAccount';
+import { useIsOnline } from '../app/useIsOnline';
 import { useOnForeground } from '../app/useOnForeground';
-import { useIsOnline, useRuntime } from '../app/useRuntime';
+import { useRuntime } from '../app/useRuntime';
 
 const VISITOR_FOLDER = 'visitor';
 

@@ -12,7 +12,7 @@ import {
   type PhotoTask,
 } from '../../stores/photoTasks';
 import { useAccount } from '../account/useAccount';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { usePhotoCache } from './usePhotoCache';
 import { usePhotoIds, usePhotoQueue } from './usePhotoQueue';
 

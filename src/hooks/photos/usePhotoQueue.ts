@@ -6,7 +6,7 @@ import {
   photoIdsAfter,
   type PhotoTask,
 } from '../../stores/photoTasks';
-import { useUserStorage } from '../account/useAccount';
+import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
 
 export const PhotoQueueContext = createContext<PhotoQueue | undefined>(

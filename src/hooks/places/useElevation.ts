@@ -1,7 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Position } from '../../../domain/places/place';
 import { lookUpElevation } from '../../api/geo.api';
-import { useIsOnline, useServer } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
+import { useServer } from '../app/useServer';
 import { afterPause } from '../search/afterPause';
 
 /** The estimated height here. It is never that of an earlier position. */

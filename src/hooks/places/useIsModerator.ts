@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { fetchIsModerator } from '../../api/auth.api';
 import { useOptionalAccount } from '../account/useAccount';
-import { useIsOnline, useServer } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
+import { useServer } from '../app/useServer';
 
 const RECHECK_AFTER_MS = 5 * 60_000;
 

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Place } from '../../../domain/places/place';
 import { readPlace } from '../../stores/map/recheck';
-import { useServer } from '../app/useRuntime';
+import { useServer } from '../app/useServer';
 import { MAP_QUERIES, useMapStores } from '../map/useMapStores';
 
 interface PlaceReading {

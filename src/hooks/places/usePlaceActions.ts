@@ -3,8 +3,9 @@ import type { Place } from '../../../domain/places/place';
 import { moderatePlace } from '../../api/moderation.api';
 import { deletePlace, setPlaceHidden } from '../../api/places.api';
 import { useFeedback } from '../app/useFeedback';
-import { useServer, useServices } from '../app/useRuntime';
-import { useRefreshPlace } from './usePlaceLists';
+import { useServer } from '../app/useServer';
+import { useServices } from '../app/useServices';
+import { useRefreshPlace } from './useRefreshPlace';
 
 export interface PlaceActions {
   hideAsAuthor(): Promise<void>;

@@ -3,7 +3,7 @@ import { buildCycle } from '../../stores/cycles';
 import { currentPlan } from '../../stores/plan';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 
 /** Builds a cycle and shows it. It asks first if that would end one. */
 export function useBuildCycle(): () => Promise<void> {

@@ -12,7 +12,7 @@ import {
 import { reopenWorkout, skipWorkouts } from '../../stores/workouts';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 
 export interface CycleActions {
   pause(): void;

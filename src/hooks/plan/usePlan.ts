@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
 import { selectCondition, selectOpenCycle } from '../../stores/plan';
-import { useRecords } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 import { useToday } from '../app/useToday';
 
 /** The open cycle as it stands today. A visitor has none. */

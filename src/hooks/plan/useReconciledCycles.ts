@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { reconcileCycles } from '../../stores/cycles';
-import { useAccount, useRecords } from '../account/useAccount';
+import { useAccount } from '../account/useAccount';
+import { useRecords } from '../account/useRecords';
 
 /** Reconciles whenever cycles or workouts change, as when another phone's arrive. */
 export function useReconciledCycles(): void {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { Sound } from '../../services/phone';
-import { useRuntime, useServices } from '../app/useRuntime';
+import { useRuntime } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 
 export function useIsMuted(): [boolean, (isMuted: boolean) => void] {

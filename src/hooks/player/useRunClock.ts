@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 import { alertsAhead } from '../../../domain/coach/player/announce';
 import { catchUp, type Run } from '../../../domain/coach/player/run';
 import { useOnForeground } from '../app/useOnForeground';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { useTimerWatch } from './useTimerWatch';
 
 const CHECK_INTERVAL_MS = 100;

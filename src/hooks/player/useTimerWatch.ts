@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import type { Alert } from '../../../domain/coach/player/announce';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 
 /**
  * Keeps a running timer in the user's sight: the screen stays on, and if they

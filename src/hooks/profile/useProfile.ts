@@ -1,16 +1,7 @@
 import type { Profile } from '../../../domain/profile/profile';
-import type { Units } from '../../../domain/units/quantities';
-import { selectHasAdvisory, selectProfile } from '../../stores/profile';
-import { useRecords } from '../account/useAccount';
+import { selectProfile } from '../../stores/profile';
+import { useRecords } from '../account/useRecords';
 
 export function useProfile(): Profile | undefined {
   return useRecords(selectProfile);
-}
-
-export function useUnits(): Units {
-  return useRecords(lists => selectProfile(lists)?.units ?? 'metric');
-}
-
-export function useHasAdvisory(): boolean {
-  return useRecords(selectHasAdvisory);
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useOnForeground } from '../app/useOnForeground';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 
 /** Follows the permission, which the user can change in the phone's settings. */
 export function useNotificationPermission(): {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { REASSESSMENT_ID, workoutIdIn } from '../../notifications/reminders';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 
 /** Opens the screen that a tapped reminder is about. */
 export function useReminderTaps(): void {

@@ -8,7 +8,7 @@ import { toNotification } from '../../notifications/reminders';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
 import { useOnForeground } from '../app/useOnForeground';
-import { useServices } from '../app/useRuntime';
+import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 import { usePlan } from '../plan/usePlan';
 

@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { FoundLocation } from '../../../domain/geo/location';
 import type { Position } from '../../../domain/places/place';
 import { searchLocations } from '../../api/geo.api';
-import { useIsOnline, useServer } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
+import { useServer } from '../app/useServer';
 import { useServerSearch, type Search } from './useServerSearch';
 
 const STAYS_WARM_MS = 5 * 60_000;

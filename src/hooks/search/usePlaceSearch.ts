@@ -3,7 +3,7 @@ import { rankPlaces } from '../../../domain/search/rankPlaces';
 import { searchPlaces } from '../../api/search.api';
 import { useOptionalAccount } from '../account/useAccount';
 import { useCachedPlaces } from '../map/usePlaceCache';
-import { PLACE_LISTS } from '../places/usePlaceLists';
+import { PLACE_LISTS } from '../places/useRefreshPlace';
 import { useServerSearch, type Search } from './useServerSearch';
 
 /** Until the server answers, and if it never does, the cached places serve. */

@@ -1,5 +1,5 @@
 import { fold } from '../../../domain/text/fold';
-import { useUserStorage } from '../account/useAccount';
+import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
 
 const KEY = 'search/recent';

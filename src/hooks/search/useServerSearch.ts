@@ -2,7 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { Position } from '../../../domain/places/place';
 import { foldedWords } from '../../../domain/text/fold';
 import type { Server } from '../../api/server';
-import { useIsOnline, useServer } from '../app/useRuntime';
+import { useIsOnline } from '../app/useIsOnline';
+import { useServer } from '../app/useServer';
 import { afterPause } from './afterPause';
 
 export interface Search<Result> {

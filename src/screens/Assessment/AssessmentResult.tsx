@@ -13,7 +13,7 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import type { ScreenProps } from '../../routes';
 import { selectOpenCycle } from '../../stores/plan';

@@ -13,7 +13,7 @@ import { Suggestions } from '../../components/Assistant/Suggestions';
 import { ChatSkeleton } from '../../components/skeletons/ChatSkeleton';
 import { ErrorState, Footer, OfflineBanner } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useAllowance } from '../../hooks/assistant/useAllowance';
 import { useAssistantConsent } from '../../hooks/assistant/useAssistantConsent';
 import {

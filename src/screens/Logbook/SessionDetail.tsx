@@ -24,9 +24,10 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useSession } from '../../hooks/logbook/useSessions';
 import { usePlan } from '../../hooks/plan/usePlan';
 import type { ScreenProps } from '../../routes';

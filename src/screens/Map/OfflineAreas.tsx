@@ -15,10 +15,11 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useIsOnline, useRuntime } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useRuntime } from '../../hooks/app/useRuntime';
 import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
 import { useShowOnMap } from '../../hooks/map/useShowOnMap';
-import { useUnits } from '../../hooks/profile/useProfile';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { downloadArea, LARGEST_AREA_KM } from '../../stores/map/downloadArea';
 
 export function OfflineAreas(): ReactNode {

@@ -18,8 +18,8 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
+import { useFilters } from '../../hooks/map/useFilters';
 import { useLocation } from '../../hooks/map/useLocation';
-import { useFilters } from '../../hooks/map/useMapStores';
 import {
   useNearbyPlaces,
   type NearbyPlaces,

@@ -13,7 +13,7 @@ import {
   Segmented,
   TopBar,
 } from '../../components/ui';
-import { useModerationQueue } from '../../hooks/places/usePlaceLists';
+import { useModerationQueue } from '../../hooks/places/useModerationQueue';
 
 const LISTS: { value: QueueList; label: string }[] = [
   { value: 'reported', label: 'Reported' },

@@ -10,7 +10,7 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { useMyPlaces } from '../../hooks/places/usePlaceLists';
+import { useMyPlaces } from '../../hooks/places/useMyPlaces';
 import type { ScreenProps } from '../../routes';
 
 export function MyPlaces({ navigation }: ScreenProps<'MyPlaces'>): ReactNode {

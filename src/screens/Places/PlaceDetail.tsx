@@ -14,7 +14,7 @@ import {
   Screen,
   TopBar,
 } from '../../components/ui';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useFreshLocation } from '../../hooks/map/useLocation';
 import { useMapStores } from '../../hooks/map/useMapStores';
 import { usePlace } from '../../hooks/places/usePlace';

@@ -16,7 +16,7 @@ import {
   Segmented,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { usePlan } from '../../hooks/plan/usePlan';
 
 const SECTIONS = [

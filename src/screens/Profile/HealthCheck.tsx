@@ -25,7 +25,8 @@ import {
   Text,
   TopBar,
 } from '../../components/ui';
-import { useAccount, useRecords } from '../../hooks/account/useAccount';
+import { useAccount } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';

@@ -20,7 +20,7 @@ import {
 } from '../../components/ui';
 import { useDeleteAccount } from '../../hooks/account/useDeleteAccount';
 import { useExportData } from '../../hooks/account/useExportData';
-import { useIsOnline } from '../../hooks/app/useRuntime';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
 
 export function DeleteAccount(): ReactNode {
   const deleteAccount = useDeleteAccount();

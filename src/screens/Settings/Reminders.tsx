@@ -21,7 +21,7 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useServices } from '../../hooks/app/useRuntime';
+import { useServices } from '../../hooks/app/useServices';
 import { useToday } from '../../hooks/app/useToday';
 import { useNotificationPermission } from '../../hooks/reminders/useNotificationPermission';
 import { useReminders } from '../../hooks/reminders/useReminders';

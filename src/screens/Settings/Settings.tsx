@@ -21,11 +21,11 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
-import { useRecords } from '../../hooks/account/useAccount';
 import { useExportData } from '../../hooks/account/useExportData';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useIsModerator } from '../../hooks/places/useIsModerator';
-import { useHasAdvisory } from '../../hooks/profile/useProfile';
+import { useHasAdvisory } from '../../hooks/profile/useHasAdvisory';
 import type { ScreenProps } from '../../routes';
 import { selectHasConsent } from '../../stores/profile';
 

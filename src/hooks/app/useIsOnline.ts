@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useServer } from './useServer';
+
+export function useIsOnline(): boolean {
+  return useStore(useServer().status, status => status.isOnline);
+}

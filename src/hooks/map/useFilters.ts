@@ -1,0 +1,12 @@
+import type { Filters } from '../../../domain/places/filters';
+import { useMapState, useMapStores } from './useMapStores';
+
+/** One set of filters serves the pins, the sheet and the list. */
+export function useFilters(): [Filters, (change: Partial<Filters>) => void] {
+  const { state } = useMapStores();
+  return [
+    useMapState(({ filters }) => filters),
+    change =>
+      state.setState(({ filters }) => ({ filters: { ...filters, ...change } })),
+  ];
+}

@@ -1,0 +1,26 @@
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import {
+  fetchQueuePage,
+  type QueuedPlace,
+  type QueueList,
+  type QueuePage,
+} from '../../api/moderation.api';
+import { useAccount } from '../account/useAccount';
+import { PLACE_LISTS } from './useRefreshPlace';
+
+export function useModerationQueue(
+  list: QueueList,
+): UseInfiniteQueryResult<QueuedPlace[]> {
+  const { server } = useAccount();
+  return useInfiniteQuery({
+    queryKey: [PLACE_LISTS, list],
+    queryFn: ({ pageParam }: { pageParam: QueuePage['next'] }) =>
+      fetchQueuePage(server, list, pageParam),
+    initialPageParam: undefined,
+    getNextPageParam: page => page.next,
+    select: ({ pages }) => pages.flatMap(page => page.places),
+  });
+}
