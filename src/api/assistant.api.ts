@@ -19,7 +19,7 @@ export const PAGE_SIZE = 250;
 const TIMEOUT_MS = REQUEST_LIMIT_SEC * 1000;
 
 /** The collections in which the server keeps what the assistant wrote. */
-export type Writings = 'chatMessages' | 'summaries';
+export type AssistantCollection = 'chatMessages' | 'summaries';
 
 export function requestReply(
   server: Server,
@@ -50,10 +50,10 @@ export async function fetchUsage(
 }
 
 /** One page, oldest first. */
-export async function fetchWritingsFrom<Item>(
+export async function fetchItemsFrom<Item>(
   server: Server,
   uid: string,
-  name: Writings,
+  name: AssistantCollection,
   from: Instant,
 ): Promise<Item[]> {
   const page = query(

@@ -2,9 +2,9 @@ import type { AllowanceKind, Usage } from '../../domain/assistant/allowance';
 import type { Instant } from '../../domain/calendar/days';
 import {
   fetchUsage,
-  fetchWritingsFrom,
+  fetchItemsFrom,
   PAGE_SIZE,
-  type Writings,
+  type AssistantCollection,
 } from '../api/assistant.api';
 import { ExplainedError, hasCode } from '../api/errors';
 import { readJson, writeJson } from '../sync/storedJson';
@@ -15,7 +15,11 @@ export function usageKey(kind: AllowanceKind): string {
 }
 
 /** What arrives for an account that has been closed is dropped. */
-export function keep(account: Account, key: string, value: unknown): void {
+export function storeUnlessClosed(
+  account: Account,
+  key: string,
+  value: unknown,
+): void {
   if (!account.closed.aborted) {
     writeJson(account.storage, key, value);
   }
@@ -26,7 +30,7 @@ export async function refreshUsage(
   kind: AllowanceKind,
 ): Promise<void> {
   const usage = await fetchUsage(account.server, account.uid, kind);
-  keep(account, usageKey(kind), usage);
+  storeUnlessClosed(account, usageKey(kind), usage);
 }
 
 /** The server reads the consent and the training data, so they go up first. */
@@ -43,7 +47,7 @@ export async function syncThenAsk<Result extends { usage: Usage }>(
   }
   try {
     const result = await ask();
-    keep(account, usageKey(kind), result.usage);
+    storeUnlessClosed(account, usageKey(kind), result.usage);
     return result;
   } catch (error) {
     if (hasCode(error, 'functions/resource-exhausted')) {
@@ -54,9 +58,9 @@ export async function syncThenAsk<Result extends { usage: Usage }>(
 }
 
 /** Hands over, page by page, what the server wrote since the last time. */
-export async function pullWritings<Item extends { createdAt: Instant }>(
+export async function pullNewItems<Item extends { createdAt: Instant }>(
   account: Account,
-  name: Writings,
+  name: AssistantCollection,
   onPage: (account: Account, page: Item[]) => void,
 ): Promise<void> {
   const { server, uid, storage, closed } = account;
@@ -64,9 +68,9 @@ export async function pullWritings<Item extends { createdAt: Instant }>(
   let mayHaveMore = true;
   while (mayHaveMore && !closed.aborted) {
     const from = readJson<Instant>(storage, bookmarkKey) ?? 0;
-    const page = await fetchWritingsFrom<Item>(server, uid, name, from);
+    const page = await fetchItemsFrom<Item>(server, uid, name, from);
     onPage(account, page);
-    keep(account, bookmarkKey, page.at(-1)?.createdAt ?? from);
+    storeUnlessClosed(account, bookmarkKey, page.at(-1)?.createdAt ?? from);
     mayHaveMore = page.length === PAGE_SIZE;
   }
 }

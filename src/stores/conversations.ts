@@ -5,7 +5,7 @@ import { requestReply } from '../api/assistant.api';
 import { describeError } from '../api/errors';
 import { readJson } from '../sync/storedJson';
 import type { Account } from './account';
-import { keep, pullWritings, syncThenAsk } from './assistant';
+import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
 
 const CONVERSATION_PREFIX = 'assistant/conversation/';
 
@@ -68,11 +68,11 @@ export function withdrawQuestion(
 ): void {
   const held = messagesOf(account, conversationId);
   const rest = held.filter(message => message.id !== id);
-  keep(account, conversationKey(conversationId), rest);
+  storeUnlessClosed(account, conversationKey(conversationId), rest);
 }
 
 export function pullMessages(account: Account): Promise<void> {
-  return pullWritings(account, 'chatMessages', keepMessages);
+  return pullNewItems(account, 'chatMessages', keepMessages);
 }
 
 export function keepMessages(account: Account, messages: KeptMessage[]): void {
@@ -82,7 +82,7 @@ export function keepMessages(account: Account, messages: KeptMessage[]): void {
       held => !added.some(message => message.id === held.id),
     );
     const inOrder = sortBy([...others, ...added], ({ createdAt }) => createdAt);
-    keep(account, conversationKey(id), inOrder);
+    storeUnlessClosed(account, conversationKey(id), inOrder);
   }
 }
 

@@ -2,7 +2,7 @@ import type { Period, Summary } from '../../domain/assistant/summary';
 import { requestSummary } from '../api/assistant.api';
 import { readJson } from '../sync/storedJson';
 import type { Account } from './account';
-import { keep, pullWritings, syncThenAsk } from './assistant';
+import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
 
 export const SUMMARIES_KEY = 'assistant/summaries';
 
@@ -19,11 +19,11 @@ export async function generateSummary(
 }
 
 export function pullSummaries(account: Account): Promise<void> {
-  return pullWritings(account, 'summaries', keepSummaries);
+  return pullNewItems(account, 'summaries', keepSummaries);
 }
 
 function keepSummaries(account: Account, summaries: Summary[]): void {
-  keep(account, SUMMARIES_KEY, {
+  storeUnlessClosed(account, SUMMARIES_KEY, {
     ...readJson<SummariesById>(account.storage, SUMMARIES_KEY),
     ...Object.fromEntries(summaries.map(summary => [summary.id, summary])),
   });

@@ -33,7 +33,10 @@ export interface Plan {
   next?: ScheduledWorkout;
 }
 
-type Place = Pick<ScheduledWorkout, 'id' | 'cycleId' | 'week' | 'day' | 'date'>;
+type Appointment = Pick<
+  ScheduledWorkout,
+  'id' | 'cycleId' | 'week' | 'day' | 'date'
+>;
 
 const NEAR_TARGET: Easing[] = ['taper', 'eve', 'afterTarget'];
 
@@ -54,10 +57,10 @@ export function readPlan(
   );
   const plan: Plan = { cycle, athlete, today, workouts: [] };
 
-  for (const place of placesOf(cycle)) {
-    const workout = finished.find(({ id }) => id === place.id);
+  for (const appointment of appointmentsOf(cycle)) {
+    const workout = finished.find(({ id }) => id === appointment.id);
     plan.workouts.push(
-      workout ? asFinished(workout, place) : asPlanned(plan, place),
+      workout ? asFinished(workout, appointment) : asPlanned(plan, appointment),
     );
   }
 
@@ -91,7 +94,7 @@ export function ifPlayedNext(
     workout.easings.every(easing => easing === 'fingers');
 
   return canBeEased && isComeback(lastTrainedOn, plan.today)
-    ? write(plan, workout, [...workout.easings, 'comeback'])
+    ? composePlanned(plan, workout, [...workout.easings, 'comeback'])
     : workout;
 }
 
@@ -99,7 +102,7 @@ export function withEasyFingers(
   plan: Plan,
   workout: ScheduledWorkout,
 ): ScheduledWorkout {
-  return write(plan, workout, [...workout.easings, 'fingers']);
+  return composePlanned(plan, workout, [...workout.easings, 'fingers']);
 }
 
 /** Whether playing it today would load fingers that have not yet recovered. */
@@ -127,7 +130,7 @@ export function toRecord(workout: Workout): Workout {
   return { id, cycleId, week, day, title, focus, exercises, state };
 }
 
-function placesOf(cycle: Cycle): Place[] {
+function appointmentsOf(cycle: Cycle): Appointment[] {
   return cycle.schedule.map((date, index) => {
     const week = Math.floor(index / WORKOUTS_IN_WEEK) + 1;
     const day = (index % WORKOUTS_IN_WEEK) + 1;
@@ -141,8 +144,13 @@ function placesOf(cycle: Cycle): Place[] {
   });
 }
 
-function asFinished(workout: Workout, place: Place): ScheduledWorkout {
-  const date = workout.finishedAt ? dayOf(workout.finishedAt) : place.date;
+function asFinished(
+  workout: Workout,
+  appointment: Appointment,
+): ScheduledWorkout {
+  const date = workout.finishedAt
+    ? dayOf(workout.finishedAt)
+    : appointment.date;
   return {
     ...workout,
     date,
@@ -151,23 +159,31 @@ function asFinished(workout: Workout, place: Place): ScheduledWorkout {
   };
 }
 
-function asPlanned(planSoFar: Plan, place: Place): ScheduledWorkout {
+function asPlanned(
+  planSoFar: Plan,
+  appointment: Appointment,
+): ScheduledWorkout {
   const { cycle, today } = planSoFar;
   // A missed workout can only be played from today on, perhaps in the taper.
-  const playedOn = isOpen(cycle) && place.date < today ? today : place.date;
-  const workout = write(
+  const playedOn =
+    isOpen(cycle) && appointment.date < today ? today : appointment.date;
+  const workout = composePlanned(
     planSoFar,
-    place,
-    calendarEasings(place.week, playedOn, cycle),
+    appointment,
+    calendarEasings(appointment.week, playedOn, cycle),
   );
   const isTooSoon =
     isHardOnFingers(workout) &&
-    needsFingerRest(hardFingerDays(planSoFar.workouts), place.date);
+    needsFingerRest(hardFingerDays(planSoFar.workouts), appointment.date);
   return isTooSoon ? withEasyFingers(planSoFar, workout) : workout;
 }
 
-function write(plan: Plan, place: Place, easings: Easing[]): ScheduledWorkout {
-  const { week, day } = place;
+function composePlanned(
+  plan: Plan,
+  appointment: Appointment,
+  easings: Easing[],
+): ScheduledWorkout {
+  const { week, day } = appointment;
   const load = loadOfWorkout(plan, { week, easings });
   const isNearTarget = easings.some(easing => NEAR_TARGET.includes(easing));
   const content = composeWorkout(plan.athlete, {
@@ -178,7 +194,7 @@ function write(plan: Plan, place: Place, easings: Easing[]): ScheduledWorkout {
     easings,
   });
   const minutes = estimateMinutes(content.exercises);
-  return { ...place, ...content, state: 'planned', minutes, easings };
+  return { ...appointment, ...content, state: 'planned', minutes, easings };
 }
 
 function hardFingerDays(workouts: ScheduledWorkout[]): Day[] {

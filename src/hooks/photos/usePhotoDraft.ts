@@ -47,7 +47,7 @@ export function usePhotoDraft(
     id => !removed.includes(id),
   );
 
-  async function keep(uris: string[]): Promise<void> {
+  async function addToDraft(uris: string[]): Promise<void> {
     let failures = 0;
     for (const uri of uris.slice(0, limit - ids.length)) {
       try {
@@ -74,7 +74,7 @@ export function usePhotoDraft(
   async function add(uris: string[] | Promise<string[]>): Promise<void> {
     setIsAdding(true);
     try {
-      await keep(await uris);
+      await addToDraft(await uris);
     } finally {
       setIsAdding(false);
     }

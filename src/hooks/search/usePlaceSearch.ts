@@ -1,5 +1,5 @@
 import type { Place, Position } from '../../../domain/places/place';
-import { rankPlaces } from '../../../domain/search/rankPlaces';
+import { matchPlaces } from '../../../domain/search/matchPlaces';
 import { searchPlaces } from '../../api/search.api';
 import { useOptionalAccount } from '../account/useAccount';
 import { useCachedPlaces } from '../map/usePlaceCache';
@@ -12,5 +12,5 @@ export function usePlaceSearch(text: string, near?: Position): Search<Place> {
   const search = useServerSearch(PLACE_LISTS, searchPlaces, text, near);
   const cached = useCachedPlaces().filter(place => place.state === 'visible');
   const places = search.isAnswered ? search.found : cached;
-  return { ...search, found: rankPlaces(places, text, { near, uid }) };
+  return { ...search, found: matchPlaces(places, text, { near, uid }) };
 }

@@ -1,5 +1,5 @@
+import { matchPlaces } from './matchPlaces';
 import { placeTerms, queryTerms } from './placeTerms';
-import { rankPlaces } from './rankPlaces';
 
 function aPlace(name, fields = {}) {
   return {
@@ -14,7 +14,7 @@ function aPlace(name, fields = {}) {
 }
 
 function namesFound(places, text, searcher?) {
-  return rankPlaces(places, text, searcher).map(({ name }) => name);
+  return matchPlaces(places, text, searcher).map(({ name }) => name);
 }
 
 describe.each([
@@ -33,7 +33,7 @@ describe.each([
   });
 
   it('finds the place on the phone', () => {
-    expect(rankPlaces([place], text)).toEqual([place]);
+    expect(matchPlaces([place], text)).toEqual([place]);
   });
 
   it('asks the server only for terms that the place has', () => {

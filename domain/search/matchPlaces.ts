@@ -18,7 +18,7 @@ const wordsByPlace = new WeakMap<Place, PlaceWords>();
  * comes first, then the user's own, then a name, then a tag; within those, the
  * nearest or the most saved.
  */
-export function rankPlaces(
+export function matchPlaces(
   places: readonly Place[],
   text: string,
   { near, uid }: { near?: Position; uid?: string } = {},
