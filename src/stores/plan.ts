@@ -1,31 +1,42 @@
-import { dayOf, yearOf, type Day } from '../../domain/calendar/days';
-import { isOpen, type Cycle } from '../../domain/coach/plan/cycle';
+import { shallow } from 'zustand/vanilla/shallow';
+import { dayOf, type Day } from '../../domain/calendar/days';
+import { openCycleOf, type Cycle } from '../../domain/coach/plan/cycle';
 import { readPlan, type Plan } from '../../domain/coach/plan/plan';
-import type { Condition } from '../../domain/coach/workouts/athlete';
-import { maxBy } from '../../domain/lists';
+import { conditionOf } from '../../domain/profile/condition';
 import type { Account } from './account';
-import { selectHasAdvisory, selectProfile } from './profile';
+import { selectLatestHealthCheck, selectProfile } from './profile';
 import type { RecordLists } from './records';
 
-/** The cycle that is active or paused. If two phones each started one, the newer. */
+const lastRead = new WeakMap<Cycle, { sources: unknown[]; plan: Plan }>();
+
 export function selectOpenCycle(lists: RecordLists): Cycle | undefined {
-  return maxBy(lists.cycles.filter(isOpen), cycle => cycle.createdAt);
+  return openCycleOf(lists.cycles);
 }
 
-export function selectCondition(lists: RecordLists, today: Day): Condition {
-  const thisYear = yearOf(today);
-  return {
-    age: thisYear - (selectProfile(lists)?.birthYear ?? thisYear),
-    hasAdvisory: selectHasAdvisory(lists),
-  };
+/** Every caller gets the same plan, until something that it is read from changes. */
+export function selectPlanOf(
+  lists: RecordLists,
+  cycle: Cycle,
+  today: Day,
+): Plan {
+  const profile = selectProfile(lists);
+  const healthCheck = selectLatestHealthCheck(lists);
+  const sources = [lists.workouts, profile, healthCheck, today];
+  const last = lastRead.get(cycle);
+  if (last && shallow(last.sources, sources)) {
+    return last.plan;
+  }
+  const condition = conditionOf(profile, healthCheck, today);
+  const plan = readPlan(cycle, lists.workouts, condition, today);
+  lastRead.set(cycle, { sources, plan });
+  return plan;
+}
+
+export function selectPlan(lists: RecordLists, today: Day): Plan | undefined {
+  const cycle = selectOpenCycle(lists);
+  return cycle && selectPlanOf(lists, cycle, today);
 }
 
 export function currentPlan({ records, now }: Account): Plan | undefined {
-  const lists = records.lists.getState();
-  const cycle = selectOpenCycle(lists);
-  const today = dayOf(now());
-  return (
-    cycle &&
-    readPlan(cycle, lists.workouts, selectCondition(lists, today), today)
-  );
+  return selectPlan(records.lists.getState(), dayOf(now()));
 }

@@ -1,5 +1,6 @@
 import type { Assessment } from '../../domain/coach/assessment/assessment';
 import { maxBy } from '../../domain/lists';
+import { isAdvisory } from '../../domain/profile/condition';
 import {
   healthStatus,
   type HealthAnswers,
@@ -24,7 +25,7 @@ export function selectLatestHealthCheck(
 }
 
 export function selectHasAdvisory(lists: RecordLists): boolean {
-  return selectLatestHealthCheck(lists)?.status === 'advisory';
+  return isAdvisory(selectLatestHealthCheck(lists));
 }
 
 export function selectLatestAssessment(

@@ -4,11 +4,9 @@ import { formatPercent } from '../../units/format';
 import { roundTo } from '../../units/quantities';
 import { withChange, type Cycle, type CycleChange } from './cycle';
 import { effectOfIntensity } from './effect';
+import { allowedIntensity, INTENSITY_STEP } from './intensity';
 import type { Plan } from './plan';
 
-const LOWEST_INTENSITY = 0.7;
-const HIGHEST_INTENSITY = 1.3;
-const INTENSITY_STEP = 0.1;
 const RATINGS_FOR_CHANGE = 3;
 const TOO_HARD = 9;
 const TOO_EASY = 5;
@@ -72,11 +70,7 @@ function withIntensity(
   change: Omit<CycleChange, 'title' | 'effect'>,
 ): Cycle {
   const { cycle } = plan;
-  // In tenths, because 1 + 0.1 + 0.1 + 0.1 is more than 1.3.
-  const intensityFactor = Math.min(
-    HIGHEST_INTENSITY,
-    Math.max(LOWEST_INTENSITY, roundTo(wanted, 1)),
-  );
+  const intensityFactor = allowedIntensity(wanted);
   if (intensityFactor === cycle.intensityFactor) {
     return cycle;
   }

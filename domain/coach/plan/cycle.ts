@@ -1,4 +1,5 @@
 import type { Day, Instant } from '../../calendar/days';
+import { maxBy } from '../../lists';
 import type { Sport } from '../../profile/profile';
 import type { TestResults } from '../assessment/scoring';
 
@@ -59,8 +60,15 @@ export interface Cycle {
 
 const MAX_CHANGES = 200;
 
+export const OPEN_STATES: CycleState[] = ['active', 'paused'];
+
 export function isOpen(cycle: Cycle): boolean {
-  return cycle.state === 'active' || cycle.state === 'paused';
+  return OPEN_STATES.includes(cycle.state);
+}
+
+/** The cycle that is active or paused. If two phones each started one, the newer. */
+export function openCycleOf(cycles: readonly Cycle[]): Cycle | undefined {
+  return maxBy(cycles.filter(isOpen), cycle => cycle.createdAt);
 }
 
 export function withChange(cycle: Cycle, change: CycleChange): Cycle {

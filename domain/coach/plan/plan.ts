@@ -1,7 +1,8 @@
 import { dayOf, type Day } from '../../calendar/days';
 import { maxBy } from '../../lists';
+import type { Condition } from '../../profile/condition';
 import { estimateMinutes } from '../player/steps';
-import type { Athlete, Condition } from '../workouts/athlete';
+import type { Athlete } from '../workouts/athlete';
 import { composeWorkout } from '../workouts/compose';
 import type { Load } from '../workouts/dose';
 import type { Workout } from '../workouts/workout';

@@ -1,12 +1,6 @@
+import type { Condition } from '../../profile/condition';
 import type { Cycle } from '../plan/cycle';
 import { demands, EXERCISES, type ExerciseId } from './library';
-
-/** What can change during a cycle without the cycle being edited. */
-export interface Condition {
-  hasAdvisory: boolean;
-  /** The age that they reach this calendar year. */
-  age: number;
-}
 
 /** All that decides which exercises someone gets, and how much of each. */
 export interface Athlete

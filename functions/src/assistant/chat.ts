@@ -8,12 +8,13 @@ import {
 import type { ChatRequest } from '../../../domain/assistant/requests';
 import { SAFETY_NOTE, touchesHealth } from '../../../domain/assistant/safety';
 import type { Cycle } from '../../../domain/coach/plan/cycle';
+import { INTENSITY_PERCENTS } from '../../../domain/coach/plan/intensity';
 import type { Profile } from '../../../domain/profile/profile';
 import { readAll, recordsOf } from '../records';
 import { readUsage, spendAllowance } from './allowance';
 import { chatContext } from './context';
 import { askModel, modelFailure } from './languageModel';
-import { CHAT, INTENSITY_PERCENTS, type ChatReply } from './prompts';
+import { CHAT, type ChatReply } from './prompts';
 import { readTraining } from './training';
 
 /** A question that already has a reply gets that reply again, at no cost. */

@@ -1,11 +1,11 @@
 import { amountsOf } from '../../../domain/assistant/figures';
 import type { ChatRequest } from '../../../domain/assistant/requests';
 import { calendarIn } from '../../../domain/assistant/timeZone';
-import { yearOf } from '../../../domain/calendar/days';
 import { formatWeekday } from '../../../domain/calendar/format';
 import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
 import { describeDose } from '../../../domain/coach/workouts/describeDose';
 import { sessionTitle } from '../../../domain/logbook/session';
+import { conditionOf } from '../../../domain/profile/condition';
 import type { Training } from './training';
 
 /**
@@ -16,14 +16,13 @@ export function chatContext(training: Training, request: ChatRequest): object {
   const { profile, healthCheck, assessment, cycle, workouts } = training;
   const calendar = calendarIn(request.timeZone);
   const today = calendar(Date.now());
-  const age = yearOf(today) - profile.birthYear;
-  const hasAdvisory = healthCheck?.status === 'advisory';
-  const plan = cycle && readPlan(cycle, workouts, { age, hasAdvisory }, today);
+  const condition = conditionOf(profile, healthCheck, today);
+  const plan = cycle && readPlan(cycle, workouts, condition, today);
 
   return {
     today: `${formatWeekday(today)} ${today}`,
     profile: {
-      age,
+      age: condition.age,
       sports: profile.sports,
       goal: profile.goal,
       targetDate: profile.targetDate,

@@ -1,7 +1,6 @@
 import { boolean, number, object, string } from 'yup';
+import { INTENSITY_PERCENTS } from '../../../domain/coach/plan/intensity';
 import { strictObject, type ModelTask } from './languageModel';
-
-export const INTENSITY_PERCENTS = [70, 80, 90, 100, 110, 120, 130];
 
 const COACH = `You are the coach in Ridgeward, a training app for climbers, hikers, trail runners and mountaineers.
 Be calm, concrete and brief. Write plain text, with no Markdown and no emoji.

@@ -1,8 +1,11 @@
 import type { ChatMessage } from '../../../domain/assistant/chat';
 import type { Assessment } from '../../../domain/coach/assessment/assessment';
-import type { Cycle } from '../../../domain/coach/plan/cycle';
+import {
+  OPEN_STATES,
+  openCycleOf,
+  type Cycle,
+} from '../../../domain/coach/plan/cycle';
 import type { Workout } from '../../../domain/coach/workouts/workout';
-import { maxBy } from '../../../domain/lists';
 import type { Session } from '../../../domain/logbook/session';
 import type { HealthCheck } from '../../../domain/profile/healthCheck';
 import type { Profile } from '../../../domain/profile/profile';
@@ -51,9 +54,9 @@ async function readOpenCycle(
   uid: string,
 ): Promise<Pick<Training, 'cycle' | 'workouts'>> {
   const open = await readAll<Cycle>(
-    recordsOf(uid, 'cycles').where('state', 'in', ['active', 'paused']),
+    recordsOf(uid, 'cycles').where('state', 'in', OPEN_STATES),
   );
-  const cycle = maxBy(open, ({ createdAt }) => createdAt);
+  const cycle = openCycleOf(open);
   return { cycle, workouts: cycle ? await readWorkouts(uid, cycle) : [] };
 }
 

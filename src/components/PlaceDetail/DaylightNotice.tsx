@@ -1,10 +1,10 @@
 import Sunset from 'lucide-react-native/icons/sunset';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { describeDaylight } from '../../../domain/places/daylight';
 import { isNearby } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
-import { useOnForeground } from '../../hooks/app/useOnForeground';
 import { useServices } from '../../hooks/app/useServices';
+import { useTicks } from '../../hooks/app/useTicks';
 import { useLocation } from '../../hooks/map/useLocation';
 import { Notice } from '../ui';
 
@@ -16,11 +16,7 @@ export function DaylightNotice({ place }: { place: Position }): ReactNode {
   const [time, setTime] = useState(now);
   const tick = useCallback(() => setTime(now()), [now]);
 
-  useOnForeground(tick);
-  useEffect(() => {
-    const timer = setInterval(tick, TICK_MS);
-    return () => clearInterval(timer);
-  }, [tick]);
+  useTicks(tick, TICK_MS);
 
   const { next, later } = describeDaylight(place, time);
   return (

@@ -1,6 +1,7 @@
-import { useEffect, useReducer } from 'react';
+import { useReducer } from 'react';
 import type { Instant } from '../../../domain/calendar/days';
 import { useServices } from './useServices';
+import { useTicks } from './useTicks';
 
 const TICK_MS = 100;
 
@@ -8,13 +9,6 @@ const TICK_MS = 100;
 export function useClock(isTicking: boolean): Instant {
   const { now } = useServices();
   const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-
-  useEffect(() => {
-    if (isTicking) {
-      const timer = setInterval(tick, TICK_MS);
-      return () => clearInterval(timer);
-    }
-  }, [isTicking]);
-
+  useTicks(tick, isTicking ? TICK_MS : undefined);
   return now();
 }

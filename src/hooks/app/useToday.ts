@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { dayOf, type Day } from '../../../domain/calendar/days';
-import { useOnForeground } from './useOnForeground';
 import { useServices } from './useServices';
+import { useTicks } from './useTicks';
 
 const CHECK_INTERVAL_MS = 60_000;
 
@@ -11,11 +11,7 @@ export function useToday(): Day {
   const [today, setToday] = useState(() => dayOf(now()));
   const check = useCallback(() => setToday(dayOf(now())), [now]);
 
-  useOnForeground(check);
-  useEffect(() => {
-    const timer = setInterval(check, CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [check]);
+  useTicks(check, CHECK_INTERVAL_MS);
 
   return today;
 }

@@ -1,8 +1,8 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { alertsAhead } from '../../../domain/coach/player/announce';
 import { catchUp, type Run } from '../../../domain/coach/player/run';
-import { useOnForeground } from '../app/useOnForeground';
 import { useServices } from '../app/useServices';
+import { useTicks } from '../app/useTicks';
 import { useTimerWatch } from './useTimerWatch';
 
 const CHECK_INTERVAL_MS = 100;
@@ -18,9 +18,5 @@ export function useRunClock(run: Run, onChange: (run: Run) => void): void {
   }, [run, now, onChange]);
 
   useTimerWatch(() => alertsAhead(run));
-  useOnForeground(check);
-  useEffect(() => {
-    const timer = setInterval(check, CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [check]);
+  useTicks(check, CHECK_INTERVAL_MS);
 }
