@@ -7,8 +7,8 @@ import { CrashBoundary } from './src/components/CrashBoundary';
 import { Toasts } from './src/components/ui';
 import { RuntimeContext, type AppRuntime } from './src/hooks/app/useRuntime';
 import { RootNavigator } from './src/navigators/RootNavigator';
+import { startRuntime } from './src/runtime/runtime';
 import type { Services } from './src/services';
-import { startRuntime } from './src/stores/runtime';
 
 export default function App({ services }: { services: Services }): ReactNode {
   const [runtime, setRuntime] = useState<AppRuntime>();

@@ -1,4 +1,4 @@
-import { COLLECTIONS } from '../../domain/records';
+import { COLLECTIONS } from '../../domain/records/records';
 import { storedRecords } from '../support/backstage';
 import { aMemberWithEverything } from '../support/fullAccount';
 import { visitorsPhone } from '../support/phones';

@@ -1,6 +1,6 @@
 import { accountOf } from '../../dev/seed/member';
 import { coreStandIns } from '../../dev/standIns/core';
-import { startRuntime } from '../../src/stores/runtime';
+import { startRuntime } from '../../src/runtime/runtime';
 import { afterThisTest } from './cleanUp';
 
 /** The app's stores and sync with nobody signed in, until the test ends. */

@@ -1,7 +1,7 @@
+import { accountOf } from '../../dev/seed/member';
+import { readJson } from '../../src/storage/stored';
 import { UNCELEBRATED_KEY } from '../../src/stores/badges';
 import { deleteSession } from '../../src/stores/sessions';
-import { readJson } from '../../src/sync/storedJson';
-import { accountOf } from '../../dev/seed/member';
 import { aSession, manySessions } from '../support/logbook';
 import { membersPhone, visitorsPhone } from '../support/phones';
 import {

@@ -1,9 +1,12 @@
 import { seedMember } from '../../dev/seed/member';
 import { coreStandIns } from '../../dev/standIns/core';
 import { folderIn } from '../../dev/standIns/photos/folder';
-import { openPhotoCache } from '../../src/stores/photoCache';
-import { createPhotoQueue } from '../../src/stores/photoQueue';
-import { addPhotoTasks, readPhotoTasks } from '../../src/stores/photoTasks';
+import { openPhotoCache } from '../../src/stores/photos/photoCache';
+import { createPhotoQueue } from '../../src/stores/photos/photoQueue';
+import {
+  addPhotoTasks,
+  readPhotoTasks,
+} from '../../src/stores/photos/photoTasks';
 import { afterThisTest } from '../support/cleanUp';
 import { eventually } from '../support/eventually';
 import { membersPhone } from '../support/phones';

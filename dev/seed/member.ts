@@ -1,9 +1,9 @@
 import type { Credentials } from '../../domain/profile/credentials';
 import { HEALTH_QUESTIONS } from '../../domain/profile/healthCheck';
 import type { ProfileDetails } from '../../domain/profile/profile';
+import { startRuntime, type Runtime } from '../../src/runtime/runtime';
 import type { Account } from '../../src/stores/account';
 import { saveHealthCheck, saveProfileDetails } from '../../src/stores/profile';
-import { startRuntime, type Runtime } from '../../src/stores/runtime';
 import { coreStandIns, type CoreStandIns } from '../standIns/core';
 
 export const DEMO_PROFILE: ProfileDetails = {

@@ -14,7 +14,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import type { Instant } from '../../domain/calendar/days';
-import type { Collection, Revision } from '../../domain/records';
+import type { Collection, Revision } from '../../domain/records/records';
 import type { Server } from './server';
 
 const PAGE_SIZE = 250;

@@ -7,7 +7,7 @@ import {
   type AssistantCollection,
 } from '../api/assistant.api';
 import { ExplainedError, hasCode } from '../api/errors';
-import { readJson, writeJson } from '../sync/storedJson';
+import { readJson, writeJson } from '../storage/stored';
 import type { Account } from './account';
 
 export function usageKey(kind: AllowanceKind): string {

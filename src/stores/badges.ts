@@ -1,6 +1,6 @@
 import { dueBadges, type BadgeKey } from '../../domain/logbook/badges';
 import type { Session } from '../../domain/logbook/session';
-import { readJson, writeJson } from '../sync/storedJson';
+import { readJson, writeJson } from '../storage/stored';
 import type { Account } from './account';
 
 /** Kept only on the phone that awarded them, so no other celebrates again. */

@@ -3,7 +3,7 @@ import type { Instant } from '../../domain/calendar/days';
 import { sortBy } from '../../domain/lists';
 import { requestReply } from '../api/assistant.api';
 import { describeError } from '../api/errors';
-import { readJson } from '../sync/storedJson';
+import { readJson } from '../storage/stored';
 import type { Account } from './account';
 import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
 

@@ -14,7 +14,7 @@ import type {
   KeyValueStore,
   Unsubscribe,
 } from '../services/core';
-import { readJson, writeJson } from '../sync/storedJson';
+import { readJson, writeJson } from '../storage/stored';
 import { openAccount, type Account, type Identity } from './account';
 
 const IDENTITY_KEY = 'signedIn';

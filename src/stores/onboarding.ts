@@ -1,4 +1,4 @@
-import { readJson, writeJson } from '../sync/storedJson';
+import { readJson, writeJson } from '../storage/stored';
 import type { Account } from './account';
 
 const ASSESSMENT_OFFERED_KEY = 'onboarding/isAssessmentOffered';

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/calendar/days';
-import type { Collection, Records } from '../../domain/records';
+import type { Collection, Records } from '../../domain/records/records';
 import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
 

@@ -1,6 +1,6 @@
 import { reopen } from '../../domain/coach/player/controls';
 import type { Run } from '../../domain/coach/player/run';
-import { readJson, writeJson } from '../sync/storedJson';
+import { readJson, writeJson } from '../storage/stored';
 import type { Account } from './account';
 import { currentPlan } from './plan';
 

@@ -1,6 +1,6 @@
 import type { Period, Summary } from '../../domain/assistant/summary';
 import { requestSummary } from '../api/assistant.api';
-import { readJson } from '../sync/storedJson';
+import { readJson } from '../storage/stored';
 import type { Account } from './account';
 import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
 

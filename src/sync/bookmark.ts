@@ -1,5 +1,5 @@
 import type { Instant } from '../../domain/calendar/days';
-import type { Collection } from '../../domain/records';
+import type { Collection } from '../../domain/records/records';
 import type { ServerRevision } from '../api/records.api';
 
 /** A write can become visible a moment after the time that it was given. */

@@ -1,4 +1,4 @@
-import type { Collection, Revision } from '../../domain/records';
+import type { Collection, Revision } from '../../domain/records/records';
 import type { KeyValueStore, Unsubscribe } from '../services/core';
 import { keyOf, readEntries, writeEntry, type Address } from './storedEntries';
 

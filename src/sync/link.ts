@@ -1,5 +1,5 @@
 import type { Instant } from '../../domain/calendar/days';
-import type { Revision } from '../../domain/records';
+import type { Revision } from '../../domain/records/records';
 import type { Server } from '../api/server';
 import type { KeyValueStore } from '../services/core';
 import type { Entry, Ledger } from './ledger';

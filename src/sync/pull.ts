@@ -1,10 +1,10 @@
-import { COLLECTIONS, type Revision } from '../../domain/records';
+import { COLLECTIONS, type Revision } from '../../domain/records/records';
 import { fetchRevision, fetchRevisionsSince } from '../api/records.api';
 import type { KeyValueStore } from '../services/core';
+import { readJson, writeJson } from '../storage/stored';
 import { advance, resumeAt, START, type Bookmark } from './bookmark';
 import type { Ledger } from './ledger';
 import { asSynced, serverWins, type Link } from './link';
-import { readJson, writeJson } from './storedJson';
 
 const BOOKMARK_KEY = 'sync/bookmark';
 

@@ -2,10 +2,10 @@ import {
   COLLECTIONS,
   type Collection,
   type Records,
-} from '../../domain/records';
+} from '../../domain/records/records';
 import type { KeyValueStore } from '../services/core';
+import { readJson, writeJson } from '../storage/stored';
 import type { Entry } from './ledger';
-import { readJson, writeJson } from './storedJson';
 
 const FORMAT_VERSION = 1;
 

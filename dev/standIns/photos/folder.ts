@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../../src/services/core';
 import type { PhotoFolder } from '../../../src/services/photos';
-import { readJson, writeJson } from '../../../src/sync/storedJson';
+import { readJson, writeJson } from '../../../src/storage/stored';
 
 interface StoredFile {
   base64: string;

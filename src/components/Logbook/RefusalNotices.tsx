@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { COLLECTIONS, type Collection } from '../../../domain/records';
+import { COLLECTIONS, type Collection } from '../../../domain/records/records';
 import { useRecords } from '../../hooks/account/useRecords';
 import type { SyncMark } from '../../sync/ledger';
 import { Notice } from '../ui';

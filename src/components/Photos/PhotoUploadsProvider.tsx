@@ -4,7 +4,7 @@ import { useOnForeground } from '../../hooks/app/useOnForeground';
 import { usePlaceCache } from '../../hooks/map/usePlaceCache';
 import { usePhotoCache } from '../../hooks/photos/usePhotoCache';
 import { PhotoQueueContext } from '../../hooks/photos/usePhotoQueue';
-import { createPhotoQueue } from '../../stores/photoQueue';
+import { createPhotoQueue } from '../../stores/photos/photoQueue';
 
 /** Works through the member's photo queue for as long as they are signed in. */
 export function PhotoUploadsProvider({

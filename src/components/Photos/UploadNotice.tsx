@@ -3,7 +3,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../../domain/units/format';
 import { usePhotoQueue, usePhotoTasks } from '../../hooks/photos/usePhotoQueue';
-import type { PhotoTask } from '../../stores/photoTasks';
+import type { PhotoTask } from '../../stores/photos/photoTasks';
 import { Button, Notice } from '../ui';
 
 /** Says what still stands between a record's photos and the server. */

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
+import type { Runtime } from '../../runtime/runtime';
 import type { Services } from '../../services';
-import type { Runtime } from '../../stores/runtime';
 
 export interface AppRuntime extends Runtime {
   services: Services;

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { KeyValueStore } from '../../services/core';
-import { parseJson, writeJson } from '../../sync/storedJson';
+import { parseJson, writeJson } from '../../storage/stored';
 
 /**
  * State that outlives the app but stays on this phone, such as a draft.

@@ -1,8 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { PhotoSize } from '../../../domain/photos/photo';
-import { openPhotoCache, type PhotoCache } from '../../stores/photoCache';
-import { readPhotoTasks } from '../../stores/photoTasks';
+import {
+  openPhotoCache,
+  type PhotoCache,
+} from '../../stores/photos/photoCache';
+import { readPhotoTasks } from '../../stores/photos/photoTasks';
 import { useOptionalAccount } from '../account/useAccount';
 import { useIsOnline } from '../app/useIsOnline';
 import { useOnForeground } from '../app/useOnForeground';

@@ -10,7 +10,7 @@ import {
   addPhotoTasks,
   endPhotoTask,
   type PhotoTask,
-} from '../../stores/photoTasks';
+} from '../../stores/photos/photoTasks';
 import { useAccount } from '../account/useAccount';
 import { useServices } from '../app/useServices';
 import { usePhotoCache } from './usePhotoCache';

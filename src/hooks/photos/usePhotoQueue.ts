@@ -1,11 +1,11 @@
 import { createContext, useContext } from 'react';
 import type { RecordWithPhotos } from '../../../domain/photos/photo';
-import type { PhotoQueue } from '../../stores/photoQueue';
+import type { PhotoQueue } from '../../stores/photos/photoQueue';
 import {
   PHOTO_TASKS_KEY,
   photoIdsAfter,
   type PhotoTask,
-} from '../../stores/photoTasks';
+} from '../../stores/photos/photoTasks';
 import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
 

@@ -4,7 +4,7 @@ import type { Bounds } from '../../../domain/places/geometry';
 import { ExplainedError } from '../../api/errors';
 import type { KeyValueStore } from '../../services/core';
 import type { OfflinePacks } from '../../services/map';
-import { readJson, writeJson } from '../../sync/storedJson';
+import { readJson, writeJson } from '../../storage/stored';
 
 const AREAS_KEY = 'offlineAreas';
 

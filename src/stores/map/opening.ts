@@ -7,7 +7,7 @@ import {
 import { diagonalKm, distanceKm } from '../../../domain/places/geometry';
 import { busiestRegion } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
-import { readJson, writeJson } from '../../sync/storedJson';
+import { readJson, writeJson } from '../../storage/stored';
 import type { MapStores } from './mapStores';
 
 const LAST_VIEWED_KEY = 'lastViewedPlace';

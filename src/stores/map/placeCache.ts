@@ -3,7 +3,7 @@ import type { Instant } from '../../../domain/calendar/days';
 import { sortBy } from '../../../domain/lists';
 import type { Place } from '../../../domain/places/place';
 import type { KeyValueStore } from '../../services/core';
-import { readJson, writeJson } from '../../sync/storedJson';
+import { readJson, writeJson } from '../../storage/stored';
 
 /** Besides the saved places, and those of downloaded areas. */
 export const MOST_RECENT_PLACES = 600;

@@ -1,6 +1,9 @@
-import type { Attachment, RecordWithPhotos } from '../../domain/photos/photo';
-import type { KeyValueStore } from '../services/core';
-import { readJson, writeJson } from '../sync/storedJson';
+import type {
+  Attachment,
+  RecordWithPhotos,
+} from '../../../domain/photos/photo';
+import type { KeyValueStore } from '../../services/core';
+import { readJson, writeJson } from '../../storage/stored';
 
 export const PHOTO_TASKS_KEY = 'photos/tasks';
 

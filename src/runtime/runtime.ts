@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Session } from '../../domain/logbook/session';
 import { createServer, type Server } from '../api/server';
 import type { CoreServices, KeyValueStore } from '../services/core';
-import { createMembership, type Membership } from './membership';
+import { createMembership, type Membership } from '../stores/membership';
 
 /** The running app, without its screens. */
 export interface Runtime {

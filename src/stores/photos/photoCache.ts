@@ -1,9 +1,9 @@
-import { sortBy } from '../../domain/lists';
-import { PHOTO_SIZES, type PhotoSize } from '../../domain/photos/photo';
-import { ExplainedError } from '../api/errors';
-import { fetchPhoto } from '../api/photos.api';
-import type { Server } from '../api/server';
-import type { PhotoFolder } from '../services/photos';
+import { sortBy } from '../../../domain/lists';
+import { PHOTO_SIZES, type PhotoSize } from '../../../domain/photos/photo';
+import { ExplainedError } from '../../api/errors';
+import { fetchPhoto } from '../../api/photos.api';
+import type { Server } from '../../api/server';
+import type { PhotoFolder } from '../../services/photos';
 
 /** Files that are on the phone only because they were shown. */
 export const MAX_RECENT_FILES = 300;

@@ -1,8 +1,9 @@
-import { sortBy } from '../../domain/lists';
-import { describeError, hasCode } from '../api/errors';
-import { removePlacePhoto, uploadPhoto } from '../api/photos.api';
-import type { Unsubscribe } from '../services/core';
-import type { Account } from './account';
+import { sortBy } from '../../../domain/lists';
+import { describeError, hasCode } from '../../api/errors';
+import { removePlacePhoto, uploadPhoto } from '../../api/photos.api';
+import type { Unsubscribe } from '../../services/core';
+import type { Account } from '../account';
+import type { RecordLists } from '../records';
 import type { PhotoCache } from './photoCache';
 import {
   endPhotoTask,
@@ -11,7 +12,6 @@ import {
   readPhotoTasks,
   type PhotoTask,
 } from './photoTasks';
-import type { RecordLists } from './records';
 
 const FIRST_RETRY_MS = 15_000;
 const LONGEST_RETRY_MS = 30 * 60_000;

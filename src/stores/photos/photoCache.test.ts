@@ -1,8 +1,8 @@
-import { visitorsPhone } from '../../__tests__/support/phones';
-import { TINY_JPEG, uploadToPlace } from '../../__tests__/support/photos';
-import { aMember, publishAs } from '../../__tests__/support/places';
-import { folderIn } from '../../dev/standIns/photos/folder';
-import { memoryStore } from '../../dev/standIns/storage';
+import { visitorsPhone } from '../../../__tests__/support/phones';
+import { TINY_JPEG, uploadToPlace } from '../../../__tests__/support/photos';
+import { aMember, publishAs } from '../../../__tests__/support/places';
+import { folderIn } from '../../../dev/standIns/photos/folder';
+import { memoryStore } from '../../../dev/standIns/storage';
 import { MAX_RECENT_FILES, openPhotoCache } from './photoCache';
 
 function aCache(closed?) {

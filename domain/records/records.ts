@@ -1,12 +1,12 @@
-import type { Instant } from './calendar/days';
-import type { Assessment } from './coach/assessment/assessment';
-import type { Cycle } from './coach/plan/cycle';
-import type { Workout } from './coach/workouts/workout';
-import type { EarnedBadge } from './logbook/badges';
-import type { Session } from './logbook/session';
-import type { PlaceSave } from './places/place';
-import type { HealthCheck } from './profile/healthCheck';
-import type { Profile } from './profile/profile';
+import type { Instant } from '../calendar/days';
+import type { Assessment } from '../coach/assessment/assessment';
+import type { Cycle } from '../coach/plan/cycle';
+import type { Workout } from '../coach/workouts/workout';
+import type { EarnedBadge } from '../logbook/badges';
+import type { Session } from '../logbook/session';
+import type { PlaceSave } from '../places/place';
+import type { HealthCheck } from '../profile/healthCheck';
+import type { Profile } from '../profile/profile';
 
 /** Everything that a member owns, works on offline, and syncs. */
 export interface Records {
