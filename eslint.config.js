@@ -6,6 +6,7 @@ const LAYERS = [
   'screens',
   'components',
   'hooks',
+  'runtime',
   'notifications',
   'stores',
   'sync',

@@ -72,7 +72,8 @@ service cloud.firestore {
     // Records
 
     function hasOnlyFields(data, fields) {
-      return data.keys().hasOnly(fields.concat(['updatedAt', 'syncedAt']));
+      return data.keys().hasOnly(fields.concat(
+        ['format', 'writtenAt', 'editedAt', 'updatedAt', 'replaces', 'syncedAt']));
     }
 
     function isDeletionMarker(data) {
@@ -165,8 +166,9 @@ service cloud.firestore {
         && isText(data.notes, 0, 2000)
         && (!('placeId' in data) || isId(data.placeId))
         && isText(data.get('placeName', ''), 0, 60)
-        && isList(data.photoIds, 0, 4)
-        && data.photoIds.join('').matches('[A-Za-z0-9_-]{0,512}')
+        // A phone adds up to four. Those that several phones added apart are all kept.
+        && isList(data.photoIds, 0, 24)
+        && data.photoIds.join('').matches('[A-Za-z0-9_-]{0,1000}')
         && (!('workoutId' in data) || isId(data.workoutId))
         && isText(data.get('workoutTitle', ''), 0, 80);
     }
@@ -189,13 +191,24 @@ service cloud.firestore {
         return request.resource.data;
       }
 
-      // Only the owner writes, and of two revisions the newer one wins.
+      // A phone merges the server's copy into its own first, so it undoes no edit unseen.
+      function hasTakenInServersCopy() {
+        return resource == null
+          || (incoming().get('replaces', -1) >= resource.data.updatedAt
+            && incoming().updatedAt > resource.data.updatedAt);
+      }
+
       function isOwnersNewerRevision(id) {
         return isUser(uid)
           && isId(id)
+          && incoming().format == 2
+          && isInstant(incoming().writtenAt)
+          && incoming().editedAt is map
+          && incoming().editedAt.size() <= 2000
           && isInstant(incoming().updatedAt)
+          && isInstant(incoming().get('replaces', 0))
           && incoming().syncedAt == request.time
-          && (resource == null || incoming().updatedAt > resource.data.updatedAt)
+          && hasTakenInServersCopy()
           && isNotDeleted();
       }
 

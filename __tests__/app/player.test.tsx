@@ -28,6 +28,9 @@ async function setAppState(state) {
     AppState.addEventListener.mock.calls.forEach(([, listener]) =>
       listener(state),
     );
+    if (state === 'active') {
+      phone.comeToForeground();
+    }
   });
 }
 

@@ -16,10 +16,11 @@ import {
   DURATION,
   ELEVATION_GAIN,
   MAX_NOTES_LENGTH,
-  MAX_SESSION_PHOTOS,
+  MOST_MERGED_PHOTOS,
 } from '../../domain/logbook/session';
 import { RESTING_HR, WEIGHT } from '../../domain/profile/healthCheck';
 import { MAX_GOAL_LENGTH, MAX_NAME_LENGTH } from '../../domain/profile/profile';
+import { FORMAT_VERSION } from '../../domain/records/upgrades';
 import { aPlan } from '../support/plans';
 import { aMember, DENIED, server, visitor } from '../support/rules';
 
@@ -64,7 +65,11 @@ const read = async (who, path) => (await getDoc(at(who, path))).data();
 const write = (who, path, change = {}) =>
   setDoc(at(who, path), {
     ...RECORDS[path],
+    format: FORMAT_VERSION,
+    writtenAt: 10,
+    editedAt: {},
     updatedAt: 10,
+    replaces: 10,
     syncedAt: serverTimestamp(),
     ...change,
   });
@@ -144,6 +149,20 @@ it('refuses a revision that is older than the one it has', async () => {
   ).rejects.toMatchObject(DENIED);
 });
 
+it('refuses a revision that has not taken in the one it has', async () => {
+  await write(owner, '/sessions/a');
+
+  await expect(
+    write(owner, '/sessions/a', { updatedAt: 11, replaces: 9 }),
+  ).rejects.toMatchObject(DENIED);
+});
+
+it('refuses a format that would overwrite whole records', async () => {
+  await expect(
+    write(owner, '/sessions/a', { format: 1 }),
+  ).rejects.toMatchObject(DENIED);
+});
+
 it('refuses a sync time that is not the server’s', async () => {
   await expect(
     write(owner, '/sessions/a', { syncedAt: new Date(0) }),
@@ -181,7 +200,7 @@ describe('each limit is the form’s own', () => {
     ['elevationGainM', ELEVATION_GAIN.max, '/sessions/a', number],
     ['rpe', 10, '/sessions/a', number],
     ['notes', MAX_NOTES_LENGTH, '/sessions/a', text],
-    ['photoIds', MAX_SESSION_PHOTOS, '/sessions/a', ids],
+    ['photoIds', MOST_MERGED_PHOTOS, '/sessions/a', ids],
     ...Object.entries(TESTS).map(([test, { measure }]) => [
       'results',
       measure.max,

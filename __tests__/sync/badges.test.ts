@@ -1,6 +1,5 @@
 import { accountOf } from '../../dev/seed/member';
-import { readJson } from '../../src/storage/stored';
-import { UNCELEBRATED_KEY } from '../../src/stores/badges';
+import { readStored } from '../../src/storage/stored';
 import { deleteSession } from '../../src/stores/sessions';
 import { aSession, manySessions } from '../support/logbook';
 import { membersPhone, visitorsPhone } from '../support/phones';
@@ -71,5 +70,5 @@ it('celebrates nothing again on a second phone, even for a session saved as it s
   records.save('sessions', aSession({ type: 'discovery' }));
   await sync.run();
 
-  expect(readJson(storage, UNCELEBRATED_KEY)).toBeUndefined();
+  expect(readStored(storage, 'badges/uncelebrated')).toBeUndefined();
 });

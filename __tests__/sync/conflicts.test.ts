@@ -105,8 +105,12 @@ it('leaves nothing of a deleted session on the server but a marker', async () =>
   const [marker] = await storedRecords(one.account, 'sessions');
   expect(Object.keys(marker).sort()).toEqual([
     'deleted',
+    'editedAt',
+    'format',
     'id',
+    'replaces',
     'syncedAt',
     'updatedAt',
+    'writtenAt',
   ]);
 });

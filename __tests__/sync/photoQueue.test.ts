@@ -1,13 +1,9 @@
 import { seedMember } from '../../dev/seed/member';
 import { coreStandIns } from '../../dev/standIns/core';
-import { folderIn } from '../../dev/standIns/photos/folder';
-import { openPhotoCache } from '../../src/stores/photos/photoCache';
-import { createPhotoQueue } from '../../src/stores/photos/photoQueue';
 import {
   addPhotoTasks,
   readPhotoTasks,
 } from '../../src/stores/photos/photoTasks';
-import { afterThisTest } from '../support/cleanUp';
 import { eventually } from '../support/eventually';
 import { membersPhone } from '../support/phones';
 import {
@@ -27,9 +23,7 @@ beforeEach(async () => {
   relay = await relayTo('functions');
   const phone = coreStandIns({ ports: relay.ports });
   member = await membersPhone(await seedMember(), phone);
-  cache = openPhotoCache(folderIn(phone.openStorage('photos')), member.server);
-  queue = createPhotoQueue(member.account, cache, async () => {});
-  afterThisTest(queue.watch());
+  ({ photos: cache, photoQueue: queue } = member.workspace.getState());
 });
 
 function enqueue(task) {

@@ -1,11 +1,6 @@
 import { playWorkouts, setEvening, startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
-import {
-  buildCycle,
-  endCycle,
-  reconcileCycles,
-  shiftCycle,
-} from '../../src/stores/cycles';
+import { buildCycle, endCycle, shiftCycle } from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
 import { deleteSession, saveSession } from '../../src/stores/sessions';
 import { skipWorkouts } from '../../src/stores/workouts';
@@ -49,24 +44,22 @@ it('keeps the newer of two cycles that were started apart', async () => {
   const newer = currentPlan(other.account).cycle;
 
   await syncInTurn(one, other);
-  reconcileCycles(one.account);
 
   expect(
     recordsOn(one).cycles.filter(({ state }) => state !== 'abandoned'),
   ).toMatchObject([{ id: newer.id }]);
 });
 
-it('redoes a change of intensity that the other phone’s shift overwrote', async () => {
+it('keeps a change of intensity beside the other phone’s shift', async () => {
   playWorkouts(one.account, one.phone, [9, 10, 9]);
   setEvening(other.phone, 6);
   shiftCycle(other.account);
 
   await syncInTurn(one, other);
-  reconcileCycles(one.account);
 
   expect(currentPlan(one.account).cycle).toMatchObject({
     intensityFactor: 0.9,
-    changes: [{ kind: 'shift' }, { kind: 'effort' }],
+    changes: [{ kind: 'effort' }, { kind: 'shift' }],
   });
 });
 

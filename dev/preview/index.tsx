@@ -15,6 +15,7 @@ const core = coreStandIns({
 });
 window.addEventListener('online', () => core.setSignal(true));
 window.addEventListener('offline', () => core.setSignal(false));
+window.addEventListener('focus', core.comeToForeground);
 
 const services: Services = {
   ...core,

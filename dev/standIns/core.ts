@@ -1,21 +1,29 @@
 import { inMemoryPersistence, type Persistence } from 'firebase/auth';
 import type { Instant } from '../../domain/calendar/days';
 import { connectFirebase } from '../../src/api/firebase';
-import type { CoreServices } from '../../src/services/core';
+import type { RuntimeServices } from '../../src/services';
 import {
   DEMO_FIREBASE,
   EMULATOR_PORTS,
   LOCALHOST,
   pointAtEmulators,
 } from '../emulators/connection';
+import { mapDeviceStandIns, type MapDeviceStandIns } from './map/device';
+import {
+  notificationsStandIn,
+  type NotificationsStandIn,
+} from './notifications';
+import { folderIn } from './photos/folder';
 import { memoryStore, storesByName } from './storage';
 
 /** A phone without a screen, connected to the emulators. */
-export interface CoreStandIns extends CoreServices {
+export interface CoreStandIns extends RuntimeServices, MapDeviceStandIns {
+  notifications: NotificationsStandIn;
   /** False is airplane mode. */
   setSignal(hasSignal: boolean): void;
   /** The clock runs on from this moment. */
   setClock(instant: Instant): void;
+  comeToForeground(): void;
 }
 
 export interface CoreOptions {
@@ -33,10 +41,16 @@ export function coreStandIns({
 }: CoreOptions = {}): CoreStandIns {
   const firebase = connectFirebase(DEMO_FIREBASE, persistence, appName);
   const listeners = new Set<(hasSignal: boolean) => void>();
+  const returnListeners = new Set<() => void>();
   let isConnected = true;
   let clockOffset = 0;
+  const openFolderStore = storesByName(() => memoryStore());
 
   return {
+    ...mapDeviceStandIns(),
+    notifications: notificationsStandIn(),
+    openPhotoFolder: name => folderIn(openFolderStore(name)),
+    clearSharedFiles() {},
     firebase: pointAtEmulators(firebase, LOCALHOST, {
       ...EMULATOR_PORTS,
       ...ports,
@@ -54,6 +68,12 @@ export function coreStandIns({
         return () => listeners.delete(listener);
       },
     },
+    onForeground(listener) {
+      returnListeners.add(listener);
+      return () => returnListeners.delete(listener);
+    },
+    comeToForeground: () =>
+      [...returnListeners].forEach(listener => listener()),
     setSignal(hasSignal) {
       isConnected = hasSignal;
       listeners.forEach(listener => listener(hasSignal));

@@ -1,13 +1,11 @@
 import type { Haptic, PhoneServices, Sound } from '../../src/services/phone';
-import {
-  notificationsStandIn,
-  type NotificationsStandIn,
-} from './notifications';
 import { TypedDatePicker } from './TypedDatePicker';
 
 /** Notes what a real phone would have played, shown or shared. */
-export interface PhoneStandIns extends Omit<PhoneServices, 'confirm'> {
-  notifications: NotificationsStandIn;
+export interface PhoneStandIns extends Omit<
+  PhoneServices,
+  'confirm' | 'notifications'
+> {
   haptics: Haptic[];
   sounds: Sound[];
   sharedFiles: { fileName: string; json: string }[];
@@ -26,7 +24,6 @@ export function phoneStandIns(): PhoneStandIns {
     haptics,
     sounds,
     sharedFiles,
-    notifications: notificationsStandIn(),
     DatePicker: TypedDatePicker,
     vibrate: haptic => haptics.push(haptic),
     playSound: sound => sounds.push(sound),

@@ -46,6 +46,8 @@ export const ELEVATION_GAIN: Measure = {
 };
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_SESSION_PHOTOS = 4;
+/** Photos that several phones added apart are all kept. */
+export const MOST_MERGED_PHOTOS = 24;
 
 /** "Pull and mountain legs", "Hike at Lake Ridge", or "Run" */
 export function sessionTitle(session: Session): string {

@@ -32,11 +32,18 @@ export const COLLECTIONS: readonly Collection[] = [
   'badges',
 ];
 
+export type Fields = Record<string, unknown>;
+
 /** One record at one moment, as it travels between a phone and the server. */
 export interface Revision {
   collection: Collection;
   id: string;
-  updatedAt: Instant;
   /** Null marks a deleted record. */
-  fields: object | null;
+  fields: Fields | null;
+  /** When the record was written whole. */
+  writtenAt: Instant;
+  /** When each part was last edited since: "notes", or "photoIds/<id>" for a list's item. */
+  editedAt: Record<string, Instant>;
+  /** The latest of all these. */
+  updatedAt: Instant;
 }

@@ -14,26 +14,37 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 import type { Instant } from '../../domain/calendar/days';
+import {
+  fromDocument,
+  isFromLaterRelease,
+  toDocument,
+} from '../../domain/records/documents';
 import type { Collection, Revision } from '../../domain/records/records';
+import { ExplainedError } from './errors';
 import type { Server } from './server';
 
 const PAGE_SIZE = 250;
 
-export interface ServerRevision extends Revision {
-  /** When the server took it, by the server's clock. */
-  syncedAt: Instant;
+/** Some of what the server took after a moment, oldest first. */
+export interface Page {
+  collection: Collection;
+  revisions: Revision[];
+  /** When the server took the last of them, by its own clock. */
+  syncedAt?: Instant;
+  /** Absent on the last page. */
+  fetchNext?: () => Promise<Page>;
 }
 
-/** The rules refuse a revision that is not newer than the server's. */
+/** The rules refuse it if the server holds a later copy than the one that it `replaces`. */
 export function uploadRevision(
   server: Server,
   uid: string,
-  { collection, id, updatedAt, fields }: Revision,
+  revision: Revision,
+  replaces: Instant | undefined,
 ): Promise<void> {
   return server.request(() =>
-    setDoc(recordAt(server, uid, collection, id), {
-      ...(fields ?? { deleted: true }),
-      updatedAt,
+    setDoc(recordAt(server, uid, revision.collection, revision.id), {
+      ...toDocument(revision, replaces),
       syncedAt: serverTimestamp(),
     }),
   );
@@ -44,39 +55,46 @@ export async function fetchRevision(
   uid: string,
   collection: Collection,
   id: string,
-): Promise<ServerRevision | undefined> {
+): Promise<Revision | undefined> {
   const snapshot = await server.request(() =>
     getDoc(recordAt(server, uid, collection, id)),
   );
   return snapshot.exists() ? toRevision(collection, snapshot) : undefined;
 }
 
-/** What the server took after `since`, oldest first. */
-export async function fetchRevisionsSince(
+export async function fetchPageSince(
   server: Server,
   uid: string,
   collection: Collection,
   since: Instant,
-): Promise<ServerRevision[]> {
+): Promise<Page> {
   if (collection === 'profile') {
-    const profile = await fetchRevision(server, uid, collection, uid);
-    return profile ? [profile] : [];
+    const profile = await server.request(() =>
+      getDoc(recordAt(server, uid, collection, uid)),
+    );
+    return toPage(collection, profile.exists() ? [profile] : []);
   }
 
-  const found: QueryDocumentSnapshot[] = [];
-  let mayHaveMore = true;
-  while (mayHaveMore) {
-    const nextPage = query(
-      collectionAt(server.db, 'users', uid, collection),
-      orderBy('syncedAt'),
-      startAfter(found.at(-1) ?? Timestamp.fromMillis(since)),
-      limit(PAGE_SIZE),
+  async function fetchPageAfter(
+    cursor: Timestamp | QueryDocumentSnapshot,
+  ): Promise<Page> {
+    const { docs } = await server.request(() =>
+      getDocs(
+        query(
+          collectionAt(server.db, 'users', uid, collection),
+          orderBy('syncedAt'),
+          startAfter(cursor),
+          limit(PAGE_SIZE),
+        ),
+      ),
     );
-    const page = await server.request(() => getDocs(nextPage));
-    found.push(...page.docs);
-    mayHaveMore = page.size === PAGE_SIZE;
+    const lastOfFullPage = docs[PAGE_SIZE - 1];
+    return {
+      ...toPage(collection, docs),
+      fetchNext: lastOfFullPage && (() => fetchPageAfter(lastOfFullPage)),
+    };
   }
-  return found.map(snapshot => toRevision(collection, snapshot));
+  return fetchPageAfter(Timestamp.fromMillis(since));
 }
 
 function recordAt(
@@ -90,16 +108,23 @@ function recordAt(
     : doc(server.db, 'users', uid, collection, id);
 }
 
+function toPage(collection: Collection, docs: QueryDocumentSnapshot[]): Page {
+  return {
+    collection,
+    revisions: docs.map(snapshot => toRevision(collection, snapshot)),
+    syncedAt: docs.at(-1)?.get('syncedAt').toMillis(),
+  };
+}
+
 function toRevision(
   collection: Collection,
   snapshot: QueryDocumentSnapshot,
-): ServerRevision {
-  const { updatedAt, syncedAt, deleted, ...fields } = snapshot.data();
-  return {
-    collection,
-    id: snapshot.id,
-    updatedAt,
-    syncedAt: syncedAt.toMillis(),
-    fields: deleted ? null : fields,
-  };
+): Revision {
+  const data = snapshot.data();
+  if (isFromLaterRelease(data)) {
+    throw new ExplainedError(
+      'Another phone has a newer Ridgeward. Update this one to carry on syncing.',
+    );
+  }
+  return fromDocument(collection, snapshot.id, data);
 }

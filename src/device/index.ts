@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
+import { onForeground } from './foreground';
 import { vibrate } from './haptics';
 import { keepAwake } from './keepAwake';
 import { createMapServices } from './map';
@@ -28,6 +29,7 @@ export async function createDeviceServices(
       signInPersistence(openStorage('sign-in')),
     ),
     network,
+    onForeground,
     openStorage,
     now: Date.now,
     newId: randomUUID,

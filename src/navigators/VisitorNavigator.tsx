@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useClearedReminders } from '../hooks/reminders/useReminders';
 import { PasswordReset } from '../screens/Auth/PasswordReset';
 import { SignIn } from '../screens/Auth/SignIn';
 import { Welcome } from '../screens/Auth/Welcome';
@@ -13,8 +12,6 @@ import {
 } from './stack';
 
 export function VisitorNavigator(): ReactNode {
-  useClearedReminders();
-
   return (
     <Stack.Navigator screenOptions={NO_HEADER} screenLayout={withCrashBoundary}>
       <Stack.Screen name="Welcome" component={Welcome} />

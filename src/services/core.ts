@@ -24,6 +24,8 @@ export interface Network {
 export interface CoreServices {
   firebase: FirebaseConnection;
   network: Network;
+  /** Calls the listener each time the user comes back to the app. */
+  onForeground: (listener: () => void) => Unsubscribe;
   openStorage: (name: string) => KeyValueStore;
   now: () => Instant;
   newId: () => string;

@@ -8,3 +8,14 @@ export type Services = CoreServices &
   PhoneServices &
   MapServices &
   PhotoServices;
+
+/** What the app needs to run without its screens. */
+export type RuntimeServices = CoreServices &
+  Pick<
+    Services,
+    | 'notifications'
+    | 'clearSharedFiles'
+    | 'openPhotoFolder'
+    | 'findLocation'
+    | 'offlinePacks'
+  >;

@@ -1,10 +1,10 @@
 import type { Instant } from '../../domain/calendar/days';
 import type { Server } from '../api/server';
 import type { CoreServices, KeyValueStore } from '../services/core';
+import { openUpgradedStorage } from '../storage/upgrades';
 import { openLedger } from '../sync/ledger';
 import { noteEmptyServer } from '../sync/pull';
-import { startSync, type Sync } from '../sync/sync';
-import { awardBadgesAsEarned } from './badges';
+import { createSync, type Sync } from '../sync/sync';
 import { createRecordStore, type RecordStore } from './records';
 
 export interface Identity {
@@ -27,12 +27,13 @@ export interface Account extends Identity {
 }
 
 export function openAccount(
-  { openStorage, now, newId }: CoreServices,
+  services: CoreServices,
   server: Server,
   { uid, email }: Identity,
   { isNew }: { isNew: boolean },
 ): Account {
-  const storage = openStorage(`account-${uid}`);
+  const { now, newId } = services;
+  const storage = openUpgradedStorage(services, `account-${uid}`);
   if (isNew) {
     noteEmptyServer(storage);
   }
@@ -40,11 +41,11 @@ export function openAccount(
   const closing = new AbortController();
   const closed = closing.signal;
 
-  const account: Account = {
+  return {
     uid,
     email,
     records: createRecordStore(ledger, now),
-    sync: startSync({ uid, server, ledger, storage, now, closed }),
+    sync: createSync({ uid, server, ledger, storage, now, closed }),
     storage,
     server,
     now,
@@ -52,6 +53,4 @@ export function openAccount(
     closed,
     close: () => closing.abort(),
   };
-  awardBadgesAsEarned(account);
-  return account;
 }

@@ -7,21 +7,22 @@ import {
   type AssistantCollection,
 } from '../api/assistant.api';
 import { ExplainedError, hasCode } from '../api/errors';
-import { readJson, writeJson } from '../storage/stored';
+import type { StoredKey, StoredValues } from '../storage/schema';
+import { readStored, writeStored } from '../storage/stored';
 import type { Account } from './account';
 
-export function usageKey(kind: AllowanceKind): string {
+export function usageKey(kind: AllowanceKind): `assistant/usage/${string}` {
   return `assistant/usage/${kind}`;
 }
 
 /** What arrives for an account that has been closed is dropped. */
-export function storeUnlessClosed(
+export function storeUnlessClosed<Key extends StoredKey>(
   account: Account,
-  key: string,
-  value: unknown,
+  key: Key,
+  value: StoredValues[Key],
 ): void {
   if (!account.closed.aborted) {
-    writeJson(account.storage, key, value);
+    writeStored(account.storage, key, value);
   }
 }
 
@@ -64,10 +65,10 @@ export async function pullNewItems<Item extends { createdAt: Instant }>(
   onPage: (account: Account, page: Item[]) => void,
 ): Promise<void> {
   const { server, uid, storage, closed } = account;
-  const bookmarkKey = `assistant/bookmark/${name}`;
+  const bookmarkKey = `assistant/bookmark/${name}` as const;
   let mayHaveMore = true;
   while (mayHaveMore && !closed.aborted) {
-    const from = readJson<Instant>(storage, bookmarkKey) ?? 0;
+    const from = readStored(storage, bookmarkKey) ?? 0;
     const page = await fetchItemsFrom<Item>(server, uid, name, from);
     onPage(account, page);
     storeUnlessClosed(account, bookmarkKey, page.at(-1)?.createdAt ?? from);

@@ -3,11 +3,9 @@ import type { Instant } from '../../domain/calendar/days';
 import { sortBy } from '../../domain/lists';
 import { requestReply } from '../api/assistant.api';
 import { describeError } from '../api/errors';
-import { readJson } from '../storage/stored';
+import { readStored, storedIds } from '../storage/stored';
 import type { Account } from './account';
 import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
-
-const CONVERSATION_PREFIX = 'assistant/conversation/';
 
 /** A question is kept before it is sent, and stays if it gets no reply. */
 export interface KeptMessage extends ChatMessage {
@@ -21,16 +19,17 @@ export interface ConversationOutline {
   lastMessageAt: Instant;
 }
 
-export function conversationKey(conversationId: string): string {
-  return CONVERSATION_PREFIX + conversationId;
+export function conversationKey(
+  conversationId: string,
+): `assistant/conversation/${string}` {
+  return `assistant/conversation/${conversationId}`;
 }
 
 /** Newest first. */
-export function listConversations({ storage }: Account): ConversationOutline[] {
-  const outlines = storage
-    .getAllKeys()
-    .filter(key => key.startsWith(CONVERSATION_PREFIX))
-    .flatMap(key => outlineOf(readJson(storage, key) ?? []) ?? []);
+export function listConversations(account: Account): ConversationOutline[] {
+  const outlines = storedIds(account.storage, conversationKey('')).flatMap(
+    id => outlineOf(messagesOf(account, id)) ?? [],
+  );
   return sortBy(outlines, outline => -outline.lastMessageAt);
 }
 
@@ -87,7 +86,7 @@ export function keepMessages(account: Account, messages: KeptMessage[]): void {
 }
 
 function messagesOf(account: Account, conversationId: string): KeptMessage[] {
-  return readJson(account.storage, conversationKey(conversationId)) ?? [];
+  return readStored(account.storage, conversationKey(conversationId)) ?? [];
 }
 
 function outlineOf(messages: ChatMessage[]): ConversationOutline | undefined {

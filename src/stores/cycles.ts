@@ -18,9 +18,11 @@ import {
   type Stamp,
 } from '../../domain/coach/plan/reschedule';
 import { ExplainedError } from '../api/errors';
+import type { Unsubscribe } from '../services/core';
 import type { Account } from './account';
 import { currentPlan, selectOpenCycle } from './plan';
 import { selectLatestAssessment, selectProfile } from './profile';
+import { watchWholeRecords } from './watchRecords';
 
 /** Builds a cycle from the latest assessment. One that was open is abandoned. */
 export function buildCycle(account: Account): void {
@@ -94,11 +96,19 @@ export function adaptCycle(account: Account): void {
   changeCycle(account, adaptToEffort);
 }
 
+export function keepCyclesReconciled(account: Account): Unsubscribe {
+  return watchWholeRecords(account, ({ cycles, workouts }) => {
+    if (cycles || workouts) {
+      reconcileCycles(account);
+    }
+  });
+}
+
 /**
  * Settles what two phones did apart. Of two open cycles the older is abandoned,
  * and ratings that neither phone saw together still adapt the plan.
  */
-export function reconcileCycles(account: Account): void {
+function reconcileCycles(account: Account): void {
   const lists = account.records.lists.getState();
   const newest = selectOpenCycle(lists);
 

@@ -14,10 +14,8 @@ import type {
   KeyValueStore,
   Unsubscribe,
 } from '../services/core';
-import { readJson, writeJson } from '../storage/stored';
+import { readStored, writeStored } from '../storage/stored';
 import { openAccount, type Account, type Identity } from './account';
-
-const IDENTITY_KEY = 'signedIn';
 
 /** Who is signed in on this phone. A visitor has no account. */
 export interface Membership {
@@ -45,7 +43,7 @@ export function createMembership(
 
   function switchTo(identity: Identity | undefined, isNew = false): void {
     state.getState().account?.close();
-    writeJson(phoneStorage, IDENTITY_KEY, identity);
+    writeStored(phoneStorage, 'signedIn', identity);
     state.setState({
       account: identity && openAccount(services, server, identity, { isNew }),
     });
@@ -78,7 +76,7 @@ export function createMembership(
       switchTo(undefined);
     },
     resume() {
-      switchTo(readJson<Identity>(phoneStorage, IDENTITY_KEY));
+      switchTo(readStored(phoneStorage, 'signedIn'));
       const stopWatching = onSignInEnded(server, () => switchTo(undefined));
       return () => {
         stopWatching();

@@ -1,7 +1,5 @@
-import { readJson, writeJson } from '../storage/stored';
+import { readStored, writeStored } from '../storage/stored';
 import type { Account } from './account';
-
-const ASSESSMENT_OFFERED_KEY = 'onboarding/isAssessmentOffered';
 
 export type FirstScreen = 'ProfileForm' | 'HealthCheck' | 'Assessment' | 'Tabs';
 
@@ -14,15 +12,15 @@ export function firstScreen({ records, storage }: Account): FirstScreen {
   if (healthChecks.length === 0) {
     return 'HealthCheck';
   }
-  const isOffered = readJson<boolean>(storage, ASSESSMENT_OFFERED_KEY);
+  const isOffered = readStored(storage, 'onboarding/isAssessmentOffered');
   return isOffered && assessments.length === 0 ? 'Assessment' : 'Tabs';
 }
 
 export function offerFirstAssessment({ storage }: Account): void {
-  writeJson(storage, ASSESSMENT_OFFERED_KEY, true);
+  writeStored(storage, 'onboarding/isAssessmentOffered', true);
 }
 
 /** The tests need time and space, so they can wait. Home then offers them. */
 export function postponeFirstAssessment({ storage }: Account): void {
-  storage.remove(ASSESSMENT_OFFERED_KEY);
+  writeStored(storage, 'onboarding/isAssessmentOffered', undefined);
 }

@@ -1,8 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/calendar/days';
-import type { Collection, Records } from '../../domain/records/records';
+import {
+  type Collection,
+  type Fields,
+  type Records,
+} from '../../domain/records/records';
+import { revise } from '../../domain/records/revise';
 import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
+import { lastSeenOnServer } from '../sync/takeIn';
 
 interface Stamp extends SyncMark {
   updatedAt: Instant;
@@ -18,13 +24,14 @@ export type RecordLists = {
 
 export interface RecordStore {
   lists: StoreApi<RecordLists>;
-  /** Writes to the phone and returns. Sync follows by itself. */
+  /**
+   * Writes to the phone and returns. Sync follows by itself. Only the fields that
+   * differ from the phone's copy count as edited.
+   */
   save<Name extends Collection>(
     collection: Name,
     ...records: Records[Name][]
   ): void;
-  /** The same, but whatever another phone did to the record meanwhile wins. */
-  saveYielding: RecordStore['save'];
   remove(collection: Collection, id: string): void;
   /** Gives only the records that were just written, here or by sync. */
   onWritten(listener: (written: Partial<RecordLists>) => void): Unsubscribe;
@@ -52,32 +59,26 @@ export function createRecordStore(
   }));
   ledger.onPut(entries => lists.setState(applyEntries(entries, held)));
 
-  function revise(
+  function toEntries(
     collection: Collection,
     id: string,
-    fields: object | null,
-    { yields } = { yields: false },
-  ): Entry {
-    // Even on a clock that runs behind, an edit is later than what it changed,
-    // and than another phone's yielding change to the same.
-    const justAfter = (ledger.get(collection, id)?.updatedAt ?? 0) + 1;
-    const updatedAt = yields ? justAfter : Math.max(now(), justAfter + 1);
-    return { collection, id, updatedAt, fields, syncState: 'local' };
+    fields: Fields | null,
+  ): Entry[] {
+    const last = ledger.get(collection, id);
+    const next = revise(last, { collection, id, fields }, now());
+    const replaces = lastSeenOnServer(last);
+    return next ? [{ ...next, syncState: 'local', replaces }] : [];
   }
 
   return {
     lists,
     save: (collection, ...records) =>
       ledger.put(
-        records.map(record => revise(collection, record.id, fieldsOf(record))),
-      ),
-    saveYielding: (collection, ...records) =>
-      ledger.put(
-        records.map(record =>
-          revise(collection, record.id, fieldsOf(record), { yields: true }),
+        records.flatMap(record =>
+          toEntries(collection, record.id, fieldsOf(record)),
         ),
       ),
-    remove: (collection, id) => ledger.put([revise(collection, id, null)]),
+    remove: (collection, id) => ledger.put(toEntries(collection, id, null)),
     onWritten: listener =>
       ledger.onPut(entries => listener(applyEntries(entries, new Map()))),
   };
@@ -85,10 +86,12 @@ export function createRecordStore(
 
 const NOT_FIELDS = ['id', 'updatedAt', 'syncState', 'refusal'];
 
-function fieldsOf(record: object): object {
-  return Object.fromEntries(
-    Object.entries(record).filter(([name]) => !NOT_FIELDS.includes(name)),
+/** The fields as they come back from storage, without those that are undefined. */
+function fieldsOf(record: object): Fields {
+  const own = Object.entries(record).filter(
+    ([name]) => !NOT_FIELDS.includes(name),
   );
+  return JSON.parse(JSON.stringify(Object.fromEntries(own)));
 }
 
 type RecordsById = Map<Collection, Map<string, Saved<{ id: string }>>>;

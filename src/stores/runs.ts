@@ -1,6 +1,6 @@
 import { reopen } from '../../domain/coach/player/controls';
 import type { Run } from '../../domain/coach/player/run';
-import { readJson, writeJson } from '../storage/stored';
+import { readStored, writeStored } from '../storage/stored';
 import type { Account } from './account';
 import { currentPlan } from './plan';
 
@@ -11,14 +11,14 @@ export function keepRun(
   workoutId: string,
   run: Run | undefined,
 ): void {
-  writeJson(storage, keyOf(workoutId), run);
+  writeStored(storage, keyOf(workoutId), run);
 }
 
 export function reopenRun(
   { storage, now }: Account,
   workoutId: string,
 ): Run | undefined {
-  const run = readJson<Run>(storage, keyOf(workoutId));
+  const run = readStored(storage, keyOf(workoutId));
   return run && reopen(run, now());
 }
 
@@ -29,6 +29,6 @@ export function interruptedWorkoutId(account: Account): string | undefined {
   )?.id;
 }
 
-function keyOf(workoutId: string): string {
+function keyOf(workoutId: string): `run/${string}` {
   return `run/${workoutId}`;
 }

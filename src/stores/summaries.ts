@@ -1,10 +1,8 @@
 import type { Period, Summary } from '../../domain/assistant/summary';
 import { requestSummary } from '../api/assistant.api';
-import { readJson } from '../storage/stored';
+import { readStored } from '../storage/stored';
 import type { Account } from './account';
 import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
-
-export const SUMMARIES_KEY = 'assistant/summaries';
 
 export type SummariesById = Record<string, Summary>;
 
@@ -23,8 +21,8 @@ export function pullSummaries(account: Account): Promise<void> {
 }
 
 function keepSummaries(account: Account, summaries: Summary[]): void {
-  storeUnlessClosed(account, SUMMARIES_KEY, {
-    ...readJson<SummariesById>(account.storage, SUMMARIES_KEY),
+  storeUnlessClosed(account, 'assistant/summaries', {
+    ...readStored(account.storage, 'assistant/summaries'),
     ...Object.fromEntries(summaries.map(summary => [summary.id, summary])),
   });
 }

@@ -38,8 +38,7 @@ export function finishWorkout(
 
 export function skipWorkouts({ records }: Account, workouts: Workout[]): void {
   for (const workout of workouts) {
-    // A skip never undoes a workout that another phone has finished.
-    records.saveYielding('workouts', {
+    records.save('workouts', {
       ...toRecord(workout),
       state: 'skipped',
     });

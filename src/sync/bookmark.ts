@@ -1,6 +1,6 @@
 import type { Instant } from '../../domain/calendar/days';
 import type { Collection } from '../../domain/records/records';
-import type { ServerRevision } from '../api/records.api';
+import type { Page } from '../api/records.api';
 
 /** A write can become visible a moment after the time that it was given. */
 const OVERLAP_MS = 10_000;
@@ -13,9 +13,16 @@ export interface Bookmark {
   arrivedAt: Instant;
   /** The server's time when the last pull began, at the earliest. */
   pulledAt: Instant;
+  /** Set until this phone's first pull has reached its end. */
+  isUnfinished?: boolean;
 }
 
-export const START: Bookmark = { newest: {}, arrivedAt: 0, pulledAt: 0 };
+export const START: Bookmark = {
+  newest: {},
+  arrivedAt: 0,
+  pulledAt: 0,
+  isUnfinished: true,
+};
 
 /** The overlap runs back from the last pull, so an idle phone soon reads nothing twice. */
 export function resumeAt(last: Bookmark, collection: Collection): Instant {
@@ -24,12 +31,14 @@ export function resumeAt(last: Bookmark, collection: Collection): Instant {
 
 export function advance(
   last: Bookmark,
-  revisions: ServerRevision[],
+  pages: Page[],
   { startedAt, endedAt }: { startedAt: Instant; endedAt: Instant },
 ): Bookmark {
   const newest = { ...last.newest };
-  for (const { collection, syncedAt } of revisions) {
-    newest[collection] = syncedAt;
+  for (const { collection, syncedAt } of pages) {
+    if (syncedAt !== undefined) {
+      newest[collection] = syncedAt;
+    }
   }
   const latest = latestOf(newest);
   const arrivedAt = latest > latestOf(last.newest) ? endedAt : last.arrivedAt;

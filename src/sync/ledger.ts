@@ -1,3 +1,4 @@
+import type { Instant } from '../../domain/calendar/days';
 import type { Collection, Revision } from '../../domain/records/records';
 import type { KeyValueStore, Unsubscribe } from '../services/core';
 import { keyOf, readEntries, writeEntry, type Address } from './storedEntries';
@@ -8,7 +9,10 @@ export interface SyncMark {
   refusal?: string;
 }
 
-export interface Entry extends Revision, SyncMark {}
+export interface Entry extends Revision, SyncMark {
+  /** For a local entry, the `updatedAt` of the server's copy that it has taken in. */
+  replaces?: Instant;
+}
 
 /** The phone's latest revision of each record, one storage key apiece. */
 export interface Ledger {
@@ -35,6 +39,9 @@ export function openLedger(storage: KeyValueStore): Ledger {
         ({ collection, id }) => !entries.has(keyOf(collection, id)),
       ),
     put(changed) {
+      if (changed.length === 0) {
+        return;
+      }
       for (const entry of changed) {
         writeEntry(storage, entry);
         entries.set(keyOf(entry.collection, entry.id), entry);

@@ -1,65 +1,76 @@
-import { COLLECTIONS, type Revision } from '../../domain/records/records';
-import { fetchRevision, fetchRevisionsSince } from '../api/records.api';
+import { COLLECTIONS } from '../../domain/records/records';
+import { fetchPageSince, fetchRevision } from '../api/records.api';
 import type { KeyValueStore } from '../services/core';
-import { readJson, writeJson } from '../storage/stored';
+import { readStored, writeStored } from '../storage/stored';
 import { advance, resumeAt, START, type Bookmark } from './bookmark';
-import type { Ledger } from './ledger';
-import { asSynced, serverWins, type Link } from './link';
+import type { Link } from './link';
+import { takeIn } from './takeIn';
 
-const BOOKMARK_KEY = 'sync/bookmark';
-
-/** Whether this phone has ever learned what the server holds. */
+/** Whether this phone has ever learned all that the server holds. */
 export function hasPulled(storage: KeyValueStore): boolean {
-  return storage.getString(BOOKMARK_KEY) !== undefined;
+  return !bookmarkIn(storage).isUnfinished;
 }
 
 /** An account that was just created is known to hold nothing. */
 export function noteEmptyServer(storage: KeyValueStore): void {
-  writeJson(storage, BOOKMARK_KEY, START);
+  writeStored(storage, 'sync/bookmark', { ...START, isUnfinished: false });
 }
 
 /**
- * Fetches what changed on the server. All of it lands in one step, so a screen
- * never sees a session without the badge that came with it.
+ * Fetches what changed on the server, a page of every collection at a time. Each
+ * such step is kept, so a pull that is cut short carries on where it stopped.
+ * `onPartial` is called before each step that leaves more to fetch.
  */
-export async function pull(link: Link): Promise<void> {
-  const { server, uid, ledger, storage, now } = link;
-  const last = readJson<Bookmark>(storage, BOOKMARK_KEY) ?? START;
+export async function pull(link: Link, onPartial: () => void): Promise<void> {
+  const { server, uid, ledger, storage, now, closed } = link;
+  const first = bookmarkIn(storage);
   const startedAt = now();
-
-  const changes = await Promise.all(
-    COLLECTIONS.map(collection =>
-      fetchRevisionsSince(server, uid, collection, resumeAt(last, collection)),
-    ),
+  let requests = COLLECTIONS.map(collection =>
+    fetchPageSince(server, uid, collection, resumeAt(first, collection)),
   );
-  const repairs = await Promise.all(
+
+  while (requests.length > 0) {
+    const pages = await Promise.all(requests);
+    if (closed.aborted) {
+      return;
+    }
+    const hasMore = pages.some(page => page.fetchNext);
+    if (hasMore) {
+      onPartial();
+    }
+    takeIn(
+      ledger,
+      pages.flatMap(page => page.revisions),
+    );
+    // Written last: after a kill in between, the same records are fetched again.
+    writeStored(storage, 'sync/bookmark', {
+      ...advance(bookmarkIn(storage), pages, { startedAt, endedAt: now() }),
+      isUnfinished: first.isUnfinished && hasMore,
+    });
+    requests = pages.flatMap(page => page.fetchNext?.() ?? []);
+  }
+  await replaceUnreadable(link);
+}
+
+async function replaceUnreadable({
+  server,
+  uid,
+  ledger,
+  closed,
+}: Link): Promise<void> {
+  const copies = await Promise.all(
     ledger
       .unreadable()
       .map(({ collection, id }) => fetchRevision(server, uid, collection, id)),
   );
-  if (link.closed.aborted) {
-    return;
+  if (!closed.aborted) {
+    takeIn(
+      ledger,
+      copies.filter(copy => copy !== undefined),
+    );
   }
-
-  const changed = changes.flat();
-  const news = [...changed, ...repairs]
-    .filter(theirs => theirs !== undefined)
-    .filter(theirs => isNews(theirs, ledger));
-  if (news.length > 0) {
-    ledger.put(news.map(asSynced));
-  }
-  // Written last: after a kill in between, the same records are fetched again.
-  writeJson(
-    storage,
-    BOOKMARK_KEY,
-    advance(last, changed, { startedAt, endedAt: now() }),
-  );
 }
 
-function isNews(theirs: Revision, ledger: Ledger): boolean {
-  const ours = ledger.get(theirs.collection, theirs.id);
-  if (ours?.syncState === 'local') {
-    return serverWins(theirs, ours);
-  }
-  return !ours || theirs.updatedAt > ours.updatedAt;
+function bookmarkIn(storage: KeyValueStore): Bookmark {
+  return readStored(storage, 'sync/bookmark') ?? START;
 }

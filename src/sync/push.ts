@@ -2,7 +2,9 @@ import { inChunks } from '../../domain/lists';
 import { hasCode } from '../api/errors';
 import { fetchRevision, uploadRevision } from '../api/records.api';
 import type { Entry } from './ledger';
-import { asSynced, serverWins, type Link } from './link';
+import type { Link } from './link';
+import type { Address } from './storedEntries';
+import { takeIn } from './takeIn';
 
 const UPLOADS_AT_ONCE = 10;
 const REFUSAL =
@@ -14,24 +16,20 @@ export async function push(link: Link): Promise<void> {
     if (link.closed.aborted) {
       return;
     }
-    await Promise.all(entries.map(entry => pushEntry(link, entry)));
+    await Promise.all(entries.map(entry => pushRecord(link, entry)));
   }
 }
 
-async function pushEntry(link: Link, entry: Entry): Promise<void> {
-  const outcome = await upload(link, entry);
-  const wasEditedMeanwhile =
-    link.ledger.get(entry.collection, entry.id) !== entry;
-
-  if (!wasEditedMeanwhile && !link.closed.aborted) {
-    link.ledger.put([outcome]);
+async function pushRecord(
+  link: Link,
+  { collection, id }: Address,
+): Promise<void> {
+  const entry = link.ledger.get(collection, id);
+  if (entry?.syncState !== 'local') {
+    return;
   }
-}
-
-async function upload(link: Link, entry: Entry): Promise<Entry> {
   try {
-    await uploadRevision(link.server, link.uid, entry);
-    return asSynced(entry);
+    await uploadRevision(link.server, link.uid, entry, entry.replaces);
   } catch (error) {
     if (
       hasCode(error, 'permission-denied') ||
@@ -41,15 +39,38 @@ async function upload(link: Link, entry: Entry): Promise<Entry> {
     }
     throw error;
   }
+  noteUploaded(link, entry);
 }
 
-/** A refusal is usually no fault: the server holds a copy that wins. */
-async function settleRefusal(
-  { server, uid }: Link,
-  entry: Entry,
-): Promise<Entry> {
-  const theirs = await fetchRevision(server, uid, entry.collection, entry.id);
-  return theirs && serverWins(theirs, entry)
-    ? asSynced(theirs)
-    : { ...entry, refusal: REFUSAL };
+/** A record that was edited while it uploaded stays local. */
+function noteUploaded({ ledger, closed }: Link, sent: Entry): void {
+  const held = ledger.get(sent.collection, sent.id);
+  if (!held || closed.aborted) {
+    return;
+  }
+  ledger.put([
+    held === sent
+      ? {
+          ...sent,
+          syncState: 'synced',
+          replaces: undefined,
+          refusal: undefined,
+        }
+      : { ...held, replaces: sent.updatedAt },
+  ]);
+}
+
+/** A refusal is usually no fault: another phone wrote first, and its edit must be merged. */
+async function settleRefusal(link: Link, sent: Entry): Promise<void> {
+  const { server, uid, ledger, closed } = link;
+  const theirs = await fetchRevision(server, uid, sent.collection, sent.id);
+  if (closed.aborted) {
+    return;
+  }
+  if (theirs && theirs.updatedAt > (sent.replaces ?? -1)) {
+    takeIn(ledger, [theirs]);
+    await pushRecord(link, sent);
+  } else if (ledger.get(sent.collection, sent.id) === sent) {
+    ledger.put([{ ...sent, refusal: REFUSAL }]);
+  }
 }

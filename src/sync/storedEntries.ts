@@ -1,13 +1,13 @@
-import {
-  COLLECTIONS,
-  type Collection,
-  type Records,
-} from '../../domain/records/records';
+import type { Collection, Records } from '../../domain/records/records';
+import { FORMAT_VERSION, upgradeRevision } from '../../domain/records/upgrades';
 import type { KeyValueStore } from '../services/core';
-import { readJson, writeJson } from '../storage/stored';
+import { readStored, storedIds, writeStored } from '../storage/stored';
 import type { Entry } from './ledger';
 
-const FORMAT_VERSION = 1;
+export interface StoredEntry {
+  version: number;
+  entry: Entry;
+}
 
 /** No screen could show a record that lacks one of these. */
 const NEEDED_FIELDS: { [Name in Collection]: (keyof Records[Name])[] } = {
@@ -23,13 +23,13 @@ const NEEDED_FIELDS: { [Name in Collection]: (keyof Records[Name])[] } = {
 
 export type Address = Pick<Entry, 'collection' | 'id'>;
 
-export function keyOf(collection: Collection, id: string): string {
+export function keyOf(collection: Collection, id: string): `record/${string}` {
   return `record/${collection}/${id}`;
 }
 
 export function writeEntry(storage: KeyValueStore, entry: Entry): void {
   const key = keyOf(entry.collection, entry.id);
-  writeJson(storage, key, { version: FORMAT_VERSION, entry });
+  writeStored(storage, key, { version: FORMAT_VERSION, entry });
 }
 
 export function readEntries(storage: KeyValueStore): {
@@ -38,25 +38,35 @@ export function readEntries(storage: KeyValueStore): {
 } {
   const entries = new Map<string, Entry>();
   const unreadable: Address[] = [];
-  const allKeys = storage.getAllKeys();
 
-  for (const collection of COLLECTIONS) {
-    const prefix = keyOf(collection, '');
-    for (const key of allKeys.filter(other => other.startsWith(prefix))) {
-      const stored = readJson<{ version: number; entry?: Entry }>(storage, key);
-      if (
-        stored?.version === FORMAT_VERSION &&
-        isWhole(stored.entry, collection)
-      ) {
-        entries.set(key, stored.entry);
-      } else {
-        // The copy outlives the server's revision arriving under the same key.
-        storage.set(`unreadable/${key}`, storage.getString(key) ?? '');
-        unreadable.push({ collection, id: key.slice(prefix.length) });
-      }
+  for (const address of storedIds(storage, 'record/')) {
+    const [collection, id] = address.split('/') as [Collection, string];
+    const key = keyOf(collection, id);
+    const entry = upgraded(readStored(storage, key));
+    if (isWhole(entry, collection)) {
+      entries.set(key, entry);
+    } else {
+      // The copy outlives the server's revision arriving under the same key.
+      storage.set(`unreadable/${key}`, storage.getString(key) ?? '');
+      unreadable.push({ collection, id });
     }
   }
   return { entries, unreadable };
+}
+
+/** Gives nothing for a record that is too damaged for its upgrade steps. */
+function upgraded(stored: StoredEntry | undefined): Entry | undefined {
+  if (!stored || stored.version > FORMAT_VERSION) {
+    return undefined;
+  }
+  try {
+    return {
+      ...stored.entry,
+      ...upgradeRevision(stored.entry, stored.version),
+    };
+  } catch {
+    return undefined;
+  }
 }
 
 function isWhole(

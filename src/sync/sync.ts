@@ -1,13 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { describeError } from '../api/errors';
+import type { Unsubscribe } from '../services/core';
 import type { Link } from './link';
 import { hasPulled, pull } from './pull';
 import { push } from './push';
 
 const RETRY_AFTER_MS = 30_000;
+const STALE_AFTER_MS = 2 * 60_000;
 
 export interface SyncStatus {
   hasPulled: boolean;
+  /** False in the middle of a long pull, when no rule should judge the records. */
+  isWhole: boolean;
   /** Why the last round did not finish, in words for the user. */
   failure?: string;
 }
@@ -19,15 +23,20 @@ export interface Sync {
    * phone. It never rejects: a failure goes into `status`, and is tried again.
    */
   run(): Promise<{ unsent: number }>;
+  /** Starts a round unless the last pull is recent. */
+  runIfStale(): void;
+  /** Syncs now, after each write and on each reconnection. */
+  watch(): Unsubscribe;
 }
 
-/** Syncs now, after each write and on each reconnection, until the link closes. */
-export function startSync(link: Link): Sync {
+export function createSync(link: Link): Sync {
   const status = createStore<SyncStatus>(() => ({
     hasPulled: hasPulled(link.storage),
+    isWhole: hasPulled(link.storage),
   }));
   let latestRound: Promise<void> = Promise.resolve();
   let isRoundWaiting = false;
+  let pulledAt = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function round(): Promise<void> {
@@ -37,8 +46,9 @@ export function startSync(link: Link): Sync {
       return;
     }
     try {
-      await pull(link);
-      status.setState({ hasPulled: true, failure: undefined });
+      await pull(link, () => status.setState({ isWhole: false }));
+      pulledAt = link.now();
+      status.setState({ hasPulled: true, isWhole: true, failure: undefined });
       await push(link);
     } catch (error) {
       if (!link.closed.aborted) {
@@ -62,25 +72,33 @@ export function startSync(link: Link): Sync {
     return { unsent: link.ledger.unsent().length };
   }
 
-  const stopWatchingWrites = link.ledger.onPut(entries => {
-    const hasEdit = entries.some(
-      entry => entry.syncState === 'local' && !entry.refusal,
-    );
-    if (hasEdit && link.server.status.getState().isOnline) {
+  function runIfStale(): void {
+    if (Math.abs(link.now() - pulledAt) > STALE_AFTER_MS) {
       queueRound();
     }
-  });
-  const stopWatchingServer = link.server.status.subscribe(({ isOnline }) => {
-    if (isOnline) {
-      queueRound();
-    }
-  });
-  link.closed.addEventListener('abort', () => {
-    clearTimeout(retry);
-    stopWatchingWrites();
-    stopWatchingServer();
-  });
+  }
 
-  queueRound();
-  return { status, run };
+  function watch(): Unsubscribe {
+    const stopWatchingWrites = link.ledger.onPut(entries => {
+      const hasEdit = entries.some(
+        entry => entry.syncState === 'local' && !entry.refusal,
+      );
+      if (hasEdit && link.server.status.getState().isOnline) {
+        queueRound();
+      }
+    });
+    const stopWatchingServer = link.server.status.subscribe(({ isOnline }) => {
+      if (isOnline) {
+        queueRound();
+      }
+    });
+    queueRound();
+    return () => {
+      clearTimeout(retry);
+      stopWatchingWrites();
+      stopWatchingServer();
+    };
+  }
+
+  return { status, run, runIfStale, watch };
 }

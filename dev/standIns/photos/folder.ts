@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../../src/services/core';
 import type { PhotoFolder } from '../../../src/services/photos';
-import { readJson, writeJson } from '../../../src/storage/stored';
+import { parseJson } from '../../../src/storage/stored';
 
 interface StoredFile {
   base64: string;
@@ -10,7 +10,7 @@ interface StoredFile {
 /** A folder whose files are the values of a store. */
 export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
   function read(name: string): StoredFile | undefined {
-    return readJson(store, name);
+    return parseJson(store.getString(name));
   }
 
   return {
@@ -31,10 +31,13 @@ export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
     },
     write(name, jpeg) {
       const letters = Array.from(jpeg, byte => String.fromCharCode(byte));
-      writeJson(store, name, {
-        base64: btoa(letters.join('')),
-        writtenAt: now(),
-      });
+      store.set(
+        name,
+        JSON.stringify({
+          base64: btoa(letters.join('')),
+          writtenAt: now(),
+        }),
+      );
     },
     remove: store.remove,
     clear: store.clearAll,

@@ -2,6 +2,12 @@ import { atTimeOfDay, type Instant, type TimeOfDay } from '../../calendar/days';
 import type { Plan } from './plan';
 import { reassessmentAdvice, upcomingWorkouts } from './progress';
 
+/** Chosen on each phone, since each has its own permission. */
+export interface ReminderChoice {
+  isOn: boolean;
+  time: TimeOfDay;
+}
+
 export interface Reminder {
   /** Absent for the reassessment. */
   workoutId?: string;

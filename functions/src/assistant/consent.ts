@@ -1,15 +1,15 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { Profile } from '../../../domain/profile/profile';
-import { profileOf } from '../records';
+import { profileOf, recordIn } from '../records';
 
 /** Gives the profile of a member who has agreed to what the model is sent. */
 export async function requireConsent(uid: string): Promise<Profile> {
-  const profile = await profileOf(uid).get();
-  if (profile.get('assistantConsentAt') === undefined) {
+  const profile = recordIn('profile', await profileOf(uid).get());
+  if (profile?.assistantConsentAt === undefined) {
     throw new HttpsError(
       'failed-precondition',
       'Agree to share your training data with the assistant first.',
     );
   }
-  return { ...profile.data(), id: uid } as Profile;
+  return profile;
 }

@@ -1,4 +1,3 @@
-import { FieldPath } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { figuresOf, type Figures } from '../../../domain/assistant/figures';
 import {
@@ -10,11 +9,9 @@ import {
 import type { Period } from '../../../domain/assistant/summary';
 import type { Calendar } from '../../../domain/assistant/timeZone';
 import { addDays, DAYS_IN_WEEK, type Day } from '../../../domain/calendar/days';
-import type { Cycle } from '../../../domain/coach/plan/cycle';
-import type { Session } from '../../../domain/logbook/session';
 import type { Profile } from '../../../domain/profile/profile';
 import { formatPercent } from '../../../domain/units/format';
-import { readAll, recordsOf } from '../records';
+import { readRecords, recordIn, recordsOf } from '../records';
 import { readWorkouts } from './training';
 
 export interface PeriodFacts {
@@ -44,12 +41,9 @@ export async function cycleFacts(
   cycleId: string,
   calendar: Calendar,
 ): Promise<PeriodFacts> {
-  const [cycle] = await readAll<Cycle>(
-    recordsOf(profile.id, 'cycles').where(
-      FieldPath.documentId(),
-      '==',
-      cycleId,
-    ),
+  const cycle = recordIn(
+    'cycles',
+    await recordsOf(profile.id, 'cycles').doc(cycleId).get(),
   );
   if (!cycle) {
     throw new HttpsError('not-found', 'That cycle hasn’t synced yet.');
@@ -78,10 +72,8 @@ async function readFigures(
   calendar: Calendar,
 ): Promise<Figures | undefined> {
   const { from, until } = outerBounds(period);
-  const nearby = await readAll<Session>(
-    recordsOf(profile.id, 'sessions')
-      .where('startedAt', '>=', from)
-      .where('startedAt', '<', until),
+  const nearby = await readRecords(profile.id, 'sessions', all =>
+    all.where('startedAt', '>=', from).where('startedAt', '<', until),
   );
   return figuresOf(sessionsIn(period, nearby, calendar), profile.units);
 }

@@ -9,7 +9,8 @@ import type { Workout } from '../../../domain/coach/workouts/workout';
 import type { Session } from '../../../domain/logbook/session';
 import type { HealthCheck } from '../../../domain/profile/healthCheck';
 import type { Profile } from '../../../domain/profile/profile';
-import { readAll, recordsOf } from '../records';
+import type { Collection, Records } from '../../../domain/records/records';
+import { readAll, readRecords, recordsOf } from '../records';
 
 const SESSIONS_SENT = 10;
 const MESSAGES_SENT = 12;
@@ -31,10 +32,10 @@ export async function readTraining(
   const uid = profile.id;
   const [[healthCheck], [assessment], plan, sessions, latestMessages] =
     await Promise.all([
-      readNewest<HealthCheck>(uid, 'healthChecks', 'createdAt', 1),
-      readNewest<Assessment>(uid, 'assessments', 'takenAt', 1),
+      readNewest(uid, 'healthChecks', 'createdAt', 1),
+      readNewest(uid, 'assessments', 'takenAt', 1),
       readOpenCycle(uid),
-      readNewest<Session>(uid, 'sessions', 'startedAt', SESSIONS_SENT),
+      readNewest(uid, 'sessions', 'startedAt', SESSIONS_SENT),
       readAll<ChatMessage>(
         recordsOf(uid, 'chatMessages')
           .where('conversationId', '==', conversationId)
@@ -47,26 +48,28 @@ export async function readTraining(
 }
 
 export function readWorkouts(uid: string, cycle: Cycle): Promise<Workout[]> {
-  return readAll(recordsOf(uid, 'workouts').where('cycleId', '==', cycle.id));
+  return readRecords(uid, 'workouts', all =>
+    all.where('cycleId', '==', cycle.id),
+  );
 }
 
 async function readOpenCycle(
   uid: string,
 ): Promise<Pick<Training, 'cycle' | 'workouts'>> {
-  const open = await readAll<Cycle>(
-    recordsOf(uid, 'cycles').where('state', 'in', OPEN_STATES),
+  const open = await readRecords(uid, 'cycles', all =>
+    all.where('state', 'in', OPEN_STATES),
   );
   const cycle = openCycleOf(open);
   return { cycle, workouts: cycle ? await readWorkouts(uid, cycle) : [] };
 }
 
-function readNewest<Item>(
+function readNewest<Name extends Collection>(
   uid: string,
-  collection: string,
-  timeField: keyof Item & string,
+  collection: Name,
+  timeField: keyof Records[Name] & string,
   count: number,
-): Promise<Item[]> {
-  return readAll(
-    recordsOf(uid, collection).orderBy(timeField, 'desc').limit(count),
+): Promise<Records[Name][]> {
+  return readRecords(uid, collection, all =>
+    all.orderBy(timeField, 'desc').limit(count),
   );
 }

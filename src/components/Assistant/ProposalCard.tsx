@@ -30,7 +30,7 @@ export function ProposalCard({
   const account = useAccount();
   const feedback = useFeedback();
   const plan = usePlan();
-  const [isDismissed = false, setIsDismissed] = useStoredValue<boolean>(
+  const [isDismissed = false, setIsDismissed] = useStoredValue(
     account.storage,
     `assistant/dismissed/${proposal.id}`,
   );

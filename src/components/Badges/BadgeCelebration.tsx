@@ -8,7 +8,6 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useServices } from '../../hooks/app/useServices';
 import { useStoredValue } from '../../hooks/app/useStoredValue';
 import { useUnits } from '../../hooks/profile/useUnits';
-import { UNCELEBRATED_KEY } from '../../stores/badges';
 import { colors, floating, radius, space } from '../../theme';
 import { RidgeCard, Text } from '../ui';
 import { Emblem } from './Emblem';
@@ -20,9 +19,9 @@ const ABOVE_BARS = 80;
 /** Shows each new badge in turn. Touches pass through to the screen beneath. */
 export function BadgeCelebration(): ReactNode {
   const { storage } = useAccount();
-  const [waiting = [], setWaiting] = useStoredValue<BadgeKey[]>(
+  const [waiting = [], setWaiting] = useStoredValue(
     storage,
-    UNCELEBRATED_KEY,
+    'badges/uncelebrated',
   );
   const [badge, ...later] = waiting;
 

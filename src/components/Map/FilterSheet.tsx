@@ -6,9 +6,9 @@ import { NO_FILTERS } from '../../../domain/places/filters';
 import { nearbyOrAll } from '../../../domain/places/nearest';
 import { byPopularity } from '../../../domain/places/tags';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
+import { useCachedPlaces } from '../../hooks/map/useCachedPlaces';
 import { useFilters } from '../../hooks/map/useFilters';
 import { useOrigin } from '../../hooks/map/useOrigin';
-import { useCachedPlaces } from '../../hooks/map/usePlaceCache';
 import {
   Button,
   Chip,

@@ -1,11 +1,9 @@
-import { createContext, useContext } from 'react';
 import type { Account } from '../../stores/account';
-
-export const AccountContext = createContext<Account | undefined>(undefined);
+import { useWorkspace } from '../app/useWorkspace';
 
 /** For screens that visitors see too. */
 export function useOptionalAccount(): Account | undefined {
-  return useContext(AccountContext);
+  return useWorkspace().account;
 }
 
 export function useAccount(): Account {

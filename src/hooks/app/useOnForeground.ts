@@ -1,14 +1,8 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useServices } from './useServices';
 
 /** Calls the listener each time the user comes back to the app. */
 export function useOnForeground(listener: () => void): void {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  }, [listener]);
+  const { onForeground } = useServices();
+  useEffect(() => onForeground(listener), [onForeground, listener]);
 }

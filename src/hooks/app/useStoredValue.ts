@@ -1,30 +1,26 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { KeyValueStore } from '../../services/core';
-import { parseJson, writeJson } from '../../storage/stored';
+import type { StoredKey, StoredValues } from '../../storage/schema';
+import { parseJson, watchStored, writeStored } from '../../storage/stored';
+
+type ValueAt<Key extends StoredKey> = StoredValues[Key] | undefined;
 
 /**
  * State that outlives the app but stays on this phone, such as a draft.
  * Pass `account.storage` or `phoneStorage`. Setting `undefined` removes it.
  */
-export function useStoredValue<Value>(
+export function useStoredValue<Key extends StoredKey>(
   storage: KeyValueStore,
-  key: string,
-): [Value | undefined, (value: Value | undefined) => void] {
+  key: Key,
+): [ValueAt<Key>, (value: ValueAt<Key>) => void] {
   const subscribe = useCallback(
-    (onChange: () => void) => {
-      const listener = storage.addOnValueChangedListener(changedKey => {
-        if (changedKey === key) {
-          onChange();
-        }
-      });
-      return () => listener.remove();
-    },
+    (onChange: () => void) => watchStored(storage, key, onChange),
     [storage, key],
   );
   const text = useSyncExternalStore(subscribe, () => storage.getString(key));
-  const value = useMemo(() => parseJson<Value>(text), [text]);
+  const value = useMemo(() => parseJson<ValueAt<Key>>(text), [text]);
   const setValue = useCallback(
-    (next: Value | undefined) => writeJson(storage, key, next),
+    (next: ValueAt<Key>) => writeStored(storage, key, next),
     [storage, key],
   );
   return [value, setValue];

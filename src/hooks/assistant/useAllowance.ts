@@ -2,7 +2,6 @@ import { useEffect, useReducer } from 'react';
 import {
   countLeft,
   type AllowanceKind,
-  type Usage,
 } from '../../../domain/assistant/allowance';
 import type { Instant } from '../../../domain/calendar/days';
 import { usageKey } from '../../stores/assistant';
@@ -19,7 +18,7 @@ export interface Allowance {
 /** What the server last said is left today. It is absent until it has said. */
 export function useAllowance(kind: AllowanceKind): Allowance | undefined {
   const { storage, now } = useAccount();
-  const [usage] = useStoredValue<Usage>(storage, usageKey(kind));
+  const [usage] = useStoredValue(storage, usageKey(kind));
   const [, recount] = useReducer((count: number) => count + 1, 0);
   const resetsAt = usage?.resetsAt ?? 0;
 

@@ -22,7 +22,6 @@ import { useIsOnline } from '../app/useIsOnline';
 import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 
-const OPEN_CONVERSATION_KEY = 'assistant/openConversation';
 const ASKING = { mutationKey: ['askAssistant'] };
 
 export interface Conversation {
@@ -40,11 +39,11 @@ export function useConversation(): Conversation {
   const account = useAccount();
   const { vibrate } = useServices();
   const client = useQueryClient();
-  const [id, open] = useStoredValue<string>(
+  const [id, open] = useStoredValue(
     account.storage,
-    OPEN_CONVERSATION_KEY,
+    'assistant/openConversation',
   );
-  const [messages = []] = useStoredValue<KeptMessage[]>(
+  const [messages = []] = useStoredValue(
     account.storage,
     conversationKey(id ?? ''),
   );

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { readStored, writeStored } from '../../storage/stored';
 import { useAccount } from '../account/useAccount';
-
-const DRAFT_KEY = 'assistant/draft';
 
 /**
  * The unsent message, which outlives the screen. It is a store, so that a
@@ -11,8 +10,10 @@ const DRAFT_KEY = 'assistant/draft';
 export function useMessageDraft(): StoreApi<string> {
   const { storage } = useAccount();
   const [draft] = useState(() => {
-    const store = createStore(() => storage.getString(DRAFT_KEY) ?? '');
-    store.subscribe(text => storage.set(DRAFT_KEY, text));
+    const store = createStore(
+      () => readStored(storage, 'assistant/unsentText') ?? '',
+    );
+    store.subscribe(text => writeStored(storage, 'assistant/unsentText', text));
     return store;
   });
   return draft;

@@ -10,7 +10,6 @@ import { refreshUsage } from '../../stores/assistant';
 import {
   generateSummary,
   pullSummaries,
-  SUMMARIES_KEY,
   type SummariesById,
 } from '../../stores/summaries';
 import { useAccount } from '../account/useAccount';
@@ -24,10 +23,7 @@ export function useSummaries(): {
   refresh: UseQueryResult;
 } {
   const account = useAccount();
-  const [summaries] = useStoredValue<SummariesById>(
-    account.storage,
-    SUMMARIES_KEY,
-  );
+  const [summaries] = useStoredValue(account.storage, 'assistant/summaries');
   const refresh = useQuery({
     queryKey: ['summariesRefresh'],
     queryFn: () =>

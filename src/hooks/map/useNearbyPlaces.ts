@@ -11,9 +11,10 @@ import {
   PLACES_PER_PAGE,
 } from '../../../domain/places/nearest';
 import type { Place, Position } from '../../../domain/places/place';
+import { MAP_QUERIES } from '../../stores/map/mapStores';
 import { useIsOnline } from '../app/useIsOnline';
-import { MAP_QUERIES, useMapStores } from './useMapStores';
-import { useCachedPlaces } from './usePlaceCache';
+import { useCachedPlaces } from './useCachedPlaces';
+import { useMapStores } from './useMapStores';
 import { useSavedIds } from './useSavedPlaces';
 
 export function useFilteredPlaces(filters: Filters): Place[] {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Place } from '../../../domain/places/place';
 import { useRecords } from '../account/useRecords';
-import { useCachedPlaces } from './usePlaceCache';
+import { useCachedPlaces } from './useCachedPlaces';
 
 export function useSavedIds(): ReadonlySet<string> {
   const saves = useRecords(lists => lists.saves);

@@ -1,8 +1,9 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { MOST_PLACES_IN_VIEW } from '../../../domain/places/survey';
 import type { Survey } from '../../stores/map/explorer';
+import { MAP_QUERIES } from '../../stores/map/mapStores';
 import { useIsOnline } from '../app/useIsOnline';
-import { MAP_QUERIES, useMapState, useMapStores } from './useMapStores';
+import { useMapState, useMapStores } from './useMapStores';
 
 interface SurveyReading {
   /** Absent while the map shows just the cache. */

@@ -1,29 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
 import type { PhotoSize } from '../../../domain/photos/photo';
-import {
-  openPhotoCache,
-  type PhotoCache,
-} from '../../stores/photos/photoCache';
-import { readPhotoTasks } from '../../stores/photos/photoTasks';
-import { useOptionalAccount } from '../account/useAccount';
+import type { PhotoCache } from '../../stores/photos/photoCache';
 import { useIsOnline } from '../app/useIsOnline';
-import { useOnForeground } from '../app/useOnForeground';
-import { useRuntime } from '../app/useRuntime';
-
-const VISITOR_FOLDER = 'visitor';
-
-/** Past this many, offline photos are kept as thumbnails only. */
-const MAX_OFFLINE_AT_FULL_SIZE = 200;
+import { useWorkspace } from '../app/useWorkspace';
 
 export function usePhotoCache(): PhotoCache {
-  const { services, server } = useRuntime();
-  const account = useOptionalAccount();
-
-  return useMemo(() => {
-    const folder = services.openPhotoFolder(account?.uid ?? VISITOR_FOLDER);
-    return openPhotoCache(folder, server, account?.closed);
-  }, [services, server, account]);
+  return useWorkspace().photos;
 }
 
 /** The file to show. Until the wanted size is here, the other one serves. */
@@ -43,44 +25,4 @@ export function usePhotoFile(
     uri: sharpEnough ?? cache.uriOf(id, 'thumb'),
     isLoading: isFetching,
   };
-}
-
-/**
- * Keeps these photos on the phone, the most wanted first, and keeps the rest of
- * the cache within its bound. The app calls it in one place.
- */
-export function useOfflinePhotos(ids: readonly string[]): void {
-  const cache = usePhotoCache();
-  const account = useOptionalAccount();
-
-  const trim = useCallback(() => {
-    const tasks = account ? readPhotoTasks(account.storage) : [];
-    cache.trim([...ids, ...tasks.map(task => task.photoId)]);
-  }, [cache, account, ids]);
-  useEffect(trim, [trim]);
-  useOnForeground(trim);
-
-  useQuery({
-    queryKey: ['offlinePhotos', ids],
-    async queryFn({ signal }) {
-      await obtainEach(cache, ids, 'thumb', signal);
-      const mostWanted = ids.slice(0, MAX_OFFLINE_AT_FULL_SIZE);
-      await obtainEach(cache, mostWanted, 'full', signal);
-      return null;
-    },
-    enabled: useIsOnline(),
-  });
-}
-
-async function obtainEach(
-  cache: PhotoCache,
-  ids: readonly string[],
-  size: PhotoSize,
-  cancelled: AbortSignal,
-): Promise<void> {
-  for (const id of ids) {
-    if (!cancelled.aborted) {
-      await cache.obtain(id, size);
-    }
-  }
 }

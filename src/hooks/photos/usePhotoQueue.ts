@@ -1,20 +1,12 @@
-import { createContext, useContext } from 'react';
 import type { RecordWithPhotos } from '../../../domain/photos/photo';
 import type { PhotoQueue } from '../../stores/photos/photoQueue';
-import {
-  PHOTO_TASKS_KEY,
-  photoIdsAfter,
-  type PhotoTask,
-} from '../../stores/photos/photoTasks';
+import { photoIdsAfter, type PhotoTask } from '../../stores/photos/photoTasks';
 import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
-
-export const PhotoQueueContext = createContext<PhotoQueue | undefined>(
-  undefined,
-);
+import { useWorkspace } from '../app/useWorkspace';
 
 export function usePhotoQueue(): PhotoQueue {
-  const queue = useContext(PhotoQueueContext);
+  const queue = useWorkspace().photoQueue;
   if (!queue) {
     throw new Error('usePhotoQueue must be used on a screen for members.');
   }
@@ -24,7 +16,7 @@ export function usePhotoQueue(): PhotoQueue {
 /** What waits in the queue. A visitor has nothing there. */
 export function usePhotoTasks(): PhotoTask[] {
   const storage = useUserStorage();
-  const [tasks = []] = useStoredValue<PhotoTask[]>(storage, PHOTO_TASKS_KEY);
+  const [tasks = []] = useStoredValue(storage, 'photos/tasks');
   return tasks;
 }
 

@@ -1,9 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Place } from '../../../domain/places/place';
+import { MAP_QUERIES } from '../../stores/map/mapStores';
 import { readPlace } from '../../stores/map/recheck';
 import { useServer } from '../app/useServer';
-import { MAP_QUERIES, useMapStores } from '../map/useMapStores';
+import { useMapStores } from '../map/useMapStores';
 
 interface PlaceReading {
   place?: Place;

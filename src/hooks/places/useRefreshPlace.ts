@@ -1,16 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { usePlaceCache } from '../map/usePlaceCache';
+import { notePlaceChanged } from '../../stores/map/upkeep';
+import { useMapStores } from '../map/useMapStores';
 
 /** Begins the key of each query that a change to a place makes stale. */
 export const PLACE_LISTS = 'placeLists';
 
-/** Brings the map, search and the lists above up to date with a change to one place. */
+/** Brings the map, search and the lists of places up to date with a change to one place. */
 export function useRefreshPlace(): (placeId: string) => Promise<void> {
   const client = useQueryClient();
-  const cache = usePlaceCache();
+  const map = useMapStores();
   return async placeId => {
     await Promise.all([
-      cache.noteChanged(placeId),
+      notePlaceChanged(map, placeId),
       client.invalidateQueries({ queryKey: [PLACE_LISTS] }),
     ]);
   };

@@ -5,7 +5,7 @@ import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 
 export function useIsMuted(): [boolean, (isMuted: boolean) => void] {
-  const [isMuted = false, setIsMuted] = useStoredValue<boolean>(
+  const [isMuted = false, setIsMuted] = useStoredValue(
     useRuntime().phoneStorage,
     'cues/isMuted',
   );

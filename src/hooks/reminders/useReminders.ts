@@ -1,22 +1,12 @@
-import { useCallback, useEffect } from 'react';
-import type { TimeOfDay } from '../../../domain/calendar/days';
+import { useCallback } from 'react';
 import {
   remindersFor,
   type Reminder,
+  type ReminderChoice,
 } from '../../../domain/coach/plan/reminders';
-import { toNotification } from '../../notifications/reminders';
 import { useAccount } from '../account/useAccount';
-import { useFeedback } from '../app/useFeedback';
-import { useOnForeground } from '../app/useOnForeground';
-import { useServices } from '../app/useServices';
 import { useStoredValue } from '../app/useStoredValue';
 import { usePlan } from '../plan/usePlan';
-
-/** Chosen on each phone, since each has its own permission. */
-export interface ReminderChoice {
-  isOn: boolean;
-  time: TimeOfDay;
-}
 
 const NO_REMINDERS: ReminderChoice = {
   isOn: false,
@@ -31,7 +21,7 @@ export function useReminders(): {
 } {
   const { storage, now } = useAccount();
   const plan = usePlan();
-  const [choice = NO_REMINDERS, setChoice] = useStoredValue<ReminderChoice>(
+  const [choice = NO_REMINDERS, setChoice] = useStoredValue(
     storage,
     'reminders',
   );
@@ -40,29 +30,4 @@ export function useReminders(): {
     [plan, choice, now],
   );
   return { choice, setChoice, upcoming };
-}
-
-/** Keeps the phone's pending reminders in step with the plan. */
-export function useScheduledReminders(): void {
-  const { notifications } = useServices();
-  const { upcoming } = useReminders();
-  const { failed } = useFeedback();
-
-  const schedule = useCallback(() => {
-    notifications
-      .replace('reminders', upcoming().map(toNotification))
-      .catch(failed);
-  }, [notifications, upcoming, failed]);
-
-  useEffect(schedule, [schedule]);
-  // The permission or the time zone may have changed meanwhile.
-  useOnForeground(schedule);
-}
-
-/** With nobody signed in, whatever ended the sign-in, nothing stays pending. */
-export function useClearedReminders(): void {
-  const { notifications } = useServices();
-  useEffect(() => {
-    notifications.replace('reminders', []);
-  }, [notifications]);
 }

@@ -2,7 +2,7 @@ import type { Place, Position } from '../../../domain/places/place';
 import { matchPlaces } from '../../../domain/search/matchPlaces';
 import { searchPlaces } from '../../api/search.api';
 import { useOptionalAccount } from '../account/useAccount';
-import { useCachedPlaces } from '../map/usePlaceCache';
+import { useCachedPlaces } from '../map/useCachedPlaces';
 import { PLACE_LISTS } from '../places/useRefreshPlace';
 import { useServerSearch, type Search } from './useServerSearch';
 

@@ -2,7 +2,6 @@ import { fold } from '../../../domain/text/fold';
 import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
 
-const KEY = 'search/recent';
 const MAX_RECENT = 8;
 
 export interface RecentSearches {
@@ -14,7 +13,7 @@ export interface RecentSearches {
 
 export function useRecentSearches(): RecentSearches {
   const storage = useUserStorage();
-  const [texts = [], setTexts] = useStoredValue<string[]>(storage, KEY);
+  const [texts = [], setTexts] = useStoredValue(storage, 'search/recent');
 
   function remember(text: string): void {
     if (fold(text) !== '') {

@@ -1,16 +1,10 @@
 import type { ReactNode } from 'react';
-import {
-  DAYS_IN_WEEK,
-  daysBetween,
-  type Day,
-  type Instant,
-} from '../../../domain/calendar/days';
+import { DAYS_IN_WEEK, daysBetween } from '../../../domain/calendar/days';
+import type { AssessmentDraft } from '../../../domain/coach/assessment/draft';
 import {
   BATTERIES,
   TESTS,
-  type BatteryKey,
 } from '../../../domain/coach/assessment/fitnessTests';
-import type { TestResults } from '../../../domain/coach/assessment/scoring';
 import { BatteryChoice } from '../../components/Assessment/BatteryChoice';
 import { TestForm } from '../../components/Assessment/TestForm';
 import { MuteButton } from '../../components/Player/MuteButton';
@@ -31,16 +25,6 @@ import type { ScreenProps } from '../../routes';
 import { saveAssessment } from '../../stores/assessments';
 import { postponeFirstAssessment } from '../../stores/onboarding';
 
-/** A half-finished assessment. It outlives the screen and the app, for a week. */
-interface Draft {
-  id: string;
-  startedOn: Day;
-  battery: BatteryKey;
-  step: number;
-  results: TestResults;
-  timerStartedAt?: Instant;
-}
-
 export function Assessment({
   navigation,
 }: ScreenProps<'Assessment'>): ReactNode {
@@ -48,7 +32,7 @@ export function Assessment({
   const feedback = useFeedback();
   const isOnboarding = useIsOnboarding();
   const today = useToday();
-  const [stored, setDraft] = useStoredValue<Draft>(
+  const [stored, setDraft] = useStoredValue(
     account.storage,
     'assessment/draft',
   );
@@ -59,7 +43,7 @@ export function Assessment({
   const tests = draft ? BATTERIES[draft.battery].tests : [];
   const test = draft && tests[draft.step];
 
-  function goToStep(current: Draft, step: number): void {
+  function goToStep(current: AssessmentDraft, step: number): void {
     const { id, results } = current;
     if (step < tests.length) {
       setDraft({ ...current, step, timerStartedAt: undefined });

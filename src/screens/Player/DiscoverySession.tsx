@@ -19,15 +19,17 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useRuntime } from '../../hooks/app/useRuntime';
+import { holdDiscoverySession } from '../../stores/discovery';
 
 export function DiscoverySession(): ReactNode {
-  const { services, visit } = useRuntime();
+  const { services, phoneStorage } = useRuntime();
   const [run, setRun] = useState<Run>();
   const [isFinished, setIsFinished] = useState(false);
 
   function finish({ startedAt, durationMin }: Outcome, rpe: number): void {
-    visit.setState({
-      discoverySession: {
+    holdDiscoverySession(
+      phoneStorage,
+      {
         id: services.newId(),
         type: 'discovery',
         startedAt,
@@ -36,7 +38,8 @@ export function DiscoverySession(): ReactNode {
         notes: '',
         photoIds: [],
       },
-    });
+      services.now(),
+    );
     setIsFinished(true);
   }
 

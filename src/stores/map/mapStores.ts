@@ -1,19 +1,20 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Camera, Viewport } from '../../../domain/places/camera';
 import { NO_FILTERS, type Filters } from '../../../domain/places/filters';
-import type { Place, PlaceSave } from '../../../domain/places/place';
-import type { Runtime } from '../../runtime/runtime';
-import type { CoreServices, KeyValueStore } from '../../services/core';
-import type { MapServices } from '../../services/map';
+import type { Server } from '../../api/server';
+import type { RuntimeServices } from '../../services';
+import type { KeyValueStore } from '../../services/core';
+import type { Account } from '../account';
+import type { PhotoCache } from '../photos/photoCache';
 import { createCellCache, type CellCache } from './cellCache';
 import { createExplorer, type Explorer } from './explorer';
 import { createLocator, type Locator } from './location';
-import {
-  openAreaStore,
-  type AreaStore,
-  type OfflineArea,
-} from './offlineAreas';
+import { openAreaStore, type AreaStore } from './offlineAreas';
 import { openPlaceCache, type PlaceCache } from './placeCache';
+
+/** The start of the key of every query that fills the place cache. */
+export const MAP_QUERIES = 'map';
 
 export interface MapState {
   filters: Filters;
@@ -33,28 +34,48 @@ export interface MapStores {
   explorer: Explorer;
   areas: AreaStore;
   locator: Locator;
+  server: Server;
+  queries: QueryClient;
+  account?: Account;
+  /** The places that stay on the phone, saved ones first. */
+  keptIds(): string[];
+  /** The photo ids of each of those places. */
+  keptPhotos: StoreApi<string[][]>;
 }
 
-export function openMapStores(
-  services: CoreServices & Pick<MapServices, 'findLocation' | 'offlinePacks'>,
-  { server, membership, phoneStorage }: Runtime,
-  onPlaceGone: (place: Place) => void,
-): MapStores {
+interface Sources {
+  services: RuntimeServices;
+  server: Server;
+  phoneStorage: KeyValueStore;
+  account?: Account;
+  queries: QueryClient;
+  photos: PhotoCache;
+}
+
+export function openMapStores({
+  services,
+  server,
+  phoneStorage,
+  account,
+  queries,
+  photos,
+}: Sources): MapStores {
   const { now, findLocation, offlinePacks } = services;
-  const { account } = membership.state.getState();
   const storage = account?.storage ?? phoneStorage;
   const areas = openAreaStore(phoneStorage, offlinePacks);
+
+  function keptIds(): string[] {
+    const saves = account?.records.lists.getState().saves ?? [];
+    const inAreas = areas.state.getState().areas.flatMap(area => area.placeIds);
+    return [...new Set([...saves.map(save => save.placeId), ...inAreas])];
+  }
 
   const cells = createCellCache(server, now);
   const cache = openPlaceCache({
     storage,
     now,
-    keptIds: () =>
-      keptIds(
-        account?.records.lists.getState().saves ?? [],
-        areas.state.getState().areas,
-      ),
-    onDrop: onPlaceGone,
+    keptIds,
+    onDrop: gone => photos.forget(gone.photoIds),
     closed: account?.closed,
   });
 
@@ -66,14 +87,10 @@ export function openMapStores(
     explorer: createExplorer(server, cache, cells),
     areas,
     locator: createLocator(findLocation, now),
+    server,
+    queries,
+    account,
+    keptIds,
+    keptPhotos: createStore<string[][]>(() => []),
   };
-}
-
-/** The places that stay on the phone, saved ones first. */
-export function keptIds(
-  saves: readonly PlaceSave[],
-  areas: OfflineArea[],
-): string[] {
-  const inAreas = areas.flatMap(area => area.placeIds);
-  return [...new Set([...saves.map(save => save.placeId), ...inAreas])];
 }

@@ -4,9 +4,7 @@ import type { Bounds } from '../../../domain/places/geometry';
 import { ExplainedError } from '../../api/errors';
 import type { KeyValueStore } from '../../services/core';
 import type { OfflinePacks } from '../../services/map';
-import { readJson, writeJson } from '../../storage/stored';
-
-const AREAS_KEY = 'offlineAreas';
+import { readStored, writeStored } from '../../storage/stored';
 
 export interface OfflineArea {
   id: string;
@@ -37,7 +35,7 @@ export function openAreaStore(
   packs: OfflinePacks,
 ): AreaStore {
   const state = createStore<AreasState>(() => ({
-    areas: readJson(phoneStorage, AREAS_KEY) ?? [],
+    areas: readStored(phoneStorage, 'offlineAreas') ?? [],
     progress: {},
   }));
   const cancels = new Map<string, () => void>();
@@ -45,7 +43,7 @@ export function openAreaStore(
   function replace(id: string, ...replacement: OfflineArea[]): void {
     const others = state.getState().areas.filter(area => area.id !== id);
     const areas = [...replacement, ...others];
-    writeJson(phoneStorage, AREAS_KEY, areas);
+    writeStored(phoneStorage, 'offlineAreas', areas);
     state.setState({ areas });
   }
 

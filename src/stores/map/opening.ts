@@ -7,10 +7,9 @@ import {
 import { diagonalKm, distanceKm } from '../../../domain/places/geometry';
 import { busiestRegion } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
-import { readJson, writeJson } from '../../storage/stored';
+import { readStored, writeStored } from '../../storage/stored';
 import type { MapStores } from './mapStores';
 
-const LAST_VIEWED_KEY = 'lastViewedPlace';
 const PATIENCE_MS = 2000;
 /** Of the view's diagonal. A smaller shift is the map settling, not the user. */
 const LEAST_MOVE = 0.02;
@@ -19,7 +18,7 @@ export function noteViewed(
   { storage }: MapStores,
   { lat, lng }: Position,
 ): void {
-  writeJson(storage, LAST_VIEWED_KEY, { lat, lng });
+  writeStored(storage, 'lastViewedPlace', { lat, lng });
 }
 
 /**
@@ -59,7 +58,7 @@ export async function openMap(stores: MapStores): Promise<void> {
 }
 
 async function cameraOnPlaces(stores: MapStores): Promise<Camera | undefined> {
-  const viewed = readJson<Position>(stores.storage, LAST_VIEWED_KEY);
+  const viewed = readStored(stores.storage, 'lastViewedPlace');
   if (viewed) {
     return { centre: viewed, zoom: VALLEY_ZOOM };
   }

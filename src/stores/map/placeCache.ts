@@ -3,15 +3,14 @@ import type { Instant } from '../../../domain/calendar/days';
 import { sortBy } from '../../../domain/lists';
 import type { Place } from '../../../domain/places/place';
 import type { KeyValueStore } from '../../services/core';
-import { readJson, writeJson } from '../../storage/stored';
+import { readStored, storedIds, writeStored } from '../../storage/stored';
 
 /** Besides the saved places, and those of downloaded areas. */
 export const MOST_RECENT_PLACES = 600;
 /** What was read this recently is not read again for a map move. */
 export const FRESH_MS = 5 * 60_000;
-const KEY_PREFIX = 'place/';
 
-interface Entry {
+export interface CachedPlace {
   place: Place;
   readAt: Instant;
 }
@@ -42,7 +41,7 @@ export function openPlaceCache(options: Options): PlaceCache {
 
   function remove(id: string): void {
     entries.delete(id);
-    storage.remove(KEY_PREFIX + id);
+    writeStored(storage, `place/${id}`, undefined);
   }
 
   function write(place: Place): void {
@@ -51,7 +50,7 @@ export function openPlaceCache(options: Options): PlaceCache {
     const isUnchanged = JSON.stringify(held) === JSON.stringify(place);
     const entry = { place: held && isUnchanged ? held : place, readAt: now() };
     entries.set(place.id, entry);
-    writeJson(storage, KEY_PREFIX + place.id, entry);
+    writeStored(storage, `place/${place.id}`, entry);
   }
 
   function makeRoom(): void {
@@ -85,12 +84,10 @@ export function openPlaceCache(options: Options): PlaceCache {
   };
 }
 
-function readEntries(storage: KeyValueStore): Map<string, Entry> {
+function readEntries(storage: KeyValueStore): Map<string, CachedPlace> {
   return new Map(
-    storage
-      .getAllKeys()
-      .filter(key => key.startsWith(KEY_PREFIX))
-      .flatMap(key => readJson<Entry>(storage, key) ?? [])
+    storedIds(storage, 'place/')
+      .flatMap(id => readStored(storage, `place/${id}`) ?? [])
       .map(entry => [entry.place.id, entry]),
   );
 }

@@ -1,7 +1,6 @@
 import type { KeyValueStore } from '../../services/core';
+import { readStored, writeStored } from '../../storage/stored';
 import type { Account } from '../account';
-
-const HELD_SAVE_KEY = 'placeToSave';
 
 export function savePlace({ records, now }: Account, placeId: string): void {
   records.save('saves', { id: placeId, placeId, savedAt: now() });
@@ -9,12 +8,12 @@ export function savePlace({ records, now }: Account, placeId: string): void {
 
 /** Holds a visitor's Save through sign-up and onboarding, even across a restart. */
 export function holdSave(phoneStorage: KeyValueStore, placeId: string): void {
-  phoneStorage.set(HELD_SAVE_KEY, placeId);
+  writeStored(phoneStorage, 'heldSave', placeId);
 }
 
 /** Gives the place of the held Save, and forgets it. */
 export function takeHeldSave(phoneStorage: KeyValueStore): string | undefined {
-  const placeId = phoneStorage.getString(HELD_SAVE_KEY);
-  phoneStorage.remove(HELD_SAVE_KEY);
+  const placeId = readStored(phoneStorage, 'heldSave');
+  writeStored(phoneStorage, 'heldSave', undefined);
   return placeId;
 }

@@ -3,9 +3,7 @@ import type {
   RecordWithPhotos,
 } from '../../../domain/photos/photo';
 import type { KeyValueStore } from '../../services/core';
-import { readJson, writeJson } from '../../storage/stored';
-
-export const PHOTO_TASKS_KEY = 'photos/tasks';
+import { readStored, writeStored } from '../../storage/stored';
 
 /** What the server has yet to be told about one photo. */
 export interface PhotoTask extends Attachment {
@@ -15,7 +13,7 @@ export interface PhotoTask extends Attachment {
 }
 
 export function readPhotoTasks(storage: KeyValueStore): PhotoTask[] {
-  return readJson<PhotoTask[]>(storage, PHOTO_TASKS_KEY) ?? [];
+  return readStored(storage, 'photos/tasks') ?? [];
 }
 
 /** A photo has one task at most, so a removal takes the place of its upload. */
@@ -70,7 +68,7 @@ export function photoIdsAfter(
 
 /** An empty queue leaves no key, so a late reply adds nothing to a wiped account. */
 function writeTasks(storage: KeyValueStore, tasks: PhotoTask[]): void {
-  writeJson(storage, PHOTO_TASKS_KEY, tasks.length > 0 ? tasks : undefined);
+  writeStored(storage, 'photos/tasks', tasks.length > 0 ? tasks : undefined);
 }
 
 function isSame(one: PhotoTask, other: PhotoTask): boolean {

@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+import type { Unsubscribe } from '../services/core';
+
+export function onForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,34 @@
+import { keepRemindersPlanned } from '../notifications/planning';
+import type { Unsubscribe } from '../services/core';
+import { awardBadgesAsEarned } from '../stores/badges';
+import { keepCyclesReconciled } from '../stores/cycles';
+import { adoptDiscoverySession } from '../stores/discovery';
+import { keepMapFresh } from '../stores/map/upkeep';
+import { keepPhotosOffline } from '../stores/photos/offlinePhotos';
+import type { Workspace } from './workspace';
+
+/** Starts all that goes on behind the screens, for as long as one user has the app open. */
+export function startBackgroundWork(workspace: Workspace): Unsubscribe {
+  const { services, phoneStorage, account, photoQueue, map, queries } =
+    workspace;
+  const { onForeground } = services;
+  const stops = [
+    keepRemindersPlanned(services, account),
+    keepMapFresh(map, onForeground),
+    keepPhotosOffline(workspace, map.keptPhotos),
+    () => queries.clear(),
+  ];
+
+  if (account && photoQueue) {
+    stops.push(
+      account.sync.watch(),
+      onForeground(account.sync.run),
+      photoQueue.watch(),
+      onForeground(photoQueue.flush),
+      keepCyclesReconciled(account),
+      awardBadgesAsEarned(account),
+    );
+    adoptDiscoverySession(account, phoneStorage);
+  }
+  return () => stops.forEach(stop => stop());
+}
