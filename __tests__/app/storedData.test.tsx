@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { DEMO_FIREBASE } from '../../dev/emulators/connection';
 import { seedMember } from '../../dev/seed/member';
@@ -110,8 +110,10 @@ describe('from the phone', () => {
   it('reminders keep their time', async () => {
     const phone = await openFromPhone();
 
-    expect(formatTime(phone.notifications.pending.reminders[0].at)).toBe(
-      '07:30',
+    await waitFor(() =>
+      expect(formatTime(phone.notifications.pending.reminders[0].at)).toBe(
+        '07:30',
+      ),
     );
   });
 

@@ -13,7 +13,10 @@ describe.each([
   ['is cut short', text => text.slice(0, 40)],
   ['is not a record', () => 'null'],
   ['lacks a field', text => text.replace('startedAt', 'startedXX')],
-  ['has an unknown format', text => text.replace('"version":1', '"version":9')],
+  [
+    'has an unknown format',
+    text => text.replace(/"version":\d+/, '"version":99'),
+  ],
 ])('when one stored session %s', (_how, damage) => {
   let app;
   let damagedText;
