@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar/days';
 import type { Measure } from '../units/measure';
+import type { Grade } from '../units/grades';
 
 export const SESSION_TYPES = [
   'hike',
@@ -20,14 +21,35 @@ export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
   discovery: 'Discovery session',
 };
 
+/** What a watch file recorded. It never goes to the language model. */
+export interface Recording {
+  /** The file's own times, which tell the outing again after the session was edited. */
+  startedAt: Instant;
+  endedAt: Instant;
+  /** The track's shape as "x,y x,y …" in a square of 100, with no position on Earth. */
+  outline?: string;
+  /** Heights at even steps of distance. */
+  heightsM?: number[];
+}
+
 export interface Session {
   id: string;
   type: SessionType;
+  title?: string;
+  /** A sport that has no type of its own, such as "Ride". Its type is `training`. */
+  sportName?: string;
   startedAt: Instant;
+  /** Minutes ahead of UTC where it began. Without it, the reader's own zone is used. */
+  utcOffsetMin?: number;
   durationMin: number;
+  /** The same to the second, where that is known. A run's pace needs it. */
+  durationSec?: number;
   distanceKm?: number;
   elevationGainM?: number;
-  rpe: number;
+  hardestGrade?: Grade;
+  /** Absent until an imported session is rated. */
+  rpe?: number;
+  recording?: Recording;
   notes: string;
   placeId?: string;
   /** Kept here, so that the session stays whole if the place is deleted. */
@@ -44,17 +66,28 @@ export const ELEVATION_GAIN: Measure = {
   min: 0,
   max: 40_000,
 };
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_SPORT_NAME_LENGTH = 40;
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_SESSION_PHOTOS = 4;
 /** Photos that several phones added apart are all kept. */
 export const MOST_MERGED_PHOTOS = 24;
 
-/** "Pull and mountain legs", "Hike at Lake Ridge", or "Run" */
+/** "Hike", or "Ride" */
+export function sportOf({
+  type,
+  sportName,
+}: Pick<Session, 'type' | 'sportName'>): string {
+  return (type === 'training' && sportName) || SESSION_TYPE_LABELS[type];
+}
+
+/** "North Cirque", "Pull and mountain legs", "Hike at Lake Ridge", or "Run" */
 export function sessionTitle(session: Session): string {
-  const label = SESSION_TYPE_LABELS[session.type];
+  const sport = sportOf(session);
   return (
+    session.title ??
     session.workoutTitle ??
-    (session.placeName ? `${label} at ${session.placeName}` : label)
+    (session.placeName ? `${sport} at ${session.placeName}` : sport)
   );
 }
 

@@ -1,0 +1,27 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Day, Instant } from '../calendar/days';
+import type { Session } from './session';
+
+type Start = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
+
+/** How far this phone's clock is ahead of UTC at a moment: 345 in Kathmandu. */
+export function utcOffsetAt(instant: Instant): number {
+  return 0 - new Date(instant).getTimezoneOffset();
+}
+
+/** What the clock showed where the session began, as if that were a UTC time. */
+export function wallClockOf({ startedAt, utcOffsetMin }: Start): number {
+  return (
+    startedAt + (utcOffsetMin ?? utcOffsetAt(startedAt)) * millisecondsInMinute
+  );
+}
+
+/** The day on which the session began, where it happened. */
+export function sessionDay(session: Start): Day {
+  return new Date(wallClockOf(session)).toISOString().slice(0, 10);
+}
+
+/** "08:10", where it happened. */
+export function sessionTime(session: Start): string {
+  return new Date(wallClockOf(session)).toISOString().slice(11, 16);
+}
