@@ -1,4 +1,6 @@
 import type { Instant } from '../calendar/days';
+import type { Conditions } from './conditions';
+import type { Facts } from './facts';
 
 export const PLACE_KINDS = ['spot', 'session', 'bivouac'] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
@@ -20,6 +22,7 @@ export type Hider = 'author' | 'reports' | 'moderator';
 export interface Place extends Position {
   id: string;
   /** Absent for an imported place, and for one that was anonymized. */
+  authorKey?: string;
   authorId?: string;
   authorName?: string;
   /** The source of an imported place. */
@@ -33,6 +36,8 @@ export interface Place extends Position {
   /** From 1 to 5. Only an imported place may lack it. */
   difficulty?: number;
   tags: string[];
+  facts?: Facts;
+  conditions?: Conditions;
   /** The photos that the server holds. */
   photoIds: string[];
   saves: number;
