@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { nextReset } from '../../domain/assistant/allowance';
+import { nextReset } from '../../domain/allowance';
 import { formatTime } from '../../domain/calendar/format';
 import { aPhone, openAppAs, tap, type } from '../support/app';
 import { aConsentingMember, setUsage } from '../support/assistant';

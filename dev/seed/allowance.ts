@@ -2,7 +2,7 @@ import {
   DAILY_LIMITS,
   nextReset,
   type AllowanceKind,
-} from '../../domain/assistant/allowance';
+} from '../../domain/allowance';
 import { recordsOf } from '../../functions/src/records';
 
 export async function exhaustAllowance(

@@ -1,7 +1,7 @@
+import type { Usage } from '../allowance';
 import type { Instant } from '../calendar/days';
 import type { Proposal } from '../coach/plan/adaptation';
 import { isOpen, type Cycle } from '../coach/plan/cycle';
-import type { Usage } from './allowance';
 
 export interface ChatProposal extends Proposal {
   /** The cycle's intensity when this was proposed. */

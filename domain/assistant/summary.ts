@@ -1,5 +1,5 @@
+import type { Usage } from '../allowance';
 import type { Day, Instant } from '../calendar/days';
-import type { Usage } from './allowance';
 
 export const SUMMARY_SCOPES = ['week', 'cycle'] as const;
 export type SummaryScope = (typeof SUMMARY_SCOPES)[number];

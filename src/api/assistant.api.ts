@@ -8,7 +8,7 @@ import {
   query,
   startAt,
 } from 'firebase/firestore/lite';
-import type { AllowanceKind, Usage } from '../../domain/assistant/allowance';
+import type { AllowanceKind, Usage } from '../../domain/allowance';
 import type { ChatMessage, ChatResult } from '../../domain/assistant/chat';
 import { REQUEST_LIMIT_SEC } from '../../domain/assistant/requests';
 import type { Period, SummaryResult } from '../../domain/assistant/summary';

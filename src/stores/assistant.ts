@@ -1,4 +1,4 @@
-import type { AllowanceKind, Usage } from '../../domain/assistant/allowance';
+import type { AllowanceKind, Usage } from '../../domain/allowance';
 import type { Instant } from '../../domain/calendar/days';
 import {
   fetchUsage,

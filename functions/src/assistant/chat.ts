@@ -5,13 +5,16 @@ import {
   type ChatResult,
   type ChatProposal,
 } from '../../../domain/assistant/chat';
-import type { ChatRequest } from '../../../domain/assistant/requests';
+import {
+  REQUEST_LIMIT_SEC,
+  type ChatRequest,
+} from '../../../domain/assistant/requests';
 import { SAFETY_NOTE, touchesHealth } from '../../../domain/assistant/safety';
 import type { Cycle } from '../../../domain/coach/plan/cycle';
 import { INTENSITY_PERCENTS } from '../../../domain/coach/plan/intensity';
 import type { Profile } from '../../../domain/profile/profile';
+import { holdAllowance, readUsage } from '../allowance';
 import { readAll, recordsOf } from '../records';
-import { readUsage, spendAllowance } from './allowance';
 import { chatContext } from './context';
 import { askModel, modelFailure } from './languageModel';
 import { CHAT, type ChatReply } from './prompts';
@@ -32,8 +35,13 @@ export async function answerQuestion(
   const messages =
     stored.length > 0
       ? stored
-      : await spendAllowance(
-          { uid, kind: 'messages', requestId: request.id },
+      : await holdAllowance(
+          {
+            uid,
+            kind: 'messages',
+            requestId: request.id,
+            limitSec: REQUEST_LIMIT_SEC,
+          },
           batch => writeExchange(batch, profile, request),
         );
   return { messages, usage: await readUsage(uid, 'messages') };

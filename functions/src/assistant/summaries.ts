@@ -1,13 +1,16 @@
 import { HttpsError } from 'firebase-functions/v2/https';
-import type { SummaryRequest } from '../../../domain/assistant/requests';
+import {
+  REQUEST_LIMIT_SEC,
+  type SummaryRequest,
+} from '../../../domain/assistant/requests';
 import {
   summaryIdOf,
   type SummaryResult,
 } from '../../../domain/assistant/summary';
 import { calendarIn } from '../../../domain/assistant/timeZone';
 import type { Profile } from '../../../domain/profile/profile';
+import { holdAllowance, readUsage } from '../allowance';
 import { recordsOf } from '../records';
-import { readUsage, spendAllowance } from './allowance';
 import { askModel, modelFailure } from './languageModel';
 import { cycleFacts, weekFacts, type PeriodFacts } from './periodFacts';
 import { SUMMARY } from './prompts';
@@ -30,8 +33,8 @@ export async function summarize(
 
   const uid = profile.id;
   const id = summaryIdOf(facts.period);
-  const summary = await spendAllowance(
-    { uid, kind: 'summaries', requestId: id },
+  const summary = await holdAllowance(
+    { uid, kind: 'summaries', requestId: id, limitSec: REQUEST_LIMIT_SEC },
     async batch => {
       const text = await putIntoWords(profile, facts);
       const fields = { ...facts.period, text, createdAt: Date.now() };

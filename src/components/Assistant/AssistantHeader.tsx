@@ -3,7 +3,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { DAILY_LIMITS } from '../../../domain/assistant/allowance';
+import { DAILY_LIMITS } from '../../../domain/allowance';
 import type { Allowance } from '../../hooks/assistant/useAllowance';
 import { colors, space } from '../../theme';
 import { IconButton, NavyBackdrop, Text, TopBar } from '../ui';

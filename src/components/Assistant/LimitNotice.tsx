@@ -1,9 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import {
-  DAILY_LIMITS,
-  describeReset,
-} from '../../../domain/assistant/allowance';
+import { DAILY_LIMITS, describeReset } from '../../../domain/allowance';
 import { useToday } from '../../hooks/app/useToday';
 import type { Allowance } from '../../hooks/assistant/useAllowance';
 import { Notice } from '../ui';

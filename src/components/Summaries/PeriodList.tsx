@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { DAILY_LIMITS } from '../../../domain/assistant/allowance';
+import { DAILY_LIMITS } from '../../../domain/allowance';
 import { listCycles, listWeeks } from '../../../domain/assistant/periods';
 import {
   summaryIdOf,

@@ -1,8 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import {
-  countLeft,
-  type AllowanceKind,
-} from '../../../domain/assistant/allowance';
+import { countLeft, type AllowanceKind } from '../../../domain/allowance';
 import type { Instant } from '../../../domain/calendar/days';
 import { usageKey } from '../../stores/assistant';
 import { useAccount } from '../account/useAccount';
