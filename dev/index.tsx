@@ -3,6 +3,7 @@ import App from '../App';
 import { createDeviceServices } from '../src/device';
 import { launch } from '../src/device/launch';
 import { DEMO_FIREBASE, pointAtEmulators } from './emulators/connection';
+import { EXAMPLE_PAGES } from './standIns/pages';
 
 // Debug builds start here: the real phone, and the emulators on Metro's computer.
 launch(App, async () => {
@@ -15,6 +16,7 @@ launch(App, async () => {
   const services = await createDeviceServices({
     firebase: DEMO_FIREBASE,
     mapboxToken,
+    pages: EXAMPLE_PAGES,
   });
   const metro = new URL(NativeModules.SourceCode.getConstants().scriptURL);
   return {

@@ -1,8 +1,10 @@
 import type { FirebaseSettings } from './api/firebase';
+import type { PageAddresses } from './services/pages';
 
 export interface Settings {
   firebase: FirebaseSettings;
   mapboxToken: string;
+  pages: PageAddresses;
 }
 
 /** The release's settings. The bundler writes them in from `.env`. */
@@ -23,6 +25,15 @@ export function readSettings(): Settings {
       ),
     },
     mapboxToken: required('MAPBOX_TOKEN', process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    pages: {
+      privacy: address('PRIVACY_URL', process.env.EXPO_PUBLIC_PRIVACY_URL),
+      terms: address('TERMS_URL', process.env.EXPO_PUBLIC_TERMS_URL),
+      support: address('SUPPORT_URL', process.env.EXPO_PUBLIC_SUPPORT_URL),
+      accountDeletion: address(
+        'ACCOUNT_DELETION_URL',
+        process.env.EXPO_PUBLIC_ACCOUNT_DELETION_URL,
+      ),
+    },
   };
 }
 
@@ -33,4 +44,14 @@ function required(name: string, value: string | undefined): string {
     );
   }
   return value;
+}
+
+function address(name: string, value: string | undefined): string {
+  const url = required(name, value);
+  if (!/^https:\/\/\S+$/.test(url)) {
+    throw new Error(
+      `EXPO_PUBLIC_${name} must be an address that starts with https://. Correct it in .env and build again.`,
+    );
+  }
+  return url;
 }

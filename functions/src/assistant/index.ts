@@ -1,13 +1,21 @@
 import { onCall } from 'firebase-functions/v2/https';
+import { object } from 'yup';
+import { replyReportSchema } from '../../../domain/assistant/replyReports';
 import {
   chatRequestSchema,
   REQUEST_LIMIT_SEC,
   summaryRequestSchema,
 } from '../../../domain/assistant/requests';
-import { readInput, requireMember } from '../requests';
+import { idSchema } from '../../../domain/ids';
+import { readInput, requireMember, requireModerator } from '../requests';
 import { answerQuestion } from './chat';
 import { requireConsent } from './consent';
 import { MODEL_KEY } from './modelSettings';
+import {
+  closeReplyReport,
+  fileReplyReport,
+  readReportedReplies,
+} from './replyReports';
 import { summarize } from './summaries';
 
 const WITH_MODEL = { secrets: [MODEL_KEY], timeoutSeconds: REQUEST_LIMIT_SEC };
@@ -22,4 +30,20 @@ export const writeSummary = onCall(WITH_MODEL, async request => {
   const { uid } = await requireMember(request);
   const period = readInput(request, summaryRequestSchema);
   return summarize(await requireConsent(uid), period);
+});
+
+export const reportReply = onCall(async request => {
+  const { uid } = await requireMember(request);
+  await fileReplyReport(uid, readInput(request, replyReportSchema));
+});
+
+export const listReportedReplies = onCall(async request => {
+  await requireModerator(request);
+  return readReportedReplies();
+});
+
+export const reviewReportedReply = onCall(async request => {
+  await requireModerator(request);
+  const { id } = readInput(request, object({ id: idSchema() }));
+  await closeReplyReport(id);
 });
