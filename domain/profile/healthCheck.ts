@@ -1,5 +1,6 @@
 import { array, boolean, object, type ObjectSchema } from 'yup';
 import type { Instant } from '../calendar/days';
+import { maxBy } from '../lists';
 import { measureSchema, type Measure } from '../units/measure';
 
 export const HEALTH_QUESTIONS = [
@@ -24,6 +25,7 @@ export interface HealthAnswers {
 export interface HealthCheck extends HealthAnswers {
   id: string;
   status: HealthStatus;
+  /** Always later than the check before, whatever the clock says. */
   createdAt: Instant;
 }
 
@@ -40,4 +42,10 @@ export const healthAnswersSchema: ObjectSchema<HealthAnswers> = object({
 
 export function healthStatus(answers: readonly boolean[]): HealthStatus {
   return answers.includes(true) ? 'advisory' : 'clear';
+}
+
+export function latestHealthCheck(
+  checks: readonly HealthCheck[],
+): HealthCheck | undefined {
+  return maxBy(checks, ({ createdAt }) => createdAt);
 }

@@ -14,6 +14,8 @@ import {
 export interface Assessment extends Scores {
   id: string;
   takenAt: Instant;
+  /** Its place among the others: `takenAt`, unless a clock was wrong. */
+  orderedAt?: Instant;
   /** The latest result of every test, including those kept from before. */
   results: TestResults;
   /** The tests that were taken this time. */
@@ -25,8 +27,13 @@ export function assess(
   entered: TestResults,
   previous: Assessment | undefined,
 ): Omit<Assessment, 'id' | 'takenAt'> {
-  const results = { ...previous?.results, ...entered };
-  const tested = Object.values(TEST_OF_AXIS).filter(test => test in entered);
+  const tested = Object.values(TEST_OF_AXIS).filter(
+    test => entered[test] !== undefined,
+  );
+  const results = { ...previous?.results };
+  for (const test of tested) {
+    results[test] = entered[test];
+  }
   return { results, tested, ...scoreAssessment(results) };
 }
 

@@ -1,6 +1,6 @@
 import type { Instant } from '../../calendar/days';
 import { isSteady } from '../workouts/library';
-import type { WorkoutExercise } from '../workouts/workout';
+import type { WorkoutExercise } from '../workouts/workoutExercise';
 import {
   catchUp,
   currentStep,

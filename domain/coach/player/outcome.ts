@@ -1,6 +1,6 @@
 import type { Instant } from '../../calendar/days';
 import { sumBy } from '../../lists';
-import type { WorkoutExercise } from '../workouts/workout';
+import type { WorkoutExercise } from '../workouts/workoutExercise';
 import type { Run } from './run';
 
 /** A run that stood still for longer than this was picked up on another occasion. */

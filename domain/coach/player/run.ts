@@ -1,6 +1,6 @@
 import type { Instant } from '../../calendar/days';
 import { isAerobic } from '../workouts/library';
-import type { WorkoutExercise } from '../workouts/workout';
+import type { WorkoutExercise } from '../workouts/workoutExercise';
 import { stepsOf, type Step } from './steps';
 
 /** A step that ended longer ago than this ended while nobody was watching. */

@@ -1,6 +1,6 @@
 import { sumBy } from '../../lists';
 import { EXERCISES } from '../workouts/library';
-import type { WorkoutExercise } from '../workouts/workout';
+import type { WorkoutExercise } from '../workouts/workoutExercise';
 
 const SECONDS_PER_REP = 3;
 export const LEAD_IN_SEC = 10;

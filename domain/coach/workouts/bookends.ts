@@ -9,7 +9,7 @@ import {
   worksLegs,
   type ExerciseId,
 } from './library';
-import type { WorkoutExercise } from './workout';
+import type { WorkoutExercise } from './workoutExercise';
 
 const OPENING_WALK_SEC = 240;
 const GENTLE_START_EXTRA_SEC = 60;

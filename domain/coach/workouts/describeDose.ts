@@ -1,7 +1,7 @@
 import { formatClock, formatCount } from '../../units/format';
 import { unitOf, type Units } from '../../units/quantities';
 import { EXERCISES } from './library';
-import type { WorkoutExercise } from './workout';
+import type { WorkoutExercise } from './workoutExercise';
 
 /** "4 × 20 s", "3 × 10 reps a side", or "25 min" */
 export function describeDose(exercise: WorkoutExercise): string {

@@ -1,5 +1,5 @@
 import { EXERCISES, type ExerciseId } from './library';
-import type { WorkoutExercise, WorkoutPart } from './workout';
+import type { WorkoutExercise, WorkoutPart } from './workoutExercise';
 
 const REST_SEC = 20;
 

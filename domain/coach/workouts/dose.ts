@@ -3,7 +3,7 @@ import { DELOAD_SHARE } from '../plan/weeks';
 import { isVeteran, PULL_UPS_FOR_SETS, type Athlete } from './athlete';
 import { EXERCISES, isSteady, type ExerciseId } from './library';
 import { oneStretch, splitIntoSets, totalOf, type Size } from './sets';
-import type { WorkoutExercise, WorkoutPart } from './workout';
+import type { WorkoutExercise, WorkoutPart } from './workoutExercise';
 
 /** An exercise in a session's outline, before it has a dose. */
 export interface Block {

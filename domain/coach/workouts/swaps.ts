@@ -3,7 +3,7 @@ import { prescribe } from './dose';
 import { rungsFrom, type Direction } from './ladders';
 import { isSteady } from './library';
 import { oneStretch } from './sets';
-import type { WorkoutExercise } from './workout';
+import type { WorkoutExercise } from './workoutExercise';
 
 export interface Swap {
   direction: Direction;

@@ -1,20 +1,6 @@
 import type { Instant } from '../../calendar/days';
 import type { Axis } from '../assessment/scoring';
-import type { ExerciseId } from './library';
-
-export type WorkoutPart = 'warmUp' | 'main' | 'coolDown';
-
-/** One exercise with its dose. A set has either `reps` or `durationSec`. */
-export interface WorkoutExercise {
-  exerciseId: ExerciseId;
-  name: string;
-  part: WorkoutPart;
-  sets: number;
-  reps?: number;
-  durationSec?: number;
-  restSec: number;
-  paceSecPerKm?: { fastest: number; slowest: number };
-}
+import type { WorkoutExercise } from './workoutExercise';
 
 export type WorkoutState = 'planned' | 'done' | 'skipped';
 
@@ -27,7 +13,7 @@ export interface Workout {
   title: string;
   /** The weak axis that it trains. The week's third workout has none. */
   focus?: Axis;
-  /** What was planned or, once the workout is done, what was done. */
+  /** What was planned. Once it is played, each also holds the sets that were done. */
   exercises: WorkoutExercise[];
   state: WorkoutState;
   sessionId?: string;

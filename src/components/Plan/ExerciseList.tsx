@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import type {
   WorkoutExercise,
   WorkoutPart,
-} from '../../../domain/coach/workouts/workout';
+} from '../../../domain/coach/workouts/workoutExercise';
 import { RowGroup, Sheet } from '../ui';
 import { ExerciseGuide } from './ExerciseGuide';
 import { ExerciseRow } from './ExerciseRow';

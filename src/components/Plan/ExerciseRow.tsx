@@ -5,7 +5,7 @@ import {
   describePace,
   describeSeconds,
 } from '../../../domain/coach/workouts/describeDose';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Row } from '../ui';

@@ -6,7 +6,7 @@ import {
   type Control,
 } from '../../../domain/coach/player/controls';
 import type { Swap } from '../../../domain/coach/workouts/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { ExerciseGuide } from '../Plan/ExerciseGuide';
 import { ExerciseRow } from '../Plan/ExerciseRow';
 import { Button, Pill, RowGroup, Sheet } from '../ui';

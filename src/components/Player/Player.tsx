@@ -7,7 +7,7 @@ import { endEarly } from '../../../domain/coach/player/controls';
 import { outcomeOf, type Outcome } from '../../../domain/coach/player/outcome';
 import { currentStep, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/workouts/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { useServices } from '../../hooks/app/useServices';
 import { useCue } from '../../hooks/player/useCues';
 import { MenuSheet, type MenuItem } from '../ui';

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/coach/player/controls';
 import { setsBehind, type Run } from '../../../domain/coach/player/run';
 import type { Swap } from '../../../domain/coach/workouts/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { useServices } from '../../hooks/app/useServices';
 import { useRunClock } from '../../hooks/player/useRunClock';
 import { colors } from '../../theme';

@@ -9,7 +9,7 @@ import {
   type Run,
 } from '../../../domain/coach/player/run';
 import type { Step } from '../../../domain/coach/player/steps';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workout';
+import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { formatClock } from '../../../domain/units/format';
 import { useClock } from '../../hooks/app/useClock';
 import { useCountdownCue } from '../../hooks/player/useCues';
