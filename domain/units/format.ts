@@ -22,14 +22,15 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** "50 min", "2 h", or "2 h 5 min" */
+/** "50 min", "2 h", or "2 h 05" */
 export function formatMinutes(total: number): string {
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
   if (hours === 0) {
     return `${minutes} min`;
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  const whole = `${formatNumber(hours)} h`;
+  return minutes === 0 ? whole : `${whole} ${String(minutes).padStart(2, '0')}`;
 }
 
 /** "1:30" for 90 seconds. */

@@ -1,3 +1,5 @@
+import type { Units } from './quantities';
+
 export const GRADE_KINDS = ['route', 'boulder'] as const;
 export type GradeKind = (typeof GRADE_KINDS)[number];
 
@@ -13,6 +15,16 @@ export const GRADE_SCALE_LABELS: Record<GradeScale, string> = {
   french: 'French, Font',
   american: 'YDS, V',
 };
+
+/** Until a member chooses a scale, it follows their units. */
+export function gradeScaleOf(
+  profile: { units: Units; gradeScale?: GradeScale } | undefined,
+): GradeScale {
+  return (
+    profile?.gradeScale ??
+    (profile?.units === 'imperial' ? 'american' : 'french')
+  );
+}
 
 /**
  * Stored as climbers write it in France, whatever scale the member reads: a route

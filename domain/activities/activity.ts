@@ -1,0 +1,29 @@
+import type { Recording, Session } from '../logbook/session';
+
+/** An outing as a file tells it: a session without all that only the member knows. */
+export interface Activity extends Pick<
+  Session,
+  | 'type'
+  | 'title'
+  | 'sportName'
+  | 'startedAt'
+  | 'utcOffsetMin'
+  | 'durationMin'
+  | 'durationSec'
+  | 'distanceKm'
+  | 'elevationGainM'
+> {
+  recording: Recording;
+}
+
+/** A line with no times. It was planned or drawn, so it is no outing. */
+export interface Route {
+  title?: string;
+  distanceKm: number;
+  elevationGainM?: number;
+}
+
+export interface FileContents {
+  activities: Activity[];
+  route?: Route;
+}
