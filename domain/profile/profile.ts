@@ -1,5 +1,8 @@
-import { array, object, string, type ObjectSchema } from 'yup';
+import { array, mixed, object, string, type ObjectSchema } from 'yup';
 import type { Day, Instant } from '../calendar/days';
+import type { Objective, StartingPoint } from '../coach/objective/objective';
+import type { ExercisePreferences } from '../coach/workouts/preferences';
+import type { GradeScale } from '../units/grades';
 import { measureSchema, type Measure } from '../units/measure';
 import type { Units } from '../units/quantities';
 
@@ -29,15 +32,20 @@ export interface ProfileDetails {
   /** The one of `sports` that the goal is for. It leads the plan. */
   goalSport: Sport;
   targetDate?: Day;
+  objective?: Objective;
+  start?: StartingPoint;
 }
 
-export interface Profile extends ProfileDetails {
+export interface Profile extends ProfileDetails, ExercisePreferences {
   /** The member's uid. */
   id: string;
   units: Units;
+  gradeScale?: GradeScale;
   createdAt: Instant;
   /** When the member agreed to send training data to the language model. */
   assistantConsentAt?: Instant;
+  /** When they accepted the community rules, with their first place. */
+  rulesAcceptedAt?: Instant;
 }
 
 export const MAX_NAME_LENGTH = 60;
@@ -71,5 +79,8 @@ export function profileSchema(thisYear: number): ObjectSchema<ProfileDetails> {
       .oneOf(SPORTS)
       .required('Choose the sport that your goal is for.'),
     targetDate: string().transform((day: Day | null) => day ?? undefined),
+    // These two come from the objective's own form, which has checked them.
+    objective: mixed<Objective>().transform(given => given ?? undefined),
+    start: mixed<StartingPoint>().transform(given => given ?? undefined),
   });
 }

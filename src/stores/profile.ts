@@ -3,6 +3,7 @@ import { maxBy } from '../../domain/lists';
 import { isAdvisory } from '../../domain/profile/condition';
 import {
   healthStatus,
+  latestHealthCheck,
   type HealthAnswers,
   type HealthCheck,
 } from '../../domain/profile/healthCheck';
@@ -21,7 +22,7 @@ export function selectHasConsent(lists: RecordLists): boolean {
 export function selectLatestHealthCheck(
   lists: RecordLists,
 ): HealthCheck | undefined {
-  return maxBy(lists.healthChecks, check => check.createdAt);
+  return latestHealthCheck(lists.healthChecks);
 }
 
 export function selectHasAdvisory(lists: RecordLists): boolean {

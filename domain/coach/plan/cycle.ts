@@ -2,8 +2,16 @@ import type { Day, Instant } from '../../calendar/days';
 import { maxBy } from '../../lists';
 import type { Sport } from '../../profile/profile';
 import type { TestResults } from '../assessment/scoring';
+import type { Objective } from '../objective/objective';
 
-export const EQUIPMENT = ['bar', 'edge', 'step', 'pack'] as const;
+export const EQUIPMENT = [
+  'bar',
+  'edge',
+  'step',
+  'pack',
+  'wall',
+  'weights',
+] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 
 export const EQUIPMENT_LABELS: Record<Equipment, string> = {
@@ -11,6 +19,8 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   edge: 'Hangboard edge',
   step: 'Step or box',
   pack: 'Backpack',
+  wall: 'Climbing wall',
+  weights: 'Weights',
 };
 
 export type CycleState = 'active' | 'paused' | 'completed' | 'abandoned';
@@ -39,6 +49,7 @@ export interface Cycle {
   goalSport: Sport;
   sports: Sport[];
   targetDate?: Day;
+  objective?: Objective;
   level: number;
   results: TestResults;
   startDate: Day;

@@ -1,5 +1,6 @@
 import { dayOf, type Day } from '../../calendar/days';
 import { maxBy } from '../../lists';
+import type { Session } from '../../logbook/session';
 import type { Condition } from '../../profile/condition';
 import { estimateMinutes } from '../player/steps';
 import type { Athlete } from '../workouts/athlete';
@@ -34,6 +35,11 @@ export interface Plan {
   next?: ScheduledWorkout;
 }
 
+export interface History {
+  workouts: readonly Workout[];
+  sessions: readonly Session[];
+}
+
 type Appointment = Pick<
   ScheduledWorkout,
   'id' | 'cycleId' | 'week' | 'day' | 'date'
@@ -47,12 +53,13 @@ const NEAR_TARGET: Easing[] = ['taper', 'eve', 'afterTarget'];
  */
 export function readPlan(
   cycle: Cycle,
-  stored: readonly Workout[],
-  { age, hasAdvisory }: Condition,
+  history: History | readonly Workout[],
+  condition: Condition,
   today: Day,
 ): Plan {
   const { results, equipment, sports, goalSport } = cycle;
-  const athlete = { results, equipment, sports, goalSport, age, hasAdvisory };
+  const athlete = { ...condition, results, equipment, sports, goalSport };
+  const stored = 'workouts' in history ? history.workouts : history;
   const finished = stored.filter(
     ({ cycleId, state }) => cycleId === cycle.id && state !== 'planned',
   );
