@@ -121,9 +121,24 @@ export function diagonalKm({ south, west, north, east }: Bounds): number {
 
 /** To the nearest edge, or 0 from inside. */
 export function distanceToBoundsKm(from: Position, bounds: Bounds): number {
-  const lat = Math.min(bounds.north, Math.max(bounds.south, from.lat));
-  const lngs = spansLng(bounds, from.lng)
-    ? [from.lng]
-    : [bounds.west, bounds.east];
-  return Math.min(...lngs.map(lng => distanceKm(from, { lat, lng })));
+  const { south, west, north, east } = bounds;
+  const kmTo = (lat: number, lng: number): number =>
+    distanceKm(from, { lat: Math.min(north, Math.max(south, lat)), lng });
+
+  if (spansLng(bounds, from.lng)) {
+    return kmTo(from.lat, from.lng);
+  }
+  return Math.min(
+    ...[west, east].flatMap(lng =>
+      [south, north, closestLatitude(from, lng)].map(lat => kmTo(lat, lng)),
+    ),
+  );
+}
+
+/** A meridian comes closest not due east or west, but nearer to the pole. */
+function closestLatitude(from: Position, lng: number): number {
+  const lat = degreesToRadians(from.lat);
+  const across = degreesToRadians(lng - from.lng);
+  const closest = Math.atan2(Math.sin(lat), Math.cos(lat) * Math.cos(across));
+  return (closest * 180) / Math.PI;
 }
