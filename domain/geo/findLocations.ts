@@ -76,6 +76,7 @@ function describe(
   const { region, country } = cell(index.areas, cell(index.townAreas, town));
   const location = {
     name: cell(index.names, town),
+    kind: 'town' as const,
     region,
     country,
     ...position,

@@ -1,4 +1,4 @@
-import { fold } from '../text/fold';
+import { plainName } from '../text/spellings';
 import { distanceKm } from './geometry';
 import type { Place, Position } from './place';
 
@@ -6,7 +6,7 @@ export const DUPLICATE_WITHIN_M = 50;
 
 /** The same for places of one kind and name, whatever the case, accents or spacing. */
 export function nameKey({ kind, name }: Pick<Place, 'kind' | 'name'>): string {
-  return `${kind}:${fold(name)}`;
+  return `${kind}:${plainName(name)}`;
 }
 
 /** Whether two places with the same name key are one place. */

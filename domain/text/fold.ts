@@ -24,13 +24,18 @@ const SPECIAL_LETTER = new RegExp(
 const ACCENT = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u065f]/g;
 const BETWEEN_WORDS = /[^\p{L}\p{N}\p{M}]+/u;
 
-/** The words of a text, without case, accents or punctuation. */
-export function foldedWords(text: string): string[] {
+/** The text without case or accents. */
+export function inPlainLetters(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENT, '')
-    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter] ?? letter)
+    .replace(SPECIAL_LETTER, letter => PLAIN_LETTERS[letter] ?? letter);
+}
+
+/** The words of a text, without case, accents or punctuation. */
+export function foldedWords(text: string): string[] {
+  return inPlainLetters(text)
     .split(BETWEEN_WORDS)
     .filter(word => word !== '');
 }

@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import type { Position } from '../../../domain/places/place';
 import { DATA_FOLDER } from '../dataFolder';
+import type { Elevation } from '../../../domain/geo/location';
 
 const ZOOM = 4;
 const TILE_PX = 256;
@@ -47,4 +48,8 @@ function readTile(x: number, y: number): Promise<Buffer> {
   const tile = tiles.get(path) ?? sharp(path).removeAlpha().raw().toBuffer();
   tiles.set(path, tile);
   return tile;
+}
+
+export async function heightAt(position: Position): Promise<Elevation> {
+  return { elevationM: await elevationAt(position), isEstimate: true };
 }

@@ -32,27 +32,38 @@ const LISTED_FIELDS = ['kind', 'name', 'lat', 'lng'] as const;
 /**
  * Refuses a duplicate. One document lists the places that share a kind and a
  * name, so of two simultaneous duplicates one waits for the other, and no
- * unrelated place waits at all.
+ * unrelated place waits at all. It gives back its writes, to be made once the
+ * transaction has done all its reads.
  */
+export async function checkNamesakes(
+  transaction: Transaction,
+  before: Place | undefined,
+  after: Place | undefined,
+): Promise<() => void> {
+  if (LISTED_FIELDS.every(field => before?.[field] === after?.[field])) {
+    return () => {};
+  }
+  if (after) {
+    await refuseDuplicate(transaction, after);
+  }
+  return () => {
+    if (before) {
+      const places = FieldValue.arrayRemove(asNamesake(before));
+      transaction.set(listOf(before), { places }, { merge: true });
+    }
+    if (after) {
+      const places = FieldValue.arrayUnion(asNamesake(after));
+      transaction.set(listOf(after), { places }, { merge: true });
+    }
+  };
+}
+
 export async function updateNamesakes(
   transaction: Transaction,
   before: Place | undefined,
   after: Place | undefined,
 ): Promise<void> {
-  if (LISTED_FIELDS.every(field => before?.[field] === after?.[field])) {
-    return;
-  }
-  if (after) {
-    await refuseDuplicate(transaction, after);
-  }
-  if (before) {
-    const places = FieldValue.arrayRemove(asNamesake(before));
-    transaction.set(listOf(before), { places }, { merge: true });
-  }
-  if (after) {
-    const places = FieldValue.arrayUnion(asNamesake(after));
-    transaction.set(listOf(after), { places }, { merge: true });
-  }
+  (await checkNamesakes(transaction, before, after))();
 }
 
 async function refuseDuplicate(

@@ -1,26 +1,52 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import House from 'lucide-react-native/icons/house';
+import Mountain from 'lucide-react-native/icons/mountain';
+import MountainSnow from 'lucide-react-native/icons/mountain-snow';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
 import type { ReactNode } from 'react';
-import type { FoundLocation } from '../../../domain/geo/location';
+import {
+  LOCATION_KIND_LABELS,
+  type Location,
+  type LocationKind,
+} from '../../../domain/geo/location';
 import { formatWay } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
+import { formatQuantity } from '../../../domain/units/format';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { Row } from '../ui';
 
+const ICONS: Record<LocationKind, LucideIcon> = {
+  town: Building,
+  peak: MountainSnow,
+  pass: Signpost,
+  lake: Waves,
+  hut: House,
+  crag: Mountain,
+};
+
 interface Props {
-  location: FoundLocation;
+  location: Location;
   from?: Position;
   onPress: () => void;
 }
 
 export function LocationRow({ location, from, onPress }: Props): ReactNode {
   const units = useUnits();
-  const area = [location.region, location.country].filter(Boolean).join(', ');
+  const { name, kind, elevationM, region, country } = location;
+  const facts = [
+    LOCATION_KIND_LABELS[kind],
+    elevationM && formatQuantity(elevationM, 'elevationM', units),
+    from && formatWay(from, location, units),
+  ];
+  const area = [region, country].filter(Boolean).join(', ');
 
   return (
     <Row
-      icon={MapPin}
-      title={location.name}
-      detail={from ? `${area} · ${formatWay(from, location, units)}` : area}
+      icon={ICONS[kind]}
+      title={name}
+      detail={`${facts.filter(Boolean).join(' · ')}\n${area}`.trim()}
       onPress={onPress}
     />
   );

@@ -5,9 +5,10 @@ import { useIsOnline } from '../app/useIsOnline';
 import { useServer } from '../app/useServer';
 import { afterPause } from '../search/afterPause';
 
-/** The estimated height here. It is never that of an earlier position. */
+/** The height here. It is never that of an earlier position. */
 export function useElevation(position: Position | undefined): {
   elevationM?: number;
+  isEstimate: boolean;
   isLoading: boolean;
 } {
   const server = useServer();
@@ -20,5 +21,5 @@ export function useElevation(position: Position | undefined): {
     enabled: useIsOnline(),
     staleTime: Infinity,
   });
-  return { elevationM: data?.elevationM, isLoading };
+  return { elevationM: data?.elevationM, isEstimate: data?.isEstimate ?? true, isLoading };
 }

@@ -1,0 +1,23 @@
+/** What people type, and the name that it must find among places, locations and sessions. */
+export const NAMES_AS_TYPED = [
+  ['belabre', 'Bélâbre'],
+  ['vendoeuvres', 'Vendœuvres'],
+  ['l’aigle', "L'Aigle"],
+  ["Pike's Peak", 'Pikes Peak'],
+  ['hawaii', 'Hawaiʻi'],
+  ["hawai'i", 'Hawaii'],
+  ['oahu', "O'ahu"],
+  ['jacks rake', "Jack's Rake"],
+  ['mt whitney', 'Mount Whitney'],
+  ['mount hood', 'Mt. Hood'],
+  ['mt blanc', 'Mont Blanc'],
+  ['Bourg St Maurice', 'Bourg-Saint-Maurice'],
+  ['st poelten', 'Sankt Pölten'],
+  ['moench', 'Mönch'],
+  ['monch', 'Mönch'],
+  ['mönch', 'Moench'],
+  ['hütte', 'Hörnlihütte'],
+  ['black rock', 'Blackrock Summit'],
+  ['blackrock', 'Upper Black Rock'],
+  ['穂高', '北穂高岳'],
+];
