@@ -8,6 +8,8 @@ export const colors = {
   white: '#FFFFFF',
   black: '#000000',
   clear: 'transparent',
+  /** A grey that shows on white and on navy. */
+  ripple: 'rgba(148, 158, 184, 0.3)',
 
   page: '#F9FAFB',
   card: '#FFFFFF',

@@ -1,5 +1,9 @@
 import type { Browser, Locator, Page } from 'playwright-core';
 import type { Credentials } from '../../domain/profile/credentials';
+import {
+  DOUBLE_TAP_MS,
+  DOUBLE_TAP_REACH,
+} from '../../src/components/ui/doubleTap';
 
 export const PICTURES = 'build/screens';
 const PHONE = { width: 390, height: 844 };
@@ -59,6 +63,28 @@ export async function openDriver(
       .last();
   }
 
+  let lastTap = { x: 0, y: 0 };
+  async function tap(name: string | RegExp): Promise<void> {
+    const control = find(name);
+    await control.click({ trial: true });
+    const {
+      x = 0,
+      y = 0,
+      width = 0,
+      height = 0,
+    } = (await control.boundingBox()) ?? {};
+    const centre = { x: x + width / 2, y: y + height / 2 };
+    // The app would take two quick taps on one spot for a double tap.
+    if (
+      Math.hypot(centre.x - lastTap.x, centre.y - lastTap.y) <=
+      DOUBLE_TAP_REACH + 1
+    ) {
+      await page.waitForTimeout(DOUBLE_TAP_MS);
+    }
+    await control.click();
+    lastTap = centre;
+  }
+
   async function shoot(path: string): Promise<void> {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path });
@@ -83,7 +109,7 @@ export async function openDriver(
         await driver.tap('Sign in');
       }
     },
-    tap: name => find(name).click(),
+    tap,
     see: name => find(name).waitFor(),
     type: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),

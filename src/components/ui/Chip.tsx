@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
+    borderRadius: radius.pill,
   },
   chip: {
     minHeight: 36,
