@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  RefreshControl,
   ScrollView,
   StyleSheet,
   View,
@@ -21,11 +22,26 @@ export const bodyLayout: ViewStyle = {
   padding: space.gutter,
 };
 
-export function ScrollBody(props: ScrollViewProps): ReactNode {
+interface BodyProps extends ScrollViewProps {
+  /** With this, the body refreshes when it is pulled down. */
+  onRefresh?: () => void;
+  refreshing?: boolean;
+}
+
+export function ScrollBody({
+  onRefresh,
+  refreshing = false,
+  ...props
+}: BodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      refreshControl={
+        onRefresh && (
+          <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+        )
+      }
       contentContainerStyle={[
         bodyLayout,
         { paddingBottom: bottom + space.gutter },
