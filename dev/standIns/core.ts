@@ -19,8 +19,8 @@ import { memoryStore, storesByName } from './storage';
 /** A phone without a screen, connected to the emulators. */
 export interface CoreStandIns extends RuntimeServices, MapDeviceStandIns {
   notifications: NotificationsStandIn;
-  /** False is airplane mode. */
-  setSignal(hasSignal: boolean): void;
+  /** False is airplane mode. A signal is mobile data unless it is said to be Wi-Fi. */
+  setSignal(hasSignal: boolean, isOnWifi?: boolean): void;
   /** The clock runs on from this moment. */
   setClock(instant: Instant): void;
   comeToForeground(): void;
@@ -40,9 +40,10 @@ export function coreStandIns({
   appName = crypto.randomUUID(),
 }: CoreOptions = {}): CoreStandIns {
   const firebase = connectFirebase(DEMO_FIREBASE, persistence, appName);
-  const listeners = new Set<(hasSignal: boolean) => void>();
+  const listeners = new Set<(hasSignal: boolean, isOnWifi: boolean) => void>();
   const returnListeners = new Set<() => void>();
   let isConnected = true;
+  let hasWifi = false;
   let clockOffset = 0;
   const openFolderStore = storesByName(() => memoryStore());
 
@@ -64,7 +65,7 @@ export function coreStandIns({
     network: {
       watch(listener) {
         listeners.add(listener);
-        listener(isConnected);
+        listener(isConnected, hasWifi);
         return () => listeners.delete(listener);
       },
     },
@@ -74,9 +75,10 @@ export function coreStandIns({
     },
     comeToForeground: () =>
       [...returnListeners].forEach(listener => listener()),
-    setSignal(hasSignal) {
+    setSignal(hasSignal, isOnWifi = false) {
+      hasWifi = isOnWifi;
       isConnected = hasSignal;
-      listeners.forEach(listener => listener(hasSignal));
+      listeners.forEach(listener => listener(hasSignal, isOnWifi));
     },
   };
 }

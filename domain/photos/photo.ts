@@ -1,10 +1,15 @@
 import { MAX_SESSION_PHOTOS } from '../logbook/session';
 
-export const PHOTO_SIZES = ['thumb', 'full'] as const;
+/** For a list's row, for a card, and for the whole screen. */
+export const PHOTO_SIZES = ['row', 'thumb', 'full'] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
 
-/** In pixels. */
-export const LONG_EDGE: Record<PhotoSize, number> = { thumb: 640, full: 1600 };
+/** In pixels. A row's photo is square. */
+export const LONG_EDGE: Record<PhotoSize, number> = {
+  row: 168,
+  thumb: 640,
+  full: 1600,
+};
 
 /** What a photo can belong to. */
 export const RECORD_KINDS = ['place', 'session'] as const;
@@ -39,4 +44,9 @@ export function reducedSize({ width, height }: Dimensions): Dimensions {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
   };
+}
+
+/** A download that was cut off lacks the marker that ends a JPEG. */
+export function isWholeJpeg(bytes: Uint8Array): boolean {
+  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
 }

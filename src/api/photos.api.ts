@@ -1,4 +1,8 @@
-import type { Attachment, PhotoSize } from '../../domain/photos/photo';
+import {
+  isWholeJpeg,
+  type Attachment,
+  type PhotoSize,
+} from '../../domain/photos/photo';
 import { OfflineError } from './errors';
 import type { Server } from './server';
 
@@ -36,7 +40,7 @@ export function fetchPhoto(
     const response = await fetch(
       `${server.functionsUrl}/photo/${encodeURIComponent(id)}/${size}`,
       { headers: token ? { Authorization: `Bearer ${token}` } : {} },
-    ).catch(() => Promise.reject(new OfflineError()));
+    ).catch(asOffline);
 
     if (response.status === NOT_FOUND) {
       return undefined;
@@ -44,6 +48,12 @@ export function fetchPhoto(
     if (!response.ok) {
       throw new Error(`A photo was refused with status ${response.status}.`);
     }
-    return new Uint8Array(await response.arrayBuffer());
+    const jpeg = new Uint8Array(await response.arrayBuffer().catch(asOffline));
+    // On Android, a body that the network cut off arrives with no error.
+    return isWholeJpeg(jpeg) ? jpeg : asOffline();
   }, TRANSFER_TIMEOUT_MS);
+}
+
+function asOffline(): never {
+  throw new OfflineError();
 }

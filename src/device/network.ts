@@ -7,5 +7,11 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: Network = {
   watch: listener =>
-    NetInfo.addEventListener(state => listener(state.isConnected !== false)),
+    NetInfo.addEventListener(state =>
+      listener(
+        state.isConnected !== false,
+        // A hotspot is Wi-Fi too, but Android knows that it is metered.
+        state.type === 'wifi' && !state.details.isConnectionExpensive,
+      ),
+    ),
 };

@@ -5,6 +5,10 @@ import type { KeyValueStore } from '../services/core';
 import type { Account } from '../stores/account';
 import { openMapStores, type MapStores } from '../stores/map/mapStores';
 import { notePlaceChanged } from '../stores/map/upkeep';
+import {
+  createOfflinePhotos,
+  type OfflinePhotos,
+} from '../stores/photos/offlinePhotos';
 import { openPhotoCache, type PhotoCache } from '../stores/photos/photoCache';
 import { createPhotoQueue, type PhotoQueue } from '../stores/photos/photoQueue';
 
@@ -19,6 +23,7 @@ export interface Workspace {
   queries: QueryClient;
   map: MapStores;
   photos: PhotoCache;
+  offlinePhotos: OfflinePhotos;
   photoQueue?: PhotoQueue;
 }
 
@@ -38,7 +43,12 @@ export function openWorkspace(
     createPhotoQueue(account, photos, placeId =>
       notePlaceChanged(map, placeId),
     );
-  return { ...base, map, photoQueue };
+  const offlinePhotos = createOfflinePhotos({
+    ...base,
+    storage: account?.storage ?? phoneStorage,
+    keptPhotos: map.keptPhotos,
+  });
+  return { ...base, map, offlinePhotos, photoQueue };
 }
 
 /** `Server` knows when the phone is offline, and fails at once with the reason. */

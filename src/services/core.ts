@@ -16,8 +16,8 @@ export interface KeyValueStore {
 }
 
 export interface Network {
-  /** Tells the listener, now and on each change, whether there is a signal. */
-  watch(listener: (hasSignal: boolean) => void): Unsubscribe;
+  /** Tells the listener, now and on each change, what signal there is. */
+  watch(listener: (hasSignal: boolean, isOnWifi: boolean) => void): Unsubscribe;
 }
 
 /** What the stores and sync need. None of it draws anything. */

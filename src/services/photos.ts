@@ -6,6 +6,7 @@ export interface PhotoFolder {
   list(): { name: string; writtenAt: Instant }[];
   /** What an image view can show, if the folder holds this file. */
   uriOf(name: string): string | undefined;
+  read(name: string): Promise<Uint8Array>;
   readBase64(name: string): Promise<string>;
   write(name: string, jpeg: Uint8Array): void;
   /** Does nothing if there is no such file. */

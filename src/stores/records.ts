@@ -1,13 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/calendar/days';
-import {
-  type Collection,
-  type Fields,
-  type Records,
-} from '../../domain/records/records';
+import type { Collection, Fields, Records } from '../../domain/records/records';
 import { revise } from '../../domain/records/revise';
 import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
+import { keyOf } from '../sync/storedEntries';
 import { lastSeenOnServer } from '../sync/takeIn';
 
 interface Stamp extends SyncMark {
@@ -15,7 +12,7 @@ interface Stamp extends SyncMark {
 }
 
 /** A record as screens read it: its own fields, and how it stands with sync. */
-export type Saved<Fields> = Fields & Stamp;
+export type Saved<Kind> = Kind & Stamp;
 
 /** Each collection's records, in no set order, without the deleted ones. */
 export type RecordLists = {
@@ -24,6 +21,10 @@ export type RecordLists = {
 
 export interface RecordStore {
   lists: StoreApi<RecordLists>;
+  find<Name extends Collection>(
+    collection: Name,
+    id: string,
+  ): Saved<Records[Name]> | undefined;
   /**
    * Writes to the phone and returns. Sync follows by itself. Only the fields that
    * differ from the phone's copy count as edited.
@@ -33,8 +34,18 @@ export interface RecordStore {
     ...records: Records[Name][]
   ): void;
   remove(collection: Collection, id: string): void;
-  /** Gives only the records that were just written, here or by sync. */
-  onWritten(listener: (written: Partial<RecordLists>) => void): Unsubscribe;
+  /** The edits and deletions that the server does not have yet. */
+  unsent(): Entry[];
+  /**
+   * Gives the records that were just written, here or by sync, and those that they
+   * replaced. A deleted record is only among the replaced.
+   */
+  onWritten(
+    listener: (
+      written: Partial<RecordLists>,
+      replaced: Partial<RecordLists>,
+    ) => void,
+  ): Unsubscribe;
 }
 
 export const NO_RECORDS: RecordLists = {
@@ -52,12 +63,14 @@ export function createRecordStore(
   ledger: Ledger,
   now: () => Instant,
 ): RecordStore {
-  const held: RecordsById = new Map();
+  const positions: Positions = new Map();
   const lists = createStore(() => ({
     ...NO_RECORDS,
-    ...applyEntries(ledger.all(), held),
+    ...withEntries(NO_RECORDS, ledger.all(), positions),
   }));
-  ledger.onPut(entries => lists.setState(applyEntries(entries, held)));
+  ledger.onPut(entries =>
+    lists.setState(held => withEntries(held, entries, positions)),
+  );
 
   function toEntries(
     collection: Collection,
@@ -72,6 +85,11 @@ export function createRecordStore(
 
   return {
     lists,
+    find(collection, id) {
+      const list: RecordLists[typeof collection] = lists.getState()[collection];
+      const position = positions.get(keyOf(collection, id));
+      return position === undefined ? undefined : list.at(position);
+    },
     save: (collection, ...records) =>
       ledger.put(
         records.flatMap(record =>
@@ -79,8 +97,14 @@ export function createRecordStore(
         ),
       ),
     remove: (collection, id) => ledger.put(toEntries(collection, id, null)),
+    unsent: ledger.unsent,
     onWritten: listener =>
-      ledger.onPut(entries => listener(applyEntries(entries, new Map()))),
+      ledger.onPut((entries, replaced) =>
+        listener(
+          withEntries(NO_RECORDS, entries, new Map()),
+          withEntries(NO_RECORDS, replaced, new Map()),
+        ),
+      ),
   };
 }
 
@@ -94,14 +118,16 @@ function fieldsOf(record: object): Fields {
   return JSON.parse(JSON.stringify(Object.fromEntries(own)));
 }
 
-type RecordsById = Map<Collection, Map<string, Saved<{ id: string }>>>;
+/** Where each record stands in its list, so that a write need not search for it. */
+type Positions = Map<string, number>;
 
 /** Gives new lists only for the collections that changed, so the others don't render. */
-function applyEntries(
+function withEntries(
+  lists: RecordLists,
   entries: Entry[],
-  held: RecordsById,
+  positions: Positions,
 ): Partial<RecordLists> {
-  const changed: RecordsById = new Map();
+  const changed = new Map<Collection, Saved<{ id: string }>[]>();
   for (const {
     collection,
     id,
@@ -110,19 +136,19 @@ function applyEntries(
     refusal,
     fields,
   } of entries) {
-    const records = held.get(collection) ?? new Map();
+    const list = changed.get(collection) ?? lists[collection].slice();
+    changed.set(collection, list);
+    const key = keyOf(collection, id);
+    const position = positions.get(key) ?? list.length;
     if (fields) {
-      records.set(id, { id, updatedAt, syncState, refusal, ...fields });
-    } else {
-      records.delete(id);
+      list[position] = { id, updatedAt, syncState, refusal, ...fields };
+      positions.set(key, position);
+    } else if (positions.delete(key)) {
+      list.splice(position, 1);
+      list.forEach((record, index) =>
+        positions.set(keyOf(collection, record.id), index),
+      );
     }
-    held.set(collection, records);
-    changed.set(collection, records);
   }
-  return Object.fromEntries(
-    [...changed].map(([collection, records]) => [
-      collection,
-      [...records.values()],
-    ]),
-  );
+  return Object.fromEntries(changed);
 }

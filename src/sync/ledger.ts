@@ -14,6 +14,8 @@ export interface Entry extends Revision, SyncMark {
   replaces?: Instant;
 }
 
+type PutListener = (entries: Entry[], replaced: Entry[]) => void;
+
 /** The phone's latest revision of each record, one storage key apiece. */
 export interface Ledger {
   get(collection: Collection, id: string): Entry | undefined;
@@ -22,12 +24,12 @@ export interface Ledger {
   /** The records whose stored copy is damaged and has not been replaced. */
   unreadable(): Address[];
   put(entries: Entry[]): void;
-  onPut(listener: (entries: Entry[]) => void): Unsubscribe;
+  onPut(listener: PutListener): Unsubscribe;
 }
 
 export function openLedger(storage: KeyValueStore): Ledger {
   const { entries, unreadable } = readEntries(storage);
-  const listeners = new Set<(changed: Entry[]) => void>();
+  const listeners = new Set<PutListener>();
 
   return {
     get: (collection, id) => entries.get(keyOf(collection, id)),
@@ -42,11 +44,14 @@ export function openLedger(storage: KeyValueStore): Ledger {
       if (changed.length === 0) {
         return;
       }
+      const replaced = changed.flatMap(
+        ({ collection, id }) => entries.get(keyOf(collection, id)) ?? [],
+      );
       for (const entry of changed) {
         writeEntry(storage, entry);
         entries.set(keyOf(entry.collection, entry.id), entry);
       }
-      listeners.forEach(listener => listener(changed));
+      listeners.forEach(listener => listener(changed, replaced));
     },
     onPut(listener) {
       listeners.add(listener);

@@ -13,6 +13,14 @@ export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
     return parseJson(store.getString(name));
   }
 
+  async function readBase64(name: string): Promise<string> {
+    const file = read(name);
+    if (!file) {
+      throw new Error(`There is no file named ${name}.`);
+    }
+    return file.base64;
+  }
+
   return {
     list: () =>
       store
@@ -22,13 +30,8 @@ export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
       const file = read(name);
       return file && `data:image/jpeg;base64,${file.base64}`;
     },
-    async readBase64(name) {
-      const file = read(name);
-      if (!file) {
-        throw new Error(`There is no file named ${name}.`);
-      }
-      return file.base64;
-    },
+    readBase64,
+    read: async name => fromBase64(await readBase64(name)),
     write(name, jpeg) {
       const letters = Array.from(jpeg, byte => String.fromCharCode(byte));
       store.set(
@@ -42,4 +45,8 @@ export function folderIn(store: KeyValueStore, now = Date.now): PhotoFolder {
     remove: store.remove,
     clear: store.clearAll,
   };
+}
+
+export function fromBase64(text: string): Uint8Array {
+  return Uint8Array.from(atob(text), letter => letter.charCodeAt(0));
 }

@@ -1,6 +1,6 @@
 import type { PhotoServices } from '../../../src/services/photos';
 import { memoryStore, storesByName } from '../storage';
-import { folderIn } from './folder';
+import { folderIn, fromBase64 } from './folder';
 import { stillViewfinder } from './stillViewfinder';
 import { TINY_PHOTO } from './tinyPhoto';
 
@@ -20,10 +20,7 @@ export function photoStandIns(): PhotoStandIns {
     requestCamera: async () => isCameraAllowed,
     Viewfinder: stillViewfinder(TINY_PHOTO),
     pickPhotos: async () => choice,
-    reducePhoto: async uri =>
-      Uint8Array.from(atob(uri.slice(uri.indexOf(',') + 1)), letter =>
-        letter.charCodeAt(0),
-      ),
+    reducePhoto: async uri => fromBase64(uri.slice(uri.indexOf(',') + 1)),
     openPhotoFolder: name => folderIn(openStore(name)),
     denyCamera() {
       isCameraAllowed = false;

@@ -1,10 +1,11 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import sharp from 'sharp';
-import { LONG_EDGE, type PhotoSize } from '../../../domain/photos/photo';
-import { MAX_STORED_BYTES, type Jpegs } from './store';
+import { LONG_EDGE } from '../../../domain/photos/photo';
+import { MAX_STORED_BYTES, type Jpegs, type StoredSize } from './store';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_MEGAPIXELS = 25;
+const ROW_QUALITY = 70;
 
 /** A noisy photo gives up quality first, and then size, until it fits. */
 const STEPS = [
@@ -32,7 +33,14 @@ export async function toJpegs(upload: Buffer): Promise<Jpegs> {
   }
 }
 
-async function encode(source: Buffer, size: PhotoSize): Promise<Buffer> {
+export function toRowSize(thumb: Buffer): Promise<Buffer> {
+  return sharp(thumb)
+    .resize(LONG_EDGE.row, LONG_EDGE.row)
+    .jpeg({ quality: ROW_QUALITY })
+    .toBuffer();
+}
+
+async function encode(source: Buffer, size: StoredSize): Promise<Buffer> {
   for (const { quality, scale } of STEPS) {
     const edge = LONG_EDGE[size] * scale;
     const jpeg = await sharp(source, { limitInputPixels: MAX_MEGAPIXELS * 1e6 })

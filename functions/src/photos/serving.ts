@@ -3,6 +3,7 @@ import { auth } from '../firebase';
 import { isAuthorOrModerator } from '../places/access';
 import { findPlace } from '../places/store';
 import { memberOfToken, type Member } from '../requests';
+import { toRowSize } from './jpegs';
 import { addressSchema } from './schemas';
 import { readPhoto, type Parent } from './store';
 
@@ -28,10 +29,14 @@ async function findAllowedJpeg(request: Request): Promise<Buffer | undefined> {
   if (!addressSchema.isValidSync(address)) {
     return undefined;
   }
-  const found = await readPhoto(address.id, address.size);
-  return found && (await maySee(request, found.parent))
-    ? found.jpeg
-    : undefined;
+  const found = await readPhoto(
+    address.id,
+    address.size === 'full' ? 'full' : 'thumb',
+  );
+  if (!found || !(await maySee(request, found.parent))) {
+    return undefined;
+  }
+  return address.size === 'row' ? toRowSize(found.jpeg) : found.jpeg;
 }
 
 async function maySee(request: Request, parent: Parent): Promise<boolean> {

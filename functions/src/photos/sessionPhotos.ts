@@ -13,7 +13,7 @@ import {
   type SessionParent,
 } from './store';
 
-/** A session lists its photos before they arrive, and the rules hold it to four. */
+/** A session lists its photos before they arrive, and the rules limit how many. */
 export async function addSessionPhoto(
   id: string,
   session: SessionParent,

@@ -14,10 +14,12 @@ export interface SessionParent {
 /** A place's photo names no member, so it says nothing once that is anonymized. */
 export type Parent = { placeId: string } | SessionParent;
 
-export type Jpegs = Record<PhotoSize, Buffer>;
+/** A row's size is cut from the thumbnail when it is asked for. */
+export type StoredSize = Exclude<PhotoSize, 'row'>;
+export type Jpegs = Record<StoredSize, Buffer>;
 
 /** Together they stay under the 1 MiB that a document holds. */
-export const MAX_STORED_BYTES: Record<PhotoSize, number> = {
+export const MAX_STORED_BYTES: Record<StoredSize, number> = {
   full: 900_000,
   thumb: 120_000,
 };
@@ -52,7 +54,7 @@ export async function readParent(
 
 export async function readPhoto(
   id: string,
-  size: PhotoSize,
+  size: StoredSize,
 ): Promise<{ parent: Parent; jpeg: Buffer } | undefined> {
   const [photo] = await db.getAll(photos.doc(id), {
     fieldMask: [...PARENT_FIELDS, size],

@@ -5,7 +5,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PhotoSize } from '../../../domain/photos/photo';
-import { usePhotoFile } from '../../hooks/photos/usePhotoCache';
+import { usePhotoFile } from '../../hooks/photos/usePhotoFile';
 import { usePhotoTasks } from '../../hooks/photos/usePhotoQueue';
 import { colors, radius, space, tones } from '../../theme';
 

@@ -15,6 +15,7 @@ export function openPhotoFolder(folderName: string): PhotoFolder {
       const file = new File(directory, name);
       return file.exists ? file.uri : undefined;
     },
+    read: name => new File(directory, name).bytes(),
     readBase64: name => new File(directory, name).base64(),
     // A write that is cut short must not leave half a photo under its name.
     write(name, jpeg) {

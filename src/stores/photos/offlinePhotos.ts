@@ -1,64 +1,146 @@
 import isEqual from 'fast-deep-equal';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PhotoSize } from '../../../domain/photos/photo';
 import type { Server } from '../../api/server';
-import type { CoreServices, Unsubscribe } from '../../services/core';
-import type { Account } from '../account';
+import type {
+  CoreServices,
+  KeyValueStore,
+  Unsubscribe,
+} from '../../services/core';
+import { readStored, writeStored } from '../../storage/stored';
 import type { PhotoCache } from './photoCache';
 import { readPhotoTasks } from './photoTasks';
 
-/** Past this many, offline photos are kept as thumbnails only. */
-const MAX_OFFLINE_AT_FULL_SIZE = 200;
+/** Past this many, offline photos are kept at a card's size. */
+const MOST_AT_FULL_SIZE = 200;
+const RETRY_AFTER_MS = 30_000;
+
+/**
+ * The photos of the places that stay on the phone. Unasked, mobile data carries
+ * only each place's first photo, at a row's size. The rest waits for Wi-Fi.
+ */
+export interface OfflinePhotos {
+  /** The photos that are not on the phone yet, at a card's size or more. */
+  missing: StoreApi<ReadonlySet<string>>;
+  /** Fetches these on any connection, and carries on after a failure or a restart. */
+  ask(photoIds: string[]): void;
+  watch(): Unsubscribe;
+}
 
 interface Sources {
   services: CoreServices;
   server: Server;
-  account?: Account;
+  storage: KeyValueStore;
   photos: PhotoCache;
+  /** The photo ids of each kept place, the most wanted place first. */
+  keptPhotos: StoreApi<string[][]>;
 }
 
-/** Keeps these places' photos on the phone, and the rest of the cache within its bound. */
-export function keepPhotosOffline(
-  { services, server, account, photos }: Sources,
-  keptPhotos: StoreApi<string[][]>,
-): Unsubscribe {
-  let round = new AbortController();
+interface Download {
+  id: string;
+  size: PhotoSize;
+}
 
-  async function obtainEach(
-    ids: string[],
-    size: PhotoSize,
-    cancelled: AbortSignal,
-  ): Promise<void> {
-    for (const id of ids) {
-      if (!cancelled.aborted) {
+export function createOfflinePhotos({
+  services,
+  server,
+  storage,
+  photos,
+  keptPhotos,
+}: Sources): OfflinePhotos {
+  const missing = createStore<ReadonlySet<string>>(() => new Set());
+  let isOnWifi = false;
+  let round = new AbortController();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function wanted(): Download[] {
+    const places = keptPhotos.getState();
+    const asked = new Set(readStored(storage, 'photos/asked'));
+    const covers = places.flatMap(ids => ids.slice(0, 1));
+    const allowed = places.flat().filter(id => isOnWifi || asked.has(id));
+    return [
+      ...covers.map((id): Download => ({ id, size: 'row' })),
+      ...allowed.map((id, index): Download => ({
+        id,
+        size: isOnWifi && index < MOST_AT_FULL_SIZE ? 'full' : 'thumb',
+      })),
+    ];
+  }
+
+  function noteSettled(id: string): void {
+    const rest = new Set(missing.getState());
+    if (rest.delete(id)) {
+      missing.setState(rest, true);
+    }
+  }
+
+  async function download(cancelled: AbortSignal): Promise<void> {
+    for (const { id, size } of wanted()) {
+      if (cancelled.aborted || !server.status.getState().isOnline) {
+        return;
+      }
+      try {
         await photos.obtain(id, size);
+        if (size !== 'row') {
+          noteSettled(id);
+        }
+      } catch {
+        retryLater(cancelled);
       }
     }
   }
 
-  function startRound(): void {
-    round.abort();
-    round = new AbortController();
-    const { signal } = round;
-    const ids = keptPhotos.getState().flat();
-    const tasks = account ? readPhotoTasks(account.storage) : [];
-    photos.trim([...ids, ...tasks.map(task => task.photoId)]);
-    obtainEach(ids, 'thumb', signal)
-      .then(() =>
-        obtainEach(ids.slice(0, MAX_OFFLINE_AT_FULL_SIZE), 'full', signal),
-      )
-      // The next contact with the server tries again.
-      .catch(() => {});
+  function retryLater(cancelled: AbortSignal): void {
+    if (!cancelled.aborted) {
+      clearTimeout(retry);
+      retry = setTimeout(startRound, RETRY_AFTER_MS);
+    }
   }
 
-  const stops = [
-    keptPhotos.subscribe(
-      (now, before) => !isEqual(now, before) && startRound(),
-    ),
-    server.status.subscribe(({ isOnline }) => isOnline && startRound()),
-    services.onForeground(startRound),
-    () => round.abort(),
-  ];
-  startRound();
-  return () => stops.forEach(stop => stop());
+  function endRound(): void {
+    round.abort();
+    clearTimeout(retry);
+  }
+
+  function startRound(): void {
+    endRound();
+    round = new AbortController();
+    const ids = keptPhotos.getState().flat();
+    photos.trim([...ids, ...readPhotoTasks(storage).map(task => task.photoId)]);
+    missing.setState(
+      new Set(ids.filter(id => !photos.uriOf(id, 'thumb'))),
+      true,
+    );
+    download(round.signal);
+  }
+
+  function ask(photoIds: string[]): void {
+    const earlier = readStored(storage, 'photos/asked') ?? [];
+    const waiting = earlier.filter(id => missing.getState().has(id));
+    writeStored(storage, 'photos/asked', [
+      ...new Set([...waiting, ...photoIds]),
+    ]);
+    startRound();
+  }
+
+  function watch(): Unsubscribe {
+    const stops = [
+      keptPhotos.subscribe(
+        (now, before) => !isEqual(now, before) && startRound(),
+      ),
+      server.status.subscribe(({ isOnline }) => isOnline && startRound()),
+      services.onForeground(startRound),
+      services.network.watch((_hasSignal, hasWifi) => {
+        if (hasWifi !== isOnWifi) {
+          isOnWifi = hasWifi;
+          startRound();
+        }
+      }),
+      endRound,
+    ];
+    startRound();
+    return () => stops.forEach(stop => stop());
+  }
+
+  return { missing, ask, watch };
 }

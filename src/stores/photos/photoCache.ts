@@ -10,7 +10,10 @@ export const MAX_RECENT_FILES = 300;
 
 /** One user's photo files: those that wait to upload, and those downloaded. */
 export interface PhotoCache {
+  /** The file of this size or, failing that, a larger one. */
   uriOf(id: string, size: PhotoSize): string | undefined;
+  /** The whole photo, from this phone or the server. It is not kept. */
+  read(id: string): Promise<Uint8Array | undefined>;
   /** Keeps a photo that was just taken or chosen. */
   add(id: string, jpeg: Uint8Array): void;
   readBase64(id: string): Promise<string>;
@@ -26,15 +29,26 @@ export function openPhotoCache(
   server: Server,
   closed?: AbortSignal,
 ): PhotoCache {
+  function uriOf(id: string, size: PhotoSize): string | undefined {
+    const sharpEnough = PHOTO_SIZES.slice(PHOTO_SIZES.indexOf(size));
+    return sharpEnough
+      .map(held => folder.uriOf(fileName(id, held)))
+      .find(Boolean);
+  }
+
   return {
-    uriOf: (id, size) => folder.uriOf(fileName(id, size)),
+    uriOf,
+    read: id =>
+      uriOf(id, 'full')
+        ? folder.read(fileName(id, 'full'))
+        : fetchPhoto(server, id, 'full'),
     add: (id, jpeg) => folder.write(fileName(id, 'full'), jpeg),
     readBase64: id =>
       folder.readBase64(fileName(id, 'full')).catch(() => {
         throw new ExplainedError('The photo can’t be read on this phone.');
       }),
     async obtain(id, size) {
-      if (folder.uriOf(fileName(id, size))) {
+      if (uriOf(id, size)) {
         return true;
       }
       const jpeg = await fetchPhoto(server, id, size);

@@ -35,8 +35,7 @@ export function createPhotoQueue(
   let failedAt = 0;
 
   async function sendForSession(task: PhotoTask): Promise<void> {
-    const { sessions } = records.lists.getState();
-    const session = sessions.find(({ id }) => id === task.recordId);
+    const session = records.find('sessions', task.recordId);
     if (session?.photoIds.includes(task.photoId)) {
       // The server takes a photo only once it has the session that lists it.
       if (session.syncState === 'local') {
@@ -106,9 +105,9 @@ export function createPhotoQueue(
         flush();
       }
     });
-    const stopWatchingSessions = records.lists.subscribe((lists, before) => {
-      if (lists.sessions !== before.sessions) {
-        cache.forget(photosThatLeft(before, lists));
+    const stopWatchingSessions = records.onWritten((written, replaced) => {
+      cache.forget(photosThatLeft(replaced, written));
+      if (written.sessions && readPhotoTasks(storage).length > 0) {
         flush();
       }
     });
@@ -123,9 +122,12 @@ export function createPhotoQueue(
   return { flush, watch };
 }
 
-function photosThatLeft(before: RecordLists, after: RecordLists): string[] {
-  const kept = new Set(after.sessions.flatMap(session => session.photoIds));
-  return before.sessions
+function photosThatLeft(
+  before: Partial<RecordLists>,
+  after: Partial<RecordLists>,
+): string[] {
+  const kept = new Set(after.sessions?.flatMap(session => session.photoIds));
+  return (before.sessions ?? [])
     .flatMap(session => session.photoIds)
     .filter(id => !kept.has(id));
 }
