@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../../src/services/core';
-import type { Question } from '../../src/services/phone';
+import { type Question, type SharedFile } from '../../src/services/phone';
+import { bytesOf } from '../standIns/phone';
 import { memoryStore } from '../standIns/storage';
 
 /** A store that is kept in the browser's localStorage. */
@@ -44,14 +45,15 @@ export function confirmInDialog(question: Question): Promise<boolean> {
   });
 }
 
-export async function downloadJsonFile(
-  fileName: string,
-  json: string,
-): Promise<void> {
+export async function downloadFile({
+  name,
+  mimeType,
+  content,
+}: SharedFile): Promise<void> {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(
-    new Blob([json], { type: 'application/json' }),
+    new Blob([await bytesOf(content)], { type: mimeType }),
   );
-  link.download = fileName;
+  link.download = name;
   link.click();
 }

@@ -5,7 +5,7 @@ import type { Services } from '../../src/services';
 import { coreStandIns } from '../standIns/core';
 import { phoneStandIns } from '../standIns/phone';
 import { storesByName } from '../standIns/storage';
-import { browserStore, confirmInDialog, downloadJsonFile } from './browser';
+import { browserStore, confirmInDialog, downloadFile } from './browser';
 import { browserMapServices } from './map';
 import { browserPhotoServices } from './photos';
 
@@ -24,7 +24,7 @@ const services: Services = {
   ...browserPhotoServices(),
   openStorage: storesByName(browserStore),
   confirm: confirmInDialog,
-  shareJsonFile: downloadJsonFile,
+  shareFile: downloadFile,
 };
 
 registerRootComponent(() => <App services={services} />);

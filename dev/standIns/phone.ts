@@ -1,4 +1,9 @@
-import type { Haptic, PhoneServices, Sound } from '../../src/services/phone';
+import {
+  type Haptic,
+  type PhoneServices,
+  type SharedFile,
+  type Sound,
+} from '../../src/services/phone';
 import { TypedDatePicker } from './TypedDatePicker';
 
 /** Notes what a real phone would have played, shown or shared. */
@@ -8,7 +13,13 @@ export interface PhoneStandIns extends Omit<
 > {
   haptics: Haptic[];
   sounds: Sound[];
-  sharedFiles: { fileName: string; json: string }[];
+  sharedFiles: {
+    name: string;
+    mimeType: string;
+    bytes: Uint8Array;
+    text: string;
+  }[];
+  sharedTexts: string[];
   isScreenKeptAwake(): boolean;
   wereSystemSettingsOpened(): boolean;
 }
@@ -17,6 +28,7 @@ export function phoneStandIns(): PhoneStandIns {
   const haptics: Haptic[] = [];
   const sounds: Sound[] = [];
   const sharedFiles: PhoneStandIns['sharedFiles'] = [];
+  const sharedTexts: string[] = [];
   let wakeLocks = 0;
   let wereSettingsOpened = false;
 
@@ -24,6 +36,7 @@ export function phoneStandIns(): PhoneStandIns {
     haptics,
     sounds,
     sharedFiles,
+    sharedTexts,
     DatePicker: TypedDatePicker,
     vibrate: haptic => haptics.push(haptic),
     playSound: sound => sounds.push(sound),
@@ -39,8 +52,30 @@ export function phoneStandIns(): PhoneStandIns {
       wereSettingsOpened = true;
     },
     clearSharedFiles: () => sharedFiles.splice(0),
-    async shareJsonFile(fileName, json) {
-      sharedFiles.push({ fileName, json });
+    async shareFile({ name, mimeType, content }) {
+      const bytes = await bytesOf(content);
+      sharedFiles.push({
+        name,
+        mimeType,
+        bytes,
+        text: new TextDecoder().decode(bytes),
+      });
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
     },
   };
+}
+
+export async function bytesOf(
+  content: SharedFile['content'],
+): Promise<Uint8Array<ArrayBuffer>> {
+  if (typeof content === 'string') {
+    return new TextEncoder().encode(content);
+  }
+  const pieces: number[][] = [];
+  for await (const piece of content) {
+    pieces.push([...piece]);
+  }
+  return Uint8Array.from(pieces.flat());
 }

@@ -3,7 +3,12 @@ import type { Server } from './server';
 
 const EXPORT_TIMEOUT_MS = 70_000;
 
-export function fetchExport(server: Server): Promise<object> {
+/** The part of an export that the phone reads. */
+export interface DataExport {
+  photos: { id: string }[];
+}
+
+export function fetchExport(server: Server): Promise<DataExport> {
   return server.call('exportData', {}, EXPORT_TIMEOUT_MS);
 }
 
@@ -12,4 +17,16 @@ export function requestDeletion(
   request: DeletionRequest,
 ): Promise<void> {
   return server.call('deleteAccount', request);
+}
+
+/** It needs no sign-in, since a deleted member has none. */
+export async function fetchIsDeleted(
+  server: Server,
+  uid: string,
+): Promise<boolean> {
+  const { isDeleted } = await server.call<{ isDeleted: boolean }>(
+    'checkAccount',
+    { uid },
+  );
+  return isDeleted;
 }

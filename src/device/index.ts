@@ -12,7 +12,7 @@ import { createMapServices } from './map';
 import { network } from './network';
 import { notifications } from './notifications';
 import { photoServices } from './photos';
-import { clearSharedFiles, shareJsonFile } from './share';
+import { clearSharedFiles, shareFile, shareText } from './share';
 import { signInPersistence } from './signInPersistence';
 import { playSound } from './sounds';
 import { unlockStorage } from './storage';
@@ -40,7 +40,8 @@ export async function createDeviceServices(
     keepAwake,
     notifications,
     openSystemSettings: () => Linking.openSettings(),
-    shareJsonFile,
+    shareFile,
+    shareText,
     clearSharedFiles,
     ...createMapServices(settings.mapboxToken),
     ...photoServices,

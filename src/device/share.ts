@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import Share from 'react-native-share';
+import type { SharedFile } from '../services/phone';
 
 const SHARED = new Directory(Paths.cache, 'shared');
 
@@ -10,16 +11,19 @@ export function clearSharedFiles(): void {
 }
 
 /** Android shares only from the cache, and may read the file after this returns. */
-export async function shareJsonFile(
-  fileName: string,
-  json: string,
-): Promise<void> {
-  const file = new File(SHARED, fileName);
+export async function shareFile({
+  name,
+  mimeType,
+  content,
+}: SharedFile): Promise<void> {
+  const file = new File(SHARED, name);
   file.create({ overwrite: true, intermediates: true });
-  file.write(json);
-  await Share.open({
-    url: file.uri,
-    type: 'application/json',
-    failOnCancel: false,
-  });
+  for await (const piece of typeof content === 'string' ? [content] : content) {
+    file.write(piece, { append: true });
+  }
+  await Share.open({ url: file.uri, type: mimeType, failOnCancel: false });
+}
+
+export async function shareText(text: string): Promise<void> {
+  await Share.open({ message: text, failOnCancel: false });
 }

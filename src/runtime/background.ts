@@ -2,20 +2,25 @@ import { keepRemindersPlanned } from '../notifications/planning';
 import type { Unsubscribe } from '../services/core';
 import { awardBadgesAsEarned } from '../stores/badges';
 import { keepCyclesReconciled } from '../stores/cycles';
+import { wipeDeletedAccounts } from '../stores/deletedAccounts';
 import { adoptDiscoverySession } from '../stores/discovery';
 import { keepMapFresh } from '../stores/map/upkeep';
-import { keepPhotosOffline } from '../stores/photos/offlinePhotos';
+import type { Membership } from '../stores/membership';
 import type { Workspace } from './workspace';
 
 /** Starts all that goes on behind the screens, for as long as one user has the app open. */
-export function startBackgroundWork(workspace: Workspace): Unsubscribe {
+export function startBackgroundWork(
+  workspace: Workspace,
+  membership: Membership,
+): Unsubscribe {
   const { services, phoneStorage, account, photoQueue, map, queries } =
     workspace;
   const { onForeground } = services;
   const stops = [
+    wipeDeletedAccounts({ ...workspace, membership }, account),
     keepRemindersPlanned(services, account),
     keepMapFresh(map, onForeground),
-    keepPhotosOffline(workspace, map.keptPhotos),
+    workspace.offlinePhotos.watch(),
     () => queries.clear(),
   ];
 

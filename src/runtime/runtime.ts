@@ -33,13 +33,13 @@ export function startRuntime(services: RuntimeServices): Runtime {
       membership.state.getState().account,
     );
   const workspace = createStore(open);
-  let stopWork = startBackgroundWork(workspace.getState());
+  let stopWork = startBackgroundWork(workspace.getState(), membership);
 
   const stopFollowing = membership.state.subscribe(({ account }) => {
     if (account !== workspace.getState().account) {
       stopWork();
       workspace.setState(open(), true);
-      stopWork = startBackgroundWork(workspace.getState());
+      stopWork = startBackgroundWork(workspace.getState(), membership);
     }
   });
 

@@ -50,6 +50,13 @@ export interface Notifications {
   onOpened(listener: (id: string) => void): Unsubscribe;
 }
 
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  /** A large file comes in pieces, so that it is never in memory whole. */
+  content: string | AsyncIterable<Uint8Array>;
+}
+
 /** The phone's own dialogs, speaker, motor, screen and share sheet. */
 export interface PhoneServices {
   confirm: (question: Question) => Promise<boolean>;
@@ -61,7 +68,8 @@ export interface PhoneServices {
   keepAwake: () => Unsubscribe;
   notifications: Notifications;
   openSystemSettings: () => Promise<void>;
-  shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
   /** Removes the phone's copies of what was shared. */
   clearSharedFiles: () => void;
 }

@@ -10,6 +10,7 @@ import type { KeptMessage } from '../stores/conversations';
 import type { HeldDiscovery } from '../stores/discovery';
 import type { OfflineArea } from '../stores/map/offlineAreas';
 import type { CachedPlace } from '../stores/map/placeCache';
+import type { SignInEnd } from '../stores/membership';
 import type { PhotoTask } from '../stores/photos/photoTasks';
 import type { SummariesById } from '../stores/summaries';
 import type { Bookmark } from '../sync/bookmark';
@@ -22,6 +23,9 @@ import type { StoredEntry } from '../sync/storedEntries';
 export interface StoredValues {
   // In the phone's own store
   signedIn: Identity;
+  signInEnd: SignInEnd;
+  /** The uid of each account that has a store on this phone. */
+  heldAccounts: string[];
   heldSave: string;
   heldDiscovery: HeldDiscovery;
   offlineAreas: OfflineArea[];
@@ -30,12 +34,15 @@ export interface StoredValues {
   // In a member's store or, for a visitor, the phone's
   formatVersion: number;
   lastViewedPlace: Position;
+  /** The photos that the user asked to have offline, on any connection. */
+  'photos/asked': string[];
   'search/recent': string[];
   [placeId: `place/${string}`]: CachedPlace;
 
   // In a member's store
   [address: `record/${string}`]: StoredEntry;
   [address: `unreadable/${string}`]: unknown;
+  'account/wasDeletionRequested': boolean;
   'sync/bookmark': Bookmark;
   'photos/tasks': PhotoTask[];
   /** Kept only on the phone that awarded them, so no other celebrates again. */

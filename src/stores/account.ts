@@ -33,7 +33,7 @@ export function openAccount(
   { isNew }: { isNew: boolean },
 ): Account {
   const { now, newId } = services;
-  const storage = openUpgradedStorage(services, `account-${uid}`);
+  const storage = openUpgradedStorage(services, storageNameOf(uid));
   if (isNew) {
     noteEmptyServer(storage);
   }
@@ -53,4 +53,8 @@ export function openAccount(
     closed,
     close: () => closing.abort(),
   };
+}
+
+export function storageNameOf(uid: string): string {
+  return `account-${uid}`;
 }

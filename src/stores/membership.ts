@@ -16,6 +16,11 @@ import type {
 } from '../services/core';
 import { readStored, writeStored } from '../storage/stored';
 import { openAccount, type Account, type Identity } from './account';
+import { readPhotoTasks } from './photos/photoTasks';
+
+/** Why the last sign-in ended, when the member did not end it on this phone. */
+export type SignInEnd =
+  { reason: 'deleted' } | { reason: 'expired'; unsent: number };
 
 /** Who is signed in on this phone. A visitor has no account. */
 export interface Membership {
@@ -40,13 +45,32 @@ export function createMembership(
   phoneStorage: KeyValueStore,
 ): Membership {
   const state = createStore<{ account?: Account }>(() => ({}));
+  let isSigningOut = false;
 
   function switchTo(identity: Identity | undefined, isNew = false): void {
     state.getState().account?.close();
     writeStored(phoneStorage, 'signedIn', identity);
+    if (identity) {
+      const held = readStored(phoneStorage, 'heldAccounts') ?? [];
+      writeStored(phoneStorage, 'heldAccounts', [
+        ...new Set([...held, identity.uid]),
+      ]);
+      writeStored(phoneStorage, 'signInEnd', undefined);
+    }
     state.setState({
       account: identity && openAccount(services, server, identity, { isNew }),
     });
+  }
+
+  function noteExpiry(): void {
+    const { account } = state.getState();
+    if (account && !isSigningOut) {
+      const unsent =
+        account.records.unsent().length +
+        readPhotoTasks(account.storage).length;
+      writeStored(phoneStorage, 'signInEnd', { reason: 'expired', unsent });
+      switchTo(undefined);
+    }
   }
 
   async function enter(
@@ -72,12 +96,17 @@ export function createMembership(
       }
     },
     async signOut() {
-      await endSignIn(server);
-      switchTo(undefined);
+      isSigningOut = true;
+      try {
+        await endSignIn(server);
+        switchTo(undefined);
+      } finally {
+        isSigningOut = false;
+      }
     },
     resume() {
       switchTo(readStored(phoneStorage, 'signedIn'));
-      const stopWatching = onSignInEnded(server, () => switchTo(undefined));
+      const stopWatching = onSignInEnded(server, noteExpiry);
       return () => {
         stopWatching();
         state.getState().account?.close();

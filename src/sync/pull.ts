@@ -1,10 +1,18 @@
 import { COLLECTIONS } from '../../domain/records/records';
-import { fetchPageSince, fetchRevision } from '../api/records.api';
+import { ExplainedError } from '../api/errors';
+import { fetchPageSince, fetchRevision, type Page } from '../api/records.api';
 import type { KeyValueStore } from '../services/core';
 import { readStored, writeStored } from '../storage/stored';
 import { advance, resumeAt, START, type Bookmark } from './bookmark';
 import type { Link } from './link';
-import { takeIn } from './takeIn';
+import { lastSeenOnServer, takeIn } from './takeIn';
+
+/** Only the deletion of an account removes its profile from the server. */
+export class ProfileGoneError extends ExplainedError {
+  constructor() {
+    super('The server no longer has this account.');
+  }
+}
 
 /** Whether this phone has ever learned all that the server holds. */
 export function hasPulled(storage: KeyValueStore): boolean {
@@ -34,6 +42,9 @@ export async function pull(link: Link, onPartial: () => void): Promise<void> {
     if (closed.aborted) {
       return;
     }
+    if (pages.some(page => showsProfileGone(page, link))) {
+      throw new ProfileGoneError();
+    }
     const hasMore = pages.some(page => page.fetchNext);
     if (hasMore) {
       onPartial();
@@ -50,6 +61,17 @@ export async function pull(link: Link, onPartial: () => void): Promise<void> {
     requests = pages.flatMap(page => page.fetchNext?.() ?? []);
   }
   await replaceUnreadable(link);
+}
+
+function showsProfileGone(
+  { collection, revisions }: Page,
+  { ledger, uid }: Link,
+): boolean {
+  return (
+    collection === 'profile' &&
+    revisions.length === 0 &&
+    lastSeenOnServer(ledger.get('profile', uid)) !== undefined
+  );
 }
 
 async function replaceUnreadable({

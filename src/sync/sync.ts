@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { describeError } from '../api/errors';
 import type { Unsubscribe } from '../services/core';
 import type { Link } from './link';
-import { hasPulled, pull } from './pull';
+import { hasPulled, ProfileGoneError, pull } from './pull';
 import { push } from './push';
 
 const RETRY_AFTER_MS = 30_000;
@@ -14,6 +14,7 @@ export interface SyncStatus {
   isWhole: boolean;
   /** Why the last round did not finish, in words for the user. */
   failure?: string;
+  isProfileGone?: boolean;
 }
 
 export interface Sync {
@@ -46,13 +47,18 @@ export function createSync(link: Link): Sync {
       return;
     }
     try {
-      await pull(link, () => status.setState({ isWhole: false }));
+      await pull(link, () =>
+        status.setState({ isWhole: false, failure: undefined }),
+      );
       pulledAt = link.now();
       status.setState({ hasPulled: true, isWhole: true, failure: undefined });
       await push(link);
     } catch (error) {
       if (!link.closed.aborted) {
-        status.setState({ failure: describeError(error) });
+        status.setState({
+          failure: describeError(error),
+          isProfileGone: error instanceof ProfileGoneError,
+        });
         retry = setTimeout(queueRound, RETRY_AFTER_MS);
       }
     }

@@ -32,6 +32,14 @@ export async function acceptDeletion(
   await endSignIn(uid);
 }
 
+export async function isAccountDeleted(uid: string): Promise<boolean> {
+  const [user, deletion] = await Promise.all([
+    auth.getUser(uid).catch(allowMissingUser),
+    deletions.doc(uid).get(),
+  ]);
+  return !user || deletion.exists;
+}
+
 /** Each step can be repeated, so an erasure that was cut short is run again. */
 export async function eraseData(uid: string, places: PlaceFate): Promise<void> {
   await Promise.all([
@@ -65,16 +73,15 @@ async function finishDeletion({
 }
 
 async function endSignIn(uid: string): Promise<Instant> {
-  try {
-    await auth.deleteUser(uid);
-  } catch (error) {
-    const isAlreadyGone =
-      error instanceof FirebaseAuthError && error.hasCode('user-not-found');
-    if (!isAlreadyGone) {
-      throw error;
-    }
-  }
+  await auth.deleteUser(uid).catch(allowMissingUser);
   const signInEndedAt = Date.now();
   await deletions.doc(uid).update({ signInEndedAt });
   return signInEndedAt;
+}
+
+function allowMissingUser(error: unknown): undefined {
+  if (error instanceof FirebaseAuthError && error.hasCode('user-not-found')) {
+    return undefined;
+  }
+  throw error;
 }

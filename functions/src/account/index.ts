@@ -1,9 +1,16 @@
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { object } from 'yup';
 import { deletionSchema } from '../../../domain/account/deletion';
+import { idSchema } from '../../../domain/ids';
 import { readInput, requireMember } from '../requests';
-import { acceptDeletion, eraseData, finishDeletions } from './deletion';
+import {
+  acceptDeletion,
+  eraseData,
+  finishDeletions,
+  isAccountDeleted,
+} from './deletion';
 import { collectExport } from './export';
 
 const ERASURE_LIMIT_SEC = 540;
@@ -20,6 +27,12 @@ export const deleteAccount = onCall(async request => {
   }
   const { places } = readInput(request, deletionSchema);
   await acceptDeletion(request.auth.uid, places);
+});
+
+/** Tells a phone whether to wipe its copy. A uid is not public, so only its own phones can ask. */
+export const checkAccount = onCall(async request => {
+  const { uid } = readInput(request, object({ uid: idSchema() }));
+  return { isDeleted: await isAccountDeleted(uid) };
 });
 
 export const eraseAccount = onDocumentCreated(

@@ -2,6 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WelcomeNotice } from '../../components/Auth/WelcomeNotice';
 import {
   RIDGE_ASPECT_RATIO,
   RidgeScene,
@@ -37,6 +38,7 @@ export function Welcome({ navigation }: ScreenProps<'Welcome'>): ReactNode {
         <View style={styles.roomForRidge} />
       </ScrollView>
       <View style={[styles.actions, { paddingBottom: bottom + space.xs }]}>
+        <WelcomeNotice />
         <Button
           variant="accent"
           label="Try a discovery session"

@@ -24,7 +24,7 @@ import { useIsOnline } from '../../hooks/app/useIsOnline';
 
 export function DeleteAccount(): ReactNode {
   const deleteAccount = useDeleteAccount();
-  const exportData = useExportData();
+  const { exportData, progress } = useExportData();
   const isOnline = useIsOnline();
   const { control, handleSubmit } = useForm<DeletionRequest>({
     resolver: yupResolver(deletionSchema),
@@ -34,7 +34,7 @@ export function DeleteAccount(): ReactNode {
     <Button
       variant="danger"
       label="Delete my account"
-      isDisabled={!isOnline}
+      isDisabled={!isOnline || progress !== undefined}
       onPress={handleSubmit(deleteAccount)}
     />
   );
@@ -48,12 +48,12 @@ export function DeleteAccount(): ReactNode {
           tone="red"
           icon={TriangleAlert}
           title="This can’t be undone"
-          message="Your profile, health checks, assessments, plans, sessions and their photos, badges, chats and summaries are erased from this phone and from our servers."
+          message="Your profile, health checks, assessments, plans, sessions and their photos, badges, chats and summaries are erased from your phones and from our servers."
         >
           <Button
             variant="outline"
             icon={Download}
-            label="Export my data first"
+            label={progress ?? 'Export my data first'}
             isDisabled={!isOnline}
             onPress={exportData}
           />

@@ -22,6 +22,7 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useExportData } from '../../hooks/account/useExportData';
+import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useIsModerator } from '../../hooks/places/useIsModerator';
@@ -35,14 +36,15 @@ export function Settings({
   const hasAdvisory = useHasAdvisory();
   const hasConsented = useRecords(selectHasConsent);
   const isModerator = useIsModerator();
-  const exportData = useExportData();
+  const { exportData, progress } = useExportData();
   const signOut = useSignOut();
+  const pullToSync = usePullToSync();
 
   return (
     <Screen>
       <TopBar title="Settings" exit="back" />
       <OfflineBanner />
-      <ScrollBody>
+      <ScrollBody {...pullToSync}>
         <ProfileCard />
         <RowGroup title="You">
           <Row
@@ -88,7 +90,7 @@ export function Settings({
           <Row
             icon={Share}
             title="Export my data"
-            detail="One JSON file"
+            detail={progress ?? 'A JSON file, with your photos if you like'}
             onPress={exportData}
           />
           <Row
