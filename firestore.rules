@@ -15,6 +15,10 @@ service cloud.firestore {
       return !exists(/databases/$(database)/documents/deletions/$(request.auth.uid));
     }
 
+    function isSuspended() {
+      return exists(/databases/$(database)/documents/users/$(request.auth.uid)/suspensions/map);
+    }
+
     function isModerator() {
       return request.auth != null
         && request.auth.token.get('moderator', false) == true
@@ -82,13 +86,14 @@ service cloud.firestore {
 
     function isProfile(data) {
       return hasOnlyFields(data, ['displayName', 'birthYear', 'sports', 'goal', 'goalSport',
-          'targetDate', 'units', 'createdAt', 'assistantConsentAt'])
+          'targetDate', 'units', 'createdAt', 'assistantConsentAt', 'rulesAcceptedAt'])
         && isText(data.displayName, 1, 60)
         && isInt(data.birthYear, 1900, request.time.year())
         && hasGoal(data)
         && data.units in ['metric', 'imperial']
         && isInstant(data.createdAt)
-        && isInstant(data.get('assistantConsentAt', 0));
+        && isInstant(data.get('assistantConsentAt', 0))
+        && isInstant(data.get('rulesAcceptedAt', 0));
     }
 
     function isHealthCheck(data) {
@@ -177,6 +182,21 @@ service cloud.firestore {
       return hasOnlyFields(data, ['placeId', 'savedAt']) && isInstant(data.savedAt);
     }
 
+    function isVisit(placeId, data) {
+      return hasOnlyFields(data, ['placeId', 'day', 'water', 'snow', 'access'])
+        && data.placeId == placeId
+        && isDay(data.day)
+        && data.get('water', 'dry') in ['flowing', 'dry']
+        && data.get('snow', 'snow') in ['noSnow', 'snow']
+        && data.get('access', 'open') in ['open', 'closed'];
+    }
+
+    function isBlock(data) {
+      return hasOnlyFields(data, ['authorName', 'blockedAt'])
+        && isText(data.authorName, 0, 60)
+        && isInstant(data.blockedAt);
+    }
+
     function isBadge(key, data) {
       return key in ['firstSession', 'tenSessions', 'firstPlace', 'elevationWeek',
           'cycleCompleted', 'levelUp']
@@ -215,7 +235,7 @@ service cloud.firestore {
       allow get: if isUser(uid);
       allow create, update: if isOwnersNewerRevision(uid) && isProfile(incoming());
 
-      // This covers chatMessages, summaries and usage, which only the server writes.
+      // This covers chatMessages, summaries, usage and suspensions, which only the server writes.
       match /{collection}/{id} {
         allow read: if isUser(uid);
       }
@@ -244,6 +264,16 @@ service cloud.firestore {
       match /saves/{placeId} {
         allow create, update: if isOwnersNewerRevision(placeId)
           && (isDeletionMarker(incoming()) || (isSave(incoming()) && incoming().placeId == placeId));
+      }
+
+      match /visits/{placeId} {
+        allow create, update: if isOwnersNewerRevision(placeId)
+          && (isDeletionMarker(incoming()) || (isVisit(placeId, incoming()) && !isSuspended()));
+      }
+
+      match /blocks/{authorKey} {
+        allow create, update: if isOwnersNewerRevision(authorKey)
+          && (isDeletionMarker(incoming()) || isBlock(incoming()));
       }
 
       match /badges/{key} {

@@ -1,7 +1,7 @@
-import { weekPeriod } from '../../domain/assistant/periods';
-import { dayOf, mondayOf } from '../../domain/calendar/days';
 import { agreeToAssistant } from '../../dev/seed/assistant';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
+import { weekPeriod } from '../../domain/assistant/periods';
+import { dayOf, mondayOf } from '../../domain/calendar/days';
 import { saveAssessment } from '../../src/stores/assessments';
 import { awardBadge } from '../../src/stores/badges';
 import { buildCycle } from '../../src/stores/cycles';
@@ -32,7 +32,8 @@ export async function aMemberWithEverything() {
   logRun(account, { id: 'run', photoIds: [photoIds.session] });
   await saveAs(member, othersPlace);
   await generateSummary(account, weekPeriod(mondayOf(dayOf(account.now()))));
-  await server.call('askAssistant', aQuestion());
+  await server.call('askAssistant', aQuestion({ id: 'first' }));
+  await server.call('reportReply', { replyId: 'first-reply', reason: 'wrong' });
   await uploadToSession(member, { id: 'run' }, photoIds.session);
   await uploadToPlace(member, place, { photoId: photoIds.place });
   await reportAs(member, othersPlace);

@@ -3,6 +3,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import App from '../../App';
 import type { Services } from '../../src/services';
 import { coreStandIns } from '../standIns/core';
+import { EXAMPLE_PAGES } from '../standIns/pages';
 import { phoneStandIns } from '../standIns/phone';
 import { storesByName } from '../standIns/storage';
 import { browserStore, confirmInDialog, downloadFile } from './browser';
@@ -24,6 +25,9 @@ const services: Services = {
   ...browserPhotoServices(),
   openStorage: storesByName(browserStore),
   confirm: confirmInDialog,
+  async openPage(page) {
+    window.open(EXAMPLE_PAGES[page]);
+  },
   shareFile: downloadFile,
 };
 

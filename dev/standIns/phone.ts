@@ -1,3 +1,4 @@
+import type { PageName } from '../../src/services/pages';
 import {
   type Haptic,
   type PhoneServices,
@@ -20,6 +21,7 @@ export interface PhoneStandIns extends Omit<
     text: string;
   }[];
   sharedTexts: string[];
+  openedPages: PageName[];
   isScreenKeptAwake(): boolean;
   wereSystemSettingsOpened(): boolean;
 }
@@ -29,6 +31,7 @@ export function phoneStandIns(): PhoneStandIns {
   const sounds: Sound[] = [];
   const sharedFiles: PhoneStandIns['sharedFiles'] = [];
   const sharedTexts: string[] = [];
+  const openedPages: PageName[] = [];
   let wakeLocks = 0;
   let wereSettingsOpened = false;
 
@@ -37,6 +40,7 @@ export function phoneStandIns(): PhoneStandIns {
     sounds,
     sharedFiles,
     sharedTexts,
+    openedPages,
     DatePicker: TypedDatePicker,
     vibrate: haptic => haptics.push(haptic),
     playSound: sound => sounds.push(sound),
@@ -50,6 +54,9 @@ export function phoneStandIns(): PhoneStandIns {
     wereSystemSettingsOpened: () => wereSettingsOpened,
     async openSystemSettings() {
       wereSettingsOpened = true;
+    },
+    async openPage(page) {
+      openedPages.push(page);
     },
     clearSharedFiles: () => sharedFiles.splice(0),
     async shareFile({ name, mimeType, content }) {

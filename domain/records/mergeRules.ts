@@ -23,6 +23,7 @@ const RULES: { [Name in Collection]?: MergeRules<Records[Name]> } = {
     ],
     byId: ['photoIds'],
   },
+  visits: { together: [['day', 'water', 'snow', 'access']] },
 };
 
 export function mergeRulesOf(collection: Collection): MergeRules {

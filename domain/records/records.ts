@@ -4,6 +4,8 @@ import type { Cycle } from '../coach/plan/cycle';
 import type { Workout } from '../coach/workouts/workout';
 import type { EarnedBadge } from '../logbook/badges';
 import type { Session } from '../logbook/session';
+import type { Block } from '../places/blocks';
+import type { Visit } from '../places/conditions';
 import type { PlaceSave } from '../places/place';
 import type { HealthCheck } from '../profile/healthCheck';
 import type { Profile } from '../profile/profile';
@@ -17,6 +19,8 @@ export interface Records {
   workouts: Workout;
   sessions: Session;
   saves: PlaceSave;
+  visits: Visit;
+  blocks: Block;
   badges: EarnedBadge;
 }
 export type Collection = keyof Records;
@@ -29,6 +33,8 @@ export const COLLECTIONS: readonly Collection[] = [
   'workouts',
   'sessions',
   'saves',
+  'visits',
+  'blocks',
   'badges',
 ];
 

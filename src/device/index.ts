@@ -40,6 +40,7 @@ export async function createDeviceServices(
     keepAwake,
     notifications,
     openSystemSettings: () => Linking.openSettings(),
+    openPage: page => Linking.openURL(settings.pages[page]),
     shareFile,
     shareText,
     clearSharedFiles,

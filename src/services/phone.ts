@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Instant } from '../../domain/calendar/days';
 import type { Unsubscribe } from './core';
+import type { PageName } from './pages';
 
 export type Haptic = 'tick' | 'impact' | 'success' | 'error';
 
@@ -68,6 +69,8 @@ export interface PhoneServices {
   keepAwake: () => Unsubscribe;
   notifications: Notifications;
   openSystemSettings: () => Promise<void>;
+  /** Opens one of the operator's pages in the browser. */
+  openPage: (page: PageName) => Promise<void>;
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
   /** Removes the phone's copies of what was shared. */

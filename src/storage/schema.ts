@@ -1,4 +1,4 @@
-import type { Usage } from '../../domain/assistant/allowance';
+import type { Usage } from '../../domain/allowance';
 import type { Instant } from '../../domain/calendar/days';
 import type { AssessmentDraft } from '../../domain/coach/assessment/draft';
 import type { ReminderChoice } from '../../domain/coach/plan/reminders';
@@ -56,6 +56,7 @@ export interface StoredValues {
   'assistant/summaries': SummariesById;
   [conversationId: `assistant/conversation/${string}`]: KeptMessage[];
   [proposalId: `assistant/dismissed/${string}`]: boolean;
+  [replyId: `assistant/reported/${string}`]: boolean;
   [allowanceKind: `assistant/usage/${string}`]: Usage;
   [collection: `assistant/bookmark/${string}`]: Instant;
 }

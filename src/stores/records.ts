@@ -56,6 +56,8 @@ export const NO_RECORDS: RecordLists = {
   workouts: [],
   sessions: [],
   saves: [],
+  visits: [],
+  blocks: [],
   badges: [],
 };
 

@@ -18,6 +18,8 @@ const NEEDED_FIELDS: { [Name in Collection]: (keyof Records[Name])[] } = {
   workouts: ['cycleId', 'exercises', 'state'],
   sessions: ['type', 'startedAt', 'durationMin', 'notes', 'photoIds'],
   saves: ['placeId'],
+  visits: ['placeId', 'day'],
+  blocks: ['authorName'],
   badges: ['earnedAt'],
 };
 

@@ -2,6 +2,7 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 import { logger } from 'firebase-functions/logger';
 import type { PlaceFate } from '../../../domain/account/deletion';
 import type { Instant } from '../../../domain/calendar/days';
+import { deleteReplyReportsOf } from '../assistant/replyReports';
 import { auth, db } from '../firebase';
 import { deleteSessionPhotosOf } from '../photos/store';
 import { anonymizePlacesOf, deletePlacesOf } from '../places/authors';
@@ -46,6 +47,7 @@ export async function eraseData(uid: string, places: PlaceFate): Promise<void> {
     db.recursiveDelete(profileOf(uid)),
     deleteSessionPhotosOf(uid),
     withdrawReportsOf(uid),
+    deleteReplyReportsOf(uid),
   ]);
   await (places === 'delete' ? deletePlacesOf(uid) : anonymizePlacesOf(uid));
 }

@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { replyReportsOf } from '../assistant/replyReports';
 import { auth, db } from '../firebase';
 import { placesOf } from '../places/authors';
 import { profileOf, readAll } from '../records';
@@ -16,13 +17,15 @@ interface Held {
 
 /** All that the server holds about a member. docs/privacy.md gives the format. */
 export async function collectExport(uid: string): Promise<object> {
-  const [user, profile, records, places, reports] = await Promise.all([
-    auth.getUser(uid),
-    profileOf(uid).get(),
-    readEveryCollection(uid),
-    readAll<Held>(placesOf(uid)),
-    readAll(db.collection('reports').where('reporterId', '==', uid)),
-  ]);
+  const [user, profile, records, places, reports, replyReports] =
+    await Promise.all([
+      auth.getUser(uid),
+      profileOf(uid).get(),
+      readEveryCollection(uid),
+      readAll<Held>(placesOf(uid)),
+      readAll(db.collection('reports').where('reporterId', '==', uid)),
+      readAll(replyReportsOf(uid)),
+    ]);
 
   return asPlainJson({
     format: 'ridgeward-export',
@@ -39,6 +42,7 @@ export async function collectExport(uid: string): Promise<object> {
     ...records,
     places,
     reports,
+    replyReports,
     photos: [
       ...photosOf(records.sessions ?? [], 'sessionId'),
       ...photosOf(places, 'placeId'),

@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { object } from 'yup';
 import { deletionSchema } from '../../../domain/account/deletion';
 import { idSchema } from '../../../domain/ids';
+import { holdAllowance } from '../allowance';
 import { readInput, requireMember } from '../requests';
 import {
   acceptDeletion,
@@ -13,11 +14,15 @@ import {
 } from './deletion';
 import { collectExport } from './export';
 
+const EXPORT_LIMIT_SEC = 60;
 const ERASURE_LIMIT_SEC = 540;
 
 export const exportData = onCall({ memory: '1GiB' }, async request => {
   const { uid } = await requireMember(request);
-  return collectExport(uid);
+  return holdAllowance(
+    { uid, kind: 'exports', requestId: 'export', limitSec: EXPORT_LIMIT_SEC },
+    () => collectExport(uid),
+  );
 });
 
 export const deleteAccount = onCall(async request => {

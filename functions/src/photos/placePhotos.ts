@@ -29,7 +29,12 @@ export async function addPlacePhoto(
         `A place holds up to ${MAX_PHOTOS.place} photos. Remove one to make room.`,
       );
     }
-    await createPhoto(transaction, id, { placeId }, jpegs);
+    await createPhoto(transaction, {
+      id,
+      parent: { placeId },
+      jpegs,
+      uploaderId: authorId,
+    });
     return withPhotos(place, [...place.photoIds, id]);
   });
 }

@@ -27,7 +27,12 @@ export async function addSessionPhoto(
         'None of your sessions has this photo.',
       );
     }
-    await createPhoto(transaction, id, session, jpegs);
+    await createPhoto(transaction, {
+      id,
+      parent: session,
+      jpegs,
+      uploaderId: session.ownerId,
+    });
   });
 }
 

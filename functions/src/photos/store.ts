@@ -2,6 +2,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { isDeepStrictEqual } from 'node:util';
 import type { PhotoSize } from '../../../domain/photos/photo';
+import { readAllowance } from '../allowance';
 import { db } from '../firebase';
 
 // Only this file knows that photos are bytes in Firestore.
@@ -18,6 +19,13 @@ export type Parent = { placeId: string } | SessionParent;
 export type StoredSize = Exclude<PhotoSize, 'row'>;
 export type Jpegs = Record<StoredSize, Buffer>;
 
+interface NewPhoto {
+  id: string;
+  parent: Parent;
+  jpegs: Jpegs;
+  uploaderId: string;
+}
+
 /** Together they stay under the 1 MiB that a document holds. */
 export const MAX_STORED_BYTES: Record<StoredSize, number> = {
   full: 900_000,
@@ -30,12 +38,12 @@ const photos = db.collection('photos');
 /** Safe to repeat. Ids are made on phones, so it first reads whose this one is. */
 export async function createPhoto(
   transaction: Transaction,
-  id: string,
-  parent: Parent,
-  jpegs: Jpegs,
+  { id, parent, jpegs, uploaderId }: NewPhoto,
 ): Promise<void> {
   const held = await readParent(transaction, id);
   if (!held) {
+    const allowance = await readAllowance(transaction, uploaderId, 'uploads');
+    allowance.spend();
     transaction.create(photos.doc(id), { ...parent, ...jpegs });
   } else if (!isDeepStrictEqual(held, parent)) {
     throw new HttpsError('already-exists', 'This photo belongs elsewhere.');
