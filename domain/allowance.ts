@@ -11,6 +11,8 @@ export const DAILY_LIMITS = {
   renames: 3,
   exports: 3,
   uploads: 100,
+  newPlaces: 600,
+  placeEdits: 100,
 };
 export type AllowanceKind = keyof typeof DAILY_LIMITS;
 
@@ -21,6 +23,8 @@ const NAMES: Record<AllowanceKind, string> = {
   renames: 'name changes',
   exports: 'exports',
   uploads: 'photo uploads',
+  newPlaces: 'new places',
+  placeEdits: 'changes to places',
 };
 
 export interface Usage {
