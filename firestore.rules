@@ -56,12 +56,42 @@ service cloud.firestore {
       return isInt(value, 0, 7258118400000);
     }
 
+    function isClimbingObjective(data) {
+      return data.keys().hasOnly(['kind', 'grade', 'targetGrade'])
+        && isText(data.grade, 1, 4)
+        && isText(data.get('targetGrade', ''), 0, 4);
+    }
+
+    function isFootObjective(data) {
+      return data.kind in ['run', 'walk']
+        && data.keys().hasOnly(['kind', 'distanceKm', 'ascentM', 'packKg', 'days', 'minutes'])
+        && isNumber(data.distanceKm, 1, 400)
+        && isNumber(data.ascentM, 0, 30000)
+        && isNumber(data.packKg, 0, 40)
+        && isInt(data.days, 1, 30)
+        && isInt(data.get('minutes', 1), 1, 14400);
+    }
+
+    function isObjective(data) {
+      return data.kind == 'climb' ? isClimbingObjective(data) : isFootObjective(data);
+    }
+
+    function isStart(data) {
+      return data.keys().hasOnly(['saidOn', 'longestMin', 'longestAscentM', 'weeklyMin'])
+        && isDay(data.saidOn)
+        && isInt(data.get('longestMin', 1), 1, 1440)
+        && isNumber(data.get('longestAscentM', 0), 0, 30000)
+        && isInt(data.get('weeklyMin', 0), 0, 2400);
+    }
+
     function hasGoal(data) {
       return isText(data.goal, 1, 140)
         && isList(data.sports, 1, 5)
         && data.sports.hasOnly(['climbing', 'hiking', 'trailRunning', 'mountaineering', 'bivouac'])
         && data.goalSport in data.sports
-        && (!('targetDate' in data) || isDay(data.targetDate));
+        && (!('targetDate' in data) || isDay(data.targetDate))
+        && (!('objective' in data) || isObjective(data.objective))
+        && (!('start' in data) || isStart(data.start));
     }
 
     function areResults(results) {
@@ -81,15 +111,20 @@ service cloud.firestore {
     }
 
     function isDeletionMarker(data) {
-      return hasOnlyFields(data, ['deleted']) && data.get('deleted', false) == true;
+      return data.get('deleted', false) == true && hasOnlyFields(data, ['deleted']);
     }
 
     function isProfile(data) {
       return hasOnlyFields(data, ['displayName', 'birthYear', 'sports', 'goal', 'goalSport',
-          'targetDate', 'units', 'createdAt', 'assistantConsentAt', 'rulesAcceptedAt'])
+          'targetDate', 'units', 'createdAt', 'assistantConsentAt', 'rulesAcceptedAt', 'objective',
+          'start', 'gradeScale', 'goEasyOn', 'standingSwaps'])
         && isText(data.displayName, 1, 60)
         && isInt(data.birthYear, 1900, request.time.year())
         && hasGoal(data)
+        && isText(data.get('gradeScale', ''), 0, 20)
+        && isList(data.get('goEasyOn', []), 0, 4)
+        && data.get('goEasyOn', []).hasOnly(['knees', 'back', 'shoulders', 'fingers'])
+        && isList(data.get('standingSwaps', []), 0, 100)
         && data.units in ['metric', 'imperial']
         && isInstant(data.createdAt)
         && isInstant(data.get('assistantConsentAt', 0))
@@ -107,7 +142,8 @@ service cloud.firestore {
     }
 
     function isAssessment(data) {
-      return hasOnlyFields(data, ['takenAt', 'results', 'tested', 'axisScores', 'level'])
+      return hasOnlyFields(data, ['takenAt', 'results', 'tested', 'axisScores', 'level', 'orderedAt'])
+        && isInstant(data.get('orderedAt', 0))
         && isInstant(data.takenAt)
         && areResults(data.results)
         && isList(data.tested, 1, 5)
@@ -124,7 +160,15 @@ service cloud.firestore {
     function isCycle(data) {
       return hasOnlyFields(data, ['createdAt', 'state', 'goal', 'goalSport', 'sports', 'targetDate',
           'level', 'results', 'startDate', 'weeks', 'intensityFactor', 'equipment', 'trainingDays',
-          'schedule', 'nextReassessment', 'changes', 'pausedOn', 'endedAt'])
+          'schedule', 'nextReassessment', 'changes', 'pausedOn', 'endedAt', 'objective', 'start', 'turn',
+          'assessmentId', 'longDay', 'weeksBefore', 'laidOutOn', 'isIll', 'choices'])
+        && data.get('turn', 0) is int
+        && (!('assessmentId' in data) || isId(data.assessmentId))
+        && isInt(data.get('longDay', 1), 1, 7)
+        && isInt(data.get('weeksBefore', 0), 0, 1000)
+        && (!('laidOutOn' in data) || isDay(data.laidOutOn))
+        && data.get('isIll', false) is bool
+        && isList(data.get('choices', []), 0, 36)
         && isInstant(data.createdAt)
         && data.state in ['active', 'paused', 'completed', 'abandoned']
         && hasGoal(data)
@@ -133,20 +177,25 @@ service cloud.firestore {
         && isDay(data.startDate)
         && isInt(data.weeks, 4, 12)
         && isNumber(data.intensityFactor, 0.7, 1.3)
-        && isList(data.equipment, 0, 4)
-        && data.equipment.hasOnly(['bar', 'edge', 'step', 'pack'])
+        && isList(data.equipment, 0, 6)
+        && data.equipment.hasOnly(['bar', 'edge', 'step', 'pack', 'wall', 'weights'])
         && isList(data.trainingDays, 3, 3)
         && data.trainingDays.hasOnly([1, 2, 3, 4, 5, 6, 7])
         && isList(data.schedule, 12, 36)
         && isDay(data.nextReassessment)
-        && isList(data.changes, 0, 200)
+        && isList(data.changes, 0, 600)
         && (!('pausedOn' in data) || isDay(data.pausedOn))
         && isInstant(data.get('endedAt', 0));
     }
 
     function isWorkout(data) {
       return hasOnlyFields(data, ['cycleId', 'week', 'day', 'title', 'focus', 'exercises', 'state',
-          'sessionId', 'finishedAt', 'rpe'])
+          'sessionId', 'finishedAt', 'rpe', 'turn', 'easings', 'longDay', 'intensityFactor', 'isCounted'])
+        && data.get('turn', 0) is int
+        && isList(data.get('easings', []), 0, 8)
+        && data.get('longDay', {}).keys().hasOnly(['gait', 'minutes', 'ascentM', 'packKg'])
+        && isNumber(data.get('intensityFactor', 1), 0.7, 1.3)
+        && data.get('isCounted', false) is bool
         && isId(data.cycleId)
         && isInt(data.week, 1, 12)
         && isInt(data.day, 1, 3)
@@ -159,15 +208,30 @@ service cloud.firestore {
         && isInt(data.get('rpe', 1), 1, 10);
     }
 
+    function isRecording(data) {
+      return data.keys().hasOnly(['startedAt', 'endedAt', 'outline', 'heightsM'])
+        && isInstant(data.startedAt)
+        && isInstant(data.endedAt)
+        && isText(data.get('outline', ''), 0, 1200)
+        && isList(data.get('heightsM', []), 0, 100);
+    }
+
     function isSession(data) {
       return hasOnlyFields(data, ['type', 'startedAt', 'durationMin', 'distanceKm', 'elevationGainM',
-          'rpe', 'notes', 'placeId', 'placeName', 'photoIds', 'workoutId', 'workoutTitle'])
+          'rpe', 'notes', 'placeId', 'placeName', 'photoIds', 'workoutId', 'workoutTitle', 'title',
+          'sportName', 'utcOffsetMin', 'durationSec', 'hardestGrade', 'recording'])
+        && isText(data.get('title', ''), 0, 80)
+        && isText(data.get('sportName', ''), 0, 40)
+        && isInt(data.get('utcOffsetMin', 0), -720, 840)
+        && isInt(data.get('durationSec', 1), 1, 864030)
+        && isText(data.get('hardestGrade', ''), 0, 4)
+        && (!('recording' in data) || isRecording(data.recording))
         && data.type in ['training', 'climb', 'hike', 'run', 'bivouac', 'discovery']
         && isInstant(data.startedAt)
         && isInt(data.durationMin, 1, 14400)
         && isNumber(data.get('distanceKm', 0), 0, 1000)
         && isNumber(data.get('elevationGainM', 0), 0, 40000)
-        && isInt(data.rpe, 1, 10)
+        && isInt(data.get('rpe', 1), 1, 10)
         && isText(data.notes, 0, 2000)
         && (!('placeId' in data) || isId(data.placeId))
         && isText(data.get('placeName', ''), 0, 60)
@@ -245,7 +309,8 @@ service cloud.firestore {
       }
 
       match /assessments/{id} {
-        allow create, update: if isOwnersNewerRevision(id) && isAssessment(incoming());
+        allow create, update: if isOwnersNewerRevision(id)
+          && (isDeletionMarker(incoming()) || isAssessment(incoming()));
       }
 
       match /cycles/{id} {
@@ -253,7 +318,8 @@ service cloud.firestore {
       }
 
       match /workouts/{id} {
-        allow create, update: if isOwnersNewerRevision(id) && isWorkout(incoming());
+        allow create, update: if isOwnersNewerRevision(id)
+          && (isDeletionMarker(incoming()) || isWorkout(incoming()));
       }
 
       match /sessions/{id} {

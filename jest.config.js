@@ -7,10 +7,12 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   '@?expo',
   '@?firebase',
+  '@exodus',
   '@notifee',
   '@rnmapbox',
   'kdbush',
   'lucide-react-native',
+  'saxen',
   'supercluster',
   'standard-navigation',
 ];
@@ -24,11 +26,12 @@ const RUN_ALONE = [
 const ON_NODE = {
   testEnvironment: 'node',
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       { caller: { name: 'metro', platform: 'web', isServer: true } },
     ],
   },
+  transformIgnorePatterns: ['/node_modules/(?!saxen|@exodus)'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/cleanUp.ts'],
 };
 

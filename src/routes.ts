@@ -1,6 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Activity } from '../domain/activities/activity';
+import type {
+  ClimbingObjective,
+  FootObjective,
+} from '../domain/coach/objective/objective';
+import type { SessionDetails } from '../domain/logbook/sessionDetails';
 import type { Position } from '../domain/places/place';
+import type { ProfileDetails, Sport } from '../domain/profile/profile';
+import type { PickedFile } from './services/files';
+
+type Aim = Pick<ProfileDetails, 'objective' | 'start'>;
 
 export type ProgressSection = 'history' | 'summaries' | 'badges';
 
@@ -28,17 +38,37 @@ export type Routes = {
 
   // Members
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ProfileForm: undefined;
+  ProfileForm: { aim: Aim } | undefined;
+  Objective:
+    | {
+        goal?: string;
+        suggested?: Partial<FootObjective> | Partial<ClimbingObjective>;
+        draft?: Aim & { goalSport?: Sport };
+      }
+    | undefined;
   HealthCheck: undefined;
   Assessment: undefined;
   AssessmentResult: { assessmentId: string };
+  AssessmentCorrection: undefined;
   PastCycle: { cycleId: string };
   WorkoutPlayer: { workoutId: string };
   SessionForm:
-    { sessionId?: string; place?: { id: string; name: string } } | undefined;
+    | {
+        sessionId?: string;
+        place?: { id: string; name: string };
+        workoutId?: string;
+        prefill?: Partial<SessionDetails>;
+        activity?: Activity;
+      }
+    | undefined;
+  ImportFiles: { files: PickedFile[] };
+  Bests: undefined;
   SessionDetail: { sessionId: string };
   PlaceForm: { placeId?: string; near?: Position } | undefined;
   MyPlaces: undefined;
+  SavedPlaces: undefined;
+  WhereToGo: { workoutId: string };
+  BlockedAuthors: undefined;
   ModerationQueue: undefined;
   Assistant: undefined;
   Settings: undefined;

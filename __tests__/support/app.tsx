@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import App from '../../App';
 import { coreStandIns } from '../../dev/standIns/core';
+import { fileStandIns } from '../../dev/standIns/files';
 import { mapStandIns } from '../../dev/standIns/map';
 import { phoneStandIns } from '../../dev/standIns/phone';
 import { photoStandIns } from '../../dev/standIns/photos';
@@ -19,6 +20,7 @@ export function aPhone(options?) {
     ...phoneStandIns(),
     ...mapStandIns(),
     ...photoStandIns(),
+    ...fileStandIns(),
     questions,
     confirm: question =>
       new Promise(reply => questions.push({ ...question, reply })),

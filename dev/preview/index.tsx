@@ -7,6 +7,7 @@ import { EXAMPLE_PAGES } from '../standIns/pages';
 import { phoneStandIns } from '../standIns/phone';
 import { storesByName } from '../standIns/storage';
 import { browserStore, confirmInDialog, downloadFile } from './browser';
+import { browserFileServices } from './files';
 import { browserMapServices } from './map';
 import { browserPhotoServices } from './photos';
 
@@ -23,6 +24,7 @@ const services: Services = {
   ...phoneStandIns(),
   ...browserMapServices(),
   ...browserPhotoServices(),
+  ...browserFileServices(),
   openStorage: storesByName(browserStore),
   confirm: confirmInDialog,
   async openPage(page) {

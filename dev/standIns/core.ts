@@ -52,6 +52,7 @@ export function coreStandIns({
     notifications: notificationsStandIn(),
     openPhotoFolder: name => folderIn(openFolderStore(name)),
     clearSharedFiles() {},
+    forgetPickedFiles() {},
     firebase: pointAtEmulators(firebase, LOCALHOST, {
       ...EMULATOR_PORTS,
       ...ports,

@@ -8,7 +8,7 @@ import type { Revision } from './records';
  */
 export function mergeRevisions(theirs: Revision, ours: Revision): Revision {
   if (!theirs.fields || !ours.fields) {
-    return ours.updatedAt > theirs.updatedAt ? ours : theirs;
+    return editOrDeletion(theirs, ours);
   }
   const { collection, id } = theirs;
   // A badge is awarded once, so the first to reach the server stays.
@@ -36,6 +36,14 @@ export function mergeRevisions(theirs: Revision, ours: Revision): Revision {
     editedAt: latestEdits(theirs, ours),
     updatedAt: Math.max(theirs.updatedAt, ours.updatedAt),
   };
+}
+
+/** The later one wins. Made at the same time, the edit does. */
+function editOrDeletion(theirs: Revision, ours: Revision): Revision {
+  if (ours.updatedAt === theirs.updatedAt) {
+    return ours.fields ? ours : theirs;
+  }
+  return ours.updatedAt > theirs.updatedAt ? ours : theirs;
 }
 
 /** An edit beats a value that was never edited, however late that was written. */

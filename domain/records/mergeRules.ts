@@ -12,12 +12,18 @@ export interface MergeRules<Kind = Fields> {
 }
 
 const RULES: { [Name in Collection]?: MergeRules<Records[Name]> } = {
-  profile: { together: [['sports', 'goalSport']] },
+  profile: {
+    together: [['sports', 'goalSport']],
+    byId: ['goEasyOn', 'standingSwaps'],
+  },
   assessments: { together: [['results', 'tested', 'axisScores', 'level']] },
   cycles: CYCLE_MERGING,
   workouts: WORKOUT_MERGING,
   sessions: {
     together: [
+      ['type', 'sportName'],
+      ['startedAt', 'utcOffsetMin'],
+      ['durationMin', 'durationSec'],
       ['placeId', 'placeName'],
       ['workoutId', 'workoutTitle'],
     ],

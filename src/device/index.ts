@@ -5,6 +5,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { confirm } from './confirm';
 import { DatePicker } from './DatePicker';
+import { fileServices } from './files';
 import { onForeground } from './foreground';
 import { vibrate } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -46,5 +47,6 @@ export async function createDeviceServices(
     clearSharedFiles,
     ...createMapServices(settings.mapboxToken),
     ...photoServices,
+    ...fileServices,
   };
 }

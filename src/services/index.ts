@@ -1,4 +1,5 @@
 import type { CoreServices } from './core';
+import type { FileServices } from './files';
 import type { MapServices } from './map';
 import type { PhoneServices } from './phone';
 import type { PhotoServices } from './photos';
@@ -7,7 +8,8 @@ import type { PhotoServices } from './photos';
 export type Services = CoreServices &
   PhoneServices &
   MapServices &
-  PhotoServices;
+  PhotoServices &
+  FileServices;
 
 /** What the app needs to run without its screens. */
 export type RuntimeServices = CoreServices &
@@ -15,6 +17,7 @@ export type RuntimeServices = CoreServices &
     Services,
     | 'notifications'
     | 'clearSharedFiles'
+    | 'forgetPickedFiles'
     | 'openPhotoFolder'
     | 'findLocation'
     | 'offlinePacks'

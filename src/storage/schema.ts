@@ -1,9 +1,11 @@
 import type { Usage } from '../../domain/allowance';
 import type { Instant } from '../../domain/calendar/days';
 import type { AssessmentDraft } from '../../domain/coach/assessment/draft';
+import type { Equipment } from '../../domain/coach/plan/cycle';
 import type { ReminderChoice } from '../../domain/coach/plan/reminders';
 import type { Run } from '../../domain/coach/player/run';
 import type { BadgeKey } from '../../domain/logbook/badges';
+import type { Cell } from '../../domain/map/cells';
 import type { Position } from '../../domain/places/place';
 import type { Identity } from '../stores/account';
 import type { KeptMessage } from '../stores/conversations';
@@ -38,6 +40,9 @@ export interface StoredValues {
   'photos/asked': string[];
   'search/recent': string[];
   [placeId: `place/${string}`]: CachedPlace;
+  [cellId: `cell/${string}`]: { cell: Cell; readAt: Instant };
+  /** Kept places that were found hidden or deleted, by id. */
+  'map/gonePlaces': Record<string, { name?: string }>;
 
   // In a member's store
   [address: `record/${string}`]: StoredEntry;
@@ -49,6 +54,12 @@ export interface StoredValues {
   'badges/uncelebrated': BadgeKey[];
   reminders: ReminderChoice;
   'onboarding/isAssessmentOffered': boolean;
+  /** What was chosen for the next cycle, before it is built. */
+  'plan/nextWeek': {
+    trainingDays?: number[];
+    longDay?: number;
+    equipment?: Equipment[];
+  };
   'assessment/draft': AssessmentDraft;
   [workoutId: `run/${string}`]: Run;
   'assistant/unsentText': string;

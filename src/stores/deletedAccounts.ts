@@ -81,6 +81,7 @@ async function wipe(
   services.openStorage(storageNameOf(uid)).clearAll();
   services.openPhotoFolder(uid).clear();
   services.clearSharedFiles();
+  services.forgetPickedFiles();
   const others = heldAccounts(phoneStorage).filter(held => held !== uid);
   writeStored(phoneStorage, 'heldAccounts', others);
 }

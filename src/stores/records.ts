@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/calendar/days';
-import type { Collection, Fields, Records } from '../../domain/records/records';
+import {
+  type Collection,
+  type Fields,
+  type Records,
+  type Revision,
+} from '../../domain/records/records';
 import { revise } from '../../domain/records/revise';
 import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
@@ -34,6 +39,10 @@ export interface RecordStore {
     ...records: Records[Name][]
   ): void;
   remove(collection: Collection, id: string): void;
+  /** Removes a duplicate. Unlike `remove`, it gives way to any edit that another phone made meanwhile. */
+  withdraw(collection: Collection, id: string): void;
+  /** The record with its edit times, or the marker that its deletion left. */
+  revisionOf(collection: Collection, id: string): Revision | undefined;
   /** The edits and deletions that the server does not have yet. */
   unsent(): Entry[];
   /**
@@ -78,9 +87,10 @@ export function createRecordStore(
     collection: Collection,
     id: string,
     fields: Fields | null,
+    at = now(),
   ): Entry[] {
     const last = ledger.get(collection, id);
-    const next = revise(last, { collection, id, fields }, now());
+    const next = revise(last, { collection, id, fields }, at);
     const replaces = lastSeenOnServer(last);
     return next ? [{ ...next, syncState: 'local', replaces }] : [];
   }
@@ -99,6 +109,9 @@ export function createRecordStore(
         ),
       ),
     remove: (collection, id) => ledger.put(toEntries(collection, id, null)),
+    withdraw: (collection, id) =>
+      ledger.put(toEntries(collection, id, null, 0)),
+    revisionOf: ledger.get,
     unsent: ledger.unsent,
     onWritten: listener =>
       ledger.onPut((entries, replaced) =>

@@ -20,6 +20,7 @@ export function useSignOut(): () => Promise<void> {
       }));
     if (mayLeave) {
       services.clearSharedFiles();
+      services.forgetPickedFiles();
       await membership.signOut();
     }
   };
