@@ -1,36 +1,51 @@
-import { dayOf } from '../calendar/days';
-import { formatMonth } from '../calendar/format';
-import { fold, foldedWords } from '../text/fold';
-import { SESSION_TYPE_LABELS, type Session } from './session';
-
-const MONTHS = Array.from({ length: 12 }, (_, month) =>
-  fold(formatMonth(dayOf(new Date(2000, month)))),
-);
-
-/** These must begin a word, or "ice" would find every nice day. */
-const SHORT_WORD = /^[a-z0-9]{1,3}$/;
+import { withActivityWords } from '../text/activityWords';
+import { matcherFor, searchable } from '../text/matching';
+import { plainName } from '../text/spellings';
+import { formatGrade, GRADE_SCALES } from '../units/grades';
+import { wallClockOf } from './localTime';
+import { sportOf, type Session } from './session';
+import { MONTHS, readTypedDay, type TypedDay } from './typedDay';
 
 /** An edit makes a new session object, so its words are never out of date. */
 const wordsBySession = new WeakMap<Session, string>();
+/** Sports, workouts and places come up in session after session. */
+const wordsByLabel = new Map<string, string>();
 
 /**
- * The sessions whose type, workout, place, notes, month or year hold every
- * typed word, in the order given. With nothing typed, that is all of them.
+ * The sessions that hold every typed word, or that began on the typed day and
+ * hold the other words, in the order given. With nothing typed, that is all.
  */
 export function searchSessions<Item extends Session>(
   sessions: readonly Item[],
   text: string,
 ): readonly Item[] {
-  const sought = foldedWords(text).map(word =>
-    SHORT_WORD.test(word) ? ` ${word}` : word,
-  );
-  if (sought.length === 0) {
-    return sessions.filter(session => session.notes.includes(text.trim()));
+  if (text.trim() === '') {
+    return sessions;
   }
-  return sessions.filter(session => {
-    const words = wordsOf(session);
-    return sought.every(word => words.includes(word));
-  });
+  const day = readTypedDay(text);
+  if (!day) {
+    return withWords(sessions, text);
+  }
+  const onDay = sessions.filter(session => beganOn(session, day));
+  const found = new Set([
+    ...(plainName(day.otherText) ? withWords(onDay, day.otherText) : onDay),
+    // What reads as a day may be words too, as in "2 mar" for two marmots.
+    ...withWords(withWords(sessions, text), plainName(day.text)),
+  ]);
+  return sessions.filter(session => found.has(session));
+}
+
+function withWords<Item extends Session>(
+  sessions: readonly Item[],
+  text: string,
+): Item[] {
+  const matches = matcherFor(text, { isInsideWords: true });
+  return sessions.filter(session => matches(wordsOf(session)));
+}
+
+function beganOn(session: Session, { date, month }: TypedDay): boolean {
+  const start = new Date(wallClockOf(session));
+  return start.getUTCDate() === date && start.getUTCMonth() === month;
 }
 
 function wordsOf(session: Session): string {
@@ -43,8 +58,26 @@ function wordsOf(session: Session): string {
 }
 
 function gatherWords(session: Session): string {
-  const { type, workoutTitle = '', placeName = '', notes } = session;
-  const written = `${SESSION_TYPE_LABELS[type]} ${workoutTitle} ${placeName} ${notes}`;
-  const date = new Date(session.startedAt);
-  return ` ${foldedWords(written).join(' ')} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+  const { title, workoutTitle, placeName, hardestGrade, notes } = session;
+  const start = new Date(wallClockOf(session));
+  const labels = [
+    sportOf(session),
+    workoutTitle,
+    placeName,
+    `${MONTHS[start.getUTCMonth()]} ${start.getUTCFullYear()}`,
+    ...GRADE_SCALES.map(
+      scale => hardestGrade && formatGrade(hardestGrade, scale),
+    ),
+  ];
+  const written = title ? [title, notes] : [notes];
+  return labels.map(wordsOfLabel).join('') + searchable(written);
+}
+
+function wordsOfLabel(label = ''): string {
+  let words = wordsByLabel.get(label);
+  if (words === undefined) {
+    words = searchable(withActivityWords(label));
+    wordsByLabel.set(label, words);
+  }
+  return words;
 }

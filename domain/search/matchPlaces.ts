@@ -1,56 +1,86 @@
 import { sortBy } from '../lists';
+import type { PlaceSummary } from '../map/summary';
+import { authorKeyOf } from '../places/authorKey';
 import { distanceKm } from '../places/geometry';
-import type { Place, Position } from '../places/place';
-import { fold, foldedWords } from '../text/fold';
-import { searchableWords } from './placeTerms';
+import type { Position } from '../places/place';
+import { matcherFor, searchable } from '../text/matching';
+import { wholeNames } from '../text/spellings';
+import { placeWords } from './placeWords';
 
-interface PlaceWords {
-  wholeName: string;
-  inName: string[];
-  all: string[];
+/** More would push the nearest places out of sight. */
+const MOST_LEADING = 3;
+
+export interface Searcher {
+  near?: Position;
+  uid?: string;
 }
 
-/** Folding every cached place at each keystroke would hold up the typing. */
-const wordsByPlace = new WeakMap<Place, PlaceWords>();
+interface SearchablePlace {
+  wholeNames: string[];
+  name: string;
+  all: string;
+}
+
+/** Reading every place afresh at each keystroke would hold up the typing. */
+const searchables = new WeakMap<PlaceSummary, SearchablePlace>();
 
 /**
- * The places in whose name or tags each typed word begins a word. A whole name
- * comes first, then the user's own, then a name, then a tag; within those, the
- * nearest or the most saved.
+ * The places that have every typed word. A few with that whole name, or of the
+ * user's own, lead. The rest are the nearest first or, with no position, those
+ * with the words in their name and then the most saved.
  */
-export function matchPlaces(
-  places: readonly Place[],
+export function matchPlaces<Found extends PlaceSummary>(
+  places: readonly Found[],
   text: string,
-  { near, uid }: { near?: Position; uid?: string } = {},
-): Place[] {
-  const typed = foldedWords(text);
-  if (typed.length === 0) {
-    return [];
-  }
-
-  function matches(words: string[]): boolean {
-    return typed.every(start => words.some(word => word.startsWith(start)));
-  }
-
-  const found = sortBy(
-    places.filter(place => matches(wordsOf(place).all)),
-    place => (near ? distanceKm(near, place) : -place.saves),
-  );
-  const byName = found.filter(place => matches(wordsOf(place).inName));
-  const byWholeName = byName.filter(
-    place => wordsOf(place).wholeName === typed.join(''),
-  );
-  const own = uid ? found.filter(place => place.authorId === uid) : [];
-  return [...new Set([...byWholeName, ...own, ...byName, ...found])];
+  { near, uid }: Searcher = {},
+): Found[] {
+  const matching = places.filter(placeMatcher(text));
+  const ranked = near
+    ? sortBy(matching, place => distanceKm(near, place))
+    : byNameThenSaves(matching, text);
+  return [...new Set([...leadingPlaces(ranked, text, uid), ...ranked])];
 }
 
-function wordsOf(place: Place): PlaceWords {
-  let words = wordsByPlace.get(place);
-  if (!words) {
-    const inName = searchableWords(place.name);
-    const all = [...inName, ...place.tags.flatMap(searchableWords)];
-    words = { wholeName: fold(place.name), inName, all };
-    wordsByPlace.set(place, words);
+export function placeMatcher(text: string): (place: PlaceSummary) => boolean {
+  const matches = matcherFor(text);
+  return place => matches(searchableOf(place).all);
+}
+
+/** Of these matches, the ones that come first however far away they are. */
+export function leadingPlaces<Found extends PlaceSummary>(
+  ranked: Found[],
+  text: string,
+  uid?: string,
+): Found[] {
+  const typed = wholeNames(text);
+  const named = ranked.filter(place =>
+    searchableOf(place).wholeNames.some(name => typed.includes(name)),
+  );
+  const ownKey = uid && authorKeyOf(uid);
+  const own = ownKey ? ranked.filter(place => place.authorKey === ownKey) : [];
+  return [...new Set([...named, ...own])].slice(0, MOST_LEADING);
+}
+
+function byNameThenSaves<Found extends PlaceSummary>(
+  places: Found[],
+  text: string,
+): Found[] {
+  const matches = matcherFor(text);
+  return sortBy(
+    sortBy(places, place => -place.saves),
+    place => (matches(searchableOf(place).name) ? 0 : 1),
+  );
+}
+
+function searchableOf(place: PlaceSummary): SearchablePlace {
+  let known = searchables.get(place);
+  if (!known) {
+    known = {
+      wholeNames: wholeNames(place.name),
+      name: searchable([place.name]),
+      all: searchable(placeWords(place)),
+    };
+    searchables.set(place, known);
   }
-  return words;
+  return known;
 }

@@ -87,3 +87,8 @@ export function tailsOf(words: readonly string[]): string[] {
   const parts = inParts(words).split(' ');
   return parts.map((_, first) => parts.slice(first).join(''));
 }
+
+/** Two texts are one name if they have one of these in common. */
+export function wholeNames(text: string): string[] {
+  return [...new Set(spellingsOf(text).map(words => words.join('')))];
+}

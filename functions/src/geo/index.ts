@@ -1,23 +1,16 @@
 import { onCall } from 'firebase-functions/v2/https';
-import { object, string } from 'yup';
 import { findLocations } from '../../../domain/geo/findLocations';
-import { MAX_QUERY_LENGTH, type Elevation } from '../../../domain/geo/location';
+import type { Elevation } from '../../../domain/geo/location';
 import type { RankedIndex } from '../../../domain/geo/ranking';
-import { placeDetailsSchema } from '../../../domain/places/details';
+import {
+  positionSchema,
+  searchSchema,
+} from '../../../domain/geo/searchRequest';
 import { readInput } from '../requests';
 import { elevationAt } from './elevation';
 import { readLocationIndex } from './indexFile';
 
 // Both answer from public data and read nothing else, so anyone may call them.
-
-const positionSchema = placeDetailsSchema.pick(['lat', 'lng']);
-const searchSchema = object({
-  query: string()
-    .strict()
-    .defined('Say what to search for.')
-    .max(MAX_QUERY_LENGTH, `Keep a search to ${MAX_QUERY_LENGTH} characters.`),
-  near: positionSchema.nullable().default(null),
-});
 
 /** Read at the first search, so that no other function pays for it. */
 let index: RankedIndex | undefined;

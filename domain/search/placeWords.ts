@@ -1,0 +1,35 @@
+import type { PlaceSummary } from '../map/summary';
+import type { BivouacRule, Shelter, WaterSupply } from '../places/facts';
+import { withActivityWords } from '../text/activityWords';
+
+const FACT_WORDS: Record<BivouacRule | WaterSupply | Shelter, string> = {
+  allowed: 'allowed',
+  duskToDawn: 'allowed dusk to dawn only',
+  permit: 'permit needed',
+  notAllowed: 'not allowed',
+  allYear: 'with water all year',
+  inSeason: 'with water in season',
+  none: 'no water',
+  pitch: 'tent pitch',
+  openShelter: 'open shelters',
+  hut: 'huts shelters',
+};
+
+const DENIAL = /^(?:no|not|without)[ -]/;
+
+/** All that a place is found by: its name, kind, tags and facts. */
+export function placeWords(place: PlaceSummary): string[] {
+  const { name, kind, tags, facts = {} } = place;
+  const factWords = [facts.rule, facts.water, facts.shelter].map(
+    fact => fact && FACT_WORDS[fact],
+  );
+  const labels = [kind, ...tags, ...factWords]
+    .filter(label => label !== undefined)
+    .flatMap(withActivityWords);
+  return [name, ...labels.map(asOneWordIfDenied)];
+}
+
+/** So "no water" is found by those two words, and not by "water". */
+function asOneWordIfDenied(label: string): string {
+  return DENIAL.test(label) ? label.replace(/[ -]/g, '') : label;
+}
