@@ -1,36 +1,77 @@
-import { foldedWords } from '../text/fold';
+import {
+  HEALTH_TERMS,
+  OTHER_PARTS,
+  SIGNS,
+  SINGLE_PARTS,
+  TRAINING_AIMS,
+  TRAINING_TALK,
+} from './healthWords';
 
 export const SAFETY_NOTE =
-  'Not medical advice. See a clinician if symptoms are severe or don’t go away.';
+  'Not medical advice. See a clinician if symptoms don’t go away, and call emergency services if they are severe.';
 
-/** `*` stands for any ending, and `-` joins the words of a phrase. */
-const HEALTH_TERMS = `
-  injur* hurt* pain pains painful* painkill* ache* aching achy sore* swell* swollen
-  sprain* strain* tweak*-my twist*-my rolled-my broke-my pulled-my pulled-a tore torn
-  ruptur* fractur* dislocat* bruis* blister* bleed* blood* wound wounds numb numbness
-  tingl* cramp* spasm* inflam* tendon* tendin* ligament* pulley* menisc* acl splint*
-  hernia* sciatic* plantar arthrit* bursit* concuss* headache* backache* migrain*
-  dizz* lightheaded* light-headed faint* passed-out blacked-out nause* vomit* diarrh*
-  palpitat* chest-tight* tight-chest short-of-breath shortness-of-breath cardiac
-  heart-attack heart-condition* heart-problem* arrhythm* hypertens* asthma* diabet*
-  epilep* seizure* allerg* infect* fever* flu covid cough* feel*-ill felt-ill been-ill m-ill
-  am-ill was-ill illness* sick* disease*
-  symptom* pregnan* anorex* bulim* eating-disorder* anemi* anaemi*
-  frostbit* frostnip hypotherm* heatstroke heat-stroke sunstroke dehydrat* edema oedema
-  ams hape hace doctor* physio physios physiother* physician* clinic* hospital* surg*
-  diagnos* rehab* therap* medic* meds drug* pill pills prescri* antibiotic* steroid*
-  cortison* ibuprofen paracetamol acetaminophen aspirin naproxen advil tylenol nsaid*
-  diamox acetazolamide dexamethasone insulin inhaler* beta-blocker* supplement*
-`;
+const HEALTH_TERM = new RegExp(anyOf(HEALTH_TERMS));
+const BODY_PART = new RegExp(anyOf(SINGLE_PARTS + OTHER_PARTS));
+const SIGN = new RegExp(anyOf(SIGNS));
+const TRAINING_AIM = new RegExp(anyOf(TRAINING_AIMS));
+const TRAINING_PHRASES = new RegExp(anyOf(TRAINING_TALK), 'g');
 
-const HEALTH_PATTERN = new RegExp(
-  `\\b(${HEALTH_TERMS.trim()
-    .replace(/\s+/g, '|')
-    .replaceAll('-', ' ')
-    .replaceAll('*', '\\w*')})\\b`,
+/** "The ankle", or "my toes". */
+const OWN_PART = new RegExp(
+  `${anyOf(SINGLE_PARTS)}|\\b(my|his|her|both) (\\w+ )?${anyOf(OTHER_PARTS)}`,
 );
 
-/** Whether English text touches injury, illness or medicine. */
+/** Where a new thought starts in a message that has no punctuation. */
+const NEW_THOUGHT =
+  / (?=(?:if|but|because|since|after|with an?|what|how|should i|can i)\b)/;
+
+/** Whether a member's English words touch injury, illness or medicine. In doubt, they do. */
 export function touchesHealth(text: string): boolean {
-  return HEALTH_PATTERN.test(foldedWords(text).join(' '));
+  // No list has every sign, so a part that is named for no aim of training counts too.
+  const thoughts = clausesOf(text).flatMap(clause => clause.split(NEW_THOUGHT));
+  return (
+    namesTrouble(text) ||
+    thoughts.some(words => OWN_PART.test(words) && !TRAINING_AIM.test(words))
+  );
+}
+
+/** The stricter check for a coach's words, which name parts of the body all the time. */
+export function namesTrouble(text: string): boolean {
+  return clausesOf(text).some(
+    words =>
+      HEALTH_TERM.test(words) || (BODY_PART.test(words) && SIGN.test(words)),
+  );
+}
+
+function clausesOf(text: string): string[] {
+  return text
+    .split(/[.,;!?\n]/)
+    .map(plainWords)
+    .map(withoutTrainingTalk);
+}
+
+function plainWords(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/['’](ll|s)\b/g, '')
+    .replace(/['’]/g, '')
+    .replace(/\b(can ?not|could ?no?t|unable to)\b/g, 'cant')
+    .replace(/[^a-z0-9]+/g, ' ');
+}
+
+/** "Back on track" is training talk, but "my back on the descent" is a back. */
+function withoutTrainingTalk(words: string): string {
+  return words
+    .replace(/\b(my|your|his|her|lower|upper) back\b/g, '$1 spine')
+    .replace(TRAINING_PHRASES, '_');
+}
+
+/** A pattern for any entry of a list in `healthWords.ts`. */
+function anyOf(list: string): string {
+  const entries = list
+    .trim()
+    .replace(/\s+/g, '|')
+    .replaceAll('-', ' ')
+    .replaceAll('*', '\\w*');
+  return `\\b(${entries})\\b`;
 }

@@ -9,7 +9,11 @@ import {
   REQUEST_LIMIT_SEC,
   type ChatRequest,
 } from '../../../domain/assistant/requests';
-import { SAFETY_NOTE, touchesHealth } from '../../../domain/assistant/safety';
+import {
+  namesTrouble,
+  SAFETY_NOTE,
+  touchesHealth,
+} from '../../../domain/assistant/safety';
 import type { Cycle } from '../../../domain/coach/plan/cycle';
 import { INTENSITY_PERCENTS } from '../../../domain/coach/plan/intensity';
 import type { Profile } from '../../../domain/profile/profile';
@@ -59,7 +63,8 @@ async function writeExchange(
   const proposal = checkedProposal(replyId, reply, training.cycle);
   const isAboutHealth =
     reply.touchesHealth ||
-    [text, reply.text, proposal?.note ?? ''].some(touchesHealth);
+    touchesHealth(text) ||
+    [reply.text, proposal?.note ?? ''].some(namesTrouble);
 
   const createdAt = Date.now();
   const messages: ChatMessage[] = [
