@@ -27,12 +27,7 @@ export function searchSessions<Item extends Session>(
     return withWords(sessions, text);
   }
   const onDay = sessions.filter(session => beganOn(session, day));
-  const found = new Set([
-    ...(plainName(day.otherText) ? withWords(onDay, day.otherText) : onDay),
-    // What reads as a day may be words too, as in "2 mar" for two marmots.
-    ...withWords(withWords(sessions, text), plainName(day.text)),
-  ]);
-  return sessions.filter(session => found.has(session));
+  return plainName(day.otherText) ? withWords(onDay, day.otherText) : onDay;
 }
 
 function withWords<Item extends Session>(

@@ -9,8 +9,6 @@ export interface TypedDay {
   date: number;
   /** January is 0. */
   month: number;
-  /** The words that gave the day. */
-  text: string;
   /** All other words, the year among them. */
   otherText: string;
 }
@@ -40,7 +38,6 @@ export function readTypedDay(typed: string): TypedDay | undefined {
     ? {
         date: Number(date),
         month,
-        text: found,
         otherText: inOrder.replace(found, ' '),
       }
     : undefined;

@@ -12,7 +12,7 @@ import {
 import type { Place, Position } from '../../../domain/places/place';
 import { db } from '../firebase';
 
-interface Namesake extends Position {
+export interface Namesake extends Position {
   id: string;
 }
 
@@ -26,6 +26,8 @@ export class DuplicateError extends Error {
     this.twinId = twinId;
   }
 }
+
+export const placeNames = db.collection('placeNames');
 
 const LISTED_FIELDS = ['kind', 'name', 'lat', 'lng'] as const;
 
@@ -80,12 +82,12 @@ async function refuseDuplicate(
   }
 }
 
-function listOf(place: Place): DocumentReference {
+export function listOf(place: Place): DocumentReference {
   // Folding can make a name longer than a document's id may be.
   const id = createHash('sha256').update(nameKey(place)).digest('hex');
-  return db.collection('placeNames').doc(id);
+  return placeNames.doc(id);
 }
 
-function asNamesake({ id, lat, lng }: Place): Namesake {
+export function asNamesake({ id, lat, lng }: Place): Namesake {
   return { id, lat, lng };
 }
