@@ -1,4 +1,5 @@
 import { geohashForLocation } from 'geofire-common';
+import { authorKeyOf } from '../../domain/places/authorKey';
 
 export const VALLEY = { lat: 44.95, lng: 6.35 };
 
@@ -30,7 +31,11 @@ export function aPlace(fields = {}) {
     ...VALLEY,
     ...fields,
   };
-  return { ...place, geohash: geohashForLocation([place.lat, place.lng]) };
+  return {
+    authorKey: place.authorId && authorKeyOf(place.authorId),
+    ...place,
+    geohash: geohashForLocation([place.lat, place.lng]),
+  };
 }
 
 /** Places in rows of twelve round a point, `gapKm` apart. */

@@ -1,7 +1,9 @@
-import { doc, getDoc } from 'firebase/firestore/lite';
+import { doc, getDoc, setDoc } from 'firebase/firestore/lite';
 import { accountOf, onboard, unusedLogin } from '../../dev/seed/member';
 import { makeModerator } from '../../dev/seed/moderator';
+import { addDays, dayOf } from '../../domain/calendar/days';
 import { reportPlace } from '../../src/api/reports.api';
+import { blockAuthor, saveVisit } from '../../src/stores/community';
 import { savePlace } from '../../src/stores/map/saves';
 import { kmFrom } from './aPlace';
 import { backstage } from './backstage';
@@ -24,6 +26,13 @@ export async function aModerator() {
   await makeModerator(member.uid);
   await member.server.auth.currentUser.getIdToken(true);
   return member;
+}
+
+export async function suspend({ uid }) {
+  await setDoc(doc(backstage, 'users', uid, 'suspensions', 'map'), {
+    memberId: uid,
+    suspendedAt: Date.now(),
+  });
 }
 
 /** A point in the South Pacific, far from that of any other test. */
@@ -61,8 +70,12 @@ export async function publishAs({ server }, details?) {
   return storedPlace(id);
 }
 
+/** Both of a place's documents as one. */
 export async function storedPlace(id) {
-  return (await getDoc(doc(backstage, 'places', id))).data();
+  // The private part first, so that what it says has already reached the public one.
+  const kept = await getDoc(doc(backstage, 'privatePlaces', id));
+  const shown = await getDoc(doc(backstage, 'places', id));
+  return shown.exists() ? { ...shown.data(), ...kept.get('place') } : undefined;
 }
 
 /** Waits until the triggers have given the place these fields. */
@@ -77,8 +90,24 @@ export function saveAs({ account }, { id }) {
   return account.sync.run();
 }
 
-export function reportAs({ server, uid }, place, reason = 'wrong') {
-  return reportPlace(server, uid, place.id, reason);
+export function giveConditionsAs(
+  { account },
+  { id },
+  found = { water: 'flowing' },
+  daysAgo = 0,
+) {
+  const day = addDays(dayOf(account.now()), -daysAgo);
+  saveVisit(account, { id, placeId: id, day, ...found });
+  return account.sync.run();
+}
+
+export function blockAs({ account }, place) {
+  blockAuthor(account, place);
+  return account.sync.run();
+}
+
+export function reportAs({ server }, place, reason = 'wrong') {
+  return reportPlace(server, place.id, reason);
 }
 
 /** Three new members report the place, which hides it. Gives those members. */

@@ -1,11 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getTimes, type SunTimeName } from 'suncalc';
 import type { Instant } from '../calendar/days';
 import { formatTime } from '../calendar/format';
-import { formatMinutes } from '../units/format';
 import type { Position } from './place';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const EVENTS: [SunTimeName, string][] = [
   ['sunrise', 'Sunrise'],
@@ -13,20 +10,15 @@ const EVENTS: [SunTimeName, string][] = [
   ['dusk', 'Dark'],
 ];
 
-export interface Daylight {
-  /** "Sunset at 17:04, in 2 h 10 min" */
-  next: string;
-  /** "Dark at 17:38. Sunrise at 08:12." */
-  later: string;
-}
-
+/** The next 24 hours: "Sunset 17:04 · Dark 17:38 · Sunrise 08:12" */
 export function describeDaylight(
   { lat, lng }: Position,
   now: Instant,
-): Daylight {
+  isElsewhere = false,
+): string {
   const timesOn = (day: number): ReturnType<typeof getTimes> =>
-    getTimes(new Date(now + day * DAY_MS), lat, lng);
-  const [next, ...later] = [-1, 0, 1, 2]
+    getTimes(new Date(now + day * millisecondsInDay), lat, lng);
+  const line = [-1, 0, 1, 2]
     .map(timesOn)
     .flatMap(times =>
       EVENTS.map(([name, label]) => ({
@@ -34,17 +26,14 @@ export function describeDaylight(
         at: times[name]?.getTime() ?? 0,
       })),
     )
-    .filter(({ at }) => at > now && at <= now + DAY_MS)
-    .map(({ label, at }) => ({ at, words: `${label} at ${formatTime(at)}` }));
+    .filter(({ at }) => at > now && at <= now + millisecondsInDay)
+    .map(({ label, at }) => `${label} ${formatTime(at)}`)
+    .join(' · ');
 
-  if (!next) {
+  if (!line) {
     return timesOn(0).alwaysDown
-      ? { next: 'Polar night', later: 'The sun doesn’t rise here today.' }
-      : { next: 'Midnight sun', later: 'The sun doesn’t set here today.' };
+      ? 'Polar night: the sun doesn’t rise here today'
+      : 'Midnight sun: the sun doesn’t set here today';
   }
-  const wait = formatMinutes(Math.ceil((next.at - now) / MINUTE_MS));
-  return {
-    next: `${next.words}, in ${wait}`,
-    later: later.map(event => `${event.words}.`).join(' '),
-  };
+  return isElsewhere ? `${line}, in your phone’s time zone` : line;
 }

@@ -1,5 +1,6 @@
 import {
   array,
+  boolean,
   number,
   object,
   string,
@@ -10,6 +11,7 @@ import { idSchema } from '../ids';
 import { fold } from '../text/fold';
 import { formatNumber } from '../units/format';
 import { measureSchema, type Measure } from '../units/measure';
+import { factsSchema } from './factsSchema';
 import { PLACE_KINDS, type Place } from './place';
 
 const MIN_PLACE_NAME_LENGTH = 3;
@@ -47,6 +49,8 @@ export type PlaceDetails = Pick<
   | 'difficulty'
   | 'tags'
   | 'elevationM'
+  | 'isElevationEstimate'
+  | 'facts'
 >;
 
 export const placeDetailsSchema: ObjectSchema<PlaceDetails> = object({
@@ -89,6 +93,8 @@ export const placeDetailsSchema: ObjectSchema<PlaceDetails> = object({
       tags.every(tag => String(tag).trim().length <= MAX_TAG_LENGTH),
     ),
   elevationM: measureSchema(ELEVATION),
+  isElevationEstimate: boolean().transform(value => value ?? undefined),
+  facts: factsSchema.transform(value => value ?? undefined),
 });
 
 function degreesSchema(name: string, limit: number): NumberSchema<number> {

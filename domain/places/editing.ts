@@ -1,12 +1,13 @@
+import isEqual from 'fast-deep-equal';
 import { geohashForLocation } from 'geofire-common';
 import type { Instant } from '../calendar/days';
+import { changedValues } from '../records/revise';
+import { authorKeyOf } from './authorKey';
 import { tidyTags, type PlaceDetails } from './details';
-import type { Place } from './place';
+import { tidyFacts } from './factsSchema';
+import type { Place, StoredPlace } from './place';
 
-/** Where no height was given, the server fills in an estimate. */
-export type FilledDetails = PlaceDetails & Pick<Place, 'isElevationEstimate'>;
-
-export function newPlace(details: FilledDetails, now: Instant): Place {
+export function newPlace(details: PlaceDetails, now: Instant): StoredPlace {
   return {
     ...storedDetails(details),
     photoIds: [],
@@ -18,22 +19,84 @@ export function newPlace(details: FilledDetails, now: Instant): Place {
   };
 }
 
+/** Without an author, the place is anonymized. */
+export function withAuthor(
+  place: StoredPlace,
+  author: { uid: string; name?: string } | undefined,
+): StoredPlace {
+  return {
+    ...place,
+    authorId: author?.uid,
+    authorKey: author && authorKeyOf(author.uid),
+    authorName: author?.name,
+  };
+}
+
 /** An edit leaves the place's state, reports, saves and photos as they are. */
 export function withDetails(
-  place: Place,
-  details: FilledDetails,
+  place: StoredPlace,
+  details: PlaceDetails,
   now: Instant,
-): Place {
+): StoredPlace {
   return { ...place, ...storedDetails(details), updatedAt: now };
 }
 
 function storedDetails(
-  details: FilledDetails,
-): FilledDetails & Pick<Place, 'geohash'> {
+  details: PlaceDetails,
+): PlaceDetails & Pick<Place, 'geohash'> {
   return {
     ...details,
     tags: tidyTags(details.tags),
+    facts: tidyFacts(details.kind, details.facts),
     geohash: geohashForLocation([details.lat, details.lng]),
     isElevationEstimate: details.isElevationEstimate ?? false,
   };
+}
+
+export function detailsOf(place: Place): PlaceDetails {
+  const { id, kind, name, description, difficulty, tags, facts } = place;
+  return {
+    id,
+    kind,
+    name,
+    description,
+    difficulty,
+    tags,
+    facts,
+    ...pointOf(place),
+  };
+}
+
+/**
+ * The place as it is now, with what the author changed in the form. Whatever
+ * they changed on another phone while the form was open is left alone.
+ */
+export function withFormChanges(
+  current: Place,
+  opened: PlaceDetails,
+  submitted: PlaceDetails,
+): PlaceDetails {
+  const isPointChanged = !isEqual(pointOf(opened), pointOf(submitted));
+  return {
+    ...detailsOf(current),
+    ...changedValues(opened, submitted),
+    ...pointOf(isPointChanged ? submitted : current),
+    facts: {
+      ...current.facts,
+      ...changedValues(opened.facts ?? {}, submitted.facts ?? {}),
+    },
+  };
+}
+
+/** A height makes sense only with its position, so these change together. */
+function pointOf({
+  lat,
+  lng,
+  elevationM,
+  isElevationEstimate,
+}: PlaceDetails): Pick<
+  Place,
+  'lat' | 'lng' | 'elevationM' | 'isElevationEstimate'
+> {
+  return { lat, lng, elevationM, isElevationEstimate };
 }

@@ -1,8 +1,11 @@
 import { formatNumber, formatQuantity } from '../units/format';
 import { unitOf, type Units } from '../units/quantities';
+import { distanceKm } from './geometry';
+import type { Position } from './place';
 
 const ESTIMATE_STEP = 100;
 const GOOD_ACCURACY_M = 25;
+const SAME_HEIGHT_WITHIN_KM = 0.1;
 
 /** "2,140 m", or "about 2,100 m" for an estimate. */
 export function formatElevation(
@@ -25,7 +28,10 @@ interface Reading {
   altitudeAccuracyM?: number;
 }
 
-/** A GPS altitude that beats the estimate. A phone without one may report 0. */
+/**
+ * A GPS altitude that beats the terrain's. It is still an estimate, since Android
+ * measures from the ellipsoid, 50 m out in the Alps. A phone without one may report 0.
+ */
 export function goodAltitudeM({
   accuracyM,
   altitudeM,
@@ -36,4 +42,8 @@ export function goodAltitudeM({
   return altitudeM && errorM > 0 && errorM <= GOOD_ACCURACY_M
     ? Math.round(altitudeM)
     : undefined;
+}
+
+export function sharesHeight(one: Position, other: Position): boolean {
+  return distanceKm(one, other) <= SAME_HEIGHT_WITHIN_KM;
 }

@@ -1,3 +1,5 @@
+import type { Grade } from '../units/grades';
+
 export const BIVOUAC_RULES = [
   'allowed',
   'duskToDawn',
@@ -22,8 +24,8 @@ export interface Facts {
   water?: WaterSupply;
   shelter?: Shelter;
   /** A crag has both or neither. */
-  easiestGrade?: number;
-  hardestGrade?: number;
+  easiestGrade?: Grade;
+  hardestGrade?: Grade;
 }
 
 export const RULE_LABELS: Record<BivouacRule, string> = {

@@ -16,14 +16,25 @@ export interface Position {
   lng: number;
 }
 
-/** Each one hides a place until it is lifted, whatever the others do. */
-export type Hider = 'author' | 'reports' | 'moderator';
+export const REPORT_REASONS = [
+  'wrong',
+  'unsafe',
+  'private',
+  'offensive',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
 
+/**
+ * Each one hides a place until it is lifted, whatever the others do. `takedown`
+ * holds back a place that was put where moderation had hidden another.
+ */
+export type Hider = 'author' | 'reports' | 'takedown' | 'moderator';
+
+/** While a place is visible, anyone can read all of this. */
 export interface Place extends Position {
   id: string;
   /** Absent for an imported place, and for one that was anonymized. */
   authorKey?: string;
-  authorId?: string;
   authorName?: string;
   /** The source of an imported place. */
   credit?: string;
@@ -41,11 +52,22 @@ export interface Place extends Position {
   /** The photos that the server holds. */
   photoIds: string[];
   saves: number;
+  /** Rises whenever anything here but `saves` changes. Absent until then. */
+  revision?: number;
+  state: 'visible' | 'hidden';
+  /** Absent while it is visible. */
+  hiddenBy?: Hider[];
+  /** The reason that reports or a moderator gave for hiding it. */
+  hiddenFor?: ReportReason;
+}
+
+/** A place with what only the server reads. */
+export interface StoredPlace extends Place {
+  authorId?: string;
   /** The reports that no moderator has decided on yet. */
   reportCount: number;
-  state: 'visible' | 'hidden';
-  /** Why it is hidden. Absent while it is visible. */
-  hiddenBy?: Hider[];
+  /** How often moderators have decided on it. Absent until the first time. */
+  decisionCount?: number;
   createdAt: Instant;
   updatedAt: Instant;
 }

@@ -1,7 +1,7 @@
 import { sortBy } from '../lists';
 import type { Sport } from '../profile/profile';
-import { fold } from '../text/fold';
-import type { PlaceKind } from './place';
+import { plainName } from '../text/spellings';
+import type { Place, PlaceKind } from './place';
 
 /** What the place form offers. Discovery understands most of them. */
 export const SUGGESTED_TAGS: Record<PlaceKind, string[]> = {
@@ -18,12 +18,11 @@ export const SUGGESTED_TAGS: Record<PlaceKind, string[]> = {
   ],
   session: ['hill', 'trail', 'pull-up bar', 'crag', 'stairs', 'track', 'loop'],
   bivouac: [
-    'water',
-    'shelter',
     'room for tents',
-    'permit',
+    'out of the wind',
     'lake',
     'viewpoint',
+    'glacier',
   ],
 };
 
@@ -52,6 +51,13 @@ export function hasAnyTag(
   return tags.some(tag => keys.includes(tagKey(tag)));
 }
 
+export function isCrag({ kind, tags, facts }: Place): boolean {
+  return (
+    kind !== 'bivouac' &&
+    (facts?.easiestGrade !== undefined || hasAnyTag(tags, TERRAIN_TAGS.crag))
+  );
+}
+
 /** Most used first, each in the first spelling that was met. */
 export function byPopularity(tags: readonly string[]): string[] {
   const uses = new Map<string, { tag: string; count: number }>();
@@ -67,7 +73,7 @@ export function byPopularity(tags: readonly string[]): string[] {
 const tagKeys = new Map<string, string>();
 
 function tagKey(tag: string): string {
-  const key = tagKeys.get(tag) ?? fold(tag).replace(/s$/, '');
+  const key = tagKeys.get(tag) ?? plainName(tag).replace(/s$/, '');
   tagKeys.set(tag, key);
   return key;
 }

@@ -1,79 +1,37 @@
-import {
-  collection,
-  getDocs,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type QueryDocumentSnapshot,
-} from 'firebase/firestore/lite';
-import type { Decision, ReportReason } from '../../domain/places/moderation';
-import type { Place } from '../../domain/places/place';
+import { doc, getDoc } from 'firebase/firestore/lite';
+import type { Decision } from '../../domain/places/moderation';
+import type {
+  QueueCursor,
+  QueueList,
+  QueuePage,
+  DecisionDetails,
+  SuspendedMember,
+} from '../../domain/places/queue';
 import type { RoleChange } from '../../domain/places/role';
-import { toPlace } from './map.api';
 import type { Server } from './server';
 
-const PAGE_SIZE = 20;
-
-const LISTS = {
-  reported: [where('reportCount', '>', 0), orderBy('reportCount', 'desc')],
-  hidden: [
-    where('hiddenBy', 'array-contains', 'moderator'),
-    orderBy('updatedAt', 'desc'),
-  ],
-};
-export type QueueList = keyof typeof LISTS;
-
-export interface QueuedPlace extends Place {
-  /** One for each report that waits for a decision. */
-  reasons: ReportReason[];
-}
-
-export interface QueuePage {
-  places: QueuedPlace[];
-  /** Where the next page starts, if there may be one. */
-  next?: QueryDocumentSnapshot;
-}
-
-export async function fetchQueuePage(
+export function fetchQueuePage(
   server: Server,
   list: QueueList,
-  after?: QueryDocumentSnapshot,
+  after?: QueueCursor,
 ): Promise<QueuePage> {
-  const page = query(
-    collection(server.db, 'places'),
-    ...LISTS[list],
-    ...(after ? [startAfter(after)] : []),
-    limit(PAGE_SIZE),
-  );
-  const { docs } = await server.request(() => getDocs(page));
-  const places = await Promise.all(
-    docs.map(place => withReasons(server, toPlace(place))),
-  );
-  return { places, next: docs[PAGE_SIZE - 1] };
-}
-
-async function withReasons(server: Server, place: Place): Promise<QueuedPlace> {
-  // The rules keep the reports on a moderator's own place from them.
-  if (place.authorId === server.auth.currentUser?.uid) {
-    return { ...place, reasons: [] };
-  }
-  const { docs } = await server.request(() =>
-    getDocs(
-      query(collection(server.db, 'reports'), where('placeId', '==', place.id)),
-    ),
-  );
-  const open = docs.filter(report => !report.get('isReviewed'));
-  return { ...place, reasons: open.map(report => report.get('reason')) };
+  return server.call('listQueue', { list, after });
 }
 
 export function moderatePlace(
   server: Server,
   id: string,
   decision: Decision,
+  details: DecisionDetails = {},
 ): Promise<void> {
-  return server.call('moderatePlace', { id, decision });
+  return server.call('moderatePlace', { id, decision, ...details });
+}
+
+export function dismissReportsOf(
+  server: Server,
+  reporterId: string,
+): Promise<{ dismissed: number }> {
+  return server.call('dismissReportsOf', { reporterId });
 }
 
 export function setModerator(
@@ -81,4 +39,30 @@ export function setModerator(
   change: RoleChange,
 ): Promise<void> {
   return server.call('setModerator', change);
+}
+
+export function setSuspended(
+  server: Server,
+  memberId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  return server.call('setSuspended', { memberId, isSuspended });
+}
+
+export function suspendAuthor(server: Server, placeId: string): Promise<void> {
+  return server.call('suspendAuthor', { id: placeId });
+}
+
+export function fetchSuspended(server: Server): Promise<SuspendedMember[]> {
+  return server.call('listSuspended', {});
+}
+
+export async function fetchIsSuspended(
+  server: Server,
+  uid: string,
+): Promise<boolean> {
+  const suspension = await server.request(() =>
+    getDoc(doc(server.db, 'users', uid, 'suspensions', 'map')),
+  );
+  return suspension.exists();
 }

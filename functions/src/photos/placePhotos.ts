@@ -1,8 +1,9 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { MAX_PHOTOS } from '../../../domain/photos/photo';
-import type { Place } from '../../../domain/places/place';
+import type { StoredPlace } from '../../../domain/places/place';
 import { requireOwnPlace } from '../places/access';
 import { changePlace } from '../places/store';
+import { requireNotSuspended } from '../places/suspensions';
 import { toJpegs } from './jpegs';
 import { createPhoto, deletePhotos } from './store';
 
@@ -17,8 +18,9 @@ export async function addPlacePhoto(
   { id, placeId, authorId }: PlacePhoto,
   upload: Buffer,
 ): Promise<void> {
+  await requireNotSuspended(authorId);
   const jpegs = await toJpegs(upload);
-  await changePlace(placeId, async (found, transaction) => {
+  await changePlace(placeId, (found, transaction, later) => {
     const place = requireOwnPlace(found, authorId);
     if (place.photoIds.includes(id)) {
       return place;
@@ -29,12 +31,14 @@ export async function addPlacePhoto(
         `A place holds up to ${MAX_PHOTOS.place} photos. Remove one to make room.`,
       );
     }
-    await createPhoto(transaction, {
-      id,
-      parent: { placeId },
-      jpegs,
-      uploaderId: authorId,
-    });
+    later(() =>
+      createPhoto(transaction, {
+        id,
+        parent: { placeId },
+        jpegs,
+        uploaderId: authorId,
+      }),
+    );
     return withPhotos(place, [...place.photoIds, id]);
   });
 }
@@ -44,17 +48,17 @@ export function deletePlacePhoto({
   placeId,
   authorId,
 }: PlacePhoto): Promise<void> {
-  return changePlace(placeId, (found, transaction) => {
+  return changePlace(placeId, (found, transaction, later) => {
     const place = requireOwnPlace(found, authorId);
     if (!place.photoIds.includes(id)) {
       return place;
     }
-    deletePhotos(transaction, [id]);
+    later(() => deletePhotos(transaction, [id]));
     const others = place.photoIds.filter(other => other !== id);
     return withPhotos(place, others);
   });
 }
 
-function withPhotos(place: Place, photoIds: string[]): Place {
+function withPhotos(place: StoredPlace, photoIds: string[]): StoredPlace {
   return { ...place, photoIds, updatedAt: Date.now() };
 }

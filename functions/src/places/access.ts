@@ -1,9 +1,12 @@
 import { HttpsError } from 'firebase-functions/v2/https';
-import type { Place } from '../../../domain/places/place';
+import type { StoredPlace } from '../../../domain/places/place';
 import type { Member } from '../requests';
 import { PlaceGoneError } from './store';
 
-export function requireOwnPlace(place: Place | undefined, uid: string): Place {
+export function requireOwnPlace(
+  place: StoredPlace | undefined,
+  uid: string,
+): StoredPlace {
   if (!place) {
     throw new PlaceGoneError();
   }
@@ -19,7 +22,7 @@ export function requireOwnPlace(place: Place | undefined, uid: string): Place {
 /** These two can see a place while it is hidden, and delete it. */
 export function isAuthorOrModerator(
   member: Member | undefined,
-  place: Place,
+  place: StoredPlace,
 ): boolean {
   return (
     member !== undefined &&

@@ -1,40 +1,28 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import { onDocumentWritten } from 'firebase-functions/v2/firestore';
-import { inChunks } from '../../../domain/lists';
+import { authorKeyOf } from '../../../domain/places/authorKey';
+import { withAuthor } from '../../../domain/places/editing';
 import { isHiddenBy } from '../../../domain/places/moderation';
-import { db } from '../firebase';
 import { profileOf } from '../records';
+import { places } from './documents';
 import { changePlace, type Change } from './store';
 
-const CHANGES_AT_ONCE = 10;
-
 export function placesOf(uid: string): Query {
-  return db.collection('places').where('authorId', '==', uid);
+  return places.where('authorKey', '==', authorKeyOf(uid));
 }
 
 export async function displayNameOf(
   uid: string,
-  transaction: Transaction,
+  transaction?: Transaction,
 ): Promise<string | undefined> {
-  const profile = await transaction.get(profileOf(uid));
+  const profile = await (transaction?.get(profileOf(uid)) ??
+    profileOf(uid).get());
   return profile.get('displayName');
 }
 
-export const renameAuthor = onDocumentWritten(
-  { document: 'users/{uid}', retry: true },
-  async ({ data, params: { uid } }) => {
-    const name = data?.after.get('displayName');
-    if (!name || name === data?.before.get('displayName')) {
-      return;
-    }
-    // Events come in any order, so the name is read again.
-    await changePlacesOf(uid, async (place, transaction) =>
-      place?.authorId === uid
-        ? { ...place, authorName: await displayNameOf(uid, transaction) }
-        : place,
-    );
-  },
-);
+/** For moderators' lists. An account has no name until its profile has synced. */
+export async function nameToShow(uid: string): Promise<string> {
+  return (await displayNameOf(uid)) ?? 'A new member';
+}
 
 export function deletePlacesOf(uid: string): Promise<void> {
   return changePlacesOf(uid, () => undefined);
@@ -44,14 +32,18 @@ export function deletePlacesOf(uid: string): Promise<void> {
 export function anonymizePlacesOf(uid: string): Promise<void> {
   return changePlacesOf(uid, place =>
     place && !isHiddenBy(place, 'author')
-      ? { ...place, authorId: undefined, authorName: undefined }
+      ? withAuthor(place, undefined)
       : undefined,
   );
 }
 
-async function changePlacesOf(uid: string, change: Change): Promise<void> {
+/** One at a time, since an author's places tend to share a cell of the map. */
+export async function changePlacesOf(
+  uid: string,
+  change: Change,
+): Promise<void> {
   const authored = await placesOf(uid).select().get();
-  for (const some of inChunks(authored.docs, CHANGES_AT_ONCE)) {
-    await Promise.all(some.map(({ id }) => changePlace(id, change)));
+  for (const { id } of authored.docs) {
+    await changePlace(id, change);
   }
 }

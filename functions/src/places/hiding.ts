@@ -4,7 +4,8 @@ import { placeDetailsSchema } from '../../../domain/places/details';
 import { withHiding } from '../../../domain/places/moderation';
 import { readInput, requireMember } from '../requests';
 import { requireOwnPlace } from './access';
-import { changePlace } from './store';
+import { publishChange } from './publishing';
+import { changePlace, type Change } from './store';
 
 const hidingSchema = placeDetailsSchema
   .pick(['id'])
@@ -14,8 +15,10 @@ const hidingSchema = placeDetailsSchema
 export const setPlaceHidden = onCall(async request => {
   const { uid } = await requireMember(request);
   const { id, isHidden } = readInput(request, hidingSchema);
-  await changePlace(id, place => ({
+  const change: Change = place => ({
     ...withHiding(requireOwnPlace(place, uid), 'author', isHidden),
     updatedAt: Date.now(),
-  }));
+  });
+  // No suspension or limit keeps an author from taking their place off the map.
+  await (isHidden ? changePlace(id, change) : publishChange(uid, id, change));
 });

@@ -1,8 +1,11 @@
-export { renameAuthor } from './authors';
+export { sumUpConditions } from './conditions';
 export { setPlaceHidden } from './hiding';
-export { moderatePlace } from './moderation';
+export { dismissReportsOf, moderatePlace } from './moderation';
 export { setModerator } from './moderators';
 export { publishPlace } from './publishing';
+export { listQueue } from './queue';
 export { deletePlace } from './removal';
-export { countReports } from './reports';
+export { finishRenames, renameAuthor } from './renaming';
+export { countReports, reportPlace } from './reports';
 export { countSaves } from './saves';
+export { listSuspended, setSuspended, suspendAuthor } from './suspensions';

@@ -7,14 +7,18 @@ import {
 import {
   newPlace,
   withDetails,
-  type FilledDetails,
+  withAuthor,
 } from '../../../domain/places/editing';
-import { elevationAt } from '../geo/elevation';
+import { readAllowance } from '../allowance';
+import { heightAt } from '../geo/elevation';
+import { inTurn } from '../inTurn';
 import { readInput, requireMember, type Member } from '../requests';
 import { isAuthorOrModerator, requireOwnPlace } from './access';
 import { displayNameOf, placesOf } from './authors';
 import { DuplicateError } from './names';
-import { changePlace, findPlace } from './store';
+import { changePlace, findPlace, type Change } from './store';
+import { requireNotSuspended } from './suspensions';
+import { holdIfRepublished } from './takedowns';
 
 /** Adds a place or edits it. The phone makes the id, so a retry makes one place. */
 export const publishPlace = onCall(async request => {
@@ -32,23 +36,48 @@ export const publishPlace = onCall(async request => {
 
 export async function withElevation(
   details: PlaceDetails,
-): Promise<FilledDetails> {
+): Promise<PlaceDetails> {
   if (details.elevationM !== undefined) {
     return details;
   }
-  const elevationM = await elevationAt(details);
-  return { ...details, elevationM, isElevationEstimate: true };
+  const { elevationM, isEstimate } = await heightAt(details);
+  return { ...details, elevationM, isElevationEstimate: isEstimate };
 }
 
-function publish(authorId: string, details: FilledDetails): Promise<void> {
-  return changePlace(details.id, async (place, transaction) => {
-    if (!place) {
-      await requireRoomForOneMore(authorId);
-      const authorName = await displayNameOf(authorId, transaction);
-      return { ...newPlace(details, Date.now()), authorId, authorName };
+function publish(uid: string, details: PlaceDetails): Promise<void> {
+  return publishChange(uid, details.id, async (place, transaction) => {
+    if (place) {
+      const edited = withDetails(
+        requireOwnPlace(place, uid),
+        details,
+        Date.now(),
+      );
+      return holdIfRepublished(place, edited);
     }
-    return withDetails(requireOwnPlace(place, authorId), details, Date.now());
+    await requireRoomForOneMore(uid);
+    const name = await displayNameOf(uid, transaction);
+    const added = withAuthor(newPlace(details, Date.now()), { uid, name });
+    return holdIfRepublished(undefined, added);
   });
+}
+
+/**
+ * A change that puts a member's words on the map. Each new place of theirs writes
+ * the same allowance, so they are added one after another, and counted exactly.
+ */
+export async function publishChange(
+  uid: string,
+  id: string,
+  change: Change,
+): Promise<void> {
+  await requireNotSuspended(uid);
+  await inTurn(`places/${uid}`, () =>
+    changePlace(id, async (place, transaction, later) => {
+      const kind = place ? 'placeEdits' : 'newPlaces';
+      later((await readAllowance(transaction, uid, kind)).spend);
+      return change(place, transaction, later);
+    }),
+  );
 }
 
 async function requireRoomForOneMore(authorId: string): Promise<void> {

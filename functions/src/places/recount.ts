@@ -1,32 +1,27 @@
-import type { Place } from '../../../domain/places/place';
+import type { StoredPlace } from '../../../domain/places/place';
 import { changePlace, findPlace } from './store';
-
-interface Counter {
-  field: 'saves' | 'reportCount';
-  count(placeId: string): Promise<number>;
-  apply(place: Place, count: number): Place;
-}
 
 /**
  * Counts afresh until the place agrees, so a repeated or late event does no
  * harm. In a burst, most events find the count right and lock nothing.
+ * `apply` gives the same place back when it already agrees.
  */
-export async function recount(
+export async function recount<Tally>(
   placeId: string,
-  counter: Counter,
+  count: (placeId: string) => Promise<Tally>,
+  apply: (place: StoredPlace, tally: Tally) => StoredPlace,
 ): Promise<void> {
-  while (await isStale(placeId, counter)) {
+  async function isStale(): Promise<boolean> {
+    // In this order, or a moderator's decision between the two could hide a report.
+    const tally = await count(placeId);
+    const place = await findPlace(placeId);
+    return place !== undefined && apply(place, tally) !== place;
+  }
+
+  while (await isStale()) {
     await changePlace(
       placeId,
-      async place =>
-        place && counter.apply(place, await counter.count(placeId)),
+      async place => place && apply(place, await count(placeId)),
     );
   }
-}
-
-async function isStale(placeId: string, counter: Counter): Promise<boolean> {
-  // In this order, or a moderator's decision between the two could hide a report.
-  const count = await counter.count(placeId);
-  const place = await findPlace(placeId);
-  return place !== undefined && place[counter.field] !== count;
 }

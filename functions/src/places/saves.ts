@@ -5,11 +5,9 @@ import { recount } from './recount';
 export const countSaves = onDocumentWritten(
   { document: 'users/{uid}/saves/{placeId}', retry: true },
   ({ params }) =>
-    recount(params.placeId, {
-      field: 'saves',
-      count: savesOf,
-      apply: (place, saves) => ({ ...place, saves }),
-    }),
+    recount(params.placeId, savesOf, (place, saves) =>
+      place.saves === saves ? place : { ...place, saves },
+    ),
 );
 
 /** An undone save is a marker without a placeId, so it is not counted. */

@@ -1,11 +1,12 @@
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
-import type { Place } from '../../../domain/places/place';
-import { placeTerms } from '../../../domain/search/placeTerms';
+import type { StoredPlace } from '../../../domain/places/place';
 import { db } from '../firebase';
-import { deletePhotos } from '../photos/store';
-import { updateCellCounts } from './cellCounts';
-import { updateNamesakes } from './names';
+import { planCellWrites } from '../map/cellWrites';
+import { tidyCells } from '../map/tidyCells';
+import { updateSearchEntry } from '../search/entries';
+import { deletedPlaces, readPlaces, writePlace } from './documents';
+import { checkNamesakes } from './names';
 
 export class PlaceGoneError extends HttpsError {
   constructor() {
@@ -13,60 +14,51 @@ export class PlaceGoneError extends HttpsError {
   }
 }
 
-/** Gives the place as it should be: the same object to leave it, nothing to delete it. */
+type Write = () => unknown;
+
+/**
+ * Gives the place as it should be: the same object to leave it, nothing to delete
+ * it. Firestore wants every read first, so any write of its own goes in `later`.
+ */
 export type Change = (
-  place: Place | undefined,
+  place: StoredPlace | undefined,
   transaction: Transaction,
-) => Place | undefined | Promise<Place | undefined>;
+  later: (write: Write) => void,
+) => StoredPlace | undefined | Promise<StoredPlace | undefined>;
 
-const places = db.collection('places');
-/** Ids are never used again, or a new place would inherit saves and sessions. */
-const deletedPlaces = db.collection('deletedPlaces');
-
-export async function findPlace(id: string): Promise<Place | undefined> {
-  return toPlace(await places.doc(id).get());
+export async function findPlace(id: string): Promise<StoredPlace | undefined> {
+  const [place] = await readPlaces(db, [id]);
+  return place;
 }
 
 /**
- * The only way that a place is added, changed or deleted. The map's counts, the
- * duplicate check and the search terms follow in the same transaction.
+ * The only way that a place is added, changed or deleted. The map's cells, the
+ * duplicate check and search follow in the same transaction.
  */
-export function changePlace(id: string, change: Change): Promise<void> {
-  return db.runTransaction(async transaction => {
-    const before = toPlace(await transaction.get(places.doc(id)));
-    const after = await change(before, transaction);
+export async function changePlace(id: string, change: Change): Promise<void> {
+  const resized = await db.runTransaction(async transaction => {
+    const writes: Write[] = [];
+    const [before] = await readPlaces(transaction, [id]);
+    const after = await change(before, transaction, write =>
+      writes.push(write),
+    );
     if (after === before) {
-      return;
+      return [];
     }
     if (!before && (await transaction.get(deletedPlaces.doc(id))).exists) {
       throw new PlaceGoneError();
     }
-    await updateNamesakes(transaction, before, after);
-    updateCellCounts(transaction, before, after);
-    if (after) {
-      const searchTerms = placeTerms(after);
-      transaction.set(places.doc(id), { ...after, searchTerms });
-    } else if (before) {
-      await erase(transaction, before);
+    const writeNames = await checkNamesakes(transaction, before, after);
+    const cells = await planCellWrites(transaction, [{ before, after }]);
+
+    for (const write of writes) {
+      await write();
     }
+    writeNames();
+    cells.write();
+    updateSearchEntry(transaction, before, after);
+    await writePlace(transaction, before, after);
+    return cells.resized;
   });
-}
-
-async function erase(
-  transaction: Transaction,
-  { id, photoIds }: Place,
-): Promise<void> {
-  // A report that arrives after this query is removed by its own trigger.
-  const reports = await db
-    .collection('reports')
-    .where('placeId', '==', id)
-    .get();
-  reports.forEach(report => transaction.delete(report.ref));
-  deletePhotos(transaction, photoIds);
-  transaction.delete(places.doc(id));
-  transaction.set(deletedPlaces.doc(id), {});
-}
-
-function toPlace(snapshot: DocumentSnapshot): Place | undefined {
-  return snapshot.data() as Place | undefined;
+  await tidyCells(resized);
 }

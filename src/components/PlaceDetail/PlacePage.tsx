@@ -1,26 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatPosition } from '../../../domain/places/geometry';
 import type { Place } from '../../../domain/places/place';
-import { useShowOnMap } from '../../hooks/map/useShowOnMap';
+import { useBlockedAuthors } from '../../hooks/places/useBlockedAuthors';
 import { colors, radius, space } from '../../theme';
 import { UploadNotice } from '../Photos/UploadNotice';
 import { HiddenNotice } from '../Places/HiddenNotice';
 import { PlaceMenu } from '../Places/PlaceMenu';
-import { IconButton, LightStatusBar, Pill, Row, RowGroup, Text } from '../ui';
-import { DaylightNotice } from './DaylightNotice';
-import { PlaceFacts } from './PlaceFacts';
+import { IconButton, LightStatusBar, Pill, Text } from '../ui';
+import { BlockedNotice } from './BlockedNotice';
+import { DaylightLine } from './DaylightLine';
+import { FactRows } from './FactRows';
+import { OnwardRows } from './OnwardRows';
+import { PlaceFigures } from './PlaceFigures';
 import { GALLERY_HEIGHT, PlaceGallery } from './PlaceGallery';
 import { PlaceHeading } from './PlaceHeading';
+import { ShareButton } from './ShareButton';
 
 export function PlacePage({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const showOnMap = useShowOnMap();
+  const blocked = useBlockedAuthors();
   const [isOverGallery, setIsOverGallery] = useState(true);
 
   return (
@@ -39,7 +41,10 @@ export function PlacePage({ place }: { place: Place }): ReactNode {
           label="Back"
           onPress={navigation.goBack}
         />
-        <PlaceMenu place={place} />
+        <View style={styles.actions}>
+          {place.state === 'visible' && <ShareButton place={place} />}
+          <PlaceMenu place={place} />
+        </View>
       </View>
       <ScrollView
         bounces={false}
@@ -53,26 +58,25 @@ export function PlacePage({ place }: { place: Place }): ReactNode {
           <PlaceHeading place={place} />
           <HiddenNotice place={place} />
           <UploadNotice recordId={place.id} />
-          <PlaceFacts place={place} />
-          <DaylightNotice place={place} />
+          {place.authorKey !== undefined && blocked.has(place.authorKey) && (
+            <BlockedNotice authorKey={place.authorKey} />
+          )}
+          <PlaceFigures place={place} />
+          <FactRows place={place} />
           {place.description !== '' && (
             <Text selectable variant="lead" color="secondary">
               {place.description}
             </Text>
           )}
-          <View style={styles.tags}>
-            {place.tags.map(tag => (
-              <Pill key={tag} label={tag} />
-            ))}
-          </View>
-          <RowGroup>
-            <Row
-              icon={MapIcon}
-              title="Show on the map"
-              detail={formatPosition(place)}
-              onPress={() => showOnMap(place)}
-            />
-          </RowGroup>
+          {place.tags.length > 0 && (
+            <View style={styles.tags}>
+              {place.tags.map(tag => (
+                <Pill key={tag} label={tag} />
+              ))}
+            </View>
+          )}
+          <DaylightLine place={place} />
+          <OnwardRows place={place} />
         </View>
       </ScrollView>
     </View>
@@ -91,11 +95,12 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
     pointerEvents: 'box-none',
   },
+  actions: { flexDirection: 'row', gap: space.sm },
   solid: { backgroundColor: colors.card },
   body: {
-    gap: 14,
+    gap: space.md,
     marginTop: -radius.sheet,
-    padding: 20,
+    padding: space.gutter,
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

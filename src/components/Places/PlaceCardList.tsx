@@ -1,24 +1,25 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Place } from '../../../domain/places/place';
 import { useAction, type Action } from '../../hooks/app/useAction';
 import { space } from '../../theme';
 import { PlaceCardsSkeleton } from '../skeletons/PlaceCardsSkeleton';
 import { bodyLayout, ErrorState } from '../ui';
 
-interface Props<Listed extends Place> {
+interface Props<Listed extends { id: string }> {
   query: { data?: Listed[]; error: Error | null; refetch: Action };
-  renderCard: (place: Listed) => ReactElement;
+  renderCard: (item: Listed) => ReactElement;
   empty: ReactElement;
+  errorTitle?: string;
   onEndReached?: () => void;
 }
 
-/** Places from the server, with the states before they arrive. Pull to refresh. */
-export function PlaceCardList<Listed extends Place>({
+/** Cards from the server, with the states before they arrive. Pull to refresh. */
+export function PlaceCardList<Listed extends { id: string }>({
   query: { data, error, refetch },
   renderCard,
   empty,
+  errorTitle = 'The places didn’t load',
   onEndReached,
 }: Props<Listed>): ReactNode {
   const { bottom } = useSafeAreaInsets();
@@ -41,13 +42,7 @@ export function PlaceCardList<Listed extends Place>({
     );
   }
   if (error) {
-    return (
-      <ErrorState
-        title="The places didn’t load"
-        error={error}
-        onRetry={refetch}
-      />
-    );
+    return <ErrorState title={errorTitle} error={error} onRetry={refetch} />;
   }
   return <PlaceCardsSkeleton />;
 }

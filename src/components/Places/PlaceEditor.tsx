@@ -8,20 +8,28 @@ import {
   placeDetailsSchema,
   type PlaceDetails,
 } from '../../../domain/places/details';
+import { detailsOf } from '../../../domain/places/editing';
 import type { Place, Position } from '../../../domain/places/place';
-import { publishPlace } from '../../api/places.api';
+import { editPlace, publishPlace } from '../../api/places.api';
 import { useAccount } from '../../hooks/account/useAccount';
+import { useRecords } from '../../hooks/account/useRecords';
+import { useAction } from '../../hooks/app/useAction';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
+import { useIsSuspended } from '../../hooks/places/useIsSuspended';
 import { useRefreshPlace } from '../../hooks/places/useRefreshPlace';
 import { awardBadge } from '../../stores/badges';
+import { selectProfile, updateProfile } from '../../stores/profile';
 import { PhotosField } from '../Photos/PhotosField';
-import { Card, FormBody, Notice, TextField } from '../ui';
+import { Button, Card, FormBody, Notice, TextField } from '../ui';
+import { CommunityRulesSheet } from './CommunityRules';
 import { DifficultyField } from './DifficultyField';
+import { FactFields } from './FactFields';
 import { KindField } from './KindField';
 import { PositionFields } from './PositionFields';
 import { PublishBar } from './PublishBar';
+import { SuspensionNotice } from './SuspensionNotice';
 import { TagsField } from './TagsField';
 
 interface Props {
@@ -37,8 +45,14 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
   const refresh = useRefreshPlace();
   const photos = usePhotoDraft('place', place);
   const [failure, setFailure] = useState<unknown>();
-  const [defaultValues] = useState(() =>
-    place ? detailsOf(place) : { ...BLANK, id: account.newId() },
+  const [isAskingToAgree, setIsAskingToAgree] = useState(false);
+  const hasAgreed = useRecords(
+    lists => selectProfile(lists)?.rulesAcceptedAt !== undefined,
+  );
+  const isSuspended = useIsSuspended();
+  const [opened] = useState(() => place && detailsOf(place));
+  const [defaultValues] = useState(
+    () => opened ?? { ...BLANK, id: account.newId() },
   );
   const form = useForm<PlaceDetails>({
     resolver: yupResolver(placeDetailsSchema),
@@ -59,7 +73,9 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
   async function save(details: PlaceDetails): Promise<void> {
     setFailure(undefined);
     try {
-      await publishPlace(account.server, details);
+      await (opened
+        ? editPlace(account.server, opened, details)
+        : publishPlace(account.server, details));
     } catch (error) {
       setFailure(error);
       return;
@@ -72,6 +88,12 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
     awardBadge(account, 'firstPlace');
   }
 
+  const agreeAndSave = useAction(() => {
+    updateProfile(account, { rulesAcceptedAt: account.now() });
+    setIsAskingToAgree(false);
+    return form.handleSubmit(save)();
+  });
+
   return (
     <FormProvider {...form}>
       <FormBody
@@ -80,10 +102,16 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
             label={place ? 'Save changes' : 'Publish place'}
             failure={failure}
             isWaiting={photos.isAdding}
-            onPress={form.handleSubmit(save)}
+            isBusy={agreeAndSave.isRunning}
+            onPress={
+              place || hasAgreed
+                ? form.handleSubmit(save)
+                : form.handleSubmit(() => setIsAskingToAgree(true))
+            }
           />
         }
       >
+        {isSuspended && <SuspensionNotice />}
         <Notice
           tone="blue"
           icon={Globe}
@@ -101,6 +129,9 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
         </Card>
         <Card>
           <PositionFields near={near} />
+        </Card>
+        <Card>
+          <FactFields />
         </Card>
         <Card>
           <DifficultyField />
@@ -121,6 +152,14 @@ export function PlaceEditor({ place, near, onSaved }: Props): ReactNode {
           <PhotosField draft={photos} />
         </Card>
       </FormBody>
+      {isAskingToAgree && (
+        <CommunityRulesSheet
+          footer={
+            <Button label="Agree and publish" onPress={agreeAndSave.run} />
+          }
+          onClose={() => setIsAskingToAgree(false)}
+        />
+      )}
     </FormProvider>
   );
 }
@@ -131,19 +170,3 @@ const BLANK: Partial<PlaceDetails> = {
   description: '',
   tags: [],
 };
-
-function detailsOf(place: Place): PlaceDetails {
-  const { id, kind, name, description, lat, lng, difficulty, tags } = place;
-  const elevationM = place.isElevationEstimate ? undefined : place.elevationM;
-  return {
-    id,
-    kind,
-    name,
-    description,
-    lat,
-    lng,
-    difficulty,
-    tags,
-    elevationM,
-  };
-}

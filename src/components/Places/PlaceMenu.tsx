@@ -1,8 +1,10 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
+import { isAuthorOf } from '../../../domain/places/authorKey';
 import type { Place } from '../../../domain/places/place';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { useIsModerator } from '../../hooks/places/useIsModerator';
+import { HideForm } from '../Moderation/HideForm';
 import { IconButton, Sheet } from '../ui';
 import { PlaceMenuRows } from './PlaceMenuRows';
 import { ReportForm } from './ReportForm';
@@ -12,7 +14,12 @@ export function PlaceMenu({ place }: { place: Place }): ReactNode {
   const account = useOptionalAccount();
   // Asked before the sheet opens, so that no row appears under a thumb.
   const isModerator = useIsModerator();
-  const [content, setContent] = useState<'menu' | 'report'>();
+  const [content, setContent] = useState<'menu' | 'report' | 'hide'>();
+  const titles = {
+    menu: place.name,
+    report: 'Report this place',
+    hide: `Hide ${place.name}?`,
+  };
 
   function close(): void {
     setContent(undefined);
@@ -30,20 +37,25 @@ export function PlaceMenu({ place }: { place: Place }): ReactNode {
         onPress={() => setContent('menu')}
       />
       {content && (
-        <Sheet
-          title={content === 'menu' ? place.name : 'Report this place'}
-          onClose={close}
-        >
-          {content === 'menu' ? (
+        <Sheet title={titles[content]} onClose={close}>
+          {content === 'menu' && (
             <PlaceMenuRows
               place={place}
-              isAuthor={place.authorId === account.uid}
+              isAuthor={isAuthorOf(place, account.uid)}
               isModerator={isModerator}
-              onReport={() => setContent('report')}
+              onOpenForm={setContent}
               onClose={close}
             />
-          ) : (
+          )}
+          {content === 'report' && (
             <ReportForm placeId={place.id} onSent={close} />
+          )}
+          {content === 'hide' && (
+            <HideForm
+              place={place}
+              suggested={place.hiddenFor}
+              onClose={close}
+            />
           )}
         </Sheet>
       )}

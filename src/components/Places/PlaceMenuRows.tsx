@@ -7,11 +7,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ShieldBan from 'lucide-react-native/icons/shield-ban';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
+import UserLock from 'lucide-react-native/icons/user-lock';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { isHiddenBy } from '../../../domain/places/moderation';
+import { isBlocked } from '../../../domain/places/blocks';
+import { isHiddenBy, isTakenDown } from '../../../domain/places/moderation';
 import type { Place } from '../../../domain/places/place';
 import type { Action } from '../../hooks/app/useAction';
+import { useBlockedAuthors } from '../../hooks/places/useBlockedAuthors';
+import { useDecide } from '../../hooks/places/useDecide';
+import { useMemberActions } from '../../hooks/places/useMemberActions';
 import { usePlaceActions } from '../../hooks/places/usePlaceActions';
 import { Row } from '../ui';
 
@@ -19,7 +25,7 @@ interface Props {
   place: Place;
   isAuthor: boolean;
   isModerator: boolean;
-  onReport: () => void;
+  onOpenForm: (form: 'report' | 'hide') => void;
   onClose: () => void;
 }
 
@@ -27,13 +33,16 @@ export function PlaceMenuRows({
   place,
   isAuthor,
   isModerator,
-  onReport,
+  onOpenForm,
   onClose,
 }: Props): ReactNode {
   const { id, name } = place;
   const { navigate, goBack, isFocused } = useNavigation();
   const actions = usePlaceActions(place);
-  const isTakenDown = isHiddenBy(place, 'moderator');
+  const decide = useDecide(place);
+  const { suspendAuthorOf } = useMemberActions();
+  const blocked = useBlockedAuthors();
+  const hasAnotherAuthor = !isAuthor && place.authorKey !== undefined;
 
   /** The sheet stays, with a spinner on the row, until the server has answered. */
   function thenClose(action: Action): Action {
@@ -56,7 +65,14 @@ export function PlaceMenuRows({
         )}
       />
       {!isAuthor && place.state === 'visible' && (
-        <Row icon={Flag} title="Report" onPress={onReport} />
+        <Row icon={Flag} title="Report" onPress={() => onOpenForm('report')} />
+      )}
+      {hasAnotherAuthor && !isBlocked(place, blocked) && (
+        <Row
+          icon={UserX}
+          title="Block its author"
+          onPress={thenClose(actions.block)}
+        />
       )}
       {isAuthor && (
         <Row
@@ -79,18 +95,25 @@ export function PlaceMenuRows({
             onPress={thenClose(actions.hideAsAuthor)}
           />
         ))}
-      {isModerator && !isTakenDown && (
+      {isModerator && !isHiddenBy(place, 'moderator') && (
         <Row
           icon={ShieldBan}
           title="Hide as moderator"
-          onPress={thenClose(actions.hideAsModerator)}
+          onPress={() => onOpenForm('hide')}
         />
       )}
-      {isModerator && (isTakenDown || isHiddenBy(place, 'reports')) && (
+      {isModerator && isTakenDown(place) && (
         <Row
           icon={ShieldCheck}
           title="Restore"
-          onPress={thenClose(actions.restore)}
+          onPress={thenClose(() => decide('restore'))}
+        />
+      )}
+      {isModerator && hasAnotherAuthor && (
+        <Row
+          icon={UserLock}
+          title="Suspend its author"
+          onPress={thenClose(() => suspendAuthorOf(place))}
         />
       )}
       {(isAuthor || isModerator) && (

@@ -1,16 +1,23 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type { PlaceDetails } from '../../../domain/places/details';
-import { goodAltitudeM } from '../../../domain/places/elevation';
+import { goodAltitudeM, sharesHeight } from '../../../domain/places/elevation';
 import { formatPosition } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
 import { useLocation } from '../../hooks/map/useLocation';
 import { PinPicker } from '../Map/PinPicker';
+import { PositionSearch } from '../Search/PositionSearch';
 import { Button, Field, Notice } from '../ui';
 import { ElevationField } from './ElevationField';
 
 const ROUGH_BEYOND_M = 100;
+
+const HOW_TO_DRAG = Platform.select({
+  ios: 'Hold the pin, then drag it',
+  default: 'Drag the pin',
+});
 
 export function PositionFields({ near }: { near?: Position }): ReactNode {
   const { control, getValues, setValue } = useFormContext<PlaceDetails>();
@@ -18,27 +25,51 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
   const kind = useWatch({ control, name: 'kind' });
   const { field: lat, fieldState } = useController({ control, name: 'lat' });
   const { field: lng } = useController({ control, name: 'lng' });
+  const { field: elevation } = useController({ control, name: 'elevationM' });
   const position =
     lat.value === undefined || lng.value === undefined
       ? undefined
       : { lat: lat.value, lng: lng.value };
-  const measuredM = useRef<number>(undefined);
+  const heightOrigin = useRef<Position & { elevationM: number }>(undefined);
   const [isRough, setIsRough] = useState(false);
+  const [wasHeightDropped, setWasHeightDropped] = useState(false);
 
-  /** A measured height belongs to where it was measured. A typed one stays. */
-  function moveTo(next: Position, altitudeM?: number): void {
+  /** A height belongs to where it was given, and survives only a nudge of the pin. */
+  function dropHeightUnlessNear(next: Position): void {
+    const { elevationM, isElevationEstimate } = getValues();
+    if (!position || typeof elevationM !== 'number') {
+      heightOrigin.current = undefined;
+      return;
+    }
+    if (heightOrigin.current?.elevationM !== elevationM) {
+      heightOrigin.current = { ...position, elevationM };
+    }
+    if (!sharesHeight(heightOrigin.current, next)) {
+      heightOrigin.current = undefined;
+      elevation.onChange(null);
+      setValue('isElevationEstimate', false);
+      setWasHeightDropped(!isElevationEstimate);
+    }
+  }
+
+  function moveTo(next: Position): void {
+    dropHeightUnlessNear(next);
     lat.onChange(next.lat);
     lng.onChange(next.lng);
-    if ((getValues('elevationM') ?? measuredM.current) === measuredM.current) {
-      setValue('elevationM', altitudeM);
-    }
-    measuredM.current = altitudeM;
     setIsRough(false);
   }
 
   async function moveHere(): Promise<void> {
     const fix = await locate();
-    moveTo(fix, goodAltitudeM(fix));
+    const altitudeM = goodAltitudeM(fix);
+    moveTo(fix);
+    if (
+      altitudeM !== undefined &&
+      typeof getValues('elevationM') !== 'number'
+    ) {
+      elevation.onChange(altitudeM);
+      setValue('isElevationEstimate', true);
+    }
     setIsRough(fix.accuracyM > ROUGH_BEYOND_M);
   }
 
@@ -49,25 +80,28 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
         aside={position && formatPosition(position)}
         hint={
           position
-            ? 'Drag the pin, or tap the map to move it.'
+            ? `${HOW_TO_DRAG}, or tap the map to move it.`
             : 'Tap the map to drop the pin.'
         }
         error={
-          fieldState.invalid ? 'Tap the map, or use your location.' : undefined
+          fieldState.invalid
+            ? 'Tap the map, search, or use your location.'
+            : undefined
         }
       >
+        <PositionSearch near={position ?? near} onPick={moveTo} />
         <PinPicker
           position={position}
           near={near}
           kind={kind}
-          onChange={next => moveTo(next)}
+          onChange={moveTo}
         />
       </Field>
       {isRough && (
         <Notice
           tone="amber"
           icon={LocateFixed}
-          message="Your phone knows only roughly where you are. Drag the pin to the exact place."
+          message="Your phone knows only roughly where you are. Move the pin to the exact place."
         />
       )}
       <Button
@@ -76,7 +110,9 @@ export function PositionFields({ near }: { near?: Position }): ReactNode {
         variant="outline"
         onPress={moveHere}
       />
-      {position && <ElevationField position={position} />}
+      {position && (
+        <ElevationField position={position} isAskedAgain={wasHeightDropped} />
+      )}
     </>
   );
 }

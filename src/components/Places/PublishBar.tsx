@@ -13,6 +13,7 @@ const FIELD_WORDS = {
   elevationM: 'elevation',
   difficulty: 'difficulty',
   description: 'description',
+  facts: 'facts',
   tags: 'tags',
 };
 
@@ -21,6 +22,7 @@ interface Props {
   /** Why the last try failed. */
   failure: unknown;
   isWaiting: boolean;
+  isBusy: boolean;
   onPress: Action;
 }
 
@@ -29,6 +31,7 @@ export function PublishBar({
   label,
   failure,
   isWaiting,
+  isBusy,
   onPress,
 }: Props): ReactNode {
   const navigation = useNavigation();
@@ -60,6 +63,7 @@ export function PublishBar({
         <Button
           label={label}
           isDisabled={!isOnline || isWaiting}
+          isBusy={isBusy}
           onPress={onPress}
         />
       </Columns>

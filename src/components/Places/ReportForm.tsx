@@ -1,20 +1,9 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import {
-  REPORT_REASON_LABELS,
-  REPORT_REASONS,
-  type ReportReason,
-} from '../../../domain/places/moderation';
+import type { ReportReason } from '../../../domain/places/place';
 import { useReport } from '../../hooks/places/useReport';
-import { Button, Notice, ProblemNotice, RadioRow, Text } from '../ui';
-
-const MEANINGS: Record<ReportReason, string> = {
-  wrong: 'The position or the details aren’t right.',
-  unsafe: 'It hides a danger, or leads people into one.',
-  private: 'Access isn’t allowed, or the site is protected.',
-  offensive: 'The words or photos are abusive, or spam.',
-};
+import { Button, Notice, ProblemNotice, Text } from '../ui';
+import { ReasonChoice } from './ReasonChoice';
 
 interface Props {
   placeId: string;
@@ -40,17 +29,7 @@ export function ReportForm({ placeId, onSent }: Props): ReactNode {
       <Text color="secondary">
         A moderator will look at it. Its author isn’t told who reported it.
       </Text>
-      <View role="radiogroup">
-        {REPORT_REASONS.map(option => (
-          <RadioRow
-            key={option}
-            title={REPORT_REASON_LABELS[option]}
-            detail={MEANINGS[option]}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
+      <ReasonChoice reason={reason} onChange={setReason} />
       <ProblemNotice problem={report.problem} />
       <Button
         label="Send report"

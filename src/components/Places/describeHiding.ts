@@ -1,4 +1,8 @@
-import { mainHider } from '../../../domain/places/moderation';
+import { isAuthorOf } from '../../../domain/places/authorKey';
+import {
+  mainHider,
+  REPORT_REASON_LABELS,
+} from '../../../domain/places/moderation';
 import type { Hider, Place } from '../../../domain/places/place';
 import type { Tone } from '../../theme';
 
@@ -26,6 +30,12 @@ const HIDINGS: Record<Hider, Hiding> = {
     message:
       'Several members reported it. It is off the map until a moderator has looked at it.',
   },
+  takedown: {
+    tone: 'amber',
+    title: 'Waiting for a moderator',
+    message:
+      'A place here was taken off the map before, so a moderator looks at this one first.',
+  },
   moderator: {
     tone: 'red',
     title: 'Hidden by a moderator',
@@ -36,7 +46,16 @@ const HIDINGS: Record<Hider, Hiding> = {
 /** Why the place is off the map, in words for this member. */
 export function describeHiding(place: Place, uid?: string): Hiding | undefined {
   const hider = mainHider(place);
-  return hider === 'author' && place.authorId === uid
-    ? OWN_HIDING
-    : hider && HIDINGS[hider];
+  if (!hider) {
+    return undefined;
+  }
+  if (hider === 'author' && isAuthorOf(place, uid)) {
+    return OWN_HIDING;
+  }
+  const hiding = HIDINGS[hider];
+  const reason =
+    place.hiddenFor && REPORT_REASON_LABELS[place.hiddenFor].toLowerCase();
+  return reason
+    ? { ...hiding, message: `Reason: ${reason}. ${hiding.message}` }
+    : hiding;
 }

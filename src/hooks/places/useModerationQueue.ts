@@ -1,13 +1,16 @@
 import {
   useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import {
-  fetchQueuePage,
-  type QueuedPlace,
-  type QueueList,
-  type QueuePage,
-} from '../../api/moderation.api';
+import type {
+  QueuedPlace,
+  QueueList,
+  QueuePage,
+  SuspendedMember,
+} from '../../../domain/places/queue';
+import { fetchQueuePage, fetchSuspended } from '../../api/moderation.api';
 import { useAccount } from '../account/useAccount';
 import { PLACE_LISTS } from './useRefreshPlace';
 
@@ -22,5 +25,13 @@ export function useModerationQueue(
     initialPageParam: undefined,
     getNextPageParam: page => page.next,
     select: ({ pages }) => pages.flatMap(page => page.places),
+  });
+}
+
+export function useSuspendedMembers(): UseQueryResult<SuspendedMember[]> {
+  const { server } = useAccount();
+  return useQuery({
+    queryKey: [PLACE_LISTS, 'suspended'],
+    queryFn: () => fetchSuspended(server),
   });
 }

@@ -10,6 +10,8 @@ interface PlaceReading {
   place?: Place;
   /** It was deleted, or is hidden from this user. */
   isGone: boolean;
+  /** The server has answered, or failed to, since this screen opened. */
+  wasChecked: boolean;
   error: Error | null;
   refetch(): Promise<unknown>;
 }
@@ -21,7 +23,7 @@ export function usePlace(id: string | undefined): PlaceReading {
   const cached = useStore(cache.state, ({ places }) =>
     places.find(place => place.id === id),
   );
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isFetchedAfterMount } = useQuery({
     queryKey: [MAP_QUERIES, 'place', id],
     queryFn: id
       ? async () => (await readPlace(server, cache, id)) ?? null
@@ -30,5 +32,11 @@ export function usePlace(id: string | undefined): PlaceReading {
   });
 
   const place = cached ?? data ?? undefined;
-  return { place, isGone: !place && data === null, error, refetch };
+  return {
+    place,
+    isGone: !place && data === null,
+    wasChecked: isFetchedAfterMount,
+    error,
+    refetch,
+  };
 }

@@ -1,37 +1,26 @@
-import { isHiddenBy, mainHider } from '../../../domain/places/moderation';
+import { isTakenDown } from '../../../domain/places/moderation';
 import type { Place } from '../../../domain/places/place';
-import { moderatePlace } from '../../api/moderation.api';
 import { deletePlace, setPlaceHidden } from '../../api/places.api';
+import { blockAuthor } from '../../stores/community';
+import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
-import { useServer } from '../app/useServer';
-import { useServices } from '../app/useServices';
+import { useAskFirst } from './useAskFirst';
 import { useRefreshPlace } from './useRefreshPlace';
 
-export interface PlaceActions {
+interface PlaceActions {
   hideAsAuthor(): Promise<void>;
   showAsAuthor(): Promise<void>;
-  hideAsModerator(): Promise<void>;
-  /** Dismisses the reports and lifts moderation's hiding. */
-  restore(): Promise<void>;
+  block(): Promise<void>;
   remove(onDeleted: () => void): Promise<void>;
 }
 
 export function usePlaceActions(place: Place): PlaceActions {
-  const { id, name } = place;
-  const server = useServer();
-  const { confirm } = useServices();
+  const { id, name, authorName = 'this author' } = place;
+  const account = useAccount();
+  const { server } = account;
+  const ask = useAskFirst();
   const feedback = useFeedback();
   const refresh = useRefreshPlace();
-
-  function ask(verb: string, message: string): Promise<boolean> {
-    return confirm({
-      title: `${verb} ${name}?`,
-      message,
-      confirmLabel: verb,
-      cancelLabel: 'Cancel',
-      isDestructive: true,
-    });
-  }
 
   async function finish(outcome: string): Promise<void> {
     await refresh(id);
@@ -46,36 +35,23 @@ export function usePlaceActions(place: Place): PlaceActions {
     async showAsAuthor() {
       await setPlaceHidden(server, id, false);
       await finish(
-        mainHider(place) === 'author'
-          ? 'Place is back on the map'
-          : 'It will show once a moderator restores it',
+        isTakenDown(place)
+          ? 'It will show once a moderator restores it'
+          : 'Place is back on the map',
       );
     },
-    async hideAsModerator() {
-      if (
-        await ask('Hide', 'It stays off the map until a moderator restores it.')
-      ) {
-        await moderatePlace(server, id, 'hide');
-        await finish('Place hidden');
+    async block() {
+      const effect =
+        'Their places leave your map and your search. They aren’t told, and you can undo it in Settings.';
+      if (await ask('Block', authorName, effect)) {
+        blockAuthor(account, place);
+        feedback.succeeded('Author blocked');
       }
     },
-    async restore() {
-      await moderatePlace(server, id, 'dismiss');
-      const outcome =
-        place.reportCount > 0 ? 'Reports dismissed' : 'Place restored';
-      await finish(
-        isHiddenBy(place, 'author')
-          ? `${outcome}. Its author still hides it.`
-          : outcome,
-      );
-    },
     async remove(onDeleted) {
-      if (
-        await ask(
-          'Delete',
-          'It leaves the map for good, with its photos. Sessions logged there are kept.',
-        )
-      ) {
+      const effect =
+        'It leaves the map for good, with its photos. Sessions logged there are kept.';
+      if (await ask('Delete', name, effect)) {
         await deletePlace(server, id);
         onDeleted();
         await finish('Place deleted');

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ReportReason } from '../../../domain/places/moderation';
+import type { ReportReason } from '../../../domain/places/place';
 import { describeError } from '../../api/errors';
 import { hasReported, reportPlace } from '../../api/reports.api';
 import { useAccount } from '../account/useAccount';
@@ -26,7 +26,7 @@ export function useReport(
 
   async function send(reason: ReportReason): Promise<void> {
     try {
-      await reportPlace(server, uid, placeId, reason);
+      await reportPlace(server, placeId, reason);
       onSent();
       feedback.succeeded('Report sent. Thank you.');
     } catch (error) {

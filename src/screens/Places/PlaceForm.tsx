@@ -50,9 +50,10 @@ function ExistingPlace({
   placeId: string;
   onDone: () => void;
 }): ReactNode {
-  const { place, isGone, error, refetch } = usePlace(placeId);
+  const { place, isGone, wasChecked, error, refetch } = usePlace(placeId);
 
-  if (place) {
+  // The phone's copy may be from before an edit on another phone.
+  if (place && wasChecked) {
     return <PlaceEditor place={place} onSaved={onDone} />;
   }
   if (isGone) {
@@ -65,7 +66,7 @@ function ExistingPlace({
       />
     );
   }
-  if (error) {
+  if (error && wasChecked) {
     return (
       <ErrorState
         title="This place didn’t load"

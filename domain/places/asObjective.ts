@@ -1,0 +1,16 @@
+import type {
+  ClimbingObjective,
+  FootObjective,
+} from '../coach/objective/objective';
+import type { Place } from './place';
+import { isCrag } from './tags';
+
+/** What "Train for this" can tell the objective's form. The member fills in the rest. */
+export function asObjective(
+  place: Place,
+): Partial<FootObjective> | Partial<ClimbingObjective> {
+  const { facts = {} } = place;
+  return isCrag(place)
+    ? { kind: 'climb', targetGrade: facts.hardestGrade }
+    : { kind: 'walk', ascentM: facts.walkInAscentM };
+}

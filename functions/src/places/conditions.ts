@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from 'node:util';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { addDays, dayOf, daysBetween } from '../../../domain/calendar/days';
+import { sortBy } from '../../../domain/lists';
+import {
+  CURRENT_FOR_DAYS,
+  isCurrent,
+  sumUpVisits,
+  type Conditions,
+  type Visit,
+} from '../../../domain/places/conditions';
+import { db } from '../firebase';
+import { recordIn } from '../records';
+import { recount } from './recount';
+
+const MOST_VISITS_READ = 200;
+
+export const sumUpConditions = onDocumentWritten(
+  { document: 'users/{uid}/visits/{placeId}', retry: true },
+  ({ params }) =>
+    recount(params.placeId, conditionsAt, (place, conditions) =>
+      isDeepStrictEqual(place.conditions ?? {}, conditions)
+        ? place
+        : { ...place, conditions },
+    ),
+);
+
+/** A withdrawn visit is a marker without a placeId, so it is not found. */
+async function conditionsAt(placeId: string): Promise<Conditions> {
+  const today = dayOf(Date.now());
+  const { docs } = await db
+    .collectionGroup('visits')
+    .where('placeId', '==', placeId)
+    .where('day', '>=', addDays(today, -CURRENT_FOR_DAYS))
+    .orderBy('day', 'desc')
+    .limit(MOST_VISITS_READ)
+    .get();
+
+  // A phone whose clock runs ahead dates a visit after the day that it was sent.
+  const possible = docs.filter(doc =>
+    isCurrent(doc.get('day'), dayOf(doc.updateTime.toMillis())),
+  );
+  const lastSentFirst: Visit[] = sortBy(
+    possible,
+    doc => -doc.updateTime.toMillis(),
+  ).flatMap(doc => recordIn('visits', doc) ?? []);
+  return sumUpVisits(
+    sortBy(lastSentFirst, visit => daysBetween(visit.day, today)),
+  );
+}
