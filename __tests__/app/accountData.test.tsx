@@ -1,11 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { strFromU8, unzipSync } from 'fflate';
 import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
+import { isWholeJpeg } from '../../domain/photos/photo';
 import { askToDeleteAccount } from '../support/accountDeletion';
 import { answer, aPhone, openApp, openAppAs, tap } from '../support/app';
 import { logRun } from '../support/assistant';
 import { membersPhone } from '../support/phones';
+import { aSessionListing, uploadToSession } from '../support/photos';
 import { cutConnection, relayTo } from '../support/relay';
+import { memberWith } from '../support/twoPhones';
 
 describe('export', () => {
   /** Opens the app with a session that has not been uploaded. */
@@ -30,9 +34,24 @@ describe('export', () => {
     await askToExport();
 
     await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
-    expect(JSON.parse(phone.sharedFiles[0].json)).toMatchObject({
+    expect(JSON.parse(phone.sharedFiles[0].text)).toMatchObject({
       sessions: [{ notes: 'Just now' }],
     });
+  });
+
+  it('offers the photos too, as a ZIP', async () => {
+    const session = aSessionListing();
+    const member = await memberWith(session);
+    await uploadToSession(await membersPhone(member), session);
+    const phone = await openAppAs(member);
+
+    await askToExport();
+    await answer(phone, 'Include photos');
+
+    await waitFor(() => expect(phone.sharedFiles).toHaveLength(1));
+    const files = unzipSync(phone.sharedFiles[0].bytes);
+    const [listed] = JSON.parse(strFromU8(files['ridgeward.json'])).photos;
+    expect(isWholeJpeg(files[listed.file])).toBe(true);
   });
 
   it('says what could not be included', async () => {
@@ -60,7 +79,7 @@ describe('deletion', () => {
     const { member, phone, storage } = await openAppThroughRelay();
     const photos = phone.openPhotoFolder(member.uid);
     photos.write('summit.full.jpg', new Uint8Array(1));
-    await phone.shareJsonFile('export.json', '{}');
+    await phone.shareFile({ name: 'export.json', content: '{}' });
 
     await askToDeleteAccount(CHOICE);
 
@@ -90,15 +109,14 @@ describe('deletion', () => {
     expect(storage.getAllKeys()).not.toEqual([]);
   });
 
-  it('finishes on a second try when the first answer was lost', async () => {
-    const { relay } = await openAppThroughRelay();
+  it('learns by itself that it succeeded when the answer was lost', async () => {
+    const { relay, storage } = await openAppThroughRelay();
     relay.beforeReply = jest.fn().mockImplementationOnce(cutConnection);
     await askToDeleteAccount(CHOICE);
     await screen.findByText(/can’t be reached/);
 
-    await tap('Delete my account');
-
-    expect(await screen.findByText(/has been deleted/)).toBeOnTheScreen();
+    await screen.findByText('The account was deleted');
+    expect(storage.getAllKeys()).toEqual([]);
   });
 
   it('is disabled offline, and says why', async () => {

@@ -86,6 +86,14 @@ describe('when a session’s photo fails to upload', () => {
     expect(screen.getByLabelText('Upload failed')).toBeOnTheScreen();
   });
 
+  it('is counted as unsent in Settings', async () => {
+    await tap('Back');
+    await tap('Home tab');
+    await tap('Settings');
+
+    expect(await screen.findByText(/1 photo to sync/)).toBeOnTheScreen();
+  });
+
   it('is uploaded after a restart', async () => {
     restartApp(phone);
     relay.beforeRequest = async () => {};

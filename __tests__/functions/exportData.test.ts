@@ -1,3 +1,4 @@
+import { exhaustAllowance } from '../../dev/seed/allowance';
 import { COLLECTIONS } from '../../domain/records/records';
 import { storedRecords } from '../support/backstage';
 import { aMemberWithEverything } from '../support/fullAccount';
@@ -73,4 +74,13 @@ it('refuses a visitor', async () => {
   await expect(
     visitorsPhone().server.call('exportData', {}),
   ).rejects.toMatchObject({ code: 'functions/unauthenticated' });
+});
+
+it('refuses one past the day’s limit', async () => {
+  const { uid, server } = await aMember();
+  await exhaustAllowance(uid, 'exports');
+
+  await expect(server.call('exportData', {})).rejects.toMatchObject({
+    code: 'functions/resource-exhausted',
+  });
 });

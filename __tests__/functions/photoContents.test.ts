@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
+import { seededRandom } from '../../dev/random';
 import { fetchPhoto } from '../../src/api/photos.api';
 import { uploadToPlace } from '../support/photos';
 import { aMember, publishAs } from '../support/places';
@@ -9,8 +9,9 @@ function black(width, height) {
 }
 
 function noise(edge) {
-  const pixels = randomBytes(edge * edge * 3).map(byte =>
-    byte < 128 ? 0 : 255,
+  const random = seededRandom(edge);
+  const pixels = Uint8Array.from({ length: edge * edge * 3 }, () =>
+    random() < 0.5 ? 0 : 255,
   );
   return sharp(pixels, { raw: { width: edge, height: edge, channels: 3 } });
 }
@@ -54,6 +55,12 @@ it.each([
     expect(corners.filter((_, index) => shades[index] > 128)).toEqual([corner]);
   },
 );
+
+it('serves a small square for a list’s row', async () => {
+  const photo = await stored(black(1600, 900).jpeg().toBuffer(), 'row');
+
+  expect(await photo.metadata()).toMatchObject({ width: 168, height: 168 });
+});
 
 it('stores a geotagged photo with no tags at all', async () => {
   const geotagged = await black(64, 64)

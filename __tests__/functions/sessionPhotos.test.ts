@@ -1,14 +1,16 @@
+import { exhaustAllowance } from '../../dev/seed/allowance';
 import { deleteUnlistedPhotos } from '../../functions/src/photos';
 import { deleteSessionPhotosOf } from '../../functions/src/photos/store';
 import { fetchPhoto } from '../../src/api/photos.api';
 import { eventually } from '../support/eventually';
-import { visitorsPhone } from '../support/phones';
+import { membersPhone, visitorsPhone } from '../support/phones';
 import {
   aSessionListing,
   isPhotoStored,
   uploadToSession,
 } from '../support/photos';
 import { aMember, aModerator } from '../support/places';
+import { memberWith } from '../support/twoPhones';
 
 const OTHERS = [
   ['a visitor', visitorsPhone, 'functions/unauthenticated'],
@@ -101,4 +103,14 @@ it('deletes the session photos of a member who leaves', async () => {
   await deleteSessionPhotosOf(owner.uid);
 
   expect(await isPhotoStored(id)).toBe(false);
+});
+
+it('refuses an upload past the day’s limit', async () => {
+  const listing = aSessionListing();
+  const member = await memberWith(listing);
+  await exhaustAllowance(member.uid, 'uploads');
+
+  await expect(
+    uploadToSession(await membersPhone(member), listing),
+  ).rejects.toMatchObject({ code: 'functions/resource-exhausted' });
 });

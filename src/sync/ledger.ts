@@ -47,8 +47,8 @@ export function openLedger(storage: KeyValueStore): Ledger {
       const replaced = changed.flatMap(
         ({ collection, id }) => entries.get(keyOf(collection, id)) ?? [],
       );
+      changed.forEach(entry => writeEntry(storage, entry));
       for (const entry of changed) {
-        writeEntry(storage, entry);
         entries.set(keyOf(entry.collection, entry.id), entry);
       }
       listeners.forEach(listener => listener(changed, replaced));
