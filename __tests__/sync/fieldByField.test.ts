@@ -3,6 +3,7 @@ import { FORMAT_VERSION } from '../../domain/records/upgrades';
 import { fetchPhoto } from '../../src/api/photos.api';
 import { updateProfile } from '../../src/stores/profile';
 import { aQuestion } from '../support/assistant';
+import { backstage } from '../support/backstage';
 import { aSession } from '../support/logbook';
 import { uploadToSession } from '../support/photos';
 import {

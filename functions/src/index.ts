@@ -3,3 +3,4 @@ export * from './assistant';
 export * from './geo';
 export * from './photos';
 export * from './places';
+export * from './search';
