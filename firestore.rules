@@ -349,10 +349,16 @@ service cloud.firestore {
 
     // The shared map. Only functions write places, so no check can be skipped.
 
+    // domain/places/authorKey.ts makes the same key.
+    function isAuthorOf(place) {
+      return request.auth != null
+        && place.authorKey == hashing.sha256('author:' + request.auth.uid).toHexString().lower()[0:20];
+    }
+
     match /places/{id} {
-      allow read: if resource.data.state == 'visible'
-        || isUser(resource.data.authorId)
-        || isModerator();
+      allow get: if resource.data.state == 'visible' || isAuthorOf(resource.data) || isModerator();
+      allow list: if (resource.data.state == 'visible' && request.query.limit <= 30)
+        || isAuthorOf(resource.data);
     }
 
     match /mapCells/{geohash} {
@@ -360,27 +366,8 @@ service cloud.firestore {
     }
 
     match /reports/{id} {
-      function isReport(data) {
-        return data.keys().hasOnly(['placeId', 'reporterId', 'reason', 'createdAt'])
-          && isId(data.placeId)
-          && id == data.placeId + '_' + data.reporterId
-          && data.reason in ['wrong', 'unsafe', 'private', 'offensive']
-          && data.createdAt == request.time
-          && get(/databases/$(database)/documents/places/$(data.placeId)).data.state == 'visible';
-      }
-
-      function isAuthorOf(placeId) {
-        let place = /databases/$(database)/documents/places/$(placeId);
-        return exists(place) && isUser(get(place).data.get('authorId', ''));
-      }
-
       // By its id, so that a member can also learn that they have not reported yet.
       allow get: if isUser(id.split('_')[id.split('_').size() - 1]);
-      // An author never learns who reported, not even one who is a moderator.
-      allow read: if isModerator() && !isAuthorOf(resource.data.placeId);
-      allow create: if isUser(request.resource.data.reporterId)
-        && isReport(request.resource.data)
-        && isNotDeleted();
     }
   }
 }

@@ -8,7 +8,8 @@ import { aMemberWithEverything } from '../support/fullAccount';
 import { aModerator } from '../support/places';
 
 /** Firestore serves any mix of `==` filters on these with no composite index. */
-const ONLY_MATCHED = /^(state|id|authorId|searchTerms\..*)$/;
+const ONLY_MATCHED =
+  /^(state|id|authorKey|authorName|terms\..*|place\.authorKey)$/;
 
 function describeIndex(collectionGroup, queryScope, fields) {
   const parts = fields.map(

@@ -10,7 +10,9 @@ import { aQuestion, logRun } from './assistant';
 import { uploadToPlace, uploadToSession } from './photos';
 import {
   aMember,
+  blockAs,
   expectPlaceToBecome,
+  giveConditionsAs,
   publishAs,
   reportAs,
   saveAs,
@@ -31,6 +33,8 @@ export async function aMemberWithEverything() {
   awardBadge(account, 'firstPlace');
   logRun(account, { id: 'run', photoIds: [photoIds.session] });
   await saveAs(member, othersPlace);
+  await giveConditionsAs(member, othersPlace);
+  await blockAs(member, othersPlace);
   await generateSummary(account, weekPeriod(mondayOf(dayOf(account.now()))));
   await server.call('askAssistant', aQuestion({ id: 'first' }));
   await server.call('reportReply', { replyId: 'first-reply', reason: 'wrong' });

@@ -18,7 +18,7 @@ export const DEMO_MEMBERS: { email: string; who: string; story: Story }[] = [
       logMonthsOfHistory(account, phone);
       reachMidCycle(account, phone);
       // This gives the moderator something to decide.
-      await reportPlace(account.server, account.uid, 'demo-40', 'wrong');
+      await reportPlace(account.server, 'demo-40', 'wrong');
     },
   },
   {

@@ -6,6 +6,7 @@ import { Assistant } from '../screens/Assistant/Assistant';
 import { SessionDetail } from '../screens/Logbook/SessionDetail';
 import { SessionForm } from '../screens/Logbook/SessionForm';
 import { ModerationQueue } from '../screens/Moderation/ModerationQueue';
+import { BlockedAuthors } from '../screens/Places/BlockedAuthors';
 import { MyPlaces } from '../screens/Places/MyPlaces';
 import { PlaceForm } from '../screens/Places/PlaceForm';
 import { PastCycle } from '../screens/Plan/PastCycle';
@@ -44,6 +45,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="SessionDetail" component={SessionDetail} />
       <Stack.Screen name="MyPlaces" component={MyPlaces} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueue} />
+      <Stack.Screen name="BlockedAuthors" component={BlockedAuthors} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Reminders" component={Reminders} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccount} />

@@ -5,8 +5,7 @@ import type { Instant } from '../../../domain/calendar/days';
 import { deleteReplyReportsOf } from '../assistant/replyReports';
 import { auth, db } from '../firebase';
 import { deleteSessionPhotosOf } from '../photos/store';
-import { anonymizePlacesOf, deletePlacesOf } from '../places/authors';
-import { withdrawReportsOf } from '../places/reports';
+import { eraseMapDataOf } from '../places/memberData';
 import { deletions, profileOf, readAll } from '../records';
 
 /** A token lasts an hour. The rest is for a request that it began just in time. */
@@ -46,10 +45,9 @@ export async function eraseData(uid: string, places: PlaceFate): Promise<void> {
   await Promise.all([
     db.recursiveDelete(profileOf(uid)),
     deleteSessionPhotosOf(uid),
-    withdrawReportsOf(uid),
     deleteReplyReportsOf(uid),
   ]);
-  await (places === 'delete' ? deletePlacesOf(uid) : anonymizePlacesOf(uid));
+  await eraseMapDataOf(uid, places);
 }
 
 export async function finishDeletions(): Promise<void> {

@@ -1,8 +1,8 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { replyReportsOf } from '../assistant/replyReports';
-import { auth, db } from '../firebase';
-import { placesOf } from '../places/authors';
+import { auth } from '../firebase';
+import { exportMapDataOf } from '../places/memberData';
 import { profileOf, readAll } from '../records';
 
 const FORMAT_VERSION = 1;
@@ -17,15 +17,13 @@ interface Held {
 
 /** All that the server holds about a member. docs/privacy.md gives the format. */
 export async function collectExport(uid: string): Promise<object> {
-  const [user, profile, records, places, reports, replyReports] =
-    await Promise.all([
-      auth.getUser(uid),
-      profileOf(uid).get(),
-      readEveryCollection(uid),
-      readAll<Held>(placesOf(uid)),
-      readAll(db.collection('reports').where('reporterId', '==', uid)),
-      readAll(replyReportsOf(uid)),
-    ]);
+  const [user, profile, records, mapData, replyReports] = await Promise.all([
+    auth.getUser(uid),
+    profileOf(uid).get(),
+    readEveryCollection(uid),
+    exportMapDataOf(uid),
+    readAll(replyReportsOf(uid)),
+  ]);
 
   return asPlainJson({
     format: 'ridgeward-export',
@@ -40,12 +38,11 @@ export async function collectExport(uid: string): Promise<object> {
     },
     profile: profile.data(),
     ...records,
-    places,
-    reports,
+    ...mapData,
     replyReports,
     photos: [
       ...photosOf(records.sessions ?? [], 'sessionId'),
-      ...photosOf(places, 'placeId'),
+      ...photosOf(mapData.places, 'placeId'),
     ],
   });
 }

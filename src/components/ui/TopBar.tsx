@@ -19,6 +19,8 @@ interface Props {
   exit?: keyof typeof EXITS;
   /** In place of going back. */
   onExit?: Action;
+  /** An `IconButton` on the left, on a screen with no exit. */
+  leading?: ReactNode;
   /** An `IconButton` on the right. */
   action?: ReactNode;
   isOnNavy?: boolean;
@@ -30,6 +32,7 @@ export function TopBar({
   title,
   exit,
   onExit,
+  leading,
   action,
   isOnNavy,
   children,
@@ -42,6 +45,7 @@ export function TopBar({
       {isOnNavy && <LightStatusBar />}
       <View style={styles.bar}>
         <View style={styles.side}>
+          {leading}
           {exit && (
             <IconButton
               {...EXITS[exit]}

@@ -8,7 +8,9 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { CommunityRulesRow } from '../../components/Places/CommunityRules';
 import { ConsentRow } from '../../components/Settings/ConsentRow';
 import { ProfileCard } from '../../components/Settings/ProfileCard';
 import { SyncRow } from '../../components/Settings/SyncRow';
@@ -76,6 +78,12 @@ export function Settings({
             title="Offline areas"
             onPress={() => navigate('OfflineAreas')}
           />
+          <Row
+            icon={UserX}
+            title="Blocked authors"
+            onPress={() => navigate('BlockedAuthors')}
+          />
+          <CommunityRulesRow />
           {isModerator && (
             <Row
               icon={ShieldCheck}
