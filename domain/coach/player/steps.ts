@@ -5,6 +5,7 @@ import type { WorkoutExercise } from '../workouts/workoutExercise';
 const SECONDS_PER_REP = 3;
 export const LEAD_IN_SEC = 10;
 const CHANGE_SIDES_SEC = 5;
+const LONGEST_WAIT_TO_STRETCH_SEC = 120;
 
 /** One stretch of an exercise, as the player walks through it. */
 export interface Step {
@@ -26,7 +27,11 @@ export function stepsOf(exercises: WorkoutExercise[], index: number): Step[] {
   if (!exercise) {
     return [];
   }
-  const leadIn = Math.max(LEAD_IN_SEC, exercises[index - 1]?.restSec ?? 0);
+  const restSec = Math.max(LEAD_IN_SEC, exercises[index - 1]?.restSec ?? 0);
+  const leadIn =
+    exercise.part === 'coolDown'
+      ? Math.min(restSec, LONGEST_WAIT_TO_STRETCH_SEC)
+      : restSec;
   const steps: Step[] = [{ kind: 'ready', set: 1, seconds: leadIn }];
 
   for (let set = 1; set <= exercise.sets; set += 1) {
@@ -76,8 +81,9 @@ export function workSeconds({
   reps = 0,
   durationSec,
 }: WorkoutExercise): number {
-  const { interval, isPerSide } = EXERCISES[exerciseId];
-  const oneSide = durationSec ?? reps * (interval?.onSec ?? SECONDS_PER_REP);
+  const { interval, climb, isPerSide } = EXERCISES[exerciseId];
+  const repSec = interval?.onSec ?? climb?.seconds ?? SECONDS_PER_REP;
+  const oneSide = durationSec ?? reps * repSec;
   return sets * oneSide * (isPerSide ? 2 : 1);
 }
 

@@ -1,8 +1,8 @@
 import type { Axis } from '../assessment/scoring';
 import { isAllowed, isVeteran, type Athlete } from './athlete';
 import { withSize } from './dose';
+import { allowedRung } from './ladders';
 import {
-  demands,
   EXERCISES,
   isAerobic,
   worksArms,
@@ -48,10 +48,10 @@ export function warmUpFor(
     ...drills.map(id => withSize(id, 'warmUp', EXERCISES[id])),
   ];
 
-  const hasFingerIntervals = main.some(
-    id => demands(id, 'hardFingers') && demands(id, 'intervals'),
+  const hasHardHangs = main.some(
+    id => EXERCISES[id].interval ?? EXERCISES[id].edgeMm,
   );
-  if (hasFingerIntervals && isAllowed('assistedHang', athlete)) {
+  if (hasHardHangs && isAllowed('assistedHang', athlete)) {
     warmUp.push(withSize('assistedHang', 'warmUp', WARM_UP_HANGS));
   }
   return warmUp;
@@ -59,6 +59,7 @@ export function warmUpFor(
 
 export function coolDownFor(
   main: ExerciseId[],
+  athlete: Athlete,
   focus?: Axis,
 ): WorkoutExercise[] {
   const stretches: ExerciseId[] = [
@@ -66,5 +67,6 @@ export function coolDownFor(
     main.some(worksLegs) ? 'calfStretch' : 'childsPose',
   ];
   const routine = focus === 'recovery' ? MOBILITY_ROUTINE : stretches;
-  return routine.map(id => withSize(id, 'coolDown', EXERCISES[id]));
+  const allowed = new Set(routine.map(id => allowedRung(id, athlete)));
+  return [...allowed].map(id => withSize(id, 'coolDown', EXERCISES[id]));
 }

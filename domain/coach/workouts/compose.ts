@@ -1,54 +1,160 @@
-import { focusAxes, scoreAssessment } from '../assessment/scoring';
+import { sortBy, sumBy } from '../../lists';
+import {
+  AXES,
+  focusAxes,
+  scoreAssessment,
+  type Axis,
+} from '../assessment/scoring';
 import type { Easing } from '../plan/easing';
-import { modelWeek, type Phase } from '../plan/weeks';
-import type { Athlete } from './athlete';
+import { DELOAD_SHARE, modelWeek, WORKOUTS_IN_WEEK } from '../plan/weeks';
+import { workSeconds } from '../player/steps';
+import { trainsOnWall, type Athlete } from './athlete';
 import { coolDownFor, warmUpFor } from './bookends';
+import { climbingDay, WALL_DAYS } from './climbingDays';
 import { prescribe, type Block, type Load } from './dose';
 import { FOCUS_DAYS } from './focusDays';
-import { easyRung } from './ladders';
-import { demands } from './library';
-import { sportDay } from './sportDay';
+import { demands, isClimbing, isSteady } from './library';
+import {
+  longDayGait,
+  longOuting,
+  testedLongDayMin,
+  type LongDay,
+} from './longDay';
+import type { Outline, Week } from './outline';
+import type { WorkoutChoices } from './preferences';
+import { rungForToday, type Caution } from './rungForToday';
+import { shorten } from './shorten';
+import { withSwaps } from './swaps';
+import { upkeepFor } from './upkeep';
 import type { Workout } from './workout';
+import type { WorkoutExercise } from './workoutExercise';
 
-export interface Slot {
+export interface Slot extends Caution {
   week: number;
-  phase: Phase;
   day: number;
   load: Load;
-  easings: Easing[];
+  /** For the third workout of every goal but a climber's. */
+  longDay?: LongDay;
+  choices?: WorkoutChoices;
+  easings?: Easing[];
 }
 
-/** Writes one workout. The same athlete and slot always give the same one. */
-export function composeWorkout(
-  athlete: Athlete,
-  { week, phase, day, load, easings }: Slot,
-): Pick<Workout, 'title' | 'focus' | 'exercises'> {
-  const weakest = focusAxes(scoreAssessment(athlete.results).axisScores);
-  const focus = weakest[day - 1];
-  const { title, blocks } = focus
-    ? FOCUS_DAYS[focus](athlete, phase)
-    : sportDay(athlete, phase, modelWeek(week), weakest);
+type Content = Pick<Workout, 'title' | 'focus' | 'exercises'>;
 
-  const isRecovering = easings.includes('afterTarget');
-  const restsFingers = easings.includes('fingers') || easings.includes('eve');
-  const main = withoutRepeats(
-    blocks.map(block => {
-      const isEased =
-        isRecovering || (restsFingers && demands(block.id, 'hardFingers'));
-      return isEased ? { ...block, id: easyRung(block.id, athlete) } : block;
-    }),
+/** Writes one workout. The same athlete and slot always give the same one. */
+export function composeWorkout(athlete: Athlete, given: Slot): Content {
+  const slot: Slot = given.easings
+    ? {
+        isEasy: given.easings.includes('afterTarget'),
+        restsFingers: given.easings.includes('fingers'),
+        longDay:
+          given.day === 3 && athlete.goalSport !== 'climbing'
+            ? {
+                gait: longDayGait(athlete),
+                minutes:
+                  testedLongDayMin(athlete) *
+                  given.load.share *
+                  (given.load.isDeload ? DELOAD_SHARE : 1),
+                ascentM: 0,
+                packKg: 0,
+              }
+            : undefined,
+        ...given,
+      }
+    : given;
+  return slot.longDay
+    ? composeLongDay(athlete, slot, slot.longDay)
+    : composeSession(athlete, slot);
+}
+
+function composeLongDay(
+  athlete: Athlete,
+  slot: Slot,
+  longDay: LongDay,
+): Content {
+  return {
+    title: longDayTitle(longDay, slot.isEasy || slot.phase === 'taper'),
+    exercises: withSwaps([longOuting(longDay, athlete)], athlete, slot),
+  };
+}
+
+function composeSession(athlete: Athlete, slot: Slot): Content {
+  const tested = focusAxes(scoreAssessment(athlete.results).axisScores);
+  const focus = tested[slot.day - 1];
+  const week = weekOf(slot, tested);
+  const { title, blocks } = outlineOf(athlete, week, slot.day);
+
+  // Most needed first: a shortened workout loses its last exercises.
+  const work = withoutRepeats(
+    [...blocks, ...upkeepFor(athlete, week, slot.day)].map(block =>
+      rungForToday(block, athlete, slot),
+    ),
   );
-  const ids = main.map(({ id }) => id);
+  const main = withSwaps(prescribeAll(work, athlete, slot.load), athlete, slot);
+
+  function arrange(kept: WorkoutExercise[]): WorkoutExercise[] {
+    // Hangs follow the warm-up, on fresh fingers.
+    const inOrder = sortBy(kept, ({ exerciseId: id }) =>
+      demands(id, 'hardFingers') && !isClimbing(id) ? 0 : 1,
+    );
+    const ids = inOrder.map(({ exerciseId }) => exerciseId);
+    return [
+      ...withSwaps(warmUpFor(ids, athlete), athlete, slot),
+      ...inOrder,
+      ...withSwaps(coolDownFor(ids, athlete, focus), athlete, slot),
+    ];
+  }
 
   return {
-    title: isRecovering ? 'Easy recovery session' : title,
+    title: slot.isEasy ? 'Easy recovery session' : title,
     focus,
-    exercises: [
-      ...warmUpFor(ids, athlete),
-      ...main.map(block => prescribe(block, athlete, load)),
-      ...coolDownFor(ids, focus),
-    ],
+    exercises: shorten(main, slot.choices?.limitMin, arrange),
   };
+}
+
+function weekOf(
+  { week, phase, day, isEasy, restsFingers }: Slot,
+  tested: Axis[],
+): Week {
+  // A day that can't be hard is written as in the first weeks.
+  const isGentle = isEasy || (restsFingers && day === WORKOUTS_IN_WEEK);
+  return {
+    number: modelWeek(week),
+    phase: isGentle ? 'base' : phase,
+    // With a single test taken, the second workout trains another axis.
+    weakest: [...new Set([...tested, ...AXES])].slice(0, 2),
+  };
+}
+
+function outlineOf(athlete: Athlete, week: Week, day: number): Outline {
+  const axis = week.weakest[day - 1];
+  if (!axis) {
+    return climbingDay(athlete, week);
+  }
+  const onWall = trainsOnWall(athlete) ? WALL_DAYS[axis] : undefined;
+  return (onWall ?? FOCUS_DAYS[axis])(athlete, week);
+}
+
+/** Climbs come in whole sets, so a deload's steady work makes up the difference. */
+function prescribeAll(
+  blocks: Block[],
+  athlete: Athlete,
+  load: Load,
+): WorkoutExercise[] {
+  const climbs = load.isDeload
+    ? blocks.filter(({ id }) => isClimbing(id) && !isSteady(id))
+    : [];
+  const missingSec = sumBy(climbs, block => {
+    const full = prescribe(block, athlete, { ...load, isDeload: false });
+    return (
+      workSeconds(full) * DELOAD_SHARE -
+      workSeconds(prescribe(block, athlete, load))
+    );
+  });
+  const steady = blocks.find(({ id }) => isSteady(id));
+  return blocks.map(block =>
+    prescribe(block, athlete, load, block === steady ? missingSec : 0),
+  );
 }
 
 /** Two exercises can step down to the same rung. */

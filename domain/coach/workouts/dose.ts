@@ -1,17 +1,32 @@
 import { RUN_TEST_SEC } from '../assessment/fitnessTests';
 import { DELOAD_SHARE } from '../plan/weeks';
+import { addedLoadFor } from './addedLoad';
 import { isVeteran, PULL_UPS_FOR_SETS, type Athlete } from './athlete';
-import { EXERCISES, isSteady, type ExerciseId } from './library';
-import { oneStretch, splitIntoSets, totalOf, type Size } from './sets';
-import type { WorkoutExercise, WorkoutPart } from './workoutExercise';
+import { gradesFor } from './climbingGrades';
+import { EXERCISES, isClimbing, isSteady, type ExerciseId } from './library';
+import {
+  inWholeSets,
+  oneStretch,
+  splitIntoSets,
+  totalOf,
+  type Size,
+} from './sets';
+import type {
+  Adjustment,
+  WorkoutExercise,
+  WorkoutPart,
+} from './workoutExercise';
 
 /** An exercise in a session's outline, before it has a dose. */
 export interface Block {
   id: ExerciseId;
   /** Fewer sets than usual, where it only keeps an axis up. */
   sets?: number;
-  /** The length of a steady walk or run, at 100%. */
+  /** The length of steady work, at 100%. */
   minutes?: number;
+  /** What no week or intensity takes it past. */
+  mostMinutes?: number;
+  adjustment?: Adjustment;
 }
 
 export interface Load {
@@ -24,27 +39,60 @@ export interface Load {
 const LARGEST_SHARE_OF_TEST = 0.8;
 const VETERAN_EXTRA_REST_SEC = 15;
 const PACE_STEP_SEC = 5;
+const LEAST_SHARE_FOR_MORE_LOAD = 0.8;
 
+/** `extraSec` lengthens a deload's steady work, or shortens it if negative. */
 export function prescribe(
   block: Block,
   athlete: Athlete,
   load: Load,
+  extraSec = 0,
 ): WorkoutExercise {
-  const cap = largestSet(block.id, athlete);
+  const { id } = block;
+  const standing = athlete.pastSets?.[id];
+  const ownShare = standing?.share ?? 1;
+  const cap = largestSet(id, athlete);
   const usual = usualSize(block, athlete, cap);
-  const sizeOf = (total: number): Size =>
-    isSteady(block.id) ? oneStretch(total) : splitIntoSets(total, usual, cap);
 
-  const full = sizeOf(totalOf(usual) * load.share);
-  const size = load.isDeload ? sizeOf(totalOf(full) * DELOAD_SHARE) : full;
+  const full = sizeOf(
+    block,
+    totalOf(usual) * load.share * ownShare,
+    usual,
+    cap,
+  );
+  const size = load.isDeload
+    ? sizeOf(block, totalOf(full) * DELOAD_SHARE + extraSec, usual, cap)
+    : full;
 
-  const exercise = withSize(block.id, 'main', size);
-  const restsLonger = isVeteran(athlete) && exercise.restSec > 0;
+  const exercise = withSize(id, 'main', size);
+  const restsLonger =
+    isVeteran(athlete) && exercise.restSec > 0 && !isClimbing(id);
+  const isFullWork = !load.isDeload && load.share >= LEAST_SHARE_FOR_MORE_LOAD;
+  const { addedKg, adjustment } = addedLoadFor(id, athlete, isFullWork);
   return {
     ...exercise,
     restSec: exercise.restSec + (restsLonger ? VETERAN_EXTRA_REST_SEC : 0),
-    paceSecPerKm: paceFor(block.id, athlete),
+    paceSecPerKm: paceFor(id, athlete),
+    grades: gradesFor(id, athlete.climbing),
+    addedKg,
+    edgeMm: standing?.lastSets.at(-1)?.edgeMm ?? EXERCISES[id].edgeMm,
+    adjustment: block.adjustment ?? (ownShare < 1 ? 'lessWork' : adjustment),
   };
+}
+
+function sizeOf(
+  { id, mostMinutes = Infinity }: Block,
+  total: number,
+  usual: Size,
+  cap: number,
+): Size {
+  if (isSteady(id)) {
+    return oneStretch(Math.min(total, mostMinutes * 60));
+  }
+  const { fewestSets } = EXERCISES[id];
+  return fewestSets
+    ? inWholeSets(total, usual, fewestSets)
+    : splitIntoSets(total, usual, cap);
 }
 
 export function withSize(
@@ -89,7 +137,7 @@ function largestSet(id: ExerciseId, { results }: Athlete): number {
     : Math.max(1, Math.floor(result * LARGEST_SHARE_OF_TEST));
 }
 
-function paceFor(
+export function paceFor(
   id: ExerciseId,
   { results }: Athlete,
 ): WorkoutExercise['paceSecPerKm'] {

@@ -2,14 +2,14 @@ import type { Axis } from '../assessment/scoring';
 import { isHardPhase, type Phase } from '../plan/weeks';
 import type { Athlete } from './athlete';
 import { isSteady } from './library';
-import { brief, nameOf, outline, titleWith, type Outline } from './outline';
+import { midweekOuting, outing, usualMinutes } from './outings';
+import { brief, nameOf, outline, type Outline, type Week } from './outline';
 import {
   ankleWorkFor,
   coreFor,
   easyAerobicFor,
   eitherOf,
   gripFor,
-  outing,
   pullsFor,
   pushFor,
   squatFor,
@@ -19,7 +19,7 @@ import {
 /** The day that trains a weak axis. The goal's sport shapes what is in it. */
 export const FOCUS_DAYS: Record<
   Axis,
-  (athlete: Athlete, phase: Phase) => Outline
+  (athlete: Athlete, week: Week) => Outline
 > = {
   strength: strengthDay,
   finger: fingerDay,
@@ -28,7 +28,7 @@ export const FOCUS_DAYS: Record<
   recovery: recoveryDay,
 };
 
-function strengthDay(athlete: Athlete, phase: Phase): Outline {
+function strengthDay(athlete: Athlete, { phase }: Week): Outline {
   const [pull, secondPull] = pullsFor(athlete);
   const push = pushFor(athlete);
   const squat = squatFor(athlete);
@@ -40,13 +40,7 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
 
   switch (athlete.goalSport) {
     case 'climbing':
-      return outline(
-        'Pull and push',
-        pull,
-        secondPull,
-        push,
-        phase === 'base' ? brief(squat) : 'footworkDrill',
-      );
+      return outline('Pull and push', pull, secondPull, push, brief(squat));
     case 'mountaineering':
       return outline(
         phase === 'specific'
@@ -73,71 +67,62 @@ function strengthDay(athlete: Athlete, phase: Phase): Outline {
   }
 }
 
+const USUAL_RUN_FOR_A_SECOND_MIN = 35;
+
 /** Mostly legs, with one pull. Step-downs leave legs sore, so a taper has none. */
 function runnersStrengthDay(athlete: Athlete, phase: Phase): Outline {
   const pulls = pullsFor(athlete);
   const startsWithNegatives =
     phase === 'base' && pulls.includes('negativePullUp');
   const pull = startsWithNegatives ? 'negativePullUp' : pulls[0];
-  const legs = [squatFor(athlete), stepUpFor(athlete)];
+  const lowering = isHardPhase(phase) ? 'slowStepDown' : stepUpFor(athlete);
+  // Someone who runs most days keeps a short run on this one.
+  const run = easyAerobicFor(athlete);
+  const runsOften = usualMinutes(run, athlete) >= USUAL_RUN_FOR_A_SECOND_MIN;
 
-  return isHardPhase(phase)
-    ? outline(
-        'Downhill legs and a pull',
-        ...legs,
-        'slowStepDown',
-        'calfRaise',
-        pull,
-      )
-    : outline('Uphill legs and a pull', ...legs, 'calfRaise', pull);
+  return outline(
+    isHardPhase(phase) ? 'Downhill legs and a pull' : 'Uphill legs and a pull',
+    ...(runsOften ? [outing(run, 20, athlete, 0.5)] : []),
+    squatFor(athlete),
+    ...(isHardPhase(phase) ? [brief(stepUpFor(athlete))] : []),
+    lowering,
+    'calfRaise',
+    pull,
+  );
 }
 
-function fingerDay(athlete: Athlete, phase: Phase): Outline {
+function fingerDay(athlete: Athlete, week: Week): Outline {
   const grip = gripFor(athlete);
   if (athlete.goalSport === 'climbing') {
-    const movement = phase === 'base' ? 'footworkDrill' : 'easyTraverse';
     return outline(
       'Fingers and footwork',
       grip,
-      movement,
+      'footworkDrill',
+      eitherOf('scapularPull', 'proneRaise', athlete),
       brief(pushFor(athlete)),
       brief('towelWring'),
     );
   }
-
-  const goesUphill =
-    phase === 'specific' && athlete.goalSport !== 'trailRunning';
-  const aerobic = goesUphill ? 'hillWalk' : easyAerobicFor(athlete);
-  return outline(
-    titleWith('Grip', aerobic),
-    grip,
-    outing(aerobic, 28, athlete),
-  );
+  const { title, blocks } = midweekOuting(athlete, week, 'finger');
+  return outline(`Grip and ${title}`, grip, ...blocks);
 }
 
-function coreDay(athlete: Athlete, phase: Phase): Outline {
+function coreDay(athlete: Athlete, week: Week): Outline {
   const core = coreFor(athlete);
   if (athlete.goalSport === 'climbing') {
-    const movement = phase === 'base' ? 'footworkDrill' : 'easyTraverse';
     return outline(
       'Body tension and footwork',
-      movement,
+      'footworkDrill',
       ...core,
       brief(pushFor(athlete)),
     );
   }
-
-  const aerobic = easyAerobicFor(athlete);
-  const legs = phase === 'specific' ? 'slowStepDown' : stepUpFor(athlete);
-  return outline(
-    titleWith('Core', aerobic),
-    ...core,
-    brief(legs),
-    outing(aerobic, 20, athlete),
-  );
+  const legs = week.phase === 'specific' ? 'slowStepDown' : stepUpFor(athlete);
+  const { title, blocks } = midweekOuting(athlete, week, 'core');
+  return outline(`Core and ${title}`, ...blocks, ...core, brief(legs));
 }
 
-function enduranceDay(athlete: Athlete, phase: Phase): Outline {
+function enduranceDay(athlete: Athlete, { phase }: Week): Outline {
   const easy = easyAerobicFor(athlete);
   const intervals = eitherOf(
     phase === 'build' ? 'longIntervals' : 'hillRepeats',
@@ -146,10 +131,16 @@ function enduranceDay(athlete: Athlete, phase: Phase): Outline {
   );
 
   if (isHardPhase(phase) && easy === 'easyRun' && !isSteady(intervals)) {
-    return outline(nameOf(intervals), outing(easy, 12, athlete), intervals);
+    return outline(
+      nameOf(intervals),
+      outing(easy, 12, athlete, 0.4),
+      intervals,
+    );
   }
   const steady =
-    phase === 'specific' && easy === 'briskWalk' ? 'hillWalk' : easy;
+    phase === 'specific' && easy === 'briskWalk'
+      ? eitherOf('hillWalk', easy, athlete)
+      : easy;
   return outline(
     `${nameOf(steady)} and step-ups`,
     outing(steady, 32, athlete),
@@ -164,7 +155,7 @@ const RECOVERY_MINUTES: Record<Phase, number> = {
   taper: 40,
 };
 
-function recoveryDay(athlete: Athlete, phase: Phase): Outline {
+function recoveryDay(athlete: Athlete, { phase }: Week): Outline {
   const aerobic = easyAerobicFor(athlete);
   return outline(
     `${nameOf(aerobic)} and mobility`,

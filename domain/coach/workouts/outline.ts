@@ -1,3 +1,5 @@
+import type { Axis } from '../assessment/scoring';
+import type { Phase } from '../plan/weeks';
 import type { Block } from './dose';
 import { EXERCISES, type ExerciseId } from './library';
 
@@ -5,6 +7,15 @@ import { EXERCISES, type ExerciseId } from './library';
 export interface Outline {
   title: string;
   blocks: Block[];
+}
+
+/** What a workout knows of the week around it. */
+export interface Week {
+  /** A deload has the number of the week that it repeats. */
+  number: number;
+  phase: Phase;
+  /** The axes of its first two workouts. */
+  weakest: Axis[];
 }
 
 const UPKEEP_SETS = 2;

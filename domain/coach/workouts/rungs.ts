@@ -4,7 +4,6 @@ import {
   PULL_UPS_FOR_SETS,
   type Athlete,
 } from './athlete';
-import type { Block } from './dose';
 import { allowedRung } from './ladders';
 import type { ExerciseId } from './library';
 
@@ -16,14 +15,14 @@ const HANG_FOR_REPEATERS_SEC = 90;
 const PLANK_FOR_NEXT_RUNG_SEC = 120;
 const PLANK_FOR_INCLINE_SEC = 45;
 const RUN_FOR_RUNNING_M = 1600;
-const RUN_OF_TRAINED_LEGS_M = 2400;
+export const RUN_OF_TRAINED_LEGS_M = 2400;
 const PULSE_FOR_RUNNING_BPM = 110;
 
 /** The main pull, then one that supports it. */
 export function pullsFor(athlete: Athlete): [ExerciseId, ExerciseId] {
   const pullUps = athlete.results.pullUps ?? 0;
   if (!isAllowed('pullUp', athlete)) {
-    const row = pullUps >= PULL_UPS_FOR_SETS ? 'oneArmPackRow' : 'towelRow';
+    const row = pullUps >= PULL_UPS_FOR_SETS ? 'weightRow' : 'towelRow';
     return [
       allowedRung(row, athlete),
       eitherOf('scapularPull', 'proneRaise', athlete),
@@ -32,8 +31,11 @@ export function pullsFor(athlete: Athlete): [ExerciseId, ExerciseId] {
   if (pullUps < PULL_UPS_FOR_SETS) {
     return ['pullUp', 'negativePullUp'];
   }
-  const main = pullUps >= PULL_UPS_FOR_NEXT_RUNG ? 'packPullUp' : 'pullUp';
-  return [allowedRung(main, athlete), allowedRung('packRow', athlete)];
+  const main = pullUps >= PULL_UPS_FOR_NEXT_RUNG ? 'weightedPullUp' : 'pullUp';
+  return [
+    allowedRung(main, athlete),
+    eitherOf('weightRow', allowedRung('packRow', athlete), athlete),
+  ];
 }
 
 export function pushFor({ results }: Athlete): ExerciseId {
@@ -51,6 +53,9 @@ export function gripFor(athlete: Athlete): ExerciseId {
   const hangSec = athlete.results.deadHangSec ?? 0;
   if (hangSec < SHORTEST_HOLD_SEC) {
     return allowedRung('assistedHang', athlete);
+  }
+  if (isAllowed('maxHang', athlete)) {
+    return 'maxHang';
   }
   const doesRepeaters =
     hangSec > HANG_FOR_REPEATERS_SEC && athlete.sports.includes('climbing');
@@ -72,7 +77,9 @@ export function squatFor(athlete: Athlete): ExerciseId {
   if (hasTrainedLegs(athlete)) {
     return 'splitSquat';
   }
-  return canRun(athlete) ? 'squat' : 'assistedSquat';
+  return canRun(athlete)
+    ? eitherOf('gobletSquat', 'squat', athlete)
+    : 'assistedSquat';
 }
 
 export function stepUpFor(athlete: Athlete): ExerciseId {
@@ -84,25 +91,21 @@ export function ankleWorkFor(athlete: Athlete): ExerciseId {
   return isVeteran(athlete) ? 'singleLegBalance' : 'calfRaise';
 }
 
-/** Easy aerobic work. People who only hike walk; others run once they can. */
+/** Easy aerobic work. People who only hike walk; others run once they can, knees allowing. */
 export function easyAerobicFor(athlete: Athlete): ExerciseId {
   const onlyWalks = athlete.sports.every(
     sport => sport === 'hiking' || sport === 'bivouac',
   );
+  if (
+    athlete.goEasyOn?.includes('knees') &&
+    athlete.goalSport !== 'trailRunning'
+  ) {
+    return 'briskWalk';
+  }
   if (canRun(athlete)) {
     return onlyWalks && !hasTrainedLegs(athlete) ? 'briskWalk' : 'easyRun';
   }
   return athlete.sports.includes('trailRunning') ? 'runWalk' : 'briskWalk';
-}
-
-/** A walk or a run: of about this length, longer for the fit and shorter for the new. */
-export function outing(
-  id: ExerciseId,
-  minutes: number,
-  { results }: Athlete,
-): Block {
-  const fitness = (results.runM ?? 0) / RUN_OF_TRAINED_LEGS_M;
-  return { id, minutes: minutes * Math.min(1.1, Math.max(0.8, fitness)) };
 }
 
 /** Where the run was never tested, a good step test shows legs that can run easily. */

@@ -8,6 +8,7 @@ export interface Size {
 const SMALLEST_SET_SHARE = 0.6;
 const LARGEST_SET_SHARE = 1.35;
 
+const MOST_WHOLE_SETS_SHARE = 1.25;
 const SHORT_STRETCH_SEC = 15 * 60;
 
 /** A walk or a run in whole minutes, or in half minutes while it is short. */
@@ -50,6 +51,13 @@ export function splitIntoSets(total: number, usual: Size, cap: number): Size {
     larger = nextLarger(size);
   }
   return size;
+}
+
+/** For sets that keep their size, such as a route or a 10-second hang. */
+export function inWholeSets(total: number, usual: Size, fewest: number): Size {
+  const most = Math.floor(usual.sets * MOST_WHOLE_SETS_SHARE);
+  const sets = Math.min(most, Math.round(total / usual.amount));
+  return { sets: Math.max(fewest, sets), amount: usual.amount };
 }
 
 export function totalOf({ sets, amount }: Size): number {

@@ -3,6 +3,7 @@ import { workSeconds } from '../player/steps';
 import { EXERCISES } from './library';
 import type { Terrain } from './library/exercise';
 import type { Workout } from './workout';
+import { mainWorkOf } from './workoutExercise';
 
 export type { Terrain };
 
@@ -10,9 +11,10 @@ export type { Terrain };
 export function terrainsOf({
   exercises,
 }: Pick<Workout, 'exercises'>): Terrain[] {
-  const main = exercises.filter(({ part }) => part === 'main');
+  const main = mainWorkOf(exercises);
   const terrains = sortBy(main, exercise => -workSeconds(exercise)).flatMap(
-    ({ exerciseId }) => EXERCISES[exerciseId].terrain ?? [],
+    ({ exerciseId, ascentM }) =>
+      ascentM ? 'hill' : (EXERCISES[exerciseId].terrain ?? []),
   );
   return [...new Set(terrains)];
 }

@@ -1,22 +1,27 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { ExerciseId } from '../../../domain/coach/workouts/library';
 import { artColors, colors, radius } from '../../theme';
+import { ARM_POSES } from './armPoses';
 import { Body } from './Body';
+import { CLIMBING_POSES } from './climbingPoses';
 import { FLOOR_POSES } from './floorPoses';
 import { HANGING_POSES } from './hangingPoses';
+import { LEG_POSES } from './legPoses';
 import { MOVING_POSES } from './movingPoses';
 import { coordinates, type Pose } from './pose';
-import { STANDING_POSES } from './standingPoses';
 
 const POSES: Record<ExerciseId, Pose> = {
   ...HANGING_POSES,
-  ...STANDING_POSES,
+  ...CLIMBING_POSES,
+  ...ARM_POSES,
+  ...LEG_POSES,
   ...FLOOR_POSES,
   ...MOVING_POSES,
 };
 const LOAD = { width: 18, height: 24, rx: 6 };
+const PLATE = { r: 6, strokeWidth: 8 };
 
 interface Props {
   exerciseId: ExerciseId;
@@ -51,6 +56,15 @@ export const ExerciseFigure = memo(function Figure({
               />
             ))}
             <Body pose={pose} />
+            {pose.plates?.map(coordinates).map(({ x, y }) => (
+              <Circle
+                key={x}
+                cx={x}
+                cy={y}
+                {...PLATE}
+                stroke={artColors.gear}
+              />
+            ))}
             {pose.motion && (
               <Path
                 d={pose.motion}

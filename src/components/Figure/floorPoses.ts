@@ -114,4 +114,33 @@ export const FLOOR_POSES = {
     works: 'trunk',
     scenery: [MAT],
   },
+  singleLegBridge: {
+    head: '45,101',
+    shoulder: '63,101',
+    hip: '94,85',
+    arms: [['81,106', '100,106']],
+    legs: [
+      ['119,78', '125,105'],
+      ['116,71', '138,58'],
+    ],
+    works: 'thighs',
+    scenery: [MAT],
+    motion: upArrow(90, 48),
+  },
+  sideLegRaise: {
+    head: '48,90',
+    shoulder: '66,99',
+    hip: '101,99',
+    arms: [
+      ['80,90', '88,106'],
+      ['46,106', '28,106'],
+    ],
+    legs: [
+      ['124,85', '146,72'],
+      ['127,105', '153,105'],
+    ],
+    works: 'thighs',
+    scenery: [MAT],
+    motion: upArrow(164, 62),
+  },
 } satisfies Record<string, Pose>;

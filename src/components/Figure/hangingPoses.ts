@@ -59,24 +59,13 @@ const HALFWAY_DOWN: Pose = {
   motion: undefined,
 };
 
-const HOLDS =
-  'M63 25h9M126 39h9M126 117h10M74 132h10M44 72h7M150 80h7M148 20h7M48 108h7';
-
-const CLIMBING: Pose = {
-  isFromFront: true,
-  head: '98,36',
-  shoulder: '97,55',
-  hip: '96,84',
+const ON_EDGE: Pose = {
+  ...HANG,
   arms: [
-    ['77,42', '68,25'],
-    ['123,57', '130,39'],
+    ['85,31', '82,14'],
+    ['115,31', '118,14'],
   ],
-  legs: [
-    ['82,105', '80,127'],
-    ['123,89', '129,111'],
-  ],
-  works: 'forearms',
-  scenery: [FLOOR, HOLDS],
+  scenery: [FLOOR, 'M66 3H134V15H66ZM92 9h16'],
 };
 
 export const HANGING_POSES = {
@@ -95,23 +84,27 @@ export const HANGING_POSES = {
     scenery: [FLOOR, BAR_FRAME, box(76, 124, 124)],
   },
   jugRepeaters: { ...HANG, motion: upArrow(162, 46) + downArrow(162, 74) },
-  edgeRepeaters: {
-    ...HANG,
-    arms: [
-      ['85,31', '82,14'],
-      ['115,31', '118,14'],
+  edgeRepeaters: { ...ON_EDGE, motion: upArrow(150, 46) + downArrow(150, 74) },
+  maxHang: {
+    ...ON_EDGE,
+    legs: [
+      ['87,102', '86,126'],
+      ['113,102', '114,126'],
     ],
-    scenery: [FLOOR, 'M66 3H134V15H66ZM92 9h16'],
-    motion: upArrow(150, 46) + downArrow(150, 74),
+    scenery: [...ON_EDGE.scenery, 'M100 84v14'],
+    plates: ['100,107'],
+  },
+  weightedPullUp: {
+    ...CHIN_OVER_BAR,
+    legs: [
+      ['87,92', '86,116'],
+      ['113,92', '114,116'],
+    ],
+    scenery: [...CHIN_OVER_BAR.scenery, 'M100 74v14'],
+    plates: ['100,97'],
   },
   pullUp: CHIN_OVER_BAR,
   packPullUp: { ...CHIN_OVER_BAR, loads: ['92,58', '108,58'] },
   lockOffPullUp: { ...HALFWAY_DOWN, motion: 'M159 58v14M166 58v14' },
   negativePullUp: { ...HALFWAY_DOWN, motion: downArrow(162, 56) },
-  easyTraverse: { ...CLIMBING, motion: 'M146 56h22m-5-5l5 5-5 5' },
-  routeLaps: {
-    ...CLIMBING,
-    scenery: [FLOOR, HOLDS, 'M104 80L112 2'],
-    motion: upArrow(166, 42),
-  },
 } satisfies Record<string, Pose>;

@@ -64,6 +64,10 @@ const RUN_UPHILL: Pose = {
 
 const TREE = 'M160 110V96m-11 0l11-30 11 30z';
 
+const FAR_PEAKS = 'M132 46l14-24 10 15 7-9 13 18';
+const BICYCLE =
+  'M68 101a19 19 0 1 0 .1 0M136 101a19 19 0 1 0 .1 0M68 120H98L124 88H88ZM136 120L121 77h9M98 120L85 80';
+
 export const MOVING_POSES = {
   march: {
     ...WALK,
@@ -109,4 +113,18 @@ export const MOVING_POSES = {
   },
   trailRun: { ...RUN_UPHILL, scenery: [HILL, TREE] },
   hillRepeats: { ...RUN_UPHILL, motion: 'M140 88l26-7m-7-3l7 3-4 6' },
+  longWalk: { ...WALK_UPHILL, scenery: [HILL, FAR_PEAKS, 'M121 68L138 114'] },
+  longRun: { ...RUN, scenery: [FLOOR, FAR_PEAKS] },
+  easyRide: {
+    head: '113,34',
+    shoulder: '103,49',
+    hip: '84,75',
+    arms: [['111,66', '128,75']],
+    legs: [
+      ['107,88', '104,113'],
+      ['96,102', '92,127'],
+    ],
+    works: 'thighs',
+    scenery: [FLOOR, BICYCLE],
+  },
 } satisfies Record<string, Pose>;

@@ -28,6 +28,8 @@ export interface Pose {
   scenery: string[];
   /** The centres of the packs or bags that it carries. */
   loads?: Point[];
+  /** The centres of the weight plates that it holds. */
+  plates?: Point[];
   /** An SVG path that shows the movement. */
   motion?: string;
 }

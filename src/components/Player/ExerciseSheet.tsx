@@ -13,6 +13,7 @@ import { Button, Pill, RowGroup, Sheet } from '../ui';
 
 const MARKS = {
   easier: <Pill label="Easier" tone="green" />,
+  different: <Pill label="Different" tone="blue" />,
   harder: <Pill label="Harder" tone="amber" />,
 };
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import {
   ifPlayedNext,
   isTooSoonForFingers,
+  loadOfWorkout,
   withEasyFingers,
   type Plan,
   type ScheduledWorkout,
@@ -13,7 +14,6 @@ import { Player } from '../../components/Player/Player';
 import { WorkoutOverview } from '../../components/Player/WorkoutOverview';
 import { EmptyState, Screen, TopBar } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useRecords } from '../../hooks/account/useRecords';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useServices } from '../../hooks/app/useServices';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
@@ -34,11 +34,7 @@ export function WorkoutPlayer({
   route,
 }: ScreenProps<'WorkoutPlayer'>): ReactNode {
   const { workoutId } = route.params;
-  const plan = usePlanOf(
-    useRecords(
-      lists => lists.workouts.find(({ id }) => id === workoutId)?.cycleId,
-    ),
-  );
+  const plan = usePlanOf(workoutId.replace(/-\d+-\d$/, ''));
   const workout = plan?.workouts.find(({ id }) => id === workoutId);
 
   if (!plan || !workout) {
@@ -95,7 +91,14 @@ function OverviewThenPlayer({
     <Player
       run={run}
       onChange={changeRun}
-      swapsFor={exercise => swapsFor(plan, workout, exercise)}
+      swapsFor={exercise =>
+        swapsFor(
+          exercise,
+          run.exercises,
+          plan.athlete,
+          loadOfWorkout(plan, workout),
+        )
+      }
       onAllSkipped={() => actions.skip([workout])}
       onFinish={(outcome, rpe) => {
         finishWorkout(account, workout, outcome, rpe);

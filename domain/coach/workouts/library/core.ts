@@ -16,6 +16,7 @@ export const CORE = {
     instructions:
       'Rest on your forearms and knees, and hold a straight line from your head to your knees.',
     cue: 'Tuck your hips under, and breathe.',
+    strains: ['knees'],
     unit: 'seconds',
     sets: 3,
     amount: 15,
@@ -40,6 +41,7 @@ export const CORE = {
     cue: 'Push the floor away.',
     isPerSide: true,
     needs: { test: 'plankSec', atLeast: 45 },
+    strains: ['shoulders'],
     unit: 'seconds',
     sets: 3,
     amount: 15,
@@ -52,6 +54,7 @@ export const CORE = {
       'Lie on your back and lift your shoulders, arms and straight legs into a shallow dish.',
     cue: 'Raise your legs if your back arches.',
     needs: { test: 'plankSec', atLeast: 90 },
+    strains: ['back'],
     unit: 'seconds',
     sets: 3,
     amount: 15,

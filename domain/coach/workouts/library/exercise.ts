@@ -1,19 +1,29 @@
+import type { GradeKind } from '../../../units/grades';
 import type { TestKey } from '../../assessment/scoring';
 import type { Equipment } from '../../plan/cycle';
+import type { BodyArea } from '../preferences';
 
 export type Terrain = 'hill' | 'trail' | 'bar' | 'crag';
 
 /** What an exercise asks of the body, as far as safety rules care. */
-export type Demand = 'addedLoad' | 'intervals' | 'maximalPull' | 'hardFingers';
+export type Demand =
+  | 'addedLoad'
+  | 'intervals'
+  | 'maximalPull'
+  | 'hardFingers'
+  | 'allOut'
+  | 'soreLegs';
 
 export interface Exercise {
   name: string;
   instructions: string;
   cue: string;
-  /** Absent when a floor, a wall, a stair or a towel will do. */
+  /** Absent when a floor, a room's wall, a stair or a towel will do. */
   equipment?: Equipment[];
   terrain?: Terrain;
   demands?: Demand[];
+  /** Someone who goes easy on one of these does not get it. */
+  strains?: BodyArea[];
   /** The least test result that makes it safe. */
   needs?: { test: TestKey; atLeast: number };
 
@@ -30,4 +40,13 @@ export interface Exercise {
   fromTest?: { test: TestKey; share: number; atMost: number };
   /** Its speed, as shares of the speed in the 12-minute run. */
   speed?: { least: number; most: number };
+  /** Its sets keep their size, so more or less work changes only their number. */
+  fewestSets?: number;
+  /** What a rep is, where it is a whole climb, and the time to allow for it. */
+  climb?: { noun: 'route' | 'boulder' | 'attempt'; seconds: number };
+  /** Steps from the member's present grade. With no `kind`, it is of their own kind. */
+  grades?: 'target' | { kind?: GradeKind; easiest: number; hardest: number };
+  load?: { startKg: number; mostKg: number };
+  /** The depth of the edge to start on. */
+  edgeMm?: number;
 }

@@ -49,6 +49,7 @@ export const MOBILITY = {
     instructions:
       'On hands and knees, round your back as you breathe out, and let it dip as you breathe in.',
     cue: 'Move at the speed of your breath.',
+    strains: ['knees'],
     ...ONE_TIMED_SET,
     amount: 60,
   },
@@ -67,6 +68,7 @@ export const MOBILITY = {
       'Kneel on one knee, tuck your hips under and shift gently forward.',
     cue: 'Stay tall, without arching.',
     isPerSide: true,
+    strains: ['knees'],
     ...ONE_TIMED_SET,
     amount: 30,
   },
@@ -76,6 +78,7 @@ export const MOBILITY = {
       'Hold one arm out straight, and ease its fingers back with the other hand.',
     cue: 'A gentle pull, never pain.',
     isPerSide: true,
+    strains: ['fingers'],
     ...ONE_TIMED_SET,
     amount: 30,
   },
@@ -84,6 +87,7 @@ export const MOBILITY = {
     instructions:
       'Kneel, sit back on your heels and reach your arms forward along the floor.',
     cue: 'Breathe into your back.',
+    strains: ['knees', 'shoulders'],
     ...ONE_TIMED_SET,
     amount: 60,
   },

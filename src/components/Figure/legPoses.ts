@@ -1,20 +1,6 @@
 import { box, downArrow, FLOOR, upArrow, wall, type Pose } from './pose';
 
-const FACING: Pose = {
-  isFromFront: true,
-  head: '100,37',
-  shoulder: '100,56',
-  hip: '100,87',
-  arms: [],
-  legs: [
-    ['93,112', '91,137'],
-    ['107,112', '109,137'],
-  ],
-  works: 'forearms',
-  scenery: [FLOOR],
-};
-
-const UPRIGHT: Pose = {
+export const UPRIGHT: Pose = {
   head: '97,36',
   shoulder: '95,54',
   hip: '95,87',
@@ -75,49 +61,10 @@ const STEP_UP: Pose = {
   motion: upArrow(146, 62),
 };
 
-const BENT_OVER: Pose = {
-  head: '127,66',
-  shoulder: '111,74',
-  hip: '79,88',
-  arms: [['96,67', '104,96']],
-  legs: [['89,112', '82,137']],
-  works: 'upperArms',
-  scenery: [FLOOR],
-  loads: ['106,110'],
-  motion: upArrow(54, 84),
-};
-
-export const STANDING_POSES = {
-  towelRow: {
-    head: '68,47',
-    shoulder: '76,63',
-    hip: '96,92',
-    arms: [['90,76', '108,68']],
-    legs: [['110,115', '123,137']],
-    works: 'upperArms',
-    scenery: [FLOOR, wall(144), 'M108 68L144 60'],
-    motion: 'M88 42h22m-5-5l5 5-5 5',
-  },
-  packRow: BENT_OVER,
-  oneArmPackRow: {
-    ...BENT_OVER,
-    arms: [
-      ['96,67', '104,96'],
-      ['123,91', '134,108'],
-    ],
-    scenery: [FLOOR, box(126, 166, 114)],
-  },
-  wallPushUp: {
-    head: '118,41',
-    shoulder: '110,58',
-    hip: '96,89',
-    arms: [['118,75', '133,62']],
-    legs: [['85,113', '74,137']],
-    works: 'upperArms',
-    scenery: [FLOOR, wall(138)],
-  },
+export const LEG_POSES = {
   squat: SQUAT,
   assistedSquat: { ...SQUAT, scenery: [FLOOR, wall(138)] },
+  gobletSquat: { ...SQUAT, arms: [['104,96', '116,83']], plates: ['121,80'] },
   splitSquat: LUNGE,
   raisedSplitSquat: {
     ...LUNGE,
@@ -209,47 +156,5 @@ export const STANDING_POSES = {
     works: 'thighs',
     scenery: [FLOOR, wall(54)],
     motion: 'M108 134q16 0 27-8m-7 0h7l-2 7',
-  },
-  towelWring: {
-    ...FACING,
-    arms: [
-      ['73,66', '83,81'],
-      ['127,66', '117,81'],
-    ],
-    scenery: [FLOOR, 'M66 80H134M66 83H134'],
-    motion: 'M58 72q-9 9 0 18m-6-1l6 1-1-6M142 90q9-9 0-18m6 1l-6-1 1 6',
-  },
-  bagCarry: {
-    ...FACING,
-    arms: [
-      ['82,74', '76,93'],
-      ['118,74', '124,93'],
-    ],
-    loads: ['74,107', '126,107'],
-  },
-  armCircles: {
-    ...FACING,
-    arms: [
-      ['73,55', '54,53'],
-      ['127,55', '146,53'],
-    ],
-    works: 'upperArms',
-    motion: 'M47 40a7 15 0 1 0 2 22M153 40a7 15 0 1 1-2 22',
-  },
-  wristCircles: {
-    ...FACING,
-    arms: [
-      ['79,72', '68,55'],
-      ['121,72', '132,55'],
-    ],
-    motion: 'M74 44a11 11 0 1 0-15 16M126 44a11 11 0 1 1 15 16',
-  },
-  forearmStretch: {
-    ...UPRIGHT,
-    arms: [
-      ['115,57', '135,57'],
-      ['116,70', '138,49'],
-    ],
-    motion: 'M148 46q-2-10-13-10m5-4l-5 4 4 5',
   },
 } satisfies Record<string, Pose>;
