@@ -1,22 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { seedMember } from '../../dev/seed/member';
 import { openApp, signIn, tap } from '../support/app';
-import { letSecondsPass, skipExercise } from '../support/coach';
-import { joinUpToAssessment } from '../support/onboarding';
+import {
+  joinUpToAssessment,
+  playDiscoverySession,
+} from '../support/onboarding';
 
 async function finishDiscoveryWithNoSignal() {
   const phone = openApp();
   phone.setSignal(false);
-  await tap('Try a discovery session');
-  await tap('Begin');
-  for (const number of [1, 2, 3, 4, 5]) {
-    await screen.findByText(`Exercise ${number} of 5`);
-    await tap('Skip');
-    letSecondsPass(phone, 10);
-    await skipExercise();
-  }
-  await tap('3, Light');
-  await tap('Finish');
+  await playDiscoverySession(phone);
   phone.setSignal(true);
 }
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { unusedLogin } from '../../dev/seed/member';
 import { tap, type } from './app';
+import { letSecondsPass, skipExercise } from './coach';
 
 /** From the sign-in screen. */
 export async function createAccount(login = unusedLogin()) {
@@ -32,4 +33,18 @@ export async function joinUpToAssessment() {
   await answerNoToEveryHealthQuestion();
   await tap('Continue');
   return login;
+}
+
+/** From Welcome to the invitation to join. */
+export async function playDiscoverySession(phone) {
+  await tap('Try a discovery session');
+  await tap('Begin');
+  for (const number of [1, 2, 3, 4, 5]) {
+    await screen.findByText(`Exercise ${number} of 5`);
+    await tap('Skip');
+    letSecondsPass(phone, 10);
+    await skipExercise();
+  }
+  await tap('3, Light');
+  await tap('Finish');
 }

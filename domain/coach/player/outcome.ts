@@ -1,5 +1,7 @@
 import type { Instant } from '../../calendar/days';
 import { sumBy } from '../../lists';
+import type { SessionType } from '../../logbook/session';
+import { sessionTypeOf } from '../workouts/sessionType';
 import type { WorkoutExercise } from '../workouts/workoutExercise';
 import type { Run } from './run';
 
@@ -11,6 +13,9 @@ export interface Outcome {
   exercises: WorkoutExercise[];
   startedAt: Instant;
   durationMin: number;
+  type: SessionType;
+  distanceKm?: number;
+  elevationGainM?: number;
 }
 
 export function outcomeOf(run: Run): Outcome {
@@ -35,5 +40,5 @@ export function outcomeOf(run: Run): Outcome {
   const unbrokenStart = (run.done.at(-1)?.endedAt ?? 0) - run.spentMs;
   const wasPickedUp = unbrokenStart - run.startedAt > LONGEST_BREAK_MS;
   const startedAt = wasPickedUp ? unbrokenStart : run.startedAt;
-  return { exercises, startedAt, durationMin };
+  return { exercises, startedAt, durationMin, type: sessionTypeOf(exercises) };
 }

@@ -16,6 +16,7 @@ import { FOCUS_DAYS } from './focusDays';
 import { demands, isClimbing, isSteady } from './library';
 import {
   longDayGait,
+  longDayTitle,
   longOuting,
   testedLongDayMin,
   type LongDay,
