@@ -18,7 +18,8 @@ export type TabRoutes = {
   Home: undefined;
   Plan: undefined;
   Map: undefined;
-  Progress: { section: ProgressSection } | undefined;
+  /** `loggedId` is the session that was just logged. */
+  Progress: { section: ProgressSection; loggedId?: string } | undefined;
 };
 
 export type Routes = {
