@@ -1,50 +1,53 @@
-import { doc, getDoc, increment, writeBatch } from 'firebase/firestore/lite';
-import { geohashForLocation } from 'geofire-common';
-import { cellDocumentsOf } from '../../dev/bench/mountainPlaces';
-import { boundsOfGeohash } from '../../domain/places/geohash';
-import { centreOf } from '../../domain/places/geometry';
-import { cellDocumentId } from '../../domain/places/mapCells';
+import { collection, getDocs, query, where } from 'firebase/firestore/lite';
+import { boundsOfGeohash, geohashOf } from '../../domain/map/geohash';
+import { centreOf, contains } from '../../domain/places/geometry';
 import { backstage } from './backstage';
 
 /** A point with no place of any other test within 50 km. */
 export async function anEmptyValley() {
-  const cell = geohashForLocation(
-    [-35 + 30 * Math.random(), -30 + 170 * Math.random()],
-    3,
+  const somewhere = {
+    lat: -35 + 30 * Math.random(),
+    lng: -30 + 170 * Math.random(),
+  };
+  const bounds = boundsOfGeohash(geohashOf(somewhere, 3));
+  const { docs } = await getDocs(
+    query(
+      collection(backstage, 'places'),
+      where('lng', '>=', bounds.west),
+      where('lng', '<=', bounds.east),
+    ),
   );
-  const isTaken = (await getDoc(doc(backstage, 'mapCells', cell))).exists();
-  return isTaken ? anEmptyValley() : centreOf(boundsOfGeohash(cell));
+  const isTaken = docs.some(place => contains(bounds, place.data()));
+  return isTaken ? anEmptyValley() : centreOf(bounds);
 }
 
-/** Stores and counts places in one write, which is faster than publishing each. */
+let loadedWriter;
+
+/** The Admin SDK won't load among a phone test's modules, so Node itself loads it. */
+function writer() {
+  const nodeRequire = process
+    .getBuiltinModule('module')
+    .createRequire(__filename);
+  loadedWriter ??= nodeRequire('tsx/cjs/api').require(
+    './mapWriter.ts',
+    __filename,
+  );
+  return loadedWriter;
+}
+
+/** Stores new places with their cells, which is faster than publishing each. */
 export function putOnMap(...places) {
-  return store(places, 1);
+  return writer().addPlaces(places);
+}
+
+export function changeOnMap({ id }, fields) {
+  return writer().changePlaces([id], fields);
 }
 
 export function hideFromMap(place) {
-  return store([{ ...place, state: 'hidden' }], -1);
+  return changeOnMap(place, { state: 'hidden' });
 }
 
-function store(places, sign) {
-  const batch = writeBatch(backstage);
-  for (const place of places) {
-    batch.set(doc(backstage, 'places', place.id), place);
-  }
-  for (const [geohash, cell] of cellDocumentsOf(places)) {
-    const cellDocument = doc(backstage, 'mapCells', cellDocumentId(geohash));
-    batch.set(cellDocument, asIncrements(cell, sign), { merge: true });
-  }
-  return batch.commit();
-}
-
-function asIncrements(value, sign) {
-  if (typeof value === 'number') {
-    return increment(sign * value);
-  }
-  return Object.fromEntries(
-    Object.entries(value).map(([key, inner]) => [
-      key,
-      asIncrements(inner, sign),
-    ]),
-  );
+export function deleteFromMap(...places) {
+  return writer().changePlaces(places.map(place => place.id));
 }

@@ -1,7 +1,7 @@
 import { sumBy } from '../lists';
 import { PLACE_KINDS, type PlaceKind, type Position } from '../places/place';
 import { geohashOf } from './geohash';
-import type { PlaceSummary } from './summary';
+import { eachOnce, type PlaceSummary } from './summary';
 
 export const WORLD_CELL = '';
 export const MOST_PLACES_IN_CELL = 200;
@@ -32,6 +32,12 @@ export interface Cell {
 /** The cells that have been read, by geohash. */
 export type HeldCells = ReadonlyMap<string, Cell>;
 
+/** What a walk over the cells that are held has found so far. */
+export interface Answer {
+  /** The cells that it rests on. It is final once they are all held. */
+  needs: string[];
+}
+
 /** Some places of one cell, at their mean position. */
 export interface CellCount extends Position {
   geohash: string;
@@ -41,6 +47,20 @@ export interface CellCount extends Position {
 
 export function emptyCell(geohash: string): Cell {
   return { geohash, places: [], children: {} };
+}
+
+/** All that a phone can show offline: what its cells list, and its whole places. */
+export function knownPlaces(
+  held: HeldCells,
+  whole: readonly PlaceSummary[],
+): PlaceSummary[] {
+  const listed = [...held.values()].flatMap(cell => cell.places);
+  return eachOnce([...listed, ...whole]);
+}
+
+/** For walking over places that did not come in cells, such as those kept offline. */
+export function asOneCell(places: PlaceSummary[]): HeldCells {
+  return new Map([[WORLD_CELL, { ...emptyCell(WORLD_CELL), places }]]);
 }
 
 export function mustBeSplit(geohash: string, placeCount: number): boolean {

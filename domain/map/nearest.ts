@@ -1,7 +1,7 @@
 import { sortBy } from '../lists';
 import { distanceKm, distanceToBoundsKm } from '../places/geometry';
 import type { PlaceKind, Position } from '../places/place';
-import { countsIn, WORLD_CELL, type HeldCells } from './cells';
+import { countsIn, WORLD_CELL, type Answer, type HeldCells } from './cells';
 import { boundsOfGeohash } from './geohash';
 import type { PlaceSummary } from './summary';
 
@@ -18,54 +18,70 @@ export interface Question {
   kinds?: readonly PlaceKind[];
   /** Each page adds places, and may look further for them. */
   pages: number;
+  /** If anything matches within this distance, the walk goes no further. */
+  enoughKm?: number;
 }
 
-export interface Nearest {
+export interface Nearest extends Answer {
   /** Nearest first, with none left out between them. */
   places: PlaceSummary[];
   /** Every match closer than this is listed. Absent if every match on earth is. */
   lookedKm?: number;
-  /** The cells that the answer rests on. It grows as those not held are read. */
-  needs: string[];
+}
+
+interface Found {
+  place: PlaceSummary;
+  km: number;
 }
 
 /** Walks outward from the origin through the cells that are held, filtering as it goes. */
 export function findNearest(held: HeldCells, question: Question): Nearest {
   const { origin, matches, kinds, pages } = question;
-  const wanted = pages * PLACES_PER_PAGE;
-  const mostCells = pages * CELLS_PER_PAGE;
-  const found: { place: PlaceSummary; km: number }[] = [];
   const visited: string[] = [];
+  let found: Found[] = [];
   let ahead = [{ geohash: WORLD_CELL, km: 0 }];
 
   for (;;) {
-    const [next, ...later] = ahead;
-    const reachKm = next?.km ?? Infinity;
-    const certain = found.filter(({ km }) => km < reachKm);
-    const isDone = certain.length >= wanted || visited.length >= mostCells;
-    const cell = next && !isDone ? held.get(next.geohash) : undefined;
+    const listed = worthListing(found, question);
+    const toRead = ahead
+      .filter(({ km }) => km <= listed.withinKm)
+      .slice(0, Math.min(CELLS_AHEAD, pages * CELLS_PER_PAGE - visited.length));
+    const cell = toRead[0] && held.get(toRead[0].geohash);
 
     if (!cell) {
-      const sorted = sortBy(certain, ({ km }) => km);
+      const reachKm = ahead[0]?.km ?? Infinity;
+      const certain = listed.found.filter(({ km }) => km < reachKm);
+      const lookedKm = Math.min(reachKm, found[certain.length]?.km ?? Infinity);
       // On the way down to the origin's own cell, its neighbours may not be needed.
-      const toRead = isDone
-        ? []
-        : ahead.slice(0, reachKm > 0 ? CELLS_AHEAD : 1);
+      const next = reachKm === 0 ? toRead.slice(0, 1) : toRead;
       return {
-        places: sorted.slice(0, wanted).map(({ place }) => place),
-        lookedKm: sorted[wanted]?.km ?? next?.km,
-        needs: [...visited, ...toRead.map(({ geohash }) => geohash)],
+        places: certain.map(({ place }) => place),
+        lookedKm: lookedKm < Infinity ? lookedKm : undefined,
+        needs: [...visited, ...next.map(({ geohash }) => geohash)],
       };
     }
 
-    visited.push(cell.geohash);
-    for (const place of cell.places.filter(matches)) {
-      found.push({ place, km: distanceKm(origin, place) });
-    }
+    const places = cell.places
+      .filter(matches)
+      .map(place => ({ place, km: distanceKm(origin, place) }));
     const inside = countsIn(cell, kinds).map(({ geohash }) => ({
       geohash,
       km: distanceToBoundsKm(origin, boundsOfGeohash(geohash)),
     }));
-    ahead = sortBy([...inside, ...later], ({ km }) => km);
+    visited.push(cell.geohash);
+    found = sortBy([...found, ...places], ({ km }) => km);
+    ahead = sortBy([...inside, ...ahead.slice(1)], ({ km }) => km);
   }
+}
+
+/** What would be listed now, and how near another match must be to change that. */
+function worthListing(
+  nearestFirst: Found[],
+  { pages, enoughKm = Infinity }: Question,
+): { found: Found[]; withinKm: number } {
+  const wanted = pages * PLACES_PER_PAGE;
+  const hasEnough = nearestFirst.some(({ km }) => km <= enoughKm);
+  const limitKm = hasEnough ? enoughKm : Infinity;
+  const found = nearestFirst.slice(0, wanted).filter(({ km }) => km <= limitKm);
+  return { found, withinKm: found[wanted - 1]?.km ?? limitKm };
 }

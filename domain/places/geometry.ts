@@ -108,9 +108,31 @@ export function overlaps(one: Bounds, other: Bounds): boolean {
   );
 }
 
-export function centreOf({ south, west, north, east }: Bounds): Position {
-  const width = west <= east ? east - west : east - west + 360;
-  return { lat: (south + north) / 2, lng: wrapLng(west + width / 2) };
+/** A share of the width or the height. */
+const SLIVER = 0.02;
+
+/** Whether all of `inner` lies in `outer`, but for a sliver that nobody could see. */
+export function encloses(outer: Bounds, inner: Bounds): boolean {
+  const spareLat = SLIVER * (outer.north - outer.south);
+  const spareLng = SLIVER * widthDeg(outer);
+  const fromWest = wrapLng(inner.west - outer.west);
+  return (
+    inner.south >= outer.south - spareLat &&
+    inner.north <= outer.north + spareLat &&
+    fromWest >= -spareLng &&
+    fromWest + widthDeg(inner) <= widthDeg(outer) + spareLng
+  );
+}
+
+export function widthDeg({ west, east }: Bounds): number {
+  return west <= east ? east - west : east - west + 360;
+}
+
+export function centreOf(bounds: Bounds): Position {
+  return {
+    lat: (bounds.south + bounds.north) / 2,
+    lng: wrapLng(bounds.west + widthDeg(bounds) / 2),
+  };
 }
 
 export function diagonalKm({ south, west, north, east }: Bounds): number {

@@ -1,43 +1,32 @@
 import {
-  and,
   collection,
+  count,
   doc,
   documentId,
-  getCount,
+  getAggregate,
   getDoc,
   getDocs,
   limit,
-  or,
-  orderBy,
   query,
+  sum,
   where,
   type DocumentSnapshot,
   type Query,
 } from 'firebase/firestore/lite';
-import type { GeohashRange } from 'geofire-common';
-import { inChunks } from '../../domain/lists';
-import { joinRanges } from '../../domain/places/geohash';
 import {
   cellDocumentId,
-  cellsIn,
-  type Cell,
-} from '../../domain/places/mapCells';
+  fromCellDocument,
+} from '../../domain/map/cellDocuments';
+import type { Cell } from '../../domain/map/cells';
 import type { Place } from '../../domain/places/place';
 import { hasCode } from './errors';
 import type { Server } from './server';
 
 /** Firestore's limit for `in`. */
 export const IDS_PER_QUERY = 30;
-/** Each range takes three of the 100 filters that a query may have. */
-export const RANGES_PER_QUERY = 30;
-
-const IS_VISIBLE = where('state', '==', 'visible');
 
 export function toPlace(snapshot: DocumentSnapshot): Place {
-  const fields = snapshot.data() ?? {};
-  // Only the server's queries need them, and they would swell the cache.
-  delete fields.searchTerms;
-  return fields as Place;
+  return snapshot.data() as Place;
 }
 
 /** Gives nothing for a place that is deleted, or hidden from this user. */
@@ -56,45 +45,27 @@ export async function fetchPlace(
   }
 }
 
-/** For up to `IDS_PER_QUERY` parents. */
-export async function fetchChildCells(
+/** For up to `IDS_PER_QUERY` geohashes. One that holds no places has no cell. */
+export async function fetchCells(
   { db, request }: Server,
-  parents: string[],
+  geohashes: string[],
 ): Promise<Cell[]> {
-  const isWanted = where(documentId(), 'in', parents.map(cellDocumentId));
-  const { docs } = await request(() =>
-    getDocs(query(collection(db, 'mapCells'), isWanted)),
+  const wanted = query(
+    collection(db, 'mapCells'),
+    where(documentId(), 'in', geohashes.map(cellDocumentId)),
+    limit(IDS_PER_QUERY),
   );
-  return docs.flatMap(cell => cellsIn({ children: cell.get('children') }));
-}
-
-export async function fetchPlacesIn(
-  { db, request }: Server,
-  ranges: GeohashRange[],
-  most: number,
-): Promise<Place[]> {
-  const places: Place[] = [];
-  for (const chunk of inChunks(joinRanges(ranges), RANGES_PER_QUERY)) {
-    const filters = chunk.map(([start, end]) =>
-      and(where('geohash', '>=', start), where('geohash', '<', end)),
-    );
-    const inRanges = query(
-      collection(db, 'places'),
-      and(IS_VISIBLE, or(...filters)),
-      orderBy('geohash'),
-      limit(most - places.length),
-    );
-    const { docs } = await request(() => getDocs(inRanges));
-    places.push(...docs.map(toPlace));
-    if (places.length === most) {
-      break;
-    }
-  }
-  return places;
+  const { docs } = await request(() => getDocs(wanted));
+  return docs.map(cell => fromCellDocument(cell.id, cell.data()));
 }
 
 function visibleAmong({ db }: Server, ids: string[]): Query {
-  return query(collection(db, 'places'), IS_VISIBLE, where('id', 'in', ids));
+  return query(
+    collection(db, 'places'),
+    where('state', '==', 'visible'),
+    where('id', 'in', ids),
+    limit(IDS_PER_QUERY),
+  );
 }
 
 /** For up to `IDS_PER_QUERY` ids. */
@@ -107,10 +78,15 @@ export async function fetchVisiblePlaces(
 }
 
 /** For up to `IDS_PER_QUERY` ids, at the cost of one read. */
-export async function countVisiblePlaces(
+export async function fetchRevisionTotal(
   server: Server,
   ids: string[],
-): Promise<number> {
-  const found = await server.request(() => getCount(visibleAmong(server, ids)));
-  return found.data().count;
+): Promise<{ visible: number; revisions: number }> {
+  const totals = await server.request(() =>
+    getAggregate(visibleAmong(server, ids), {
+      visible: count(),
+      revisions: sum('revision'),
+    }),
+  );
+  return totals.data();
 }

@@ -36,6 +36,9 @@ export interface Fix extends Position {
   altitudeAccuracyM?: number;
 }
 
+/** The phone holds as many tile packs as Mapbox allows one user. */
+export class PackLimitError extends Error {}
+
 export interface OfflinePacks {
   /** Keeps the map of an area on the phone, and gives its size in bytes. */
   download(

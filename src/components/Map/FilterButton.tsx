@@ -1,7 +1,7 @@
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { countFilters } from '../../../domain/places/filters';
+import { countFilters } from '../../../domain/map/filters';
 import { useMapState } from '../../hooks/map/useMapStores';
 import { colors, radius } from '../../theme';
 import { IconButton, Text } from '../ui';

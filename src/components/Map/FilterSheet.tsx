@@ -1,14 +1,19 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
 import { toggled } from '../../../domain/lists';
+import {
+  mayHoldCrags,
+  NO_FILTERS,
+  tagsToOffer,
+  type Filters,
+} from '../../../domain/map/filters';
 import { DIFFICULTY_WORDS } from '../../../domain/places/details';
-import { NO_FILTERS } from '../../../domain/places/filters';
-import { nearbyOrAll } from '../../../domain/places/nearest';
-import { byPopularity } from '../../../domain/places/tags';
-import { useOptionalAccount } from '../../hooks/account/useAccount';
-import { useCachedPlaces } from '../../hooks/map/useCachedPlaces';
+import { isNearby } from '../../../domain/places/nearest';
+import { useGradeScale } from '../../hooks/logbook/useGradeScale';
 import { useFilters } from '../../hooks/map/useFilters';
+import { useKnownPlaces } from '../../hooks/map/useKnownPlaces';
+import { useNearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import { useOrigin } from '../../hooks/map/useOrigin';
+import { GradeField } from '../Logbook/GradeField';
 import {
   Button,
   Chip,
@@ -18,14 +23,13 @@ import {
   Sheet,
   SwitchRow,
 } from '../ui';
-
-const MOST_TAGS_OFFERED = 16;
+import { BivouacFilters, WalkInFilters } from './FactFilters';
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   const [filters, change] = useFilters();
-  const { difficulties, tags } = filters;
-  const isMember = useOptionalAccount() !== undefined;
-  const offeredTags = useOfferedTags(tags);
+  const { kinds, difficulties, tags } = filters;
+  const gradeScale = useGradeScale();
+  const offeredTags = useOfferedTags(filters);
 
   return (
     <Sheet
@@ -42,6 +46,8 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
         </Columns>
       }
     >
+      {kinds.includes('bivouac') && <BivouacFilters />}
+      <WalkInFilters />
       <Field label="Difficulty">
         <ChipGroup>
           {DIFFICULTY_WORDS.map((word, index) => (
@@ -57,20 +63,21 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
           ))}
         </ChipGroup>
       </Field>
-      <View>
-        <SwitchRow
-          title="With photos"
-          isOn={filters.withPhotos}
-          onChange={withPhotos => change({ withPhotos })}
+      {mayHoldCrags(kinds) && (
+        <GradeField
+          label="Crags with this grade"
+          placeholder="Any grade"
+          scale={gradeScale}
+          value={filters.grade}
+          onChange={grade => change({ grade })}
+          onClear={() => change({ grade: undefined })}
         />
-        {isMember && (
-          <SwitchRow
-            title="Saved places only"
-            isOn={filters.savedOnly}
-            onChange={savedOnly => change({ savedOnly })}
-          />
-        )}
-      </View>
+      )}
+      <SwitchRow
+        title="With photos"
+        isOn={filters.withPhotos}
+        onChange={withPhotos => change({ withPhotos })}
+      />
       {offeredTags.length > 0 && (
         <Field label="Tags around here" aside="All must match">
           <ChipGroup>
@@ -90,14 +97,19 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   );
 }
 
-/** Chosen once, so that the chips stay put under a finger. */
-function useOfferedTags(chosen: string[]): string[] {
-  const places = useCachedPlaces();
+/** Those of the layers that are on. No choice moves them under a finger. */
+function useOfferedTags({ kinds, tags }: Filters): string[] {
+  const [chosenBefore] = useState(tags);
+  const layers = useMemo(() => ({ ...NO_FILTERS, kinds }), [kinds]);
   const origin = useOrigin();
-  const [offered] = useState(() => {
-    const around = origin ? nearbyOrAll(places, origin) : places;
-    const popular = byPopularity(around.flatMap(place => place.tags));
-    return [...new Set([...chosen, ...popular.slice(0, MOST_TAGS_OFFERED)])];
-  });
-  return offered;
+  const { places } = useNearbyPlaces(origin, layers);
+  const known = useKnownPlaces();
+
+  return useMemo(() => {
+    const around = known.filter(
+      place => kinds.includes(place.kind) && origin && isNearby(origin, place),
+    );
+    const offered = tagsToOffer(around.length > 0 ? around : places);
+    return [...new Set([...chosenBefore, ...offered])];
+  }, [chosenBefore, kinds, known, origin, places]);
 }

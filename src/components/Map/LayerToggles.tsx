@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { toggled } from '../../../domain/lists';
+import { withLayers } from '../../../domain/map/filters';
 import { PLACE_KIND_LABELS, PLACE_KINDS } from '../../../domain/places/place';
 import { useFilters } from '../../hooks/map/useFilters';
 import { space } from '../../theme';
@@ -8,7 +9,8 @@ import { Chip } from '../ui';
 import { PLACE_ICONS } from './kinds';
 
 export function LayerToggles(): ReactNode {
-  const [{ kinds }, changeFilters] = useFilters();
+  const [filters, changeFilters] = useFilters();
+  const { kinds } = filters;
   return (
     <ScrollView
       horizontal
@@ -23,7 +25,9 @@ export function LayerToggles(): ReactNode {
           icon={PLACE_ICONS[kind]}
           label={`${PLACE_KIND_LABELS[kind]}s`}
           isSelected={kinds.includes(kind)}
-          onPress={() => changeFilters({ kinds: toggled(kinds, kind) })}
+          onPress={() =>
+            changeFilters(withLayers(filters, toggled(kinds, kind)))
+          }
         />
       ))}
     </ScrollView>

@@ -41,7 +41,7 @@ function LocateButton(): ReactNode {
     const centre = await locate();
     if (centre) {
       const zoom = Math.max(state.getState().viewport?.zoom ?? 0, VALLEY_ZOOM);
-      state.setState({ camera: { centre, zoom } });
+      state.setState({ camera: { centre, zoom, isAnimated: true } });
     }
   });
 

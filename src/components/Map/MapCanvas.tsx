@@ -39,7 +39,7 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
       {camera && (
         <MapView
           camera={camera}
-          moveMs={isMotionReduced ? 0 : MOVE_MS}
+          moveMs={camera.isAnimated && !isMotionReduced ? MOVE_MS : 0}
           bottomInset={radius.sheet}
           onMove={settle}
           onStyleLoad={() => setStyle('loaded')}

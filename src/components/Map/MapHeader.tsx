@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { countFilters } from '../../../domain/places/filters';
+import { countFilters } from '../../../domain/map/filters';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
-import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useMapState } from '../../hooks/map/useMapStores';
 import { useSurvey } from '../../hooks/map/useSurvey';
 import { colors, floating, radius, space } from '../../theme';
-import { Chip, IconButton, OfflineBanner, Pill, SearchLink } from '../ui';
+import { Chip, IconButton, OfflineBanner, Pill } from '../ui';
 import { FilterButton } from './FilterButton';
 import { LayerToggles } from './LayerToggles';
+import { MapSearchBar } from './MapSearchBar';
 
 export function MapHeader(): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { state } = useMapStores();
   const isMember = useOptionalAccount() !== undefined;
-
-  function search(): void {
-    navigation.navigate('Search', { near: state.getState().viewport?.centre });
-  }
 
   return (
     <View style={[styles.header, { paddingTop: top + space.sm }]}>
@@ -36,11 +34,16 @@ export function MapHeader(): ReactNode {
             />
           </View>
         )}
-        <SearchLink
-          placeholder="Search places or towns"
-          onPress={search}
-          style={styles.search}
-        />
+        <MapSearchBar />
+        {isMember && (
+          <View style={styles.tile}>
+            <IconButton
+              icon={Bookmark}
+              label="Saved places"
+              onPress={() => navigation.navigate('SavedPlaces')}
+            />
+          </View>
+        )}
         <FilterButton style={styles.tile} />
       </View>
       <LayerToggles />
@@ -59,9 +62,10 @@ export function MapHeader(): ReactNode {
 }
 
 function ViewHint(): ReactNode {
-  const { survey, hasFailed, refetch } = useSurvey();
+  const { found, isLoading, error, refetch } = useSurvey();
+  const isOnline = useIsOnline();
   const hasFilters = useMapState(({ filters }) => countFilters(filters) > 0);
-  if (hasFailed) {
+  if (error && isOnline) {
     return (
       <View style={styles.retry}>
         <Chip
@@ -73,16 +77,12 @@ function ViewHint(): ReactNode {
       </View>
     );
   }
-  if (!survey || survey.isComplete || (survey.counts && !hasFilters)) {
+  if (isLoading || !hasFilters || found.counts.length === 0) {
     return null;
   }
   return (
     <View aria-live="polite" style={styles.hint}>
-      <Pill
-        tone="blue"
-        icon={ZoomIn}
-        label={survey.counts ? 'Zoom in to filter' : 'Zoom in for every place'}
-      />
+      <Pill tone="blue" icon={ZoomIn} label="Zoom in for every match" />
     </View>
   );
 }
@@ -94,7 +94,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   bar: { flexDirection: 'row', gap: space.sm },
-  search: { ...floating, borderWidth: 0, borderRadius: radius.tile },
   tile: {
     ...floating,
     justifyContent: 'center',

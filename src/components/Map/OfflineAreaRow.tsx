@@ -1,22 +1,21 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatShortDay } from '../../../domain/calendar/format';
-import { VALLEY_ZOOM } from '../../../domain/places/camera';
-import { centreOf } from '../../../domain/places/geometry';
+import { formatMegabytes } from '../../../domain/map/areas';
+import { cameraOn, sizeOnScreen } from '../../../domain/places/camera';
 import { formatCount, formatPercent } from '../../../domain/units/format';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useServices } from '../../hooks/app/useServices';
-import { useMapStores } from '../../hooks/map/useMapStores';
+import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
+import { useMissingPhotos } from '../../hooks/map/useMissingPhotos';
 import { useShowOnMap } from '../../hooks/map/useShowOnMap';
 import type { OfflineArea } from '../../stores/map/offlineAreas';
 import { TOUCH_TARGET } from '../../theme';
 import { IconButton, IconTile, ProgressRing, Row } from '../ui';
-
-const BYTES_PER_MB = 1e6;
 
 export function OfflineAreaRow({ area }: { area: OfflineArea }): ReactNode {
   const { areas } = useMapStores();
@@ -24,6 +23,15 @@ export function OfflineAreaRow({ area }: { area: OfflineArea }): ReactNode {
   const feedback = useFeedback();
   const showOnMap = useShowOnMap();
   const share = useStore(areas.state, state => state.progress[area.id]);
+  const viewport = useMapState(state => state.viewport);
+  const missingPhotos = useMissingPhotos(area.placeIds).length;
+  const screenSize = useWindowDimensions();
+
+  function show(): void {
+    const room = viewport && sizeOnScreen(viewport.bounds, viewport.zoom);
+    const { centre, zoom } = cameraOn(area.bounds, room ?? screenSize);
+    showOnMap(centre, zoom);
+  }
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -44,7 +52,7 @@ export function OfflineAreaRow({ area }: { area: OfflineArea }): ReactNode {
       <View style={styles.link}>
         <Row
           title={area.name}
-          detail={describe(area, share)}
+          detail={describe(area, share, missingPhotos)}
           leading={
             share === undefined ? (
               <IconTile icon={MapIcon} />
@@ -53,7 +61,7 @@ export function OfflineAreaRow({ area }: { area: OfflineArea }): ReactNode {
             )
           }
           trailing={false}
-          onPress={() => showOnMap(centreOf(area.bounds), VALLEY_ZOOM)}
+          onPress={show}
         />
       </View>
       <IconButton icon={Trash} label={`Remove ${area.name}`} onPress={remove} />
@@ -61,18 +69,25 @@ export function OfflineAreaRow({ area }: { area: OfflineArea }): ReactNode {
   );
 }
 
-function describe(area: OfflineArea, share: number | undefined): string {
+function describe(
+  area: OfflineArea,
+  share: number | undefined,
+  missingPhotos: number,
+): string {
   if (share !== undefined) {
     return `Downloading, ${formatPercent(share)}`;
   }
   if (area.sizeBytes === undefined) {
-    return 'Not finished. Remove it and download again.';
+    return 'Its map is not finished. It will carry on when you’re online.';
   }
-  return [
-    `${Math.ceil(area.sizeBytes / BYTES_PER_MB)} MB`,
+  const held = [
+    formatMegabytes(area.sizeBytes),
     formatCount(area.placeIds.length, 'place'),
     formatShortDay(dayOf(area.createdAt)),
   ].join(' · ');
+  return missingPhotos > 0
+    ? `${held}\n${formatCount(missingPhotos, 'photo')} still to download`
+    : held;
 }
 
 const styles = StyleSheet.create({

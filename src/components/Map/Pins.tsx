@@ -1,11 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Marker } from '../../../domain/places/clusters';
-import { PLACE_KIND_LABELS, type Place } from '../../../domain/places/place';
+import { NAME_SIZE, type Marker } from '../../../domain/map/clusters';
+import {
+  PLACE_KIND_LABELS,
+  type PlaceKind,
+  type Position,
+} from '../../../domain/places/place';
 import { formatCount, formatNumber } from '../../../domain/units/format';
+import { useAction } from '../../hooks/app/useAction';
 import { useServices } from '../../hooks/app/useServices';
 import { useLocation } from '../../hooks/map/useLocation';
+import { useMapState } from '../../hooks/map/useMapStores';
+import { useOpenPin } from '../../hooks/map/useOpenPin';
 import {
   colors,
   floating,
@@ -17,54 +23,83 @@ import {
 import { Tappable, Text } from '../ui';
 import { PLACE_ICONS } from './kinds';
 
-export const PlacePin = memo(({ place }: { place: Place }): ReactNode => {
-  const { MapMarker } = useServices();
-  const navigation = useNavigation();
-  const Icon = PLACE_ICONS[place.kind];
-
-  return (
-    <MapMarker lat={place.lat} lng={place.lng}>
-      <Tappable
-        aria-label={`${PLACE_KIND_LABELS[place.kind]}: ${place.name}`}
-        onPress={() =>
-          navigation.navigate('PlaceDetail', { placeId: place.id })
-        }
-        style={styles.target}
-      >
-        <View
-          style={[styles.pin, { backgroundColor: placeColors[place.kind] }]}
-        >
-          <Icon size={17} color={colors.white} />
-        </View>
-      </Tappable>
-    </MapMarker>
-  );
-});
-
-interface ClusterProps extends Marker {
-  onPress: (cluster: Marker) => void;
+interface PinProps extends Position {
+  kind: PlaceKind;
+  /** Both are absent for a place that a wide view has only counted. */
+  placeId?: string;
+  name?: string;
+  showsName?: boolean;
 }
 
-export const ClusterPin = memo(
-  ({ onPress, ...cluster }: ClusterProps): ReactNode => {
+export const PlacePin = memo(
+  ({ kind, placeId, name, showsName, ...at }: PinProps): ReactNode => {
     const { MapMarker } = useServices();
+    const { run: open } = useAction(useOpenPin(kind, at, placeId));
+    const Icon = PLACE_ICONS[kind];
+
     return (
-      <MapMarker lat={cluster.lat} lng={cluster.lng}>
-        <Tappable
-          aria-label={formatCount(cluster.count, 'place')}
-          onPress={() => onPress(cluster)}
-          style={styles.target}
-        >
-          <View style={[styles.pin, styles.cluster]}>
-            <Text variant="control" color="white">
-              {formatNumber(cluster.count)}
-            </Text>
-          </View>
-        </Tappable>
+      <MapMarker {...at}>
+        <Named name={showsName ? name : undefined}>
+          <Tappable
+            aria-label={[PLACE_KIND_LABELS[kind], name]
+              .filter(Boolean)
+              .join(': ')}
+            onPress={open}
+            style={styles.target}
+          >
+            <View style={[styles.pin, { backgroundColor: placeColors[kind] }]}>
+              <Icon size={17} color={colors.white} />
+            </View>
+          </Tappable>
+        </Named>
       </MapMarker>
     );
   },
 );
+
+interface ClusterProps {
+  cluster: Marker;
+  onPress: () => void;
+}
+
+export function ClusterPin({ cluster, onPress }: ClusterProps): ReactNode {
+  const { MapMarker } = useServices();
+  return (
+    <MapMarker lat={cluster.lat} lng={cluster.lng}>
+      <Tappable
+        aria-label={formatCount(cluster.count, 'place')}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <View style={[styles.pin, styles.cluster]}>
+          <Text variant="control" color="white">
+            {formatNumber(cluster.count)}
+          </Text>
+        </View>
+      </Tappable>
+    </MapMarker>
+  );
+}
+
+/** The town or landmark that was chosen in Search. */
+export function LandmarkPin(): ReactNode {
+  const { MapMarker } = useServices();
+  const landmark = useMapState(state => state.landmark);
+  return (
+    landmark && (
+      <MapMarker lat={landmark.lat} lng={landmark.lng}>
+        <Named name={landmark.name}>
+          <View
+            accessible
+            role="img"
+            aria-label={`Marked: ${landmark.name}`}
+            style={[styles.user, styles.landmark]}
+          />
+        </Named>
+      </MapMarker>
+    )
+  );
+}
 
 export function UserDot(): ReactNode {
   const { MapMarker } = useServices();
@@ -80,6 +115,22 @@ export function UserDot(): ReactNode {
         />
       </MapMarker>
     )
+  );
+}
+
+/** The same room is left above as the name takes below, so the pin stays on its point. */
+function Named(props: { name?: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={props.name ? styles.named : undefined}>
+      {props.children}
+      {props.name ? (
+        <View aria-hidden style={styles.name}>
+          <Text variant="label" numberOfLines={1} allowFontScaling={false}>
+            {props.name}
+          </Text>
+        </View>
+      ) : null}
+    </View>
   );
 }
 
@@ -116,5 +167,20 @@ const styles = StyleSheet.create({
     height: 20,
     borderWidth: 3,
     backgroundColor: colors.orange,
+  },
+  landmark: { marginVertical: 2, backgroundColor: colors.navy },
+  named: {
+    alignItems: 'center',
+    paddingTop: NAME_SIZE.height,
+    pointerEvents: 'box-none',
+  },
+  name: {
+    maxWidth: NAME_SIZE.width,
+    height: NAME_SIZE.height,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    backgroundColor: colors.card,
+    borderRadius: radius.pill,
+    pointerEvents: 'none',
   },
 });

@@ -1,43 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Marker } from '../../../domain/places/clusters';
-import { byDistance } from '../../../domain/places/nearest';
-import { useMapState, useMapStores } from '../../hooks/map/useMapStores';
+import type { Marker } from '../../../domain/map/clusters';
+import type { PlaceSummary } from '../../../domain/map/summary';
+import { useMapStores } from '../../hooks/map/useMapStores';
 import { useMarkers } from '../../hooks/map/useMarkers';
-import { useFilteredPlaces } from '../../hooks/map/useNearbyPlaces';
 import { Sheet } from '../ui';
 import { MapCanvas } from './MapCanvas';
-import { ClusterPin, PlacePin, UserDot } from './Pins';
+import { ClusterPin, LandmarkPin, PlacePin, UserDot } from './Pins';
 import { PlaceRow } from './PlaceRow';
 
 /** The map with its pins and clusters. */
 export function PlaceMap(): ReactNode {
   const { state } = useMapStores();
-  const [sharedPoint, setSharedPoint] = useState<Marker>();
+  const [atOnePoint, setAtOnePoint] = useState<PlaceSummary[]>();
 
-  const openCluster = useCallback(
-    (cluster: Marker) => {
-      const { lat, lng, zoomTo } = cluster;
-      if (zoomTo === undefined) {
-        setSharedPoint(cluster);
-      } else {
-        state.setState({ camera: { centre: { lat, lng }, zoom: zoomTo } });
-      }
-    },
-    [state],
-  );
+  function openCluster({ lat, lng, zoomTo, places }: Marker): void {
+    if (zoomTo === undefined) {
+      setAtOnePoint(places);
+    } else {
+      const camera = { centre: { lat, lng }, zoom: zoomTo, isAnimated: true };
+      state.setState({ camera });
+    }
+  }
 
   return (
     <>
       <MapCanvas>
         <UserDot />
+        <LandmarkPin />
         <Markers onOpenCluster={openCluster} />
       </MapCanvas>
-      {sharedPoint && (
+      {atOnePoint && (
         <SharedPointSheet
-          cluster={sharedPoint}
-          onClose={() => setSharedPoint(undefined)}
+          places={atOnePoint}
+          onClose={() => setAtOnePoint(undefined)}
         />
       )}
     </>
@@ -50,28 +47,34 @@ function Markers({
   onOpenCluster: (cluster: Marker) => void;
 }): ReactNode {
   return useMarkers().map(marker =>
-    marker.place ? (
-      <PlacePin key={marker.place.id} place={marker.place} />
+    marker.kind ? (
+      <PlacePin
+        key={marker.key}
+        lat={marker.lat}
+        lng={marker.lng}
+        kind={marker.kind}
+        placeId={marker.places[0]?.id}
+        name={marker.places[0]?.name}
+        showsName={marker.showsName}
+      />
     ) : (
       <ClusterPin
-        key={`${marker.count}@${marker.lat},${marker.lng}`}
-        {...marker}
-        onPress={onOpenCluster}
+        key={marker.key}
+        cluster={marker}
+        onPress={() => onOpenCluster(marker)}
       />
     ),
   );
 }
 
 function SharedPointSheet({
-  cluster,
+  places,
   onClose,
 }: {
-  cluster: Marker;
+  places: PlaceSummary[];
   onClose: () => void;
 }): ReactNode {
   const navigation = useNavigation();
-  const shown = useFilteredPlaces(useMapState(state => state.filters));
-  const places = byDistance(shown, cluster).slice(0, cluster.count);
 
   return (
     <Sheet title="Places at this point" onClose={onClose}>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import type { Place } from '../../../domain/places/place';
+import type { PlaceSummary } from '../../../domain/map/summary';
 import { artColors, colors, placeColors } from '../../theme';
 import { Photo } from '../Photos/Photo';
 import { GradientRect } from '../ui';
 
 interface Props {
-  place: Place;
+  place: PlaceSummary;
   style: StyleProp<ViewStyle>;
 }
 

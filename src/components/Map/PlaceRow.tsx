@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { summarizePlace } from '../../../domain/places/format';
-import type { Place, Position } from '../../../domain/places/place';
+import {
+  formatWayFrom,
+  summarizePlace,
+  type Origin,
+} from '../../../domain/map/format';
+import type { PlaceSummary } from '../../../domain/map/summary';
+import { describeFacts } from '../../../domain/places/describeFacts';
 import type { Action } from '../../hooks/app/useAction';
+import { useGradeScale } from '../../hooks/logbook/useGradeScale';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { placeColors, radius, TOUCH_TARGET } from '../../theme';
 import { Photo } from '../Photos/Photo';
@@ -10,26 +16,31 @@ import { IconTile, Row } from '../ui';
 import { PLACE_ICONS } from './kinds';
 
 interface Props {
-  place: Place;
+  place: PlaceSummary;
   onPress: Action;
   /** Where its distance and direction are measured from. */
-  from?: Position;
+  from?: Origin;
   /** One more line. */
   note?: string;
 }
 
 export function PlaceRow({ place, from, note, onPress }: Props): ReactNode {
-  const summary = summarizePlace(place, from, useUnits());
+  const units = useUnits();
+  const lines = [
+    summarizePlace(place, from && formatWayFrom(from, place, units)),
+    describeFacts(place.facts, units, useGradeScale()).join(' · '),
+    note,
+  ];
   const [photoId] = place.photoIds;
 
   return (
     <Row
       onPress={onPress}
       title={place.name}
-      detail={note ? `${summary}\n${note}` : summary}
+      detail={lines.filter(Boolean).join('\n')}
       leading={
         photoId ? (
-          <Photo id={photoId} size="thumb" style={styles.photo} />
+          <Photo id={photoId} size="row" style={styles.photo} />
         ) : (
           <IconTile
             icon={PLACE_ICONS[place.kind]}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Suggestion } from '../../../domain/places/ranking';
+import type { Suggestion } from '../../../domain/map/ranking';
 import { colors, radius, space } from '../../theme';
 import { Bone } from '../skeletons/Bone';
 import { Tappable, Text } from '../ui';

@@ -1,11 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { summarizePlace } from '../../../domain/places/format';
-import type { Position } from '../../../domain/places/place';
-import { rankPlaces } from '../../../domain/places/ranking';
-import type { NearbyPlaces } from '../../hooks/map/useNearbyPlaces';
+import { summarizePlace, type Origin } from '../../../domain/map/format';
+import { rankPlaces } from '../../../domain/map/ranking';
+import { formatWay } from '../../../domain/places/geometry';
+import type { NearestPlaces } from '../../hooks/map/useNearestPlaces';
 import { useSeeker } from '../../hooks/map/useSeeker';
-import { useUnits } from '../../hooks/profile/useUnits';
 import { space } from '../../theme';
 import { Button, Row } from '../ui';
 import { SuggestionCard, SuggestionSkeleton } from './SuggestionCard';
@@ -18,20 +17,19 @@ const MOST_FOR_WORKOUT = 1;
 const HEIGHT = 170;
 
 interface Props {
-  nearby: NearbyPlaces;
-  origin?: Position;
+  nearby: NearestPlaces;
+  origin?: Origin;
 }
 
 export function Suggestions({ nearby, origin }: Props): ReactNode {
   const seeker = useSeeker();
-  const units = useUnits();
   const suggestions = useMemo(
     () =>
       origin ? rankPlaces(nearby.places, origin, seeker, MOST_FOR_WORKOUT) : [],
     [nearby.places, origin, seeker],
   );
 
-  if (suggestions.length > 0) {
+  if (origin && suggestions.length > 0) {
     return (
       <ScrollView
         horizontal
@@ -42,7 +40,10 @@ export function Suggestions({ nearby, origin }: Props): ReactNode {
           <SuggestionCard
             key={suggestion.place.id}
             {...suggestion}
-            summary={summarizePlace(suggestion.place, origin, units)}
+            summary={summarizePlace(
+              suggestion.place,
+              formatWay(origin, suggestion.place, seeker.units),
+            )}
           />
         ))}
       </ScrollView>

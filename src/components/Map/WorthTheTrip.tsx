@@ -4,11 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isNearby, PLACES_PER_PAGE } from '../../../domain/places/nearest';
-import type { Place, Position } from '../../../domain/places/place';
+import { nameOf } from '../../../domain/map/format';
+import { PLACES_PER_PAGE } from '../../../domain/map/nearest';
+import { isNearby } from '../../../domain/places/nearest';
+import type { Position } from '../../../domain/places/place';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { useFilters } from '../../hooks/map/useFilters';
-import { useLocation } from '../../hooks/map/useLocation';
 import { useNearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import { useOrigin } from '../../hooks/map/useOrigin';
 import { colors, floating, radius, space, TOUCH_TARGET } from '../../theme';
@@ -22,7 +23,6 @@ export function WorthTheTrip(): ReactNode {
   const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const hasTabBar = useOptionalAccount() !== undefined;
-  const { fix } = useLocation();
   const origin = useOrigin();
   const [filters] = useFilters();
   const nearby = useNearbyPlaces(origin, filters);
@@ -48,9 +48,9 @@ export function WorthTheTrip(): ReactNode {
               style={styles.title}
             >
               <Text variant="header">Worth the trip</Text>
-              {origin && origin !== fix && (
-                <Text variant="caption" color="meta">
-                  From the map’s centre
+              {origin && (
+                <Text variant="caption" color="meta" numberOfLines={1}>
+                  From {nameOf(origin)}
                 </Text>
               )}
             </Tappable>
@@ -68,7 +68,7 @@ export function WorthTheTrip(): ReactNode {
   );
 }
 
-function listLabel(places: Place[], origin: Position | undefined): string {
+function listLabel(places: Position[], origin: Position | undefined): string {
   const count = places.filter(
     place => origin && isNearby(origin, place),
   ).length;

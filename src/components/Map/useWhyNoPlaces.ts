@@ -2,31 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Mountain from 'lucide-react-native/icons/mountain';
+import Radar from 'lucide-react-native/icons/radar';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import type { ComponentProps } from 'react';
-import { countFilters, NO_FILTERS } from '../../../domain/places/filters';
+import { countFilters, NO_FILTERS } from '../../../domain/map/filters';
+import { formatDistance } from '../../../domain/places/geometry';
 import { describeError } from '../../api/errors';
 import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { useFilters } from '../../hooks/map/useFilters';
-import type { NearbyPlaces } from '../../hooks/map/useNearbyPlaces';
+import type { NearestPlaces } from '../../hooks/map/useNearestPlaces';
+import { useUnits } from '../../hooks/profile/useUnits';
 import type { EmptyState } from '../ui';
 
 /** What the sheet and the list say when they have nothing to show. */
-export function useWhyNoPlaces({
-  places,
-  error,
-  refetch,
-}: NearbyPlaces): ComponentProps<typeof EmptyState> {
+export function useWhyNoPlaces(
+  nearby: NearestPlaces,
+): ComponentProps<typeof EmptyState> {
   const navigation = useNavigation();
   const isMember = useOptionalAccount() !== undefined;
   const [filters, changeFilters] = useFilters();
+  const unfinished = useUnfinishedSearch(nearby);
 
-  if (places.length > 0) {
+  if (nearby.places.length > 0) {
     return {
       icon: Mountain,
-      title: 'Only demanding places here',
-      hint: 'They’re in the full list, for when you’re ready.',
+      title: 'Nothing to suggest here',
+      hint: 'The full list has places that are demanding, or not allowed.',
     };
+  }
+  if (unfinished) {
+    return unfinished;
   }
   if (
     countFilters(filters) > 0 ||
@@ -40,14 +45,6 @@ export function useWhyNoPlaces({
         label: 'Clear filters',
         onPress: () => changeFilters(NO_FILTERS),
       },
-    };
-  }
-  if (error) {
-    return {
-      icon: CircleAlert,
-      title: 'Places didn’t load',
-      hint: describeError(error),
-      action: { label: 'Retry', onPress: refetch },
     };
   }
   return {
@@ -64,4 +61,30 @@ export function useWhyNoPlaces({
           onPress: () => navigation.navigate('SignIn', { isNewAccount: true }),
         },
   };
+}
+
+/** Why there may be places all the same: the search failed, or stopped short. */
+export function useUnfinishedSearch({
+  error,
+  refetch,
+  lookedKm = 0,
+  lookFurther,
+}: NearestPlaces): ComponentProps<typeof EmptyState> | undefined {
+  const units = useUnits();
+  if (error) {
+    return {
+      icon: CircleAlert,
+      title: 'Places didn’t load',
+      hint: describeError(error),
+      action: { label: 'Retry', onPress: refetch },
+    };
+  }
+  return (
+    lookFurther && {
+      icon: Radar,
+      title: `No match within ${formatDistance(lookedKm, units)}`,
+      hint: 'There may be some further away.',
+      action: { label: 'Look further', onPress: lookFurther },
+    }
+  );
 }

@@ -1,4 +1,4 @@
-import type { Filters } from '../../../domain/places/filters';
+import type { Filters } from '../../../domain/map/filters';
 import { useMapState, useMapStores } from './useMapStores';
 
 /** One set of filters serves the pins, the sheet and the list. */
@@ -7,6 +7,9 @@ export function useFilters(): [Filters, (change: Partial<Filters>) => void] {
   return [
     useMapState(({ filters }) => filters),
     change =>
-      state.setState(({ filters }) => ({ filters: { ...filters, ...change } })),
+      state.setState(({ filters }) => ({
+        filters: { ...filters, ...change },
+        shownPlaceId: undefined,
+      })),
   ];
 }

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import type { Origin } from '../../../domain/map/format';
 import { contains } from '../../../domain/places/geometry';
-import type { Position } from '../../../domain/places/place';
 import { openMap } from '../../stores/map/opening';
 import { useLocation } from './useLocation';
 import { useMapState, useMapStores } from './useMapStores';
@@ -13,12 +13,19 @@ export function useOpenMap(): void {
   }, [stores]);
 }
 
-/** Where distances start: the user while they are in view, else the map's centre. */
-export function useOrigin(): Position | undefined {
+/** Where distances start: the marked landmark or the user, if in view, else the centre. */
+export function useOrigin(): Origin | undefined {
   const { fix } = useLocation();
-  return useMapState(({ camera, viewport }) =>
-    fix && viewport && contains(viewport.bounds, fix)
-      ? fix
-      : (viewport ?? camera)?.centre,
+  const centre = useMapState(
+    ({ camera, viewport }) => (viewport ?? camera)?.centre,
+  );
+  const inView = useMapState(({ landmark, viewport }) =>
+    [landmark, fix].find(
+      point => point && (!viewport || contains(viewport.bounds, point)),
+    ),
+  );
+  return useMemo(
+    () => inView ?? (centre && { ...centre, name: 'the map’s centre' }),
+    [inView, centre],
   );
 }

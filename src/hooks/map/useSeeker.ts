@@ -1,17 +1,20 @@
 import { useMemo } from 'react';
-import { formatWeekday } from '../../../domain/calendar/format';
-import { terrainsOf } from '../../../domain/coach/workouts/terrain';
-import type { Seeker } from '../../../domain/places/ranking';
+import { isWithinAWeek, needOf, type Need } from '../../../domain/map/need';
+import type { Seeker } from '../../../domain/map/ranking';
 import { selectLatestAssessment } from '../../stores/profile';
 import { useRecords } from '../account/useRecords';
 import { useToday } from '../app/useToday';
+import { useGradeScale } from '../logbook/useGradeScale';
 import { usePlan } from '../plan/usePlan';
 import { useProfile } from '../profile/useProfile';
+import { useUnits } from '../profile/useUnits';
 
 /** The user as discovery sees them, with this workout or else their next one. */
 export function useSeeker(workoutId?: string): Seeker {
   const sports = useProfile()?.sports;
   const level = useRecords(lists => selectLatestAssessment(lists)?.level);
+  const units = useUnits();
+  const gradeScale = useGradeScale();
   const today = useToday();
   const plan = usePlan();
   const next = plan?.cycle.state === 'active' ? plan.next : undefined;
@@ -21,11 +24,21 @@ export function useSeeker(workoutId?: string): Seeker {
     () => ({
       sports: sports ?? [],
       level,
-      workout: workout && {
-        terrains: terrainsOf(workout),
-        when: workout.date === today ? 'today' : formatWeekday(workout.date),
-      },
+      units,
+      gradeScale,
+      need: workout && needOf(workout, today),
     }),
-    [sports, level, workout, today],
+    [sports, level, units, gradeScale, workout, today],
   );
+}
+
+/** What each workout of the coming seven days asks of a place. */
+export function useComingNeeds(): Need[] {
+  const today = useToday();
+  const plan = usePlan();
+  const workouts = plan?.cycle.state === 'active' ? plan.workouts : [];
+  return workouts
+    .filter(({ state, date }) => state === 'planned' && date >= today)
+    .filter(({ date }) => isWithinAWeek(date, today))
+    .map(workout => needOf(workout, today));
 }

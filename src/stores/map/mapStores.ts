@@ -1,19 +1,21 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { NO_FILTERS, type Filters } from '../../../domain/map/filters';
+import type { Origin } from '../../../domain/map/format';
 import type { Camera, Viewport } from '../../../domain/places/camera';
-import { NO_FILTERS, type Filters } from '../../../domain/places/filters';
 import type { Server } from '../../api/server';
 import type { RuntimeServices } from '../../services';
 import type { KeyValueStore } from '../../services/core';
 import type { Account } from '../account';
 import type { PhotoCache } from '../photos/photoCache';
 import { createCellCache, type CellCache } from './cellCache';
-import { createExplorer, type Explorer } from './explorer';
+import { openCellShelf } from './cellShelf';
 import { createLocator, type Locator } from './location';
 import { openAreaStore, type AreaStore } from './offlineAreas';
 import { openPlaceCache, type PlaceCache } from './placeCache';
+import { savedIdsOf } from './saves';
 
-/** The start of the key of every query that fills the place cache. */
+/** The start of the key of every query that reads cells or places. */
 export const MAP_QUERIES = 'map';
 
 export interface MapState {
@@ -22,6 +24,10 @@ export interface MapState {
   camera?: Camera;
   /** Where it came to rest. */
   viewport?: Viewport;
+  /** The town or landmark that was chosen in Search. */
+  landmark?: Required<Origin>;
+  /** The place that "Show on the map" was asked for. No filter hides it. */
+  shownPlaceId?: string;
 }
 
 /** The map's stores, for one member or for a visitor. */
@@ -31,12 +37,12 @@ export interface MapStores {
   storage: KeyValueStore;
   cache: PlaceCache;
   cells: CellCache;
-  explorer: Explorer;
   areas: AreaStore;
   locator: Locator;
   server: Server;
   queries: QueryClient;
   account?: Account;
+  now: RuntimeServices['now'];
   /** The places that stay on the phone, saved ones first. */
   keptIds(): string[];
   /** The photo ids of each of those places. */
@@ -65,17 +71,20 @@ export function openMapStores({
   const areas = openAreaStore(phoneStorage, offlinePacks);
 
   function keptIds(): string[] {
-    const saves = account?.records.lists.getState().saves ?? [];
     const inAreas = areas.state.getState().areas.flatMap(area => area.placeIds);
-    return [...new Set([...saves.map(save => save.placeId), ...inAreas])];
+    return [...new Set([...savedIdsOf(account), ...inAreas])];
   }
 
-  const cells = createCellCache(server, now);
+  const shelf = openCellShelf(storage, now, account?.closed);
+  const cells = createCellCache(server, shelf, now);
   const cache = openPlaceCache({
     storage,
     now,
     keptIds,
-    onDrop: gone => photos.forget(gone.photoIds),
+    onDrop(gone) {
+      photos.forget(gone.photoIds);
+      cells.dropPlace(gone.id);
+    },
     closed: account?.closed,
   });
 
@@ -84,12 +93,12 @@ export function openMapStores({
     storage,
     cache,
     cells,
-    explorer: createExplorer(server, cache, cells),
     areas,
     locator: createLocator(findLocation, now),
     server,
     queries,
     account,
+    now,
     keptIds,
     keptPhotos: createStore<string[][]>(() => []),
   };

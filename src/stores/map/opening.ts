@@ -1,3 +1,5 @@
+import { knownPlaces } from '../../../domain/map/cells';
+import { findBusiest } from '../../../domain/map/survey';
 import {
   REGION_ZOOM,
   VALLEY_ZOOM,
@@ -5,7 +7,6 @@ import {
   type Camera,
 } from '../../../domain/places/camera';
 import { diagonalKm, distanceKm } from '../../../domain/places/geometry';
-import { busiestRegion } from '../../../domain/places/nearest';
 import type { Position } from '../../../domain/places/place';
 import { readStored, writeStored } from '../../storage/stored';
 import type { MapStores } from './mapStores';
@@ -57,18 +58,31 @@ export async function openMap(stores: MapStores): Promise<void> {
   }
 }
 
-async function cameraOnPlaces(stores: MapStores): Promise<Camera | undefined> {
-  const viewed = readStored(stores.storage, 'lastViewedPlace');
+async function cameraOnPlaces({
+  storage,
+  cells,
+  cache,
+}: MapStores): Promise<Camera | undefined> {
+  const viewed = readStored(storage, 'lastViewedPlace');
   if (viewed) {
     return { centre: viewed, zoom: VALLEY_ZOOM };
   }
-  const centre = await busiestRegion(stores.cells.readChildren).catch(
-    () => stores.cache.state.getState().places[0],
+  const { centre } = await cells.answer(findBusiest).catch(() => ({
+    centre: knownPlaces(
+      cells.state.getState(),
+      cache.state.getState().places,
+    ).at(-1),
+  }));
+  return (
+    centre && {
+      centre: { lat: centre.lat, lng: centre.lng },
+      zoom: REGION_ZOOM,
+    }
   );
-  return centre && { centre, zoom: REGION_ZOOM };
 }
 
-function wasMoved({ state }: MapStores): boolean {
+/** Whether the user has taken the map away from where it was sent. */
+export function wasMoved({ state }: MapStores): boolean {
   const { camera, viewport } = state.getState();
   if (!camera || !viewport) {
     return false;

@@ -7,21 +7,24 @@ import { readStored, storedIds, writeStored } from '../../storage/stored';
 
 /** Besides the saved places, and those of downloaded areas. */
 export const MOST_RECENT_PLACES = 600;
-/** What was read this recently is not read again for a map move. */
-export const FRESH_MS = 5 * 60_000;
 
 export interface CachedPlace {
   place: Place;
   readAt: Instant;
 }
 
-/** The visible places that this phone has read. Pins and lists come from here. */
+interface CacheState {
+  places: Place[];
+  /** By id, the kept places that were found to be hidden or deleted. */
+  gone: Record<string, { name?: string }>;
+}
+
+/** The whole places on this phone: those that were opened, saved or downloaded. */
 export interface PlaceCache {
-  state: StoreApi<{ places: Place[] }>;
+  state: StoreApi<CacheState>;
   put(places: Place[]): void;
   /** For places that were hidden or deleted. */
   drop(ids: string[]): void;
-  wasReadWithin(id: string, ms: number): boolean;
 }
 
 interface Options {
@@ -37,7 +40,10 @@ export function openPlaceCache(options: Options): PlaceCache {
   const { storage, now, keptIds, onDrop, closed } = options;
   const entries = readEntries(storage);
   const list = (): Place[] => [...entries.values()].map(entry => entry.place);
-  const state = createStore(() => ({ places: list() }));
+  const state = createStore<CacheState>(() => ({
+    places: list(),
+    gone: readStored(storage, 'map/gonePlaces') ?? {},
+  }));
 
   function remove(id: string): void {
     entries.delete(id);
@@ -63,22 +69,37 @@ export function openPlaceCache(options: Options): PlaceCache {
       .forEach(({ place }) => remove(place.id));
   }
 
+  function publish(newlyGone: CacheState['gone'] = {}): void {
+    const kept = new Set(keptIds());
+    const gone = Object.fromEntries(
+      Object.entries({ ...newlyGone, ...state.getState().gone }).filter(
+        ([id]) => kept.has(id) && !entries.has(id),
+      ),
+    );
+    writeStored(storage, 'map/gonePlaces', gone);
+    state.setState({ places: list(), gone });
+  }
+
   return {
     state,
-    wasReadWithin: (id, ms) =>
-      Math.abs(now() - (entries.get(id)?.readAt ?? 0)) < ms,
     put(places) {
       if (places.length > 0 && !closed?.aborted) {
         places.forEach(write);
         makeRoom();
-        state.setState({ places: list() });
+        publish();
       }
     },
     drop(ids) {
-      for (const { place } of ids.flatMap(id => entries.get(id) ?? [])) {
-        remove(place.id);
-        onDrop(place);
-        state.setState({ places: list() });
+      if (ids.length > 0 && !closed?.aborted) {
+        const names = ids.map(id => [
+          id,
+          { name: entries.get(id)?.place.name },
+        ]);
+        for (const { place } of ids.flatMap(id => entries.get(id) ?? [])) {
+          remove(place.id);
+          onDrop(place);
+        }
+        publish(Object.fromEntries(names));
       }
     },
   };

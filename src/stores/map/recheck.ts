@@ -1,15 +1,13 @@
-import { inChunks } from '../../../domain/lists';
+import { inChunks, sumBy } from '../../../domain/lists';
 import type { Place } from '../../../domain/places/place';
 import {
-  countVisiblePlaces,
   fetchPlace,
+  fetchRevisionTotal,
   fetchVisiblePlaces,
   IDS_PER_QUERY,
 } from '../../api/map.api';
 import type { Server } from '../../api/server';
 import type { PlaceCache } from './placeCache';
-
-const REREAD_KEPT_AFTER_MS = 7 * 24 * 60 * 60_000;
 
 /** An author or a moderator gets a hidden place too, but it is not cached. */
 export async function readPlace(
@@ -38,25 +36,32 @@ export async function rereadPlaces(
   }
 }
 
-/** Counting tells, for one read, whether any of 30 places is gone. */
-export async function dropGonePlaces(
-  server: Server,
-  cache: PlaceCache,
-): Promise<void> {
-  const ids = cache.state.getState().places.map(place => place.id);
-  for (const chunk of inChunks(ids, IDS_PER_QUERY)) {
-    if ((await countVisiblePlaces(server, chunk)) < chunk.length) {
-      await rereadPlaces(server, cache, chunk);
-    }
-  }
-}
-
-/** Fetches those that were saved on another phone, and renews old copies. */
-export function renewKeptPlaces(
+/**
+ * Brings these places up to date. Revisions only rise, so their total tells,
+ * for one read, whether any of 30 places has changed or gone.
+ */
+export async function renewPlaces(
   server: Server,
   cache: PlaceCache,
   ids: string[],
 ): Promise<void> {
-  const due = ids.filter(id => !cache.wasReadWithin(id, REREAD_KEPT_AFTER_MS));
-  return rereadPlaces(server, cache, due);
+  const wanted = new Set(ids);
+  const held = cache.state.getState().places.filter(({ id }) => wanted.has(id));
+  const heldIds = new Set(held.map(place => place.id));
+  await rereadPlaces(
+    server,
+    cache,
+    ids.filter(id => !heldIds.has(id)),
+  );
+
+  for (const chunk of inChunks(held, IDS_PER_QUERY)) {
+    const itsIds = chunk.map(place => place.id);
+    const { visible, revisions } = await fetchRevisionTotal(server, itsIds);
+    const isCurrent =
+      visible === chunk.length &&
+      revisions === sumBy(chunk, place => place.revision ?? 0);
+    if (!isCurrent) {
+      await rereadPlaces(server, cache, itsIds);
+    }
+  }
 }

@@ -6,6 +6,11 @@ export function savePlace({ records, now }: Account, placeId: string): void {
   records.save('saves', { id: placeId, placeId, savedAt: now() });
 }
 
+export function savedIdsOf(account: Account | undefined): string[] {
+  const saves = account?.records.lists.getState().saves ?? [];
+  return saves.map(save => save.placeId);
+}
+
 /** Holds a visitor's Save through sign-up and onboarding, even across a restart. */
 export function holdSave(phoneStorage: KeyValueStore, placeId: string): void {
   writeStored(phoneStorage, 'heldSave', placeId);

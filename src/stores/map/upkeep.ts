@@ -1,13 +1,18 @@
 import type { CoreServices, Unsubscribe } from '../../services/core';
 import { MAP_QUERIES, type MapStores } from './mapStores';
-import { dropGonePlaces, readPlace, renewKeptPlaces } from './recheck';
+import { readPlace, renewPlaces } from './recheck';
+import { savedIdsOf } from './saves';
 
-/** At each new contact with the server, checks the cache and renews what is shown. */
+/** Saved places are checked at every contact, and the rest this often. */
+const CHECK_ALL_EVERY_MS = 60 * 60_000;
+
+/** At each new contact with the server, renews what the phone holds and shows. */
 export function keepMapFresh(
   map: MapStores,
   onForeground: CoreServices['onForeground'],
 ): Unsubscribe {
-  const { server, account, cache, areas, keptIds, keptPhotos } = map;
+  const { server, account, cache, areas, keptIds, keptPhotos, now } = map;
+  let checkedAllAt = 0;
 
   function listKeptPhotos(): void {
     const { places } = cache.state.getState();
@@ -18,28 +23,41 @@ export function keepMapFresh(
     );
   }
 
-  // What fails here is tried again at the next contact.
-  function renewKept(): void {
-    listKeptPhotos();
-    renewKeptPlaces(server, cache, keptIds()).catch(() => {});
+  async function renewCache(): Promise<void> {
+    if (Math.abs(now() - checkedAllAt) < CHECK_ALL_EVERY_MS) {
+      return renewPlaces(server, cache, savedIdsOf(account));
+    }
+    const opened = cache.state.getState().places.map(place => place.id);
+    await renewPlaces(server, cache, [...new Set([...keptIds(), ...opened])]);
+    checkedAllAt = now();
   }
 
-  function recheck(): void {
+  // What fails in these two is tried again at the next contact.
+  function fetchNewSaves(): void {
+    const held = new Set(cache.state.getState().places.map(({ id }) => id));
+    const missing = savedIdsOf(account).filter(id => !held.has(id));
+    listKeptPhotos();
+    renewPlaces(server, cache, missing).catch(() => {});
+  }
+
+  function renewAll(): void {
     renewShown(map);
-    renewKept();
-    dropGonePlaces(server, cache).catch(() => {});
+    renewCache()
+      .then(areas.resume)
+      .catch(() => {});
   }
 
   const stops = [
-    onForeground(recheck),
-    server.status.subscribe(({ isOnline }) => isOnline && recheck()),
+    onForeground(renewAll),
+    server.status.subscribe(({ isOnline }) => isOnline && renewAll()),
     cache.state.subscribe(listKeptPhotos),
     areas.state.subscribe(
-      (now, before) => now.areas !== before.areas && renewKept(),
+      (next, before) => next.areas !== before.areas && listKeptPhotos(),
     ),
-    account?.records.onWritten(({ saves }) => saves && renewKept()),
+    account?.records.onWritten(({ saves }) => saves && fetchNewSaves()),
   ];
-  recheck();
+  listKeptPhotos();
+  renewAll();
   return () => stops.forEach(stop => stop?.());
 }
 
@@ -52,7 +70,8 @@ export async function notePlaceChanged(
   renewShown(map);
 }
 
-function renewShown({ cells, queries }: MapStores): void {
-  cells.clear();
+/** Only a screen that is in front reads its cells again. */
+export function renewShown({ cells, queries }: MapStores): void {
+  cells.expire();
   queries.invalidateQueries({ queryKey: [MAP_QUERIES] });
 }

@@ -1,23 +1,27 @@
-import type { Terrain } from '../coach/workouts/terrain';
 import { sortBy } from '../lists';
+import { distanceKm } from '../places/geometry';
+import { byDistance, isNearby } from '../places/nearest';
+import type { Position } from '../places/place';
+import { hasAnyTag, SPORT_TAGS } from '../places/tags';
 import { SPORT_LABELS, type Sport } from '../profile/profile';
 import { formatCount } from '../units/format';
-import { distanceKm } from './geometry';
-import { byDistance, isNearby } from './nearest';
-import type { Place, Position } from './place';
-import { hasAnyTag, SPORT_TAGS, TERRAIN_TAGS } from './tags';
+import { maySleepAt, offersWater } from './filters';
+import type { Scales } from './format';
+import type { Need } from './need';
+import { fitOf, type Fit } from './planFit';
+import type { PlaceSummary } from './summary';
 
 /** Who is looking for somewhere to go. */
-export interface Seeker {
+export interface Seeker extends Scales {
   sports: Sport[];
   /** Unknown for a visitor, and before the first assessment. */
   level?: number;
-  /** `when` is "Saturday", or "today". */
-  workout?: { terrains: Terrain[]; when: string };
+  /** That of their next workout. */
+  need?: Need;
 }
 
 export interface Suggestion {
-  place: Place;
+  place: PlaceSummary;
   reason: string;
 }
 
@@ -33,21 +37,19 @@ const HALF_WEIGHT_AT = { km: 10, saves: 5 };
 
 /**
  * First the nearest places that suit the workout, then the rest by score.
- * Those that are far too hard are left out.
+ * Those that are far too hard, or not allowed, are left out.
  */
 export function rankPlaces(
-  places: Place[],
+  places: PlaceSummary[],
   origin: Position,
   seeker: Seeker,
   mostForWorkout = Infinity,
 ): Suggestion[] {
-  const withinLevel = places.filter(
-    place => levelsAbove(place, seeker) <= MOST_ABOVE_LEVEL,
-  );
-  const forWorkout = byDistance(withinLevel, origin)
-    .filter(place => workoutReason(place, seeker))
+  const suggestible = places.filter(place => maySuggest(place, seeker));
+  const forWorkout = byDistance(suggestible, origin)
+    .filter(place => fitFor(place, seeker))
     .slice(0, mostForWorkout);
-  const others = withinLevel
+  const others = suggestible
     .filter(place => !forWorkout.includes(place))
     .map(place => ({ place, score: scoreOf(place, origin, seeker) }));
   const byScore = sortBy(others, ({ score }) => -score).map(
@@ -57,23 +59,41 @@ export function rankPlaces(
   return [...forWorkout, ...byScore].map(place => ({
     place,
     reason:
-      workoutReason(place, seeker) ??
+      fitFor(place, seeker)?.title ??
       mostSavedReason(place, places, origin) ??
       plainReason(place, origin, seeker),
   }));
 }
 
+/** Why the seeker could do their workout at this place, if they could. */
+export function fitFor(place: PlaceSummary, seeker: Seeker): Fit | undefined {
+  return seeker.need && maySuggest(place, seeker)
+    ? fitOf(place, seeker.need, seeker)
+    : undefined;
+}
+
+function maySuggest(place: PlaceSummary, seeker: Seeker): boolean {
+  return (
+    place.facts?.rule !== 'notAllowed' &&
+    levelsAbove(place, seeker) <= MOST_ABOVE_LEVEL
+  );
+}
+
 /** A place that is not rated counts as a stretch, never as a match. */
-function levelsAbove({ difficulty }: Place, seeker: Seeker): number {
+function levelsAbove({ difficulty }: PlaceSummary, seeker: Seeker): number {
   return difficulty ? difficulty - (seeker.level ?? ASSUMED_LEVEL) : 1;
 }
 
-function sportAt(place: Place, { sports }: Seeker): Sport | undefined {
+function sportAt(place: PlaceSummary, { sports }: Seeker): Sport | undefined {
   const tags = [place.kind, ...place.tags];
   return sports.find(sport => hasAnyTag(tags, SPORT_TAGS[sport]));
 }
 
-function scoreOf(place: Place, origin: Position, seeker: Seeker): number {
+function scoreOf(
+  place: PlaceSummary,
+  origin: Position,
+  seeker: Seeker,
+): number {
   const above = levelsAbove(place, seeker);
   const km = distanceKm(origin, place);
   return (
@@ -85,24 +105,9 @@ function scoreOf(place: Place, origin: Position, seeker: Seeker): number {
   );
 }
 
-const WORK_ON: Record<Terrain, string> = {
-  hill: 'uphill',
-  trail: 'time on foot',
-  bar: 'hangs or pulls',
-  crag: 'climbing',
-};
-
-/** "Suits Saturday’s uphill", if the place has ground that it needs. */
-function workoutReason(place: Place, { workout }: Seeker): string | undefined {
-  const terrain = workout?.terrains.find(needed =>
-    hasAnyTag(place.tags, TERRAIN_TAGS[needed]),
-  );
-  return terrain && `Suits ${workout?.when}’s ${WORK_ON[terrain]}`;
-}
-
 function mostSavedReason(
-  place: Place,
-  places: Place[],
+  place: PlaceSummary,
+  places: PlaceSummary[],
   origin: Position,
 ): string | undefined {
   const isMostSaved =
@@ -113,12 +118,17 @@ function mostSavedReason(
     : undefined;
 }
 
-function plainReason(place: Place, origin: Position, seeker: Seeker): string {
+function plainReason(
+  place: PlaceSummary,
+  origin: Position,
+  seeker: Seeker,
+): string {
   const sport = sportAt(place, seeker);
-  if (sport) {
-    return sport === 'bivouac'
-      ? 'Good for a bivouac'
-      : `Good for ${SPORT_LABELS[sport].toLowerCase()}`;
+  if (maySleepAt(place)) {
+    return offersWater(place) ? 'Allowed, with water' : 'Allowed overnight';
+  }
+  if (sport && sport !== 'bivouac' && place.kind !== 'bivouac') {
+    return `Good for ${SPORT_LABELS[sport].toLowerCase()}`;
   }
   if (place.difficulty && place.difficulty === seeker.level) {
     return 'Matches your level';

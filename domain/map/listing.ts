@@ -1,18 +1,19 @@
 import { sortBy } from '../lists';
+import type { Position } from '../places/place';
 import { formatCount } from '../units/format';
-import type { Place, Position } from './place';
 import { rankPlaces, type Seeker } from './ranking';
+import type { PlaceSummary } from './summary';
 
 export type ListOrder = 'distance' | 'saves' | 'suggested';
 
 export interface ListedPlace {
-  place: Place;
+  place: PlaceSummary;
   /** What puts it at its position in the list. */
   note?: string;
 }
 
 export function listPlaces(
-  nearestFirst: Place[],
+  nearestFirst: PlaceSummary[],
   order: ListOrder,
   origin: Position,
   seeker: Seeker,

@@ -4,10 +4,10 @@ import {
   placesAround,
   VALLEY,
 } from '../../__tests__/support/aPlace';
-import { CLOSEST_ZOOM } from './camera';
+import { CLOSEST_ZOOM } from '../places/camera';
+import { WORLD } from '../places/geometry';
+import { totalOf } from '../places/mapCells';
 import { indexMarkers, markersIn } from './clusters';
-import { WORLD } from './geometry';
-import { totalOf } from './mapCells';
 
 function markersOf(items, zoom, bounds = WORLD) {
   return markersIn(indexMarkers(items), { centre: VALLEY, zoom, bounds });
