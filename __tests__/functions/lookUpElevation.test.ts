@@ -1,10 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { sortBy } from '../../domain/lists';
-import { elevationAt } from '../../functions/src/geo/elevation';
+import { heightAt } from '../../functions/src/geo/elevation';
 import { visitorsPhone } from '../support/phones';
 import { aMember, aModerator } from '../support/places';
 
 const DENVER_AIRPORT = { lat: 39.8617, lng: -104.673, elevationM: 1655 };
+
+async function elevationAt(position) {
+  return (await heightAt(position)).elevationM;
+}
 
 function lookUp(input, { server } = visitorsPhone()) {
   return server.call('lookUpElevation', input);
@@ -25,6 +29,26 @@ it('gives the sea as an estimate of 0', async () => {
     elevationM: 0,
     isEstimate: true,
   });
+});
+
+it('gives the recorded height at a landmark', async () => {
+  expect(await lookUp({ lat: 45.9766, lng: 7.6584 })).toEqual({
+    elevationM: 4478,
+    isEstimate: false,
+  });
+});
+
+it('gives it as an estimate 200 m from the landmark', async () => {
+  expect(await lookUp({ lat: 45.9782, lng: 7.6586 })).toEqual({
+    elevationM: 4478,
+    isEstimate: true,
+  });
+});
+
+it('does not give it in the valley below', async () => {
+  const { elevationM } = await lookUp({ lat: 46.02, lng: 7.75 });
+
+  expect(elevationM).toBeLessThan(3500);
 });
 
 it('gives one height on both sides of the 180th meridian', async () => {

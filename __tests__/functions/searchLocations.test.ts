@@ -15,6 +15,7 @@ it.each([
 ])('gives %s a town with its region and country', async (_, aCaller) => {
   expect(await firstFor('zermatt', undefined, await aCaller())).toEqual({
     name: 'Zermatt',
+    kind: 'town',
     region: 'Valais',
     country: 'Switzerland',
     lat: expect.closeTo(46.02),
@@ -31,8 +32,30 @@ it.each([
   ['München', 'Munich'],
   ['москва', 'Moscow'],
   ['東京', 'Tokyo'],
+  ["Pike's Peak", 'Pikes Peak'],
+  ['mt whitney', 'Mount Whitney'],
+  ['Bourg St Maurice', 'Bourg-Saint-Maurice'],
+  ['moench', 'Mönch'],
 ])('finds "%s" as %s', async (query, name) => {
   expect(await firstFor(query)).toMatchObject({ name });
+});
+
+it.each([
+  ['Boulder, CO', 'Boulder', 'Colorado'],
+  ['Keswick, UK', 'Keswick', 'England'],
+  ['Moab, USA', 'Moab', 'Utah'],
+  ['Golden BC', 'Golden', 'British Columbia'],
+])('puts first for "%s" the town of %s in %s', async (query, name, region) => {
+  expect(await firstFor(query)).toMatchObject({ name, region });
+});
+
+it('gives the summit of Mont Blanc first, with its kind and height', async () => {
+  const village = { lat: 43.396, lng: 3.367 };
+
+  expect(await firstFor('Mont Blanc', village)).toMatchObject({
+    kind: 'peak',
+    elevationM: 4806,
+  });
 });
 
 it('gives the distance and the bearing from `near`', async () => {

@@ -1,99 +1,114 @@
 import { bearingDeg, distanceKm } from '../places/geometry';
 import type { Position } from '../places/place';
-import { foldedWords } from '../text/fold';
+import { spellingsOf } from '../text/spellings';
 import { roundTo } from '../units/quantities';
+import { areaScorer, type AreaScorer } from './areas';
 import type { FoundLocation } from './location';
-import type { LocationIndex } from './locationIndex';
-import { bestTowns, type KeyRange, type RankedIndex } from './ranking';
+import { cell, rowsBetween, type LocationIndex } from './locationIndex';
+import {
+  enter,
+  nearnessTo,
+  pointsToBeat,
+  type Candidate,
+  type Nearness,
+} from './ranking';
+
+/** As in "Provence-Alpes-Côte d’Azur, France". */
+const MOST_AREA_WORDS = 6;
+
+/** One way to read the text: as a name, and then perhaps the area that it lies in. */
+interface Reading {
+  name: string;
+  mustBeWhole: boolean;
+  scoreArea: AreaScorer;
+}
 
 /**
- * The best towns for the text, by match, size and nearness. If no town has such
- * a name, the last words are read as its region or country: "Paris, Texas".
+ * The best towns and landmarks for the text, by match, importance and nearness.
+ * Its last words may be a region or a country: "Paris, Texas", "Boulder CO".
  */
 export function findLocations(
-  index: RankedIndex,
+  indexes: LocationIndex[],
   text: string,
   near?: Position,
 ): FoundLocation[] {
-  const words = foldedWords(text);
-  for (let inName = words.length; inName > 0; inName -= 1) {
-    const range = rangeOf(index.keys, words.slice(0, inName).join(''));
-    const isInArea = areaTest(index, words.slice(inName));
-    const best = bestTowns(index, range, isInArea, near);
-    if (best.length > 0) {
-      return best.map(town => describe(index, town, near));
+  const nearness = nearnessTo(near);
+  const readings = readingsOf(text);
+  const best: Candidate[] = [];
+
+  function search(reading: Reading): void {
+    indexes.forEach(index => collect(best, index, reading, nearness));
+  }
+
+  readings.forEach(search);
+  // A mere beginning before an area is a last resort, or "la cha" would list Chad.
+  for (const reading of readings) {
+    if (best.length === 0 && reading.mustBeWhole) {
+      search({ ...reading, mustBeWhole: false });
     }
   }
-  return [];
+  return best.map(candidate => describe(candidate, near));
 }
 
-function rangeOf(keys: string[], name: string): KeyRange {
-  return {
-    start: firstFrom(keys, name),
-    endOfWhole: firstFrom(keys, `${name}\u0000`),
-    end: firstFrom(keys, `${name}\uffff`),
-  };
+/** Those with the most words in the name come first. */
+function readingsOf(text: string): Reading[] {
+  const spellings = spellingsOf(text);
+  const typed = spellings[0] ?? [];
+  return typed.slice(0, MOST_AREA_WORDS + 1).flatMap((_, inArea) => {
+    const inName = typed.length - inArea;
+    const names = spellings.map(words => words.slice(0, inName).join(''));
+    const scoreArea = areaScorer(typed.slice(inName));
+    const mustBeWhole = inArea > 0;
+    return [...new Set(names)].map(name => ({ name, mustBeWhole, scoreArea }));
+  });
 }
 
-function areaTest(
-  { areas, townAreas }: LocationIndex,
-  typed: string[],
-): (town: number) => boolean {
-  const wordsByArea: string[][] = [];
+function collect(
+  best: Candidate[],
+  index: LocationIndex,
+  { name, mustBeWhole, scoreArea }: Reading,
+  nearness: Nearness,
+): void {
+  const limit = name + (mustBeWhole ? '\u0000' : '\uffff');
+  let toBeat = pointsToBeat(best);
 
-  function wordsOf(area: number): string[] {
-    const { region, country } = cell(areas, area);
-    return (wordsByArea[area] ??= foldedWords(`${region} ${country}`));
-  }
-
-  return town =>
-    typed.every(start =>
-      wordsOf(cell(townAreas, town)).some(word => word.startsWith(start)),
-    );
-}
-
-/** Where the first key that is not before this one lies. */
-function firstFrom(keys: string[], key: string): number {
-  let low = 0;
-  let high = keys.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (cell(keys, middle) < key) {
-      low = middle + 1;
-    } else {
-      high = middle;
+  for (const { piece, start, end } of rowsBetween(index, name, limit)) {
+    // The keys that are the whole name sort first.
+    let isWhole = true;
+    for (let row = start; row < end; row += 1) {
+      isWhole &&= piece.keys[row] === name;
+      const points =
+        ((isWhole ? piece.wholePoints : piece.points)[row] ?? 0) +
+        nearness(piece.lats[row] ?? 0, piece.lngs[row] ?? 0);
+      if (points > toBeat) {
+        const area = cell(index.areas, cell(piece.areaNumbers, row));
+        enter(best, { piece, row, area, points: points + scoreArea(area) });
+        toBeat = pointsToBeat(best);
+      }
     }
   }
-  return low;
 }
 
 function describe(
-  index: LocationIndex,
-  town: number,
+  { piece, row, area }: Candidate,
   near?: Position,
 ): FoundLocation {
-  const position = { lat: cell(index.lats, town), lng: cell(index.lngs, town) };
-  const { region, country } = cell(index.areas, cell(index.townAreas, town));
-  const location = {
-    name: cell(index.names, town),
-    kind: 'town' as const,
-    region,
-    country,
+  const position = { lat: cell(piece.lats, row), lng: cell(piece.lngs, row) };
+  const recordedM = cell(piece.recordedM, row);
+  const elevationM = recordedM ?? cell(piece.estimatedM, row);
+  return {
+    name: cell(piece.names, row),
+    kind: cell(piece.kinds, row),
+    region: area.region,
+    country: area.country,
     ...position,
+    ...(elevationM !== null && {
+      elevationM,
+      isElevationEstimate: recordedM === null,
+    }),
+    ...(near && {
+      distanceKm: roundTo(distanceKm(near, position), 1),
+      bearingDeg: Math.floor(bearingDeg(near, position)),
+    }),
   };
-  return near
-    ? {
-        ...location,
-        distanceKm: roundTo(distanceKm(near, position), 1),
-        bearingDeg: Math.floor(bearingDeg(near, position)),
-      }
-    : location;
-}
-
-function cell<Value>(column: Value[], row: number): Value {
-  const value = column[row];
-  if (value === undefined) {
-    throw new Error('The location index is damaged.');
-  }
-  return value;
 }

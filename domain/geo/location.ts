@@ -27,8 +27,9 @@ export const LOCATION_KIND_LABELS: Record<LocationKind, string> = {
 export interface Location extends Position {
   name: string;
   kind: LocationKind;
-  /** Only a landmark has one, and only if its height is recorded. */
+  /** Only a landmark has one. */
   elevationM?: number;
+  isElevationEstimate?: boolean;
   /** Empty where the country has no regions. */
   region: string;
   country: string;

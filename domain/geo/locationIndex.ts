@@ -1,92 +1,93 @@
-import type { Position } from '../places/place';
-import { fold, foldedWords } from '../text/fold';
-import { roundTo } from '../units/quantities';
+import type { LocationKind } from './location';
 
-export interface Town extends Position {
-  name: string;
-  alternateNames: string[];
+/** A region of a country. */
+export interface Area {
   region: string;
   country: string;
-  population: number;
+  /** What else people write for either, such as "CO" and "USA". */
+  shortNames: string[];
 }
 
-/** How a key comes from its town. The index keeps one letter a key. */
-export const KEY_KINDS = { name: 'n', laterWords: 'w', alternate: 'a' };
-
-/** Columns, which load several times faster than an object for each row. */
-export interface LocationIndex {
-  /** Folded names in order, so that those with one beginning lie together. */
+/**
+ * A few thousand neighbouring keys, each with all that is known of its location.
+ * It is kept as columns, which load several times faster than an object a row.
+ */
+export interface Piece {
   keys: string[];
-  keyKinds: string;
-  keyTowns: number[];
-
+  /** What a search scores that begins the key, and one that is the whole key. */
+  points: number[];
+  wholePoints: number[];
   names: string[];
+  kinds: LocationKind[];
   lats: number[];
   lngs: number[];
-  /** The logarithm of the population: 3 is a village, 6 a city. */
-  sizes: number[];
-  townAreas: number[];
-
-  areas: { region: string; country: string }[];
+  recordedM: (number | null)[];
+  estimatedM: (number | null)[];
+  areaNumbers: number[];
 }
 
-/** GeoNames gives 0 for a population that it does not know. */
-const LEAST_POPULATION = 300;
-const SHORTEST_LATER_WORD = 4;
-const SHORT_FORMS = new Map([
-  ['saint', 'st'],
-  ['sankt', 'st'],
-  ['sainte', 'ste'],
-  ['mount', 'mt'],
-  ['fort', 'ft'],
-]);
-
-export function buildLocationIndex(towns: readonly Town[]): LocationIndex {
-  const entries = towns
-    .flatMap((town, number) =>
-      [...keysOf(town)].map(([key, kind]) => ({ key, kind, number })),
-    )
-    .sort(
-      (one, other) => Number(one.key > other.key) - Number(one.key < other.key),
-    );
-
-  const areaOfTown = towns.map(({ region, country }) =>
-    JSON.stringify({ region, country }),
-  );
-  const areas = [...new Set(areaOfTown)];
-  const areaNumbers = new Map(areas.map((area, number) => [area, number]));
-
-  return {
-    keys: entries.map(entry => entry.key),
-    keyKinds: entries.map(entry => entry.kind).join(''),
-    keyTowns: entries.map(entry => entry.number),
-    names: towns.map(town => town.name),
-    lats: towns.map(town => roundTo(town.lat, 3)),
-    lngs: towns.map(town => roundTo(town.lng, 3)),
-    sizes: towns.map(town =>
-      roundTo(Math.log10(Math.max(town.population, LEAST_POPULATION)), 1),
-    ),
-    townAreas: areaOfTown.map(area => areaNumbers.get(area) ?? 0),
-    areas: areas.map(area => JSON.parse(area)),
-  };
+export interface Contents {
+  /** The first key of each piece. */
+  firstKeys: string[];
+  areas: Area[];
 }
 
-/** Each key once, with its kind. Of two kinds, the one set later holds. */
-function keysOf({ name, alternateNames }: Town): Map<string, string> {
-  const keys = new Map<string, string>();
-  const [first = '', ...later] = foldedWords(name);
+/**
+ * A sorted list of keys, cut into pieces so that a search loads only a few. A key
+ * is a name in plain letters, or the position of a landmark with a recorded height.
+ */
+export interface LocationIndex extends Contents {
+  piece(number: number): Piece;
+}
 
-  later.forEach((word, position) => {
-    if (word.length >= SHORTEST_LATER_WORD) {
-      keys.set(later.slice(position).join(''), KEY_KINDS.laterWords);
-    }
+/** The rows of a piece from `start`, and before `end`. */
+export interface Rows {
+  piece: Piece;
+  start: number;
+  end: number;
+}
+
+/** This bounds the work for one letter among the whole world's landmarks. */
+const MOST_PIECES = 32;
+
+export function positionKey(geohash: string): string {
+  return `@${geohash}`;
+}
+
+/** The rows whose keys are from `first`, and before `limit`. */
+export function rowsBetween(
+  index: LocationIndex,
+  first: string,
+  limit: string,
+): Rows[] {
+  const firstPiece = Math.max(0, firstFrom(index.firstKeys, first) - 1);
+  const count = firstFrom(index.firstKeys, limit) - firstPiece;
+  return Array.from({ length: Math.min(count, MOST_PIECES) }, (_, later) => {
+    const piece = index.piece(firstPiece + later);
+    const start = firstFrom(piece.keys, first);
+    return { piece, start, end: firstFrom(piece.keys, limit) };
   });
-  for (const alternate of alternateNames) {
-    keys.set(fold(alternate), KEY_KINDS.alternate);
+}
+
+/** Where the first key that is not before this one lies. */
+function firstFrom(keys: string[], key: string): number {
+  let low = 0;
+  let high = keys.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (cell(keys, middle) < key) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
-  for (const form of [SHORT_FORMS.get(first) ?? first, first]) {
-    keys.set(form + later.join(''), KEY_KINDS.name);
+  return low;
+}
+
+export function cell<Value>(column: ArrayLike<Value>, row: number): Value {
+  const value = column[row];
+  if (value === undefined) {
+    throw new Error('The location index is damaged.');
   }
-  keys.delete('');
-  return keys;
+  return value;
 }

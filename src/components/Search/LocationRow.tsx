@@ -11,9 +11,9 @@ import {
   type Location,
   type LocationKind,
 } from '../../../domain/geo/location';
+import { formatElevation } from '../../../domain/places/elevation';
 import { formatWay } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
-import { formatQuantity } from '../../../domain/units/format';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { Row } from '../ui';
 
@@ -37,7 +37,8 @@ export function LocationRow({ location, from, onPress }: Props): ReactNode {
   const { name, kind, elevationM, region, country } = location;
   const facts = [
     LOCATION_KIND_LABELS[kind],
-    elevationM && formatQuantity(elevationM, 'elevationM', units),
+    elevationM &&
+      formatElevation(elevationM, location.isElevationEstimate, units),
     from && formatWay(from, location, units),
   ];
   const area = [region, country].filter(Boolean).join(', ');
