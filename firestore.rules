@@ -362,7 +362,8 @@ service cloud.firestore {
     }
 
     match /mapCells/{geohash} {
-      allow read: if true;
+      allow get: if true;
+      allow list: if request.query.limit <= 30;
     }
 
     match /reports/{id} {

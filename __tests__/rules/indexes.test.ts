@@ -1,6 +1,6 @@
 import { DEMO_FIREBASE } from '../../dev/emulators/connection';
 import declared from '../../firestore.indexes.json';
-import { fetchPlacesIn } from '../../src/api/map.api';
+import { fetchRevisionTotal, fetchVisiblePlaces } from '../../src/api/map.api';
 import { fetchQueuePage } from '../../src/api/moderation.api';
 import { searchPlaces } from '../../src/api/search.api';
 import { FIRESTORE_EMULATOR } from '../support/backstage';
@@ -52,7 +52,8 @@ function indexesDeclared() {
 it('declares every index that the queries need, and no other', async () => {
   await aMemberWithEverything();
   const { server } = await aModerator();
-  await fetchPlacesIn(server, [['u0', 'u1']], 1);
+  await fetchRevisionTotal(server, ['a', 'b']);
+  await fetchVisiblePlaces(server, ['a', 'b']);
   await searchPlaces(server, 'lake ridge');
   await fetchQueuePage(server, 'reported');
   await fetchQueuePage(server, 'hidden');

@@ -1,5 +1,6 @@
 import '../emulators/environment';
 import { auth } from '../../functions/src/firebase';
+import { upgradeServerData } from '../../scripts/upgrade/steps';
 import { reportPlace } from '../../src/api/reports.api';
 import { reachMidCycle } from './coach';
 import { logMonthsOfHistory } from './logbook';
@@ -31,11 +32,11 @@ export const DEMO_MEMBERS: { email: string; who: string; story: Story }[] = [
   },
 ];
 
-/** Seeds emulators that are empty. Data from an earlier run is left as it is. */
+/** Seeds emulators that are empty. Data from an earlier run is brought up to this release. */
 export async function seedDemoData(): Promise<void> {
   const { users } = await auth.listUsers(1);
   if (users.length > 0) {
-    return;
+    return upgradeServerData();
   }
   await seedDemoPlaces();
   for (const { email, story } of DEMO_MEMBERS) {

@@ -5,6 +5,8 @@ import { AssessmentResult } from '../screens/Assessment/AssessmentResult';
 import { Assistant } from '../screens/Assistant/Assistant';
 import { SessionDetail } from '../screens/Logbook/SessionDetail';
 import { SessionForm } from '../screens/Logbook/SessionForm';
+import { SavedPlaces } from '../screens/Map/SavedPlaces';
+import { WhereToGo } from '../screens/Map/WhereToGo';
 import { ModerationQueue } from '../screens/Moderation/ModerationQueue';
 import { BlockedAuthors } from '../screens/Places/BlockedAuthors';
 import { MyPlaces } from '../screens/Places/MyPlaces';
@@ -46,6 +48,8 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="MyPlaces" component={MyPlaces} />
       <Stack.Screen name="ModerationQueue" component={ModerationQueue} />
       <Stack.Screen name="BlockedAuthors" component={BlockedAuthors} />
+      <Stack.Screen name="SavedPlaces" component={SavedPlaces} />
+      <Stack.Screen name="WhereToGo" component={WhereToGo} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Reminders" component={Reminders} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
