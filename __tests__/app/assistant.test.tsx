@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
+import { updateProfile } from '../../src/stores/profile';
 import { aPhone, openAppAs, restartApp, tap, type } from '../support/app';
 import { aConsentingMember, aQuestion, setUsage } from '../support/assistant';
 import { storedRecords } from '../support/backstage';
@@ -40,6 +41,21 @@ describe('consent', () => {
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('How long?');
   });
+
+  it('is asked for again on Retry, after another phone withdrew it', async () => {
+    const member = await aConsentingMember();
+    await openAssistantAs(member);
+    await screen.findByText('You could ask');
+    const { account } = await membersPhone(member);
+    updateProfile(account, { assistantConsentAt: undefined });
+    await account.sync.run();
+    await send('How long?');
+
+    await tap('Retry');
+    await tap('I agree');
+
+    expect(await screen.findByText(REPLY)).toBeOnTheScreen();
+  });
 });
 
 describe('a proposal', () => {
@@ -49,6 +65,12 @@ describe('a proposal', () => {
     await send('Should I ease off?');
     await screen.findByLabelText('100% to 90%');
     return member;
+  }
+
+  async function applyNewest() {
+    await act(async () =>
+      fireEvent.press(screen.getAllByLabelText('Apply')[0]),
+    );
   }
 
   it('shows its effect on the next workout', async () => {
@@ -75,6 +97,20 @@ describe('a proposal', () => {
     await tap('Apply');
 
     expect(screen.queryByLabelText('Apply')).toBeNull();
+  });
+
+  it('stays lapsed when the intensity returns to its old value', async () => {
+    await getProposal();
+    await send('Can I train harder?');
+    await screen.findByLabelText('100% to 110%');
+    await applyNewest();
+    await send('Should I ease off?');
+    await screen.findByLabelText('110% to 100%');
+
+    await applyNewest();
+
+    expect(screen.getAllByText('Applied')).toHaveLength(2);
+    expect(screen.getByText('Your plan has since changed')).toBeOnTheScreen();
   });
 
   it('changes nothing on Dismiss', async () => {

@@ -1,6 +1,6 @@
-import { SAFETY_NOTE } from '../../domain/assistant/safety';
 import { startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
+import { SAFETY_NOTE } from '../../domain/assistant/safety';
 import { askAssistant } from '../../functions/src/assistant';
 import { saveHealthCheck } from '../../src/stores/profile';
 import { aConsentingMember, aQuestion, logRun } from '../support/assistant';
@@ -116,6 +116,33 @@ describe('what the provider is sent', () => {
     expect(JSON.stringify(provider.lastData())).not.toMatch(/93\.5|answers/);
   });
 
+  it('holds nothing of a session’s track, heights or title', async () => {
+    const recording = {
+      startedAt: 1,
+      endedAt: 2,
+      outline: '17,83 64,29',
+      heightsM: [2917, 3048],
+    };
+    const member = await aConsentingMember(account =>
+      logRun(account, { title: 'Rue des Alpes loop', recording }),
+    );
+
+    await replyTo(member);
+
+    expect(provider.lastData().sessions).toMatchObject([{ sport: 'Run' }]);
+    expect(JSON.stringify(provider.requests)).not.toMatch(
+      /17,83|2,?917|Rue des Alpes/,
+    );
+  });
+
+  it('holds no effort for a session that was not rated', async () => {
+    await replyTo(
+      await aConsentingMember(account => logRun(account, { rpe: undefined })),
+    );
+
+    expect(provider.lastData().sessions[0]).not.toHaveProperty('effortOutOf10');
+  });
+
   it('holds nothing that names the member', async () => {
     const member = await aConsentingMember(startCycle);
 
@@ -141,6 +168,13 @@ describe('what the provider is sent', () => {
 describe('the safety note', () => {
   it.each([
     ['the question', 'My elbow aches.', { text: 'Take a day off.' }],
+    ['a broken ankle', 'I think my ankle is broken', { text: 'Stop.' }],
+    ['a fall', 'I fell and hit my head', { text: 'Stop.' }],
+    [
+      'a tight chest',
+      'My chest feels tight and I can’t breathe',
+      { text: 'Stop.' },
+    ],
     ['the reply', 'Any tips?', { text: 'Ibuprofen can mask it.' }],
     [
       'the model’s own mark',

@@ -73,6 +73,25 @@ it.each([
   await expectNothingLost();
 });
 
+describe('a provider that ignores response_format', () => {
+  it('finds the reply’s shape in the instructions', async () => {
+    await ask();
+
+    const [{ messages, response_format: format }] = provider.requests;
+    expect(messages[0].content).toContain(
+      `JSON Schema: ${JSON.stringify(format.json_schema.schema)}`,
+    );
+  });
+
+  it('is understood when it puts a code fence around its reply', async () => {
+    provider.respond = sending(
+      completion('```json\n{"text":"Two days."}\n```'),
+    );
+
+    expect((await ask()).messages[1].text).toBe('Two days.');
+  });
+});
+
 it('answers the same message once the provider is back', async () => {
   provider.respond = breakDown;
   await ask({ id: 'again' }).catch(() => {});

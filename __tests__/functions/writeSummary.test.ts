@@ -1,9 +1,11 @@
 import { reachMidCycle, startCycle } from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
-import { writeSummary } from '../../functions/src/assistant';
+import { removeSummary, writeSummary } from '../../functions/src/assistant';
+import { buildCycle } from '../../src/stores/cycles';
 import { updateProfile } from '../../src/stores/profile';
 import { aConsentingMember, logRun, setUsage } from '../support/assistant';
 import { storedRecords } from '../support/backstage';
+import { aCaller, suspend } from '../support/callers';
 import { aProvider, breakDown, runAs } from '../support/languageModel';
 
 jest.mock('firebase-functions/logger');
@@ -77,6 +79,23 @@ describe('the figures', () => {
     });
   });
 
+  it('leave the old cycle’s sessions of today out of a cycle built today', async () => {
+    const member = await aConsentingMember((account, phone) => {
+      phone.setClock(Date.now() - 2000);
+      startCycle(account, phone);
+      logRun(account, { durationMin: 20 });
+      phone.setClock(Date.now());
+      buildCycle(account);
+      logRun(account, { durationMin: 30 });
+    });
+    const cycles = await storedRecords(member, 'cycles');
+    const { id } = cycles.find(cycle => cycle.state === 'active');
+
+    await summaryFor(member, { scope: 'cycle', periodId: id });
+
+    expect(provider.lastData().figures.time).toBe('30 min');
+  });
+
   it('go without the sessions’ notes', async () => {
     await summaryFor(await aRunner());
 
@@ -121,6 +140,36 @@ describe('the text', () => {
     await expect(summaryFor(member)).rejects.toThrow('isn’t available');
 
     expect(await storedRecords(member, 'summaries')).toEqual([first]);
+  });
+});
+
+describe('removing a summary', () => {
+  let owner;
+  let id;
+  beforeEach(async () => {
+    owner = await aRunner();
+    ({ id } = await summaryFor(owner));
+  });
+
+  it.each([
+    ['its member', () => owner],
+    ['its member while suspended', () => suspend(owner)],
+  ])('leaves only a marker for %s', async (_who, caller) => {
+    await runAs(await caller(), removeSummary, { id });
+
+    expect(await storedRecords(owner, 'summaries')).toEqual([
+      { id, isRemoved: true, createdAt: expect.any(Number) },
+    ]);
+  });
+
+  it.each([
+    ['a visitor', 'unauthenticated'],
+    ['another member', 'not-found'],
+    ['a moderator', 'not-found'],
+  ])('is refused for %s', async (who, code) => {
+    await expect(
+      runAs(await aCaller(who), removeSummary, { id }),
+    ).rejects.toMatchObject({ code });
   });
 });
 

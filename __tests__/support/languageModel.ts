@@ -31,6 +31,9 @@ export function breakDown(_request, response) {
 
 /** Runs a callable in this process. Without a member, it runs as a visitor. */
 export function runAs(member, callable, data) {
-  const auth = member && { uid: member.uid, token: { uid: member.uid } };
+  const auth = member && {
+    uid: member.uid,
+    token: { uid: member.uid, moderator: member.isModerator },
+  };
   return callable.run({ auth, data });
 }

@@ -53,7 +53,10 @@ function proposalFor({ question, cycle }: ChatData): ChatReply['proposal'] {
 
 function summary(figures: Figures): { text: string } {
   const ascent = figures.ascent ? `, with ${figures.ascent} of ascent` : '';
+  const effort = figures.averageEffort
+    ? ` Effort averaged ${figures.averageEffort}.`
+    : '';
   return {
-    text: `You logged ${figures.sessions} in ${figures.time}${ascent}. Effort averaged ${figures.averageEffort}. A stand-in wrote this.`,
+    text: `You logged ${figures.sessions} in ${figures.time}${ascent}.${effort} A stand-in wrote this.`,
   };
 }

@@ -1,35 +1,50 @@
-import { proposalState } from './chat';
+import { revise } from '../records/revise';
+import { intensityEditOf, proposalState } from './chat';
 
 const PROPOSAL = { id: 'reply', cycleId: 'spring', previousFactor: 1 };
+const BUILT = { state: 'active', intensityFactor: 1, changes: [] };
 
-function aCycle(fields = {}) {
-  return {
-    id: 'spring',
-    state: 'active',
-    intensityFactor: 1,
-    changes: [],
-    ...fields,
-  };
+/** The cycle after these edits, made on a clock that stands still. */
+function after(...edits) {
+  const revision = [BUILT, ...edits].reduce((last, edit) => {
+    const fields = { ...last?.fields, ...edit };
+    return revise(last, { collection: 'cycles', id: 'spring', fields }, 1);
+  }, undefined);
+  return { cycle: revision.fields, intensityEdit: intensityEditOf(revision) };
 }
 
-it('keeps a proposal open while its cycle is as it was', () => {
-  expect(proposalState(PROPOSAL, [aCycle()], false)).toBe('open');
+it('keeps a proposal open while the intensity is left alone', () => {
+  expect(proposalState(PROPOSAL, after({ equipment: ['bar'] }))).toBe('open');
+});
+
+it('keeps a proposal open that was made after the last change', () => {
+  const setting = after({ intensityFactor: 0.9 });
+  const proposal = { previousFactor: 0.9, previousEdit: setting.intensityEdit };
+
+  expect(proposalState(proposal, setting)).toBe('open');
 });
 
 it('shows a proposal as applied, though this phone dismissed it', () => {
-  const cycle = aCycle({ changes: [{ id: 'reply' }] });
+  const setting = {
+    ...after({ changes: [{ id: 'reply' }] }),
+    isDismissed: true,
+  };
 
-  expect(proposalState(PROPOSAL, [cycle], true)).toBe('applied');
+  expect(proposalState(PROPOSAL, setting)).toBe('applied');
 });
 
-it('does not carry a proposal over to the next cycle', () => {
-  const cycles = [aCycle({ state: 'abandoned' }), aCycle({ id: 'summer' })];
-
-  expect(proposalState(PROPOSAL, cycles, false)).toBe('lapsed');
+it('lets a proposal lapse when its cycle ends', () => {
+  expect(proposalState(PROPOSAL, after({ state: 'abandoned' }))).toBe('lapsed');
 });
 
 it('lets a proposal lapse once the intensity has moved', () => {
-  const cycle = aCycle({ intensityFactor: 0.8 });
+  expect(proposalState(PROPOSAL, after({ intensityFactor: 0.8 }))).toBe(
+    'lapsed',
+  );
+});
 
-  expect(proposalState(PROPOSAL, [cycle], false)).toBe('lapsed');
+it('keeps a proposal lapsed when the intensity returns to its old value', () => {
+  const setting = after({ intensityFactor: 0.9 }, { intensityFactor: 1 });
+
+  expect(proposalState(PROPOSAL, setting)).toBe('lapsed');
 });

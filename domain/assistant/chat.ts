@@ -2,10 +2,13 @@ import type { Usage } from '../allowance';
 import type { Instant } from '../calendar/days';
 import type { Proposal } from '../coach/plan/adaptation';
 import { isOpen, type Cycle } from '../coach/plan/cycle';
+import type { Revision } from '../records/records';
 
 export interface ChatProposal extends Proposal {
   /** The cycle's intensity when this was proposed. */
   previousFactor: number;
+  /** The edit that had given the cycle that intensity, if there had been one. */
+  previousEdit?: Instant;
 }
 
 export interface ChatMessage {
@@ -31,20 +34,32 @@ export function replyIdOf(questionId: string): string {
 
 export type ProposalState = 'open' | 'applied' | 'dismissed' | 'lapsed';
 
-/** A proposal lapses once its cycle ends, or moves to another intensity. */
+/** Every change of the intensity has a new edit time, even one back to an old value. */
+export function intensityEditOf(
+  cycle: Revision | undefined,
+): Instant | undefined {
+  return cycle?.editedAt.intensityFactor;
+}
+
+interface ProposalSetting {
+  cycle?: Cycle;
+  intensityEdit?: Instant;
+  isDismissed: boolean;
+}
+
+/** A proposal lapses for good once its cycle ends, or moves to another intensity. */
 export function proposalState(
   proposal: ChatProposal,
-  cycles: readonly Cycle[],
-  isDismissed: boolean,
+  { cycle, intensityEdit, isDismissed }: ProposalSetting,
 ): ProposalState {
-  const cycle = cycles.find(({ id }) => id === proposal.cycleId);
   if (cycle?.changes.some(change => change.id === proposal.id)) {
     return 'applied';
   }
   if (isDismissed) {
     return 'dismissed';
   }
-  return cycle?.intensityFactor === proposal.previousFactor && isOpen(cycle)
-    ? 'open'
-    : 'lapsed';
+  const isAsItWas =
+    cycle?.intensityFactor === proposal.previousFactor &&
+    intensityEdit === proposal.previousEdit;
+  return isAsItWas && isOpen(cycle) ? 'open' : 'lapsed';
 }

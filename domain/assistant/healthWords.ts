@@ -47,7 +47,7 @@ export const SINGLE_PARTS = `
   knuckle pinky pinkie a2 a4 chest pec rib lung heart heartbeat pulse stomach belly
   abdomen gut spine disc tailbone pelvis hip groin glute leg thigh quad hamstring knee
   kneecap shin calf achilles ankle heel foot toe toenail fingernail skin bone joint nerve
-  breath breathe breathing vision eyesight my-face
+  breath breathe breathing vision eyesight (my|in-the)-face
 `;
 
 export const OTHER_PARTS = `
@@ -79,7 +79,7 @@ export const TRAINING_AIMS = `
   power weaker weakest weakness* limiter pumped help helps (good|ok|useful)-for
   (is|are|feel|feels|felt)-(fine|good|great|fresh|recovered|rested) a-(good|normal)
   how-(do|can|should|to|much|many|often|long|high|low) should which best ideal
-  measure count protect keep place easy-runs? shoes boots socks gloves
+  measure count protect keep easy-runs? ok-to what-(heart|hand|foot|breathing) shoes boots socks gloves
 `;
 
 /** The language of training and gear, which would otherwise read as trouble. */

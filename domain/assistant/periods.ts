@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import {
   addDays,
   dayOf,
@@ -11,10 +12,12 @@ import { formatShortDay } from '../calendar/format';
 import { formatSpan } from '../calendar/formatSpan';
 import type { Cycle } from '../coach/plan/cycle';
 import { sortBy } from '../lists';
-import type { Session } from '../logbook/session';
+import { DURATION, type Session } from '../logbook/session';
 import { totalsByWeek } from '../logbook/weeks';
 import type { Period } from './summary';
 import type { Calendar } from './timeZone';
+
+const LONGEST_SESSION_DAYS = DURATION.max / minutesInDay;
 
 export function weekPeriod(monday: Day): Period {
   return {
@@ -62,27 +65,12 @@ export function listCycles(cycles: readonly Cycle[], today: Day): Period[] {
   );
 }
 
-/** Bounds that hold the period in any time zone. */
+/** Whatever the time zone, a session that reaches into the period began between these. */
 export function outerBounds(period: Period): { from: Instant; until: Instant } {
   return {
-    from: startOfDay(addDays(period.periodStart, -1)),
-    until: startOfDay(addDays(period.periodEnd, 2)),
+    from: startOfDay(addDays(period.periodStart, -2 - LONGEST_SESSION_DAYS)),
+    until: startOfDay(addDays(period.periodEnd, 3)),
   };
-}
-
-export function sessionsIn(
-  period: Period,
-  sessions: readonly Session[],
-  calendar: Calendar,
-): Session[] {
-  // Calendar sums are slow, so most sessions are ruled out without one.
-  const { from, until } = outerBounds(period);
-  return sessions
-    .filter(({ startedAt }) => startedAt >= from && startedAt < until)
-    .filter(({ startedAt }) => {
-      const day = calendar(startedAt);
-      return day >= period.periodStart && day <= period.periodEnd;
-    });
 }
 
 /** "This week", "Last week", "4–10 Jan", "Cycle since 28 Dec", or "Cycle, 2 Nov – 13 Dec 2026" */

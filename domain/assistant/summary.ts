@@ -1,5 +1,6 @@
 import type { Usage } from '../allowance';
 import type { Day, Instant } from '../calendar/days';
+import type { Tally } from './tally';
 
 export const SUMMARY_SCOPES = ['week', 'cycle'] as const;
 export type SummaryScope = (typeof SUMMARY_SCOPES)[number];
@@ -15,6 +16,14 @@ export interface Period {
 export interface Summary extends Period {
   id: string;
   text: string;
+  tally?: Tally;
+  createdAt: Instant;
+}
+
+/** What is left of a removed summary, so that the member's other phones learn of it. */
+export interface SummaryRemoval {
+  id: string;
+  isRemoved: true;
   createdAt: Instant;
 }
 

@@ -11,7 +11,11 @@ import {
 import type { AllowanceKind, Usage } from '../../domain/allowance';
 import type { ChatMessage, ChatResult } from '../../domain/assistant/chat';
 import { REQUEST_LIMIT_SEC } from '../../domain/assistant/requests';
-import type { Period, SummaryResult } from '../../domain/assistant/summary';
+import type {
+  Period,
+  SummaryRemoval,
+  SummaryResult,
+} from '../../domain/assistant/summary';
 import type { Instant } from '../../domain/calendar/days';
 import type { Server } from './server';
 
@@ -35,6 +39,13 @@ export function requestSummary(
 ): Promise<SummaryResult> {
   const input = { scope, periodId, timeZone: phonesTimeZone() };
   return server.call('writeSummary', input, TIMEOUT_MS);
+}
+
+export function requestSummaryRemoval(
+  server: Server,
+  id: string,
+): Promise<SummaryRemoval> {
+  return server.call('removeSummary', { id });
 }
 
 export async function fetchUsage(

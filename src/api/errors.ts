@@ -23,6 +23,8 @@ const MESSAGES: Record<string, string> = {
   'auth/user-token-expired': 'Your sign-in has expired. Sign in again.',
   'permission-denied': 'The server didn’t allow that for this account.',
   'resource-exhausted': 'Ridgeward is very busy. Try again in a while.',
+  unavailable: 'Ridgeward isn’t available right now. Try again in a while.',
+  'deadline-exceeded': 'Ridgeward took too long to answer. Please try again.',
 };
 const UNEXPECTED = 'Something went wrong. Please try again.';
 
@@ -36,6 +38,10 @@ const NO_ANSWER_CODES = [
 /** The SDK ends a callable's message with its HTTP status; 0 is no answer. */
 const HTTP_STATUS = / \[\d+\]$/;
 const NO_HTTP_STATUS = ' [0]';
+
+/** What a callable's error says when it was the platform that answered, not our code. */
+const PLATFORMS_WORDS =
+  /^([a-z-]+|Backend error status: \w+|Unauthenticated|Bad Request)$/;
 
 export function hasCode(error: unknown, code: string): boolean {
   return error instanceof FirebaseError && error.code === code;
@@ -62,8 +68,9 @@ export function describeError(error: unknown): string {
   ) {
     return UNEXPECTED;
   }
+  const words = error.message.replace(HTTP_STATUS, '');
   // Our functions word their own refusals.
-  return error.code.startsWith('functions/')
-    ? error.message.replace(HTTP_STATUS, '')
-    : (MESSAGES[error.code] ?? UNEXPECTED);
+  return error.code.startsWith('functions/') && !PLATFORMS_WORDS.test(words)
+    ? words
+    : (MESSAGES[error.code.replace('functions/', '')] ?? UNEXPECTED);
 }

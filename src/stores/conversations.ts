@@ -1,8 +1,10 @@
 import { replyIdOf, type ChatMessage } from '../../domain/assistant/chat';
+import type { ReplyReportRequest } from '../../domain/assistant/replyReports';
 import type { Instant } from '../../domain/calendar/days';
 import { sortBy } from '../../domain/lists';
 import { requestReply } from '../api/assistant.api';
 import { describeError } from '../api/errors';
+import { sendReplyReport } from '../api/replyReports.api';
 import { readStored, storedIds } from '../storage/stored';
 import type { Account } from './account';
 import { storeUnlessClosed, pullNewItems, syncThenAsk } from './assistant';
@@ -68,6 +70,18 @@ export function withdrawQuestion(
   const held = messagesOf(account, conversationId);
   const rest = held.filter(message => message.id !== id);
   storeUnlessClosed(account, conversationKey(conversationId), rest);
+}
+
+export function reportedKey(replyId: string): `assistant/reported/${string}` {
+  return `assistant/reported/${replyId}`;
+}
+
+export async function reportReply(
+  account: Account,
+  report: ReplyReportRequest,
+): Promise<void> {
+  await sendReplyReport(account.server, report);
+  storeUnlessClosed(account, reportedKey(report.replyId), true);
 }
 
 export function pullMessages(account: Account): Promise<void> {

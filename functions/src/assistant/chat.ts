@@ -14,15 +14,16 @@ import {
   SAFETY_NOTE,
   touchesHealth,
 } from '../../../domain/assistant/safety';
-import type { Cycle } from '../../../domain/coach/plan/cycle';
 import { INTENSITY_PERCENTS } from '../../../domain/coach/plan/intensity';
 import type { Profile } from '../../../domain/profile/profile';
 import { holdAllowance, readUsage } from '../allowance';
 import { readAll, recordsOf } from '../records';
-import { chatContext } from './context';
+import { trainingContext } from './context';
 import { askModel, modelFailure } from './languageModel';
 import { CHAT, type ChatReply } from './prompts';
-import { readTraining } from './training';
+import { readAsker, readTraining, type Training } from './training';
+
+const MESSAGES_SENT = 12;
 
 /** A question that already has a reply gets that reply again, at no cost. */
 export async function answerQuestion(
@@ -57,10 +58,18 @@ async function writeExchange(
   request: ChatRequest,
 ): Promise<ChatMessage[]> {
   const { conversationId, text } = request;
-  const training = await readTraining(profile, conversationId);
-  const reply = await askModel(CHAT, chatContext(training, request));
+  const asker = await readAsker(profile, request.timeZone);
+  const [training, conversation] = await Promise.all([
+    readTraining(asker),
+    readConversation(profile.id, conversationId),
+  ]);
+  const reply = await askModel(CHAT, {
+    ...trainingContext(asker, training),
+    conversation,
+    question: text,
+  });
   const replyId = replyIdOf(request.id);
-  const proposal = checkedProposal(replyId, reply, training.cycle);
+  const proposal = checkedProposal(replyId, reply, training);
   const isAboutHealth =
     reply.touchesHealth ||
     touchesHealth(text) ||
@@ -85,10 +94,24 @@ async function writeExchange(
   return messages;
 }
 
+/** The latest turns, oldest first. */
+async function readConversation(
+  uid: string,
+  conversationId: string,
+): Promise<Pick<ChatMessage, 'role' | 'text'>[]> {
+  const latest = await readAll<ChatMessage>(
+    recordsOf(uid, 'chatMessages')
+      .where('conversationId', '==', conversationId)
+      .orderBy('createdAt', 'desc')
+      .limit(MESSAGES_SENT),
+  );
+  return latest.reverse().map(({ role, text }) => ({ role, text }));
+}
+
 function checkedProposal(
   id: string,
   { proposal }: ChatReply,
-  cycle: Cycle | undefined,
+  { plan, intensityEdit }: Training,
 ): ChatProposal | undefined {
   if (!proposal) {
     return undefined;
@@ -97,6 +120,7 @@ function checkedProposal(
   if (!INTENSITY_PERCENTS.includes(proposal.intensityPercent)) {
     throw modelFailure('outOfRange');
   }
+  const cycle = plan?.cycle;
   const intensityFactor = proposal.intensityPercent / 100;
   if (!cycle || intensityFactor === cycle.intensityFactor) {
     return undefined;
@@ -105,6 +129,7 @@ function checkedProposal(
     id,
     cycleId: cycle.id,
     previousFactor: cycle.intensityFactor,
+    ...(intensityEdit && { previousEdit: intensityEdit }),
     intensityFactor,
     note: proposal.note,
   };

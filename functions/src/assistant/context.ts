@@ -1,28 +1,27 @@
 import { amountsOf } from '../../../domain/assistant/figures';
-import type { ChatRequest } from '../../../domain/assistant/requests';
+import { totalsOf } from '../../../domain/assistant/tally';
 import { calendarIn } from '../../../domain/assistant/timeZone';
 import { formatWeekday } from '../../../domain/calendar/format';
-import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
+import type { Plan } from '../../../domain/coach/plan/plan';
 import { describeDose } from '../../../domain/coach/workouts/describeDose';
-import { sessionTitle } from '../../../domain/logbook/session';
+import { sessionDay } from '../../../domain/logbook/localTime';
+import { sportOf } from '../../../domain/logbook/session';
 import { conditionOf } from '../../../domain/profile/condition';
-import type { Training } from './training';
+import { formatGrade, gradeScaleOf } from '../../../domain/units/grades';
+import { type Asker, type Training } from './training';
 
 /**
- * All that the provider is sent with a question. Each field is named, so that a
- * new one in a record is never sent unnoticed.
+ * All that the provider is sent besides the conversation. Each field is named, so
+ * that a new one in a record is never sent unnoticed.
  */
-export function chatContext(training: Training, request: ChatRequest): object {
-  const { profile, healthCheck, assessment, cycle, workouts } = training;
-  const calendar = calendarIn(request.timeZone);
-  const today = calendar(Date.now());
-  const condition = conditionOf(profile, healthCheck, today);
-  const plan = cycle && readPlan(cycle, workouts, condition, today);
-
+export function trainingContext(
+  { profile, healthCheck, timeZone, today }: Asker,
+  { assessment, plan, sessions }: Training,
+): object {
   return {
     today: `${formatWeekday(today)} ${today}`,
     profile: {
-      age: condition.age,
+      age: conditionOf(profile, healthCheck, today).age,
       sports: profile.sports,
       goal: profile.goal,
       targetDate: profile.targetDate,
@@ -30,24 +29,24 @@ export function chatContext(training: Training, request: ChatRequest): object {
     },
     healthCheck: healthCheck?.status,
     assessment: assessment && {
-      date: calendar(assessment.takenAt),
+      date: calendarIn(timeZone)(assessment.takenAt),
       results: assessment.results,
       scoresOutOf100: assessment.axisScores,
       levelOutOf5: assessment.level,
     },
     cycle: plan && describePlan(plan),
-    sessions: training.sessions.map(session => ({
-      date: calendar(session.startedAt),
-      title: sessionTitle(session),
-      ...amountsOf([session], profile.units),
+    sessions: sessions.map(session => ({
+      date: sessionDay(session),
+      sport: sportOf(session),
+      workout: session.workoutTitle,
+      place: session.placeName,
+      ...amountsOf(totalsOf([session]), profile.units),
+      hardestGrade:
+        session.hardestGrade &&
+        formatGrade(session.hardestGrade, gradeScaleOf(profile)),
       effortOutOf10: session.rpe,
       notes: session.notes,
     })),
-    conversation: training.conversation.map(({ role, text }) => ({
-      role,
-      text,
-    })),
-    question: request.text,
   };
 }
 

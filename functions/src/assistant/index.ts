@@ -16,9 +16,11 @@ import {
   fileReplyReport,
   readReportedReplies,
 } from './replyReports';
-import { summarize } from './summaries';
+import { eraseSummary, summarize } from './summaries';
 
 const WITH_MODEL = { secrets: [MODEL_KEY], timeoutSeconds: REQUEST_LIMIT_SEC };
+
+const oneIdSchema = object({ id: idSchema() });
 
 export const askAssistant = onCall(WITH_MODEL, async request => {
   const { uid } = await requireMember(request);
@@ -30,6 +32,11 @@ export const writeSummary = onCall(WITH_MODEL, async request => {
   const { uid } = await requireMember(request);
   const period = readInput(request, summaryRequestSchema);
   return summarize(await requireConsent(uid), period);
+});
+
+export const removeSummary = onCall(async request => {
+  const { uid } = await requireMember(request);
+  return eraseSummary(uid, readInput(request, oneIdSchema).id);
 });
 
 export const reportReply = onCall(async request => {
@@ -44,6 +51,5 @@ export const listReportedReplies = onCall(async request => {
 
 export const reviewReportedReply = onCall(async request => {
   await requireModerator(request);
-  const { id } = readInput(request, object({ id: idSchema() }));
-  await closeReplyReport(id);
+  await closeReplyReport(readInput(request, oneIdSchema).id);
 });

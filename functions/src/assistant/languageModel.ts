@@ -9,6 +9,9 @@ const MODEL_TIMEOUT_MS = 40_000;
 /** Far more than a reply needs, because a model's reasoning counts too. */
 const MAX_REPLY_TOKENS = 4000;
 
+/** A model that is not held to the format may put a code fence around it. */
+const JSON_OBJECT = /\{.*\}/s;
+
 const FAILURES = {
   slow: 'The assistant took too long to answer. Please try again.',
   unavailable: 'The assistant isn’t available right now. Try again in a while.',
@@ -52,7 +55,7 @@ export async function askModel<Reply>(
   }
   try {
     return task.replySchema.validateSync(
-      JSON.parse(choice?.message.content ?? ''),
+      JSON.parse(choice?.message.content?.match(JSON_OBJECT)?.[0] ?? ''),
     );
   } catch {
     logger.warn('The language model’s reply was not in the asked format.', {
@@ -80,7 +83,7 @@ async function complete<Reply>(
         model,
         max_completion_tokens: MAX_REPLY_TOKENS,
         messages: [
-          { role: 'system', content: instructions },
+          { role: 'system', content: withShape(instructions, replyFormat) },
           { role: 'user', content: JSON.stringify(data) },
         ],
         response_format: {
@@ -103,4 +106,10 @@ async function complete<Reply>(
     });
     throw modelFailure(signal.aborted ? 'slow' : 'unavailable');
   }
+}
+
+/** Some providers ignore `response_format`, so the instructions give the shape too. */
+function withShape(instructions: string, replyFormat: object): string {
+  return `${instructions}
+Reply with one JSON object and nothing else. It must follow this JSON Schema: ${JSON.stringify(replyFormat)}`;
 }

@@ -1,46 +1,58 @@
 import { HttpsError } from 'firebase-functions/v2/https';
-import { figuresOf, type Figures } from '../../../domain/assistant/figures';
+import { figuresOf } from '../../../domain/assistant/figures';
 import {
   cyclePeriod,
   outerBounds,
-  sessionsIn,
   weekPeriod,
 } from '../../../domain/assistant/periods';
 import type { Period } from '../../../domain/assistant/summary';
-import type { Calendar } from '../../../domain/assistant/timeZone';
+import {
+  cycleTally,
+  weekTally,
+  type Tally,
+} from '../../../domain/assistant/tally';
+import { calendarIn } from '../../../domain/assistant/timeZone';
 import { addDays, DAYS_IN_WEEK, type Day } from '../../../domain/calendar/days';
-import type { Profile } from '../../../domain/profile/profile';
 import { formatPercent } from '../../../domain/units/format';
-import { readRecords, recordIn, recordsOf } from '../records';
-import { readWorkouts } from './training';
+import { recordIn, recordsOf } from '../records';
+import { readCycle, readSessions, type Asker } from './training';
 
 export interface PeriodFacts {
   period: Period;
-  isOver: boolean;
-  figures?: Figures;
-  weekBefore?: Figures;
-  cycle?: { state: string; workoutsDone: string; intensity: string };
+  tally?: Tally;
+  /** All that the provider is sent besides the period's dates and figures. */
+  background: object;
 }
 
 export async function weekFacts(
-  profile: Profile,
+  asker: Asker,
   monday: Day,
-  calendar: Calendar,
 ): Promise<PeriodFacts> {
+  const { profile, today } = asker;
   const period = weekPeriod(monday);
-  const [figures, weekBefore] = await Promise.all([
-    readFigures(profile, period, calendar),
-    readFigures(profile, weekPeriod(addDays(monday, -DAYS_IN_WEEK)), calendar),
-  ]);
-  const isOver = calendar(Date.now()) > period.periodEnd;
-  return { period, isOver, figures, weekBefore };
+  const weekBefore = weekPeriod(addDays(monday, -DAYS_IN_WEEK));
+  const sessions = await readSessions(asker, all =>
+    all
+      .where('startedAt', '>=', outerBounds(weekBefore).from)
+      .where('startedAt', '<', outerBounds(period).until),
+  );
+  const tallyBefore = weekTally(weekBefore, sessions);
+  return {
+    period,
+    tally: weekTally(period, sessions),
+    background: {
+      goal: profile.goal,
+      isOver: today > period.periodEnd,
+      weekBefore: tallyBefore && figuresOf(tallyBefore, profile.units),
+    },
+  };
 }
 
 export async function cycleFacts(
-  profile: Profile,
+  asker: Asker,
   cycleId: string,
-  calendar: Calendar,
 ): Promise<PeriodFacts> {
+  const { profile, today, timeZone } = asker;
   const cycle = recordIn(
     'cycles',
     await recordsOf(profile.id, 'cycles').doc(cycleId).get(),
@@ -48,32 +60,19 @@ export async function cycleFacts(
   if (!cycle) {
     throw new HttpsError('not-found', 'That cycle hasn’t synced yet.');
   }
-  const period = cyclePeriod(cycle, calendar(Date.now()), calendar);
-  const [figures, workouts] = await Promise.all([
-    readFigures(profile, period, calendar),
-    readWorkouts(profile.id, cycle),
-  ]);
-  const done = workouts.filter(workout => workout.state === 'done');
+  const { plan, sessions } = await readCycle(asker, cycle);
+  const done = plan.workouts.filter(workout => workout.state === 'done');
   return {
-    period,
-    isOver: cycle.endedAt !== undefined,
-    figures,
-    cycle: {
-      state: cycle.state,
-      workoutsDone: `${done.length} of ${workouts.length}`,
-      intensity: formatPercent(cycle.intensityFactor),
+    period: cyclePeriod(cycle, today, calendarIn(timeZone)),
+    tally: cycleTally(cycle, sessions),
+    background: {
+      goal: cycle.goal,
+      isOver: cycle.endedAt !== undefined,
+      cycle: {
+        state: cycle.state,
+        workoutsDone: `${done.length} of ${plan.workouts.length}`,
+        intensity: formatPercent(cycle.intensityFactor),
+      },
     },
   };
-}
-
-async function readFigures(
-  profile: Profile,
-  period: Period,
-  calendar: Calendar,
-): Promise<Figures | undefined> {
-  const { from, until } = outerBounds(period);
-  const nearby = await readRecords(profile.id, 'sessions', all =>
-    all.where('startedAt', '>=', from).where('startedAt', '<', until),
-  );
-  return figuresOf(sessionsIn(period, nearby, calendar), profile.units);
 }

@@ -1,19 +1,22 @@
 import { HttpsError } from 'firebase-functions/v2/https';
+import { figuresOf } from '../../../domain/assistant/figures';
 import {
   REQUEST_LIMIT_SEC,
   type SummaryRequest,
 } from '../../../domain/assistant/requests';
 import {
   summaryIdOf,
+  type SummaryRemoval,
   type SummaryResult,
 } from '../../../domain/assistant/summary';
-import { calendarIn } from '../../../domain/assistant/timeZone';
 import type { Profile } from '../../../domain/profile/profile';
 import { holdAllowance, readUsage } from '../allowance';
+import { db } from '../firebase';
 import { recordsOf } from '../records';
 import { askModel, modelFailure } from './languageModel';
-import { cycleFacts, weekFacts, type PeriodFacts } from './periodFacts';
+import { cycleFacts, weekFacts } from './periodFacts';
 import { SUMMARY } from './prompts';
+import { readAsker } from './training';
 import { wholeSentences } from './wholeSentences';
 
 const MAX_SUMMARY_LENGTH = 600;
@@ -23,8 +26,9 @@ export async function summarize(
   { scope, periodId, timeZone }: SummaryRequest,
 ): Promise<SummaryResult> {
   const readFacts = scope === 'week' ? weekFacts : cycleFacts;
-  const facts = await readFacts(profile, periodId, calendarIn(timeZone));
-  if (!facts.figures) {
+  const asker = await readAsker(profile, timeZone);
+  const { period, tally, background } = await readFacts(asker, periodId);
+  if (!tally) {
     throw new HttpsError(
       'failed-precondition',
       `No session from this ${scope} has synced, so there is nothing to sum up.`,
@@ -32,12 +36,16 @@ export async function summarize(
   }
 
   const uid = profile.id;
-  const id = summaryIdOf(facts.period);
+  const id = summaryIdOf(period);
   const summary = await holdAllowance(
     { uid, kind: 'summaries', requestId: id, limitSec: REQUEST_LIMIT_SEC },
     async batch => {
-      const text = await putIntoWords(profile, facts);
-      const fields = { ...facts.period, text, createdAt: Date.now() };
+      const text = await putIntoWords({
+        period: `${scope} from ${period.periodStart} to ${period.periodEnd}`,
+        figures: figuresOf(tally, profile.units),
+        ...background,
+      });
+      const fields = { ...period, text, tally, createdAt: Date.now() };
       batch.set(recordsOf(uid, 'summaries').doc(id), fields);
       return { ...fields, id };
     },
@@ -45,15 +53,20 @@ export async function summarize(
   return { summary, usage: await readUsage(uid, 'summaries') };
 }
 
-async function putIntoWords(
-  { goal }: Profile,
-  { period, ...facts }: PeriodFacts,
-): Promise<string> {
-  const reply = await askModel(SUMMARY, {
-    period: `${period.scope} from ${period.periodStart} to ${period.periodEnd}`,
-    goal,
-    ...facts,
+export function eraseSummary(uid: string, id: string): Promise<SummaryRemoval> {
+  return db.runTransaction(async transaction => {
+    const summary = await transaction.get(recordsOf(uid, 'summaries').doc(id));
+    if (!summary.exists) {
+      throw new HttpsError('not-found', 'You have no such summary.');
+    }
+    const marker = { isRemoved: true, createdAt: Date.now() } as const;
+    transaction.set(summary.ref, marker);
+    return { ...marker, id };
   });
+}
+
+async function putIntoWords(facts: object): Promise<string> {
+  const reply = await askModel(SUMMARY, facts);
   const text = wholeSentences(reply.text, MAX_SUMMARY_LENGTH);
   if (!text) {
     throw modelFailure('unreadable');

@@ -1,75 +1,119 @@
-import type { ChatMessage } from '../../../domain/assistant/chat';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Query } from 'firebase-admin/firestore';
+import { intensityEditOf } from '../../../domain/assistant/chat';
+import { calendarIn, withOffsetsIn } from '../../../domain/assistant/timeZone';
+import {
+  addDays,
+  startOfDay,
+  type Day,
+  type Instant,
+} from '../../../domain/calendar/days';
 import type { Assessment } from '../../../domain/coach/assessment/assessment';
+import { latestAssessment } from '../../../domain/coach/assessment/history';
 import {
   OPEN_STATES,
   openCycleOf,
   type Cycle,
 } from '../../../domain/coach/plan/cycle';
-import type { Workout } from '../../../domain/coach/workouts/workout';
+import { readPlan, type Plan } from '../../../domain/coach/plan/plan';
 import type { Session } from '../../../domain/logbook/session';
+import { conditionOf } from '../../../domain/profile/condition';
 import type { HealthCheck } from '../../../domain/profile/healthCheck';
 import type { Profile } from '../../../domain/profile/profile';
-import type { Collection, Records } from '../../../domain/records/records';
-import { readAll, readRecords, recordsOf } from '../records';
+import { fromDocument } from '../../../domain/records/documents';
+import { readRecords, recordIn, recordsOf } from '../records';
 
 const SESSIONS_SENT = 10;
-const MESSAGES_SENT = 12;
 
-export interface Training {
+/** A plan rests on the 30 days before it. The rest allows for time zones. */
+const DAYS_AROUND_CYCLE = 32;
+
+/** The member who is asking, and the calendar that their phone goes by. */
+export interface Asker {
   profile: Profile;
   healthCheck?: HealthCheck;
+  timeZone: string;
+  today: Day;
+}
+
+export interface Training {
   assessment?: Assessment;
-  cycle?: Cycle;
-  workouts: Workout[];
+  plan?: Plan;
+  intensityEdit?: Instant;
+  /** The latest ones, newest first. */
   sessions: Session[];
-  conversation: ChatMessage[];
 }
 
-export async function readTraining(
+export async function readAsker(
   profile: Profile,
-  conversationId: string,
-): Promise<Training> {
-  const uid = profile.id;
-  const [[healthCheck], [assessment], plan, sessions, latestMessages] =
-    await Promise.all([
-      readNewest(uid, 'healthChecks', 'createdAt', 1),
-      readNewest(uid, 'assessments', 'takenAt', 1),
-      readOpenCycle(uid),
-      readNewest(uid, 'sessions', 'startedAt', SESSIONS_SENT),
-      readAll<ChatMessage>(
-        recordsOf(uid, 'chatMessages')
-          .where('conversationId', '==', conversationId)
-          .orderBy('createdAt', 'desc')
-          .limit(MESSAGES_SENT),
-      ),
-    ]);
-  const conversation = latestMessages.reverse();
-  return { profile, healthCheck, assessment, ...plan, sessions, conversation };
+  timeZone: string,
+): Promise<Asker> {
+  const [healthCheck] = await readRecords(profile.id, 'healthChecks', all =>
+    all.orderBy('createdAt', 'desc').limit(1),
+  );
+  const today = calendarIn(timeZone)(Date.now());
+  return { profile, healthCheck, timeZone, today };
 }
 
-export function readWorkouts(uid: string, cycle: Cycle): Promise<Workout[]> {
-  return readRecords(uid, 'workouts', all =>
-    all.where('cycleId', '==', cycle.id),
+export async function readTraining(asker: Asker): Promise<Training> {
+  const [assessments, openPlan, sessions] = await Promise.all([
+    readRecords(asker.profile.id, 'assessments'),
+    readOpenPlan(asker),
+    readSessions(asker, all =>
+      all.orderBy('startedAt', 'desc').limit(SESSIONS_SENT),
+    ),
+  ]);
+  return { assessment: latestAssessment(assessments), ...openPlan, sessions };
+}
+
+export async function readSessions(
+  { profile, timeZone }: Asker,
+  narrow: (all: Query) => Query,
+): Promise<Session[]> {
+  return withOffsetsIn(
+    timeZone,
+    await readRecords(profile.id, 'sessions', narrow),
   );
 }
 
-async function readOpenCycle(
-  uid: string,
-): Promise<Pick<Training, 'cycle' | 'workouts'>> {
-  const open = await readRecords(uid, 'cycles', all =>
-    all.where('state', 'in', OPEN_STATES),
-  );
-  const cycle = openCycleOf(open);
-  return { cycle, workouts: cycle ? await readWorkouts(uid, cycle) : [] };
+/** The plan as the member's phone shows it, and the sessions that it rests on. */
+export async function readCycle(
+  asker: Asker,
+  cycle: Cycle,
+): Promise<{ plan: Plan; sessions: Session[] }> {
+  const { profile, healthCheck, today } = asker;
+  const from = startOfDay(addDays(cycle.startDate, -DAYS_AROUND_CYCLE));
+  const until =
+    (cycle.endedAt ?? Infinity) + DAYS_AROUND_CYCLE * millisecondsInDay;
+  const [workouts, sessions] = await Promise.all([
+    readRecords(profile.id, 'workouts', all =>
+      all.where('cycleId', '==', cycle.id),
+    ),
+    readSessions(asker, all =>
+      all.where('startedAt', '>=', from).where('startedAt', '<', until),
+    ),
+  ]);
+  const condition = conditionOf(profile, healthCheck, today);
+  return {
+    plan: readPlan(cycle, { workouts, sessions }, condition, today),
+    sessions,
+  };
 }
 
-function readNewest<Name extends Collection>(
-  uid: string,
-  collection: Name,
-  timeField: keyof Records[Name] & string,
-  count: number,
-): Promise<Records[Name][]> {
-  return readRecords(uid, collection, all =>
-    all.orderBy(timeField, 'desc').limit(count),
-  );
+async function readOpenPlan(
+  asker: Asker,
+): Promise<Pick<Training, 'plan' | 'intensityEdit'>> {
+  const { docs } = await recordsOf(asker.profile.id, 'cycles')
+    .where('state', 'in', OPEN_STATES)
+    .get();
+  const cycle = openCycleOf(docs.flatMap(doc => recordIn('cycles', doc) ?? []));
+  const stored = docs.find(doc => doc.id === cycle?.id)?.data();
+  if (!cycle || !stored) {
+    return {};
+  }
+  const { plan } = await readCycle(asker, cycle);
+  return {
+    plan,
+    intensityEdit: intensityEditOf(fromDocument('cycles', cycle.id, stored)),
+  };
 }

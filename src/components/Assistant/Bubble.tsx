@@ -44,6 +44,7 @@ export function ThinkingBubble(): ReactNode {
 
 const styles = StyleSheet.create({
   bubble: {
+    flexShrink: 1,
     maxWidth: '88%',
     gap: space.sm,
     paddingHorizontal: 14,

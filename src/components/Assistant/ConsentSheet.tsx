@@ -34,12 +34,12 @@ export function ConsentSheet({ onAnswer }: Props): ReactNode {
         <Row
           icon={Send}
           title="Sent to that provider"
-          detail="Your messages. Your age, sports and goal. Your latest assessment, your cycle and your totals. Your last 10 sessions, with their notes and place names. Whether your health check is clear."
+          detail="Your messages. Your age, sports, goal and objective. Your latest assessment, your cycle, your longest recent outing and your totals. Your last 10 sessions, with their notes and place names. Whether your health check is clear."
         />
         <Row
           icon={Lock}
           title="Never sent"
-          detail="Your name, email, position, photos, health answers, weight and resting heart rate."
+          detail="Your name, email, position, tracks, photos, health answers, sore areas, weight and resting heart rate."
         />
       </View>
       <Text variant="meta" color="meta">

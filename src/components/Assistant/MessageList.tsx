@@ -8,17 +8,22 @@ import { space } from '../../theme';
 import { Button, Columns, Notice } from '../ui';
 import { Bubble, ThinkingBubble } from './Bubble';
 import { ProposalCard } from './ProposalCard';
+import { Reply } from './Reply';
 
 interface Props {
   conversation: Conversation;
   canSend: boolean;
   onEdit: (question: KeptMessage) => void;
+  onRetry: (question: KeptMessage) => void;
+  onReport: (replyId: string) => void;
 }
 
 export function MessageList({
-  conversation: { messages, awaitedId, retry },
+  conversation: { messages, awaitedId },
   canSend,
   onEdit,
+  onRetry,
+  onReport,
 }: Props): ReactNode {
   const list = useRef<FlatList<KeptMessage>>(null);
 
@@ -33,7 +38,11 @@ export function MessageList({
 
     return (
       <View style={styles.message}>
-        <Bubble message={item} />
+        {item.role === 'user' ? (
+          <Bubble message={item} />
+        ) : (
+          <Reply reply={item} onReport={() => onReport(item.id)} />
+        )}
         {item.proposal && <ProposalCard proposal={item.proposal} />}
         {isUnanswered && item.id === awaitedId && <ThinkingBubble />}
         {isUnanswered && item.id !== awaitedId && (
@@ -51,7 +60,7 @@ export function MessageList({
               <Button
                 label="Retry"
                 isDisabled={!canSend}
-                onPress={() => retry(item)}
+                onPress={() => onRetry(item)}
               />
             </Columns>
           </Notice>

@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
+  intensityEditOf,
   proposalState,
   type ChatProposal,
 } from '../../../domain/assistant/chat';
@@ -35,7 +36,13 @@ export function ProposalCard({
     `assistant/dismissed/${proposal.id}`,
   );
   const state = useRecords(lists =>
-    proposalState(proposal, lists.cycles, isDismissed),
+    proposalState(proposal, {
+      cycle: lists.cycles.find(({ id }) => id === proposal.cycleId),
+      intensityEdit: intensityEditOf(
+        account.records.revisionOf('cycles', proposal.cycleId),
+      ),
+      isDismissed,
+    }),
   );
   const from = formatPercent(proposal.previousFactor);
   const to = formatPercent(proposal.intensityFactor);

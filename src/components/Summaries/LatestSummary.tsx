@@ -1,20 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { periodTitle } from '../../../domain/assistant/periods';
-import { maxBy } from '../../../domain/lists';
+import { isOutOfDate, periodTally } from '../../../domain/assistant/tally';
+import { sortBy } from '../../../domain/lists';
+import { useRecords } from '../../hooks/account/useRecords';
 import { useToday } from '../../hooks/app/useToday';
 import { useSummaries } from '../../hooks/assistant/useSummaries';
 import { colors, space } from '../../theme';
 import { Row, Tappable, Text } from '../ui';
 
+/** The newest summary whose figures still hold. */
 export function LatestSummary(): ReactNode {
   const { navigate } = useNavigation();
   const today = useToday();
-  const { summaries = {} } = useSummaries();
-  const latest = maxBy(Object.values(summaries), ({ createdAt }) => createdAt);
+  const { summaries } = useSummaries();
+  const sessions = useRecords(lists => lists.sessions);
+  const cycles = useRecords(lists => lists.cycles);
+  const newestFirst = useMemo(
+    () => sortBy(Object.values(summaries ?? {}), one => -one.createdAt),
+    [summaries],
+  );
+  const latest = useMemo(
+    () =>
+      newestFirst.find(
+        one => !isOutOfDate(one, periodTally(one, { sessions, cycles })),
+      ),
+    [newestFirst, sessions, cycles],
+  );
 
   function openSummaries(): void {
     navigate('Tabs', { screen: 'Progress', params: { section: 'summaries' } });
@@ -24,7 +39,11 @@ export function LatestSummary(): ReactNode {
     return (
       <Row
         icon={ScrollText}
-        title="No summary yet"
+        title={
+          newestFirst.length > 0
+            ? 'Your summary is out of date'
+            : 'No summary yet'
+        }
         detail="Get your week in a few sentences"
         onPress={openSummaries}
       />

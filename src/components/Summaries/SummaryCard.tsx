@@ -1,18 +1,25 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { figuresOf, type Figures } from '../../../domain/assistant/figures';
-import { periodTitle, sessionsIn } from '../../../domain/assistant/periods';
+import { periodTitle } from '../../../domain/assistant/periods';
 import type { Period, Summary } from '../../../domain/assistant/summary';
+import { isOutOfDate, periodTally } from '../../../domain/assistant/tally';
 import { dayOf, type Day } from '../../../domain/calendar/days';
 import { formatDay } from '../../../domain/calendar/format';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useRecords } from '../../hooks/account/useRecords';
+import { useFeedback } from '../../hooks/app/useFeedback';
+import { useIsOnline } from '../../hooks/app/useIsOnline';
+import { useServices } from '../../hooks/app/useServices';
 import type { AssistantConsent } from '../../hooks/assistant/useAssistantConsent';
 import { useSummaryWriter } from '../../hooks/assistant/useSummaries';
 import { useUnits } from '../../hooks/profile/useUnits';
+import { removeSummary } from '../../stores/summaries';
 import { space } from '../../theme';
-import { Button, Card, Text } from '../ui';
+import { Button, Card, Pill, Text } from '../ui';
 
 interface Props {
   period: Period;
@@ -30,10 +37,13 @@ export function SummaryCard({
   withConsent,
 }: Props): ReactNode {
   const sessions = useRecords(lists => lists.sessions);
-  const figures = figuresOf(sessionsIn(period, sessions, dayOf), useUnits());
+  const cycles = useRecords(lists => lists.cycles);
+  const units = useUnits();
   const { write, isWriting } = useSummaryWriter(period);
+  const tally = periodTally(period, { sessions, cycles });
+  const isOld = summary !== undefined && isOutOfDate(summary, tally);
 
-  const button = figures && (
+  const button = tally && (
     <Button
       variant={summary ? 'quiet' : 'outline'}
       icon={summary ? RefreshCw : Sparkles}
@@ -47,29 +57,66 @@ export function SummaryCard({
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title">
-          {periodTitle(period, today)}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" variant="title">
+            {periodTitle(period, today)}
+          </Text>
+          {isOld && <Pill tone="amber" label="Out of date" />}
+        </View>
         <Text variant="meta" color="meta">
-          {figures ? inOneLine(figures) : 'No sessions, so nothing to sum up.'}
+          {tally
+            ? inOneLine(figuresOf(tally, units))
+            : 'No sessions, so nothing to sum up.'}
         </Text>
       </View>
       {summary ? (
         <View>
-          <Text selectable variant="lead">
+          <Text selectable variant="lead" color={isOld ? 'meta' : 'text'}>
             {summary.text}
           </Text>
           <View style={styles.footer}>
             <Text variant="caption" color="meta">
               Written {formatDay(dayOf(summary.createdAt))}
             </Text>
-            {button}
+            {button ?? <RemoveButton id={summary.id} />}
           </View>
         </View>
       ) : (
         button
       )}
     </Card>
+  );
+}
+
+/** For a summary that has no sessions left to write it again from. */
+function RemoveButton({ id }: { id: string }): ReactNode {
+  const account = useAccount();
+  const feedback = useFeedback();
+  const { confirm } = useServices();
+  const isOnline = useIsOnline();
+
+  async function remove(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Remove this summary?',
+      message: 'It can’t be brought back.',
+      confirmLabel: 'Remove',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+    if (isSure) {
+      await removeSummary(account, id);
+      feedback.succeeded('Summary removed');
+    }
+  }
+
+  return (
+    <Button
+      variant="quiet"
+      icon={Trash}
+      label="Remove"
+      isDisabled={!isOnline}
+      onPress={remove}
+    />
   );
 }
 
@@ -81,6 +128,12 @@ function inOneLine({ sessions, time, ascent }: Figures): string {
 const styles = StyleSheet.create({
   card: { marginTop: space.md },
   heading: { gap: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   footer: {
     minHeight: space.xl,
     flexDirection: 'row',

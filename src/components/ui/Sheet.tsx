@@ -1,14 +1,25 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView as NativeScrollView,
+} from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Enough for the hint or the error under a field. */
+const ROOM_UNDER_FIELD = 32;
 
 interface Props {
   title: string;
@@ -30,14 +41,37 @@ export function Sheet({
 }: Props): ReactNode {
   const sheet = useRef<ActionSheetRef>(null);
   const isMotionReduced = useReducedMotion();
+  const scroller = useRef<NativeScrollView>(null);
+  const content = useRef<View>(null);
+  const keyboardHeight = useKeyboardState(keyboard =>
+    keyboard.isVisible ? keyboard.height : 0,
+  );
+  const { bottom } = useSafeAreaInsets();
 
   useEffect(() => sheet.current?.show(), []);
+
+  /** A tall sheet gets shorter when the keyboard opens, which can hide the field. */
+  function showFocusedField({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void {
+    if (keyboardHeight > 0 && content.current) {
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        content.current,
+        (_left, top, _width, height) => {
+          const y = top + height + ROOM_UNDER_FIELD - layout.height;
+          scroller.current?.scrollTo({ y: Math.max(0, y) });
+        },
+      );
+    }
+  }
 
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled={isDraggable}
       animated={!isMotionReduced}
+      // Its handler hears only the app's window. On Android a sheet has its own.
+      keyboardHandlerEnabled={false}
       onClose={onClose}
       overlayColor={colors.navy}
       defaultOverlayOpacity={0.45}
@@ -53,13 +87,20 @@ export function Sheet({
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
       <ScrollView
+        ref={scroller}
+        onLayout={showFocusedField}
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
-        contentContainerStyle={styles.content}
       >
-        {children}
+        <View ref={content} collapsable={false} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer && <View style={styles.content}>{footer}</View>}
+      <View
+        testID="room-for-keyboard"
+        style={{ height: Math.max(0, keyboardHeight - bottom) }}
+      />
     </ActionSheet>
   );
 }

@@ -9,6 +9,7 @@ import { ConsentSheet } from '../../components/Assistant/ConsentSheet';
 import { ConversationsSheet } from '../../components/Assistant/ConversationsSheet';
 import { LimitNotice } from '../../components/Assistant/LimitNotice';
 import { MessageList } from '../../components/Assistant/MessageList';
+import { ReportReplySheet } from '../../components/Assistant/ReportReplySheet';
 import { Suggestions } from '../../components/Assistant/Suggestions';
 import { ChatSkeleton } from '../../components/skeletons/ChatSkeleton';
 import { ErrorState, Footer, OfflineBanner } from '../../components/ui';
@@ -34,6 +35,7 @@ export function Assistant(): ReactNode {
   const isOnline = useIsOnline();
   const { bottom } = useSafeAreaInsets();
   const [isChoosing, setIsChoosing] = useState(false);
+  const [reportedId, setReportedId] = useState<string>();
 
   const hasMessagesLeft = allowance !== undefined && allowance.left > 0;
   const canSend = isOnline && hasMessagesLeft && !conversation.awaitedId;
@@ -49,6 +51,10 @@ export function Assistant(): ReactNode {
     });
   }
 
+  function retry(question: ChatMessage): void {
+    consent.withConsent(() => conversation.retry(question));
+  }
+
   function edit(question: ChatMessage): void {
     draft.setState(typed => `${question.text}\n${typed}`.trim());
     withdrawQuestion(account, question);
@@ -62,6 +68,8 @@ export function Assistant(): ReactNode {
           conversation={conversation}
           canSend={canSend}
           onEdit={edit}
+          onRetry={retry}
+          onReport={setReportedId}
         />
       );
     }
@@ -98,6 +106,12 @@ export function Assistant(): ReactNode {
         <Composer draft={draft} canSend={canSend} onSend={sendDraft} />
       </Footer>
       {consent.answer && <ConsentSheet onAnswer={consent.answer} />}
+      {reportedId !== undefined && (
+        <ReportReplySheet
+          replyId={reportedId}
+          onClose={() => setReportedId(undefined)}
+        />
+      )}
       {isChoosing && (
         <ConversationsSheet
           onOpen={conversation.open}

@@ -11,6 +11,7 @@ import {
   type Credentials,
 } from '../../../domain/profile/credentials';
 import { AuthCard } from '../../components/Auth/AuthCard';
+import { LegalLinks } from '../../components/Auth/LegalLinks';
 import {
   Button,
   IconButton,
@@ -111,6 +112,7 @@ export function SignIn({
           )
         )}
       </View>
+      {isNew && <LegalLinks />}
     </AuthCard>
   );
 }

@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -13,8 +14,13 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
+import { useServices } from '../../hooks/app/useServices';
+import { PAGE_NAMES, PAGE_TITLES } from '../../services/pages';
+import { colors } from '../../theme';
 
 export function About(): ReactNode {
+  const { openPage } = useServices();
+
   return (
     <Screen>
       <TopBar title="About" exit="back" />
@@ -26,6 +32,16 @@ export function About(): ReactNode {
             detail="Training guidance, not medical advice. Members share the places, so check conditions and local rules before you go."
           />
         </RidgeCard>
+        <RowGroup title="Help and legal">
+          {PAGE_NAMES.map(page => (
+            <Row
+              key={page}
+              title={PAGE_TITLES[page]}
+              trailing={<ExternalLink size={18} color={colors.faint} />}
+              onPress={() => openPage(page)}
+            />
+          ))}
+        </RowGroup>
         <RowGroup title="What is stored where">
           <Row
             icon={Smartphone}
