@@ -7,6 +7,7 @@ import {
   summaryRequestSchema,
 } from '../../../domain/assistant/requests';
 import { idSchema } from '../../../domain/ids';
+import { requireNotSuspended } from '../places/suspensions';
 import { readInput, requireMember, requireModerator } from '../requests';
 import { answerQuestion } from './chat';
 import { requireConsent } from './consent';
@@ -41,6 +42,7 @@ export const removeSummary = onCall(async request => {
 
 export const reportReply = onCall(async request => {
   const { uid } = await requireMember(request);
+  await requireNotSuspended(uid);
   await fileReplyReport(uid, readInput(request, replyReportSchema));
 });
 
