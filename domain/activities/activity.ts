@@ -27,3 +27,9 @@ export interface FileContents {
   activities: Activity[];
   route?: Route;
 }
+
+/** Takes a file's bytes piece by piece. Either call may throw. */
+export interface FormatReader {
+  write(piece: Uint8Array): void;
+  end(): FileContents;
+}

@@ -21,12 +21,14 @@ export const SESSION_TYPE_LABELS: Record<SessionType, string> = {
   discovery: 'Discovery session',
 };
 
+export const OUTLINE_SIZE = 100;
+
 /** What a watch file recorded. It never goes to the language model. */
 export interface Recording {
   /** The file's own times, which tell the outing again after the session was edited. */
   startedAt: Instant;
   endedAt: Instant;
-  /** The track's shape as "x,y x,y …" in a square of 100, with no position on Earth. */
+  /** The track's shape as "x,y x,y …" in a square of `OUTLINE_SIZE`, with no position on Earth. */
   outline?: string;
   /** Heights at even steps of distance. */
   heightsM?: number[];
