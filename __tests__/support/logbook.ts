@@ -1,3 +1,5 @@
+import { scoreAssessment } from '../../domain/coach/assessment/scoring';
+
 export function aSession(fields = {}) {
   return {
     id: crypto.randomUUID(),
@@ -18,4 +20,13 @@ export function manySessions(count) {
 /** A moment on the phone's own clock, from `2027-01-07 08:30`. */
 export function at(time) {
   return new Date(time.replace(' ', 'T')).getTime();
+}
+
+export function anAssessment(takenAt, results) {
+  return {
+    takenAt,
+    results,
+    tested: Object.keys(results),
+    ...scoreAssessment(results),
+  };
 }

@@ -14,9 +14,12 @@ export const PROBLEMS = {
   unknownKind: 'This is not a GPX, TCX or FIT file.',
   damaged: 'This file is damaged or cut short. Export it again.',
   empty: 'This file holds no activity.',
-  route: 'This is a route with no times, not an outing. It can set your objective’s distance and ascent.',
+  noDistance: 'This file has no route or distance.',
+  route:
+    'This is a route with no times, not an outing. It can set your objective’s distance and ascent.',
   tooManyPoints: `This file has more than ${formatNumber(MAX_TRACK_POINTS)} points. Split it into days.`,
-  pastSessionLimits: 'This is more than a session holds: 10 days, 1,000 km and 40,000 m of ascent.',
+  pastSessionLimits:
+    'This is more than a session holds: 10 days, 1,000 km and 40,000 m of ascent.',
   locked: 'This file is locked with a password. Unpack it first.',
   tooDeep: 'This archive lies too deep inside others. Unpack it first.',
   tooManyFiles: `This archive has more than ${formatNumber(MAX_ARCHIVE_FILES)} files. Unpack it, and import it in parts.`,
@@ -30,7 +33,9 @@ export class FileProblem extends Error {}
 
 export function checkSize(bytes: number, limitMb: number): void {
   if (bytes > limitMb * BYTES_IN_MB) {
-    throw new FileProblem(`This file is larger than ${limitMb} MB. Split it into days.`);
+    throw new FileProblem(
+      `This file is larger than ${limitMb} MB. Split it into days.`,
+    );
   }
 }
 

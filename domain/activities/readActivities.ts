@@ -1,5 +1,5 @@
 import type { Activity } from './activity';
-import { sourceOf } from './files/source';
+import { sourceInMemory } from './files/source';
 import { FileProblem, PROBLEMS } from './problems';
 import { scanFile } from './scanFile';
 
@@ -9,13 +9,18 @@ const SOUND_BUT_EMPTY = [PROBLEMS.empty, PROBLEMS.emptyArchive, PROBLEMS.route];
  * `scanFile` in one go, for bytes that are in memory. It throws only if nothing
  * could be read, so one bad file in an archive stops no other.
  */
-export function readActivities(fileName: string, bytes: Uint8Array): Activity[] {
-  const source = sourceOf({ name: fileName, size: bytes.length }, (offset, length) =>
-    bytes.subarray(offset, offset + length),
+export function readActivities(
+  fileName: string,
+  bytes: Uint8Array,
+): Activity[] {
+  const source = sourceInMemory(fileName, bytes);
+  const outcomes = [...scanFile(source)].filter(
+    outcome => outcome !== undefined,
   );
-  const outcomes = [...scanFile(source)].filter(outcome => outcome !== undefined);
   const activities = outcomes.flatMap(outcome => outcome.activities);
-  const failed = outcomes.find(({ problem }) => problem && !SOUND_BUT_EMPTY.includes(problem));
+  const failed = outcomes.find(
+    ({ problem }) => problem && !SOUND_BUT_EMPTY.includes(problem),
+  );
   if (failed && activities.length === 0) {
     throw new FileProblem(failed.problem);
   }

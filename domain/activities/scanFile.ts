@@ -30,7 +30,8 @@ export function* scanFile(
       ? scanArchive(source, onProgress, depth)
       : scanSingle(source, onProgress);
   } catch (error) {
-    const problem = error instanceof FileProblem ? error.message : PROBLEMS.damaged;
+    const problem =
+      error instanceof FileProblem ? error.message : PROBLEMS.damaged;
     yield { name: source.name, activities: [], problem };
   }
 }
@@ -74,5 +75,10 @@ function* scanSingle(
   }
   const { activities, route } = reader.end();
   const lack = route ? PROBLEMS.route : PROBLEMS.empty;
-  yield { name: source.name, activities, route, problem: activities.length === 0 ? lack : undefined };
+  yield {
+    name: source.name,
+    activities,
+    route,
+    problem: activities.length === 0 ? lack : undefined,
+  };
 }

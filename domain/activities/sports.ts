@@ -14,13 +14,17 @@ const KNOWN: [RegExp, Sport][] = [
   [/^(?!floor|stair).*climb|boulder/, { type: 'climb' }],
   [/^training$/, { type: 'training' }],
 ];
-const UNNAMED = /^(\d*|generic|other|unknown|all|track me|navigate|expedition)$/;
+const UNNAMED =
+  /^(\d*|generic|other|unknown|all|track me|navigate|expedition)$/;
 
 const FASTEST_WALK_KMH = 6.5;
 const FASTEST_RUN_KMH = 15;
 
 /** The type of session for a file's own word. Where it has none, the speed decides. */
-export function sportNamed(word: string | undefined, speedKmh: number | undefined): Sport {
+export function sportNamed(
+  word: string | undefined,
+  speedKmh: number | undefined,
+): Sport {
   const name = (word ?? '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[\s_]+/g, ' ')
@@ -34,7 +38,10 @@ export function sportNamed(word: string | undefined, speedKmh: number | undefine
     return sportAt(speedKmh);
   }
   const sportName = name.charAt(0).toUpperCase() + name.slice(1);
-  return { type: 'training', sportName: cutTo(sportName, MAX_SPORT_NAME_LENGTH) };
+  return {
+    type: 'training',
+    sportName: cutTo(sportName, MAX_SPORT_NAME_LENGTH),
+  };
 }
 
 function sportAt(speedKmh: number | undefined): Sport {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Instant } from '../calendar/days';
 import { sumBy } from '../lists';
 import { DISTANCE, DURATION, ELEVATION_GAIN } from '../logbook/session';
@@ -26,19 +27,31 @@ export interface Stated {
 }
 
 /** Undefined if neither the totals nor the track tell when it was. */
-export function toActivity(segments: Segment[], stated: Stated = {}): Activity | undefined {
+export function toActivity(
+  segments: Segment[],
+  stated: Stated = {},
+): Activity | undefined {
   const timed = timedSegments(segments);
-  const startedAt = isRealTime(stated.startedAt) ? stated.startedAt : timed[0]?.startedAt;
+  const startedAt = isRealTime(stated.startedAt)
+    ? stated.startedAt
+    : timed[0]?.startedAt;
   const seconds = Math.round(
-    positive(stated.seconds) ?? sumBy(timed, segment => segment.endedAt - segment.startedAt) / 1000,
+    positive(stated.seconds) ??
+      sumBy(timed, segment => segment.endedAt - segment.startedAt) / 1000,
   );
   if (startedAt === undefined || seconds === 0) {
     return undefined;
   }
 
   const way = wayOf(segments);
-  const distanceKm = positive(roundTo((positive(stated.distanceM) ?? way.lengthKm * 1000) / 1000, 3));
-  const endedAt = Math.max(startedAt + seconds * 1000, stated.endedAt ?? timed.at(-1)?.endedAt ?? 0);
+  const distanceKm = positive(
+    roundTo((positive(stated.distanceM) ?? way.lengthKm * 1000) / 1000, 3),
+  );
+  const endedAt = endOf(
+    startedAt,
+    seconds,
+    stated.endedAt ?? timed.at(-1)?.endedAt,
+  );
   return withinLimits({
     ...sportNamed(stated.sport, distanceKm && distanceKm / (seconds / 3600)),
     title: cleanTitle(stated.title),
@@ -48,21 +61,40 @@ export function toActivity(segments: Segment[], stated: Stated = {}): Activity |
     durationSec: seconds,
     distanceKm,
     elevationGainM: stated.ascentM ?? ascentOf(segments),
-    recording: { startedAt, endedAt: Math.round(endedAt), ...sketchOf(way) },
+    recording: { startedAt, endedAt, ...sketchOf(way) },
   });
 }
 
 /** Undefined if the points lead nowhere. */
-export function toRoute(segments: Segment[], title: string | undefined): Route | undefined {
+export function toRoute(
+  segments: Segment[],
+  title: string | undefined,
+): Route | undefined {
   const distanceKm = positive(roundTo(wayOf(segments).lengthKm, 3));
   return distanceKm === undefined
     ? undefined
-    : { title: cleanTitle(title), distanceKm, elevationGainM: ascentOf(segments) };
+    : {
+        title: cleanTitle(title),
+        distanceKm,
+        elevationGainM: ascentOf(segments),
+      };
+}
+
+/** A stray time must not stretch the outing over all those that follow it. */
+function endOf(startedAt: Instant, seconds: number, lastTime = 0): Instant {
+  const withoutPauses = startedAt + seconds * 1000;
+  const isLikely =
+    lastTime > withoutPauses && lastTime < withoutPauses + millisecondsInDay;
+  return isLikely ? Math.round(lastTime) : withoutPauses;
 }
 
 function withinLimits(activity: Activity): Activity {
   const { durationMin, distanceKm = 0, elevationGainM = 0 } = activity;
-  if (durationMin > DURATION.max || distanceKm > DISTANCE.max || elevationGainM > ELEVATION_GAIN.max) {
+  if (
+    durationMin > DURATION.max ||
+    distanceKm > DISTANCE.max ||
+    elevationGainM > ELEVATION_GAIN.max
+  ) {
     throw new FileProblem(PROBLEMS.pastSessionLimits);
   }
   return activity;

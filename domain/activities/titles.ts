@@ -10,5 +10,8 @@ export function cleanTitle(written = ''): string | undefined {
 
 /** Never through the middle of an emoji. */
 export function cutTo(text: string, length: number): string {
-  return text.slice(0, length).replace(/[\ud800-\udbff]$/, '').trimEnd();
+  return text
+    .slice(0, length)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
 }

@@ -12,7 +12,11 @@ const clocks = new Map<string, Intl.DateTimeFormat>();
  * The offset that the file states, or else that of the place. Many files say UTC
  * wherever they were made, so a stated zero tells nothing.
  */
-export function utcOffsetOf(stated: number | undefined, start: Position | undefined, time: Instant): number | undefined {
+export function utcOffsetOf(
+  stated: number | undefined,
+  start: Position | undefined,
+  time: Instant,
+): number | undefined {
   if (stated && isOffset(stated)) {
     return stated;
   }
@@ -28,9 +32,12 @@ function isOffset(minutes: number): boolean {
 function offsetIn(timeZone: string, time: Instant): number | undefined {
   try {
     const shown = clockIn(timeZone).format(time).match(/\d+/g) ?? [];
-    const [day, month = NaN, year = NaN, hour = NaN, minute] = shown.map(Number);
+    const [day, month = NaN, year = NaN, hour = NaN, minute] =
+      shown.map(Number);
     const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
-    return wallClock / millisecondsInMinute - Math.floor(time / millisecondsInMinute);
+    return (
+      wallClock / millisecondsInMinute - Math.floor(time / millisecondsInMinute)
+    );
   } catch {
     // An older phone may not know the zone's name.
     return undefined;

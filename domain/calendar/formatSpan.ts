@@ -7,3 +7,8 @@ export function formatSpan(first: Day, last: Day, today: Day): string {
     first === last ? formatShortDay(last) : formatDayRange(first, last);
   return yearOf(last) === yearOf(today) ? days : `${days} ${yearOf(last)}`;
 }
+
+/** "7 Jan", or in another year than today's, "7 Jan 2026" */
+export function formatDate(day: Day, today: Day): string {
+  return formatSpan(day, day, today);
+}

@@ -6,7 +6,7 @@ import { toShown, unitOf, type Units } from '../units/quantities';
 import { SESSIONS_GOAL, WEEK_GAIN_GOAL_M, type BadgeKey } from './badges';
 import { overallScore, TOP_SCORE } from './charts';
 import type { Session } from './session';
-import { weekOf } from './weeks';
+import { totalsOfWeek } from './totals';
 
 export interface BadgeGoal {
   title: string;
@@ -34,7 +34,7 @@ export function badgeGoals(units: Units): Record<BadgeKey, BadgeGoal> {
     },
     cycleCompleted: {
       title: 'Cycle completed',
-      criterion: 'End a cycle with its reassessment.',
+      criterion: 'Train in a cycle, and end it with its reassessment.',
     },
     levelUp: {
       title: 'Level up',
@@ -75,7 +75,7 @@ export function badgeProgress({
     tenSessions: outOf(sessions.length, SESSIONS_GOAL),
     firstPlace: outOf(0, 1),
     elevationWeek: outOf(
-      toShown(weekOf(sessions, today).elevationM, unit),
+      toShown(totalsOfWeek(sessions, today).elevationM, unit),
       toShown(WEEK_GAIN_GOAL_M, unit),
       unit.symbol,
     ),

@@ -1,5 +1,9 @@
-import { aSession, at, manySessions } from '../../__tests__/support/logbook';
-import { scoreAssessment } from '../coach/assessment/scoring';
+import {
+  anAssessment,
+  aSession,
+  at,
+  manySessions,
+} from '../../__tests__/support/logbook';
 import { badgeProgress } from './badgeGoals';
 import { dueBadges, newestBadge } from './badges';
 
@@ -11,10 +15,6 @@ function dueWith(training) {
 
 function climbing(elevationGainM, time) {
   return aSession({ elevationGainM, startedAt: at(time) });
-}
-
-function assessed(takenAt, results) {
-  return { takenAt, results, ...scoreAssessment(results) };
 }
 
 it('owes a new member nothing', () => {
@@ -53,17 +53,33 @@ it('adds a new session’s gain to the rest of its week', () => {
   expect(due).toContain('elevationWeek');
 });
 
-it.each([
-  ['completed', ['cycleCompleted']],
-  ['abandoned', []],
-])('judges a cycle that was %s', (state, due) => {
-  expect(dueWith({ cycles: [{ state }] })).toEqual(due);
+it('counts only a trek’s share of each week', () => {
+  const trek = { ...climbing(1500, '2027-01-02 00:00'), durationMin: 7200 };
+
+  expect(dueWith({ sessions: [trek] })).not.toContain('elevationWeek');
 });
+
+it.each([
+  ['completed', 'cycle-1-1', true],
+  ['completed', 'other-1-1', false],
+  ['completed', undefined, false],
+  ['abandoned', 'cycle-1-1', false],
+])(
+  'judges a cycle that was %s, with the workout %s done',
+  (state, workoutId, isDue) => {
+    const due = dueWith({
+      cycles: [{ id: 'cycle', state }],
+      sessions: [aSession({ workoutId })],
+    });
+
+    expect(due.includes('cycleCompleted')).toBe(isDue);
+  },
+);
 
 it('owes a level-up for a later, higher level', () => {
   const assessments = [
-    assessed(2, { pullUps: 10 }),
-    assessed(1, { pullUps: 5 }),
+    anAssessment(2, { pullUps: 10 }),
+    anAssessment(1, { pullUps: 5 }),
   ];
 
   expect(dueWith({ assessments })).toEqual(['levelUp']);
@@ -71,8 +87,8 @@ it('owes a level-up for a later, higher level', () => {
 
 it('owes no level-up for adding a test that went well', () => {
   const assessments = [
-    assessed(1, { pullUps: 5 }),
-    assessed(2, { pullUps: 5, plankSec: 240 }),
+    anAssessment(1, { pullUps: 5 }),
+    anAssessment(2, { pullUps: 5, plankSec: 240 }),
   ];
 
   expect(dueWith({ assessments })).toEqual([]);
@@ -100,7 +116,7 @@ describe('progress', () => {
   });
 
   it('counts points towards the next level', () => {
-    const assessment = assessed(1, { pullUps: 11 });
+    const assessment = anAssessment(1, { pullUps: 11 });
 
     const { levelUp } = badgeProgress({
       ...standing,

@@ -1,9 +1,17 @@
-import type { Instant } from '../calendar/days';
+import {
+  addDays,
+  daysBetween,
+  DAYS_IN_WEEK,
+  mondayOf,
+  type Instant,
+} from '../calendar/days';
 import { hasLevelledUp, type Assessment } from '../coach/assessment/assessment';
+import { assessmentsInOrder } from '../coach/assessment/history';
 import type { Cycle } from '../coach/plan/cycle';
 import { maxBy, sortBy } from '../lists';
-import type { Session } from './session';
-import { sessionsInWeeks, totalsByWeek } from './weeks';
+import { sessionDay } from './localTime';
+import { endOf, type Session } from './session';
+import { lastCountedDay, totalsByPeriod } from './totals';
 
 export const BADGE_KEYS = [
   'firstSession',
@@ -43,7 +51,8 @@ export function dueBadges(
     firstSession: () => sessions.length > 0,
     tenSessions: () => sessions.length >= SESSIONS_GOAL,
     elevationWeek: () => reachesWeekGain(sessions, newSessions),
-    cycleCompleted: () => cycles.some(cycle => cycle.state === 'completed'),
+    cycleCompleted: () =>
+      cycles.some(cycle => wasTrainedToItsEnd(cycle, sessions)),
     levelUp: () => hasEverLevelledUp(assessments),
   };
   return BADGE_KEYS.filter(
@@ -63,17 +72,38 @@ function reachesWeekGain(
   sessions: readonly Session[],
   newSessions: readonly Session[],
 ): boolean {
-  const first = maxBy(newSessions, session => -session.startedAt);
-  const last = maxBy(newSessions, session => session.startedAt);
+  const uphill = newSessions.filter(session => session.elevationGainM);
+  const first = maxBy(uphill, session => -session.startedAt);
+  const last = maxBy(uphill, endOf);
   if (!first || !last) {
     return false;
   }
-  const around = sessionsInWeeks(sessions, first.startedAt, last.startedAt);
-  return totalsByWeek(around).some(week => week.elevationM >= WEEK_GAIN_GOAL_M);
+  const monday = mondayOf(sessionDay(first));
+  const weeks =
+    Math.floor(daysBetween(monday, lastCountedDay(last)) / DAYS_IN_WEEK) + 1;
+  const mondays = Array.from({ length: weeks }, (_, week) =>
+    addDays(monday, week * DAYS_IN_WEEK),
+  );
+  return totalsByPeriod(
+    sessions,
+    mondays,
+    addDays(monday, weeks * DAYS_IN_WEEK),
+  ).some(week => week.elevationM >= WEEK_GAIN_GOAL_M);
+}
+
+/** A workout's id begins with its cycle's. */
+function wasTrainedToItsEnd(
+  { id, state }: Cycle,
+  sessions: readonly Session[],
+): boolean {
+  return (
+    state === 'completed' &&
+    sessions.some(session => session.workoutId?.startsWith(id))
+  );
 }
 
 function hasEverLevelledUp(assessments: readonly Assessment[]): boolean {
-  const inOrder = sortBy(assessments, assessment => assessment.takenAt);
+  const inOrder = assessmentsInOrder(assessments);
   return inOrder.some((after, index) => {
     const before = inOrder[index - 1];
     return before !== undefined && hasLevelledUp(before, after);

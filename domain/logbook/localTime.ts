@@ -25,3 +25,24 @@ export function sessionDay(session: Start): Day {
 export function sessionTime(session: Start): string {
   return new Date(wallClockOf(session)).toISOString().slice(11, 16);
 }
+
+/** The moment at which this phone's clock reads what the session's did. Pickers need it. */
+export function onPhoneClock(session: Start): Instant {
+  const wallClock = wallClockOf(session);
+  const nearly =
+    wallClock - utcOffsetAt(session.startedAt) * millisecondsInMinute;
+  return wallClock - utcOffsetAt(nearly) * millisecondsInMinute;
+}
+
+/** The start after a picker gave another. A session from another time zone stays in it. */
+export function moveStart(session: Start, picked: Instant): Required<Start> {
+  const offsetHere = utcOffsetAt(session.startedAt);
+  const { utcOffsetMin: offsetThere = offsetHere } = session;
+  const utcOffsetMin =
+    offsetThere === offsetHere ? utcOffsetAt(picked) : offsetThere;
+  return {
+    startedAt:
+      wallClockOf({ startedAt: picked }) - utcOffsetMin * millisecondsInMinute,
+    utcOffsetMin,
+  };
+}

@@ -1,6 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Instant } from '../calendar/days';
-import type { Measure } from '../units/measure';
 import type { Grade } from '../units/grades';
+import type { Measure } from '../units/measure';
 
 export const SESSION_TYPES = [
   'hike',
@@ -97,4 +98,11 @@ export function newestFirst<Item extends Session>(
   sessions: readonly Item[],
 ): Item[] {
   return [...sessions].sort((one, other) => other.startedAt - one.startedAt);
+}
+
+export function endOf({
+  startedAt,
+  durationMin,
+}: Pick<Session, 'startedAt' | 'durationMin'>): Instant {
+  return startedAt + durationMin * millisecondsInMinute;
 }

@@ -16,7 +16,11 @@ it.each([
     'a vertical kilometre in half an hour',
     { durationMin: 30, elevationGainM: 1000 },
   ],
-  ['a session that starts now', { startedAt: NOW }],
+  ['a session that ends now', { startedAt: at('2027-01-07 17:02') }],
+  [
+    'a day on lifts that a watch measured',
+    { elevationGainM: 9000, recording: { startedAt: 1, endedAt: 2 } },
+  ],
 ])('accepts %s', async (_what, fields) => {
   await expect(validate(fields)).resolves.toMatchObject(fields);
 });
@@ -24,6 +28,11 @@ it.each([
 it.each([
   ['no time at all', 'durationMin', { durationMin: 0 }],
   ['a start in the future', 'startedAt', { startedAt: NOW + 60_000 }],
+  [
+    '8 hours that began an hour ago',
+    'durationMin',
+    { startedAt: at('2027-01-07 17:32'), durationMin: 480 },
+  ],
   ['12 km in 3 minutes', 'distanceKm', { durationMin: 3, distanceKm: 12 }],
   [
     '900 m up in 4 minutes',
@@ -45,7 +54,7 @@ it('suggests an hour that has just ended', () => {
 it('suggests the type of the last outing, not of a workout since', () => {
   const sessions = [
     aSession({ type: 'climb', startedAt: 1 }),
-    aSession({ type: 'training', startedAt: 2, workoutId: 'workout' }),
+    aSession({ type: 'training', startedAt: 2, workoutTitle: 'Pull' }),
   ];
 
   expect(usualDetails(sessions, NOW).type).toBe('climb');

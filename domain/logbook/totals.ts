@@ -1,6 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { addDays, type Day } from '../calendar/days';
-import { wallClockOf } from './localTime';
+import { addDays, DAYS_IN_WEEK, mondayOf, type Day } from '../calendar/days';
+import { formatMinutes, formatNumber } from '../units/format';
+import { roundTo, toShown, unitOf, type Units } from '../units/quantities';
+import { sessionDay, wallClockOf } from './localTime';
 import { DURATION, type Session } from './session';
 
 export interface Totals {
@@ -11,6 +13,8 @@ export interface Totals {
   elevationM: number;
 }
 
+export type Amount = Exclude<keyof Totals, 'sessions'>;
+
 /** No session that began this far outside a period reaches it, in any time zone. */
 const REACH_MS = DURATION.max * millisecondsInMinute + millisecondsInDay;
 
@@ -20,6 +24,12 @@ export function totalsBetween(
   last: Day,
 ): Totals {
   return totalsByPeriod(sessions, [first], addDays(last, 1))[0] ?? noTotals();
+}
+
+/** Weeks start on Monday everywhere. */
+export function totalsOfWeek(sessions: readonly Session[], day: Day): Totals {
+  const monday = mondayOf(day);
+  return totalsBetween(sessions, monday, addDays(monday, DAYS_IN_WEEK - 1));
 }
 
 /**
@@ -45,8 +55,7 @@ export function totalsByPeriod(
       continue;
     }
     const began = wallClockOf(session);
-    const length = session.durationMin * millisecondsInMinute;
-    const ended = began + (length > millisecondsInDay ? length : 1);
+    const ended = began + countedMs(session);
     for (const { from, until, totals } of periods) {
       if (began < until && ended > from) {
         const share =
@@ -59,6 +68,33 @@ export function totalsByPeriod(
     }
   }
   return periods.map(period => period.totals);
+}
+
+/** The last day that gets a share of the session. */
+export function lastCountedDay(session: Session): Day {
+  return sessionDay({
+    ...session,
+    startedAt: session.startedAt + countedMs(session) - 1,
+  });
+}
+
+/** "7 h 17", "42.2 km", or "1,200 m" */
+export function formatTotal(
+  total: number,
+  amount: Amount,
+  units: Units,
+): string {
+  if (amount === 'minutes') {
+    return formatMinutes(total);
+  }
+  const unit = unitOf(amount, units);
+  return `${formatNumber(roundTo(toShown(total, unit), 1))} ${unit.symbol}`;
+}
+
+/** A session of up to a day counts whole, at its first moment. */
+function countedMs({ durationMin }: Session): number {
+  const length = durationMin * millisecondsInMinute;
+  return length > millisecondsInDay ? length : 1;
 }
 
 function noTotals(): Totals {

@@ -33,6 +33,17 @@ export function formatMinutes(total: number): string {
   return minutes === 0 ? whole : `${whole} ${String(minutes).padStart(2, '0')}`;
 }
 
+/** "3 h 30", "24 min 35 s", or "1 h 23 min 45 s" */
+export function formatDuration(totalSeconds: number): string {
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  if (seconds === 0) {
+    return formatMinutes(minutes);
+  }
+  const hours = minutes < 60 ? '' : `${Math.floor(minutes / 60)} h `;
+  return `${hours}${minutes % 60} min ${seconds} s`;
+}
+
 /** "1:30" for 90 seconds. */
 export function formatClock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

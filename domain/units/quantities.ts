@@ -19,6 +19,7 @@ function whole(symbol: string): Unit {
 
 const QUANTITIES = {
   year: inBothSystems(whole('')),
+  days: inBothSystems(whole('')),
   reps: inBothSystems(whole('reps')),
   heartRate: inBothSystems(whole('bpm')),
   seconds: inBothSystems({ ...whole('s'), readsClock: true }),

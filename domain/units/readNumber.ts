@@ -1,6 +1,7 @@
 import { formatNumber } from './format';
 import type { Measure } from './measure';
 import { toStored, unitOf, type Unit, type Units } from './quantities';
+import { durationReadings } from './readDuration';
 
 export type Reading = { value: number } | { problem: string };
 
@@ -8,7 +9,6 @@ const NEGATIVE = /^[-−–]\d/;
 const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS = /^([1-9]\d{0,2})[\s.,'’](\d{3})$/;
 const CLOCK = /^(\d+):([0-5]\d)$/;
-const HOURS = /^(\d+)\s*h\s*([0-5]?\d)?$/;
 
 /** Reads a number as people type it, and gives it in the stored, metric unit. */
 export function readNumber(
@@ -44,7 +44,8 @@ export function askForRange(measure: Measure, units: Units): string {
     return `Enter a year from ${min} to ${max}.`;
   }
   const kind = unit.decimals === 0 ? 'a whole number' : 'a number';
-  return `Enter ${kind} from ${formatNumber(min)} to ${formatNumber(max)} ${unit.symbol}.`;
+  const most = `${formatNumber(max)} ${unit.symbol}`.trimEnd();
+  return `Enter ${kind} from ${formatNumber(min)} to ${most}.`;
 }
 
 function possibleMeanings(typed: string, unit: Unit): number[] {
@@ -59,7 +60,11 @@ function possibleMeanings(typed: string, unit: Unit): number[] {
     return possibleMeanings(text.slice(1), unit).map(size => 0 - size);
   }
 
-  const clock = CLOCK.exec(text) ?? (unit.symbol === 'min' && HOURS.exec(text));
+  const [seconds] = unit.symbol === 'min' ? durationReadings(typed) : [];
+  if (seconds !== undefined) {
+    return [Math.round(seconds / 60)];
+  }
+  const clock = CLOCK.exec(text);
   if (clock && unit.readsClock) {
     return [Number(clock[1]) * 60 + Number(clock[2] ?? 0)];
   }

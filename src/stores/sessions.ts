@@ -1,33 +1,40 @@
 import type { Session } from '../../domain/logbook/session';
-import type { SessionDetails } from '../../domain/logbook/sessionDetails';
+import {
+  NO_OPTIONAL_DETAILS,
+  type SessionDetails,
+} from '../../domain/logbook/sessionDetails';
+import { changedValues } from '../../domain/records/revise';
 import type { Account } from './account';
 import { reopenWorkout } from './workouts';
 
-/** A new session and an edit alike. A detail that was emptied is dropped. */
+/**
+ * A new session and an edit alike. `opened` is the session as its form first showed
+ * it, with the photos that it should have now. Only the details that differ from it
+ * are saved, so what another phone changed meanwhile stays.
+ */
 export function saveSession(
   { records }: Account,
-  {
-    id,
-    photoIds,
-    workoutId,
-    workoutTitle,
-  }: Omit<Session, keyof SessionDetails>,
+  opened: Partial<Session> & Pick<Session, 'id' | 'photoIds'>,
   details: SessionDetails,
-): void {
-  records.save('sessions', {
+): Session {
+  const { id, photoIds } = opened;
+  const submitted = {
+    ...opened,
+    ...NO_OPTIONAL_DETAILS,
     ...details,
     id,
     photoIds,
-    workoutId,
-    workoutTitle,
-  });
+  };
+  const current = records.find('sessions', id) ?? submitted;
+  const session = { ...current, ...changedValues(opened, submitted), photoIds };
+  records.save('sessions', session);
 
   // The plan reads a workout's own rating, so a correction has to reach it.
-  const { workouts } = records.lists.getState();
-  const workout = workouts.find(({ sessionId }) => sessionId === id);
-  if (workout && workout.rpe !== details.rpe) {
-    records.save('workouts', { ...workout, rpe: details.rpe });
+  const workout = records.find('workouts', session.workoutId ?? '');
+  if (workout?.sessionId === id) {
+    records.save('workouts', { ...workout, rpe: session.rpe });
   }
+  return session;
 }
 
 export function deleteSession(account: Account, session: Session): void {

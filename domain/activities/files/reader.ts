@@ -15,7 +15,9 @@ export function fileReader(): FormatReader {
 }
 
 function plainReader(head: Uint8Array): FormatReader {
-  return strFromU8(head.subarray(8, 12), true) === '.FIT' ? fitReader() : xmlReader(head);
+  return strFromU8(head.subarray(8, 12), true) === '.FIT'
+    ? fitReader()
+    : xmlReader(head);
 }
 
 function gzipReader(): FormatReader {
@@ -30,7 +32,9 @@ function gzipReader(): FormatReader {
   };
 }
 
-function chosenByHead(choose: (head: Uint8Array) => FormatReader): FormatReader {
+function chosenByHead(
+  choose: (head: Uint8Array) => FormatReader,
+): FormatReader {
   let head = new Uint8Array();
   let chosen: FormatReader | undefined;
 

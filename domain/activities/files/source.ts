@@ -29,6 +29,12 @@ export function sourceOf(
   };
 }
 
+export function sourceInMemory(name: string, bytes: Uint8Array): Source {
+  return sourceOf({ name, size: bytes.length }, (offset, length) =>
+    bytes.subarray(offset, offset + length),
+  );
+}
+
 /** Deflated data can only be read forwards, so going back starts it again. */
 export function inflated(packed: Source, size: number): Source {
   let pieces = inflatePieces(packed);

@@ -24,7 +24,10 @@ export function fitReader(): FormatReader {
     },
     end() {
       const parts = decodeFit(joinPieces(pieces).buffer).map(contentsOf);
-      return { activities: parts.flatMap(part => part.activities), route: parts[0]?.route };
+      return {
+        activities: parts.flatMap(part => part.activities),
+        route: parts[0]?.route,
+      };
     },
   };
 }
@@ -36,20 +39,31 @@ function contentsOf(fit: ParsedFit): FileContents {
     return { activities: [], route: toRoute(segments, fit.course?.name) };
   }
   // A watch whose battery died has written no totals.
-  const sessions = fit.sessions?.length ? fit.sessions : [{ sport: fit.sports?.[0]?.sport }];
+  const sessions = fit.sessions?.length
+    ? fit.sessions
+    : [{ sport: fit.sports?.[0]?.sport }];
   return {
     activities: sessions
       .filter(session => session.sport !== 'transition')
-      .flatMap(session => activityOf(session, segments, utcOffsetOf(fit)) ?? []),
+      .flatMap(
+        session => activityOf(session, segments, utcOffsetOf(fit)) ?? [],
+      ),
   };
 }
 
-function activityOf(session: FitSession, all: Segment[], utcOffsetMin: number | undefined): Activity | undefined {
+function activityOf(
+  session: FitSession,
+  all: Segment[],
+  utcOffsetMin: number | undefined,
+): Activity | undefined {
   const startedAt = session.start_time?.getTime();
   const elapsedSec = session.total_elapsed_time ?? session.total_timer_time;
-  const endedAt = startedAt && elapsedSec ? startedAt + elapsedSec * 1000 : undefined;
+  const endedAt =
+    startedAt && elapsedSec ? startedAt + elapsedSec * 1000 : undefined;
   const segments = all.map(({ points }) => ({
-    points: points.filter(({ time }) => time >= (startedAt ?? 0) && time <= (endedAt ?? Infinity)),
+    points: points.filter(
+      ({ time }) => time >= (startedAt ?? 0) && time <= (endedAt ?? Infinity),
+    ),
   }));
   return toActivity(segments, {
     sport: sportOf(session),
@@ -65,7 +79,10 @@ function activityOf(session: FitSession, all: Segment[], utcOffsetMin: number | 
 /** The track, cut wherever the watch's timer was stopped. */
 function segmentsOf({ records = [], events = [] }: ParsedFit): Segment[] {
   const stops = events
-    .filter(({ event, event_type }) => event === 'timer' && String(event_type).startsWith('stop'))
+    .filter(
+      ({ event, event_type }) =>
+        event === 'timer' && String(event_type).startsWith('stop'),
+    )
     .flatMap(({ timestamp }) => timestamp?.getTime() ?? []);
   const segments: Segment[] = [...stops, Infinity].map(() => ({ points: [] }));
   let index = 0;
@@ -84,7 +101,10 @@ function segmentsOf({ records = [], events = [] }: ParsedFit): Segment[] {
   return segments;
 }
 
-function sportOf({ sport = 'generic', sub_sport = 'generic' }: FitSession): string {
+function sportOf({
+  sport = 'generic',
+  sub_sport = 'generic',
+}: FitSession): string {
   // A sport that is newer than the library comes as a number.
   if (typeof sport === 'number') {
     return 'training';
@@ -96,6 +116,9 @@ function sportOf({ sport = 'generic', sub_sport = 'generic' }: FitSession): stri
 function utcOffsetOf({ activity }: Partial<ParsedFit>): number | undefined {
   const { timestamp, local_timestamp } = activity ?? {};
   return timestamp && local_timestamp
-    ? Math.round((local_timestamp.getTime() - timestamp.getTime()) / millisecondsInMinute)
+    ? Math.round(
+        (local_timestamp.getTime() - timestamp.getTime()) /
+          millisecondsInMinute,
+      )
     : undefined;
 }

@@ -1,4 +1,8 @@
-import FitParser, { type ParsedFit } from 'fit-file-parser';
+import FitParser, {
+  type FitParserOptions,
+  type ParsedFit,
+} from 'fit-file-parser';
+import { joinPieces } from '../files/source';
 import { FileProblem, PROBLEMS } from '../problems';
 
 const DATA_SIZE_AT = 4;
@@ -11,10 +15,21 @@ export function decodeFit(file: ArrayBuffer): ParsedFit[] {
   const view = new DataView(file);
   const parts: ParsedFit[] = [];
   let start = 0;
-  while (start + MARK.end <= file.byteLength && view.getUint32(start + MARK.at, true) === MARK.value) {
-    const end = start + view.getUint8(start) + view.getUint32(start + DATA_SIZE_AT, true) + CHECKSUM_BYTES;
+  while (
+    start + MARK.end <= file.byteLength &&
+    view.getUint32(start + MARK.at, true) === MARK.value
+  ) {
+    const end =
+      start +
+      view.getUint8(start) +
+      view.getUint32(start + DATA_SIZE_AT, true) +
+      CHECKSUM_BYTES;
     const part = file.slice(start, end);
-    parts.push(end <= file.byteLength ? parse(part, { force: false }) : totalsOfShortFile(part));
+    parts.push(
+      end <= file.byteLength
+        ? parse(part, { force: false })
+        : totalsOfShortFile(part),
+    );
     start = end;
   }
   if (start > file.byteLength && !parts.some(part => part.sessions?.length)) {
@@ -38,14 +53,19 @@ function totalsOfShortFile(part: ArrayBuffer): ParsedFit {
   }
 }
 
+/** Reads the first bytes as a file of their own. `strict` refuses half a message. */
 function totalsBefore(part: ArrayBuffer, end: number): ParsedFit {
-  const view = new DataView(part);
+  const start = joinPieces([
+    new Uint8Array(part, 0, end),
+    new Uint8Array(CHECKSUM_BYTES),
+  ]).buffer;
+  const view = new DataView(start);
   view.setUint32(DATA_SIZE_AT, end - view.getUint8(0), true);
-  return { ...parse(part, { force: true }), records: [] };
+  return { ...parse(start, { force: true, strict: true }), records: [] };
 }
 
 /** `force` leaves the checksums unchecked. The parser calls back before it returns. */
-function parse(part: ArrayBuffer, options: { force: boolean }): ParsedFit {
+function parse(part: ArrayBuffer, options: FitParserOptions): ParsedFit {
   let parsed: ParsedFit | undefined;
   new FitParser(options).parse(part, (_error, result) => {
     parsed = result;

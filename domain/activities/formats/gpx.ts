@@ -3,7 +3,12 @@ import { checkPointCount } from '../problems';
 import { toActivity, toRoute, type Stated } from '../summary';
 import { outingsIn } from '../track/outings';
 import { pointAt, type Segment } from '../track/points';
-import { readDecimal, readTime, readUtcOffset, type XmlFormat } from './xmlValues';
+import {
+  readDecimal,
+  readTime,
+  readUtcOffset,
+  type XmlFormat,
+} from './xmlValues';
 
 interface GpxSegment extends Segment {
   /** Shared by the segments of one track. */
@@ -49,7 +54,10 @@ export function gpxFormat(): XmlFormat {
         }
       } else if (name === 'name' && (parent === 'trk' || parent === 'rte')) {
         stated.title = text;
-      } else if (name === 'name' && (parent === 'metadata' || parent === 'gpx')) {
+      } else if (
+        name === 'name' &&
+        (parent === 'metadata' || parent === 'gpx')
+      ) {
         ofFile.title = text;
       } else if (name === 'type' && parent === 'trk') {
         stated.sport = text;
@@ -61,11 +69,15 @@ export function gpxFormat(): XmlFormat {
 }
 
 function contentsOf(tracks: GpxSegment[], routes: GpxSegment[]): FileContents {
-  const activities = outingsIn(tracks).flatMap(outing => toActivity(outing, outing[0]?.stated) ?? []);
+  const activities = outingsIn(tracks).flatMap(
+    outing => toActivity(outing, outing[0]?.stated) ?? [],
+  );
   if (activities.length > 0) {
     return { activities };
   }
   // Planners often write one line twice, as a track and as a coarser route.
-  const route = toRoute(tracks, tracks[0]?.stated.title) ?? toRoute(routes, routes[0]?.stated.title);
+  const route =
+    toRoute(tracks, tracks[0]?.stated.title) ??
+    toRoute(routes, routes[0]?.stated.title);
   return { activities, route };
 }

@@ -2,7 +2,12 @@ import type { FileContents } from '../activity';
 import { checkPointCount } from '../problems';
 import { toActivity, toRoute, type Stated } from '../summary';
 import { pointAt, type Segment } from '../track/points';
-import { readDecimal, readTime, readUtcOffset, type XmlFormat } from './xmlValues';
+import {
+  readDecimal,
+  readTime,
+  readUtcOffset,
+  type XmlFormat,
+} from './xmlValues';
 
 export function tcxFormat(): XmlFormat {
   const contents: FileContents = { activities: [] };
@@ -53,10 +58,15 @@ export function tcxFormat(): XmlFormat {
         stated.seconds = (stated.seconds ?? 0) + readDecimal(text);
       } else if (name === 'DistanceMeters' && parent === 'Lap') {
         stated.distanceM = (stated.distanceM ?? 0) + readDecimal(text);
-      } else if ((name === 'Notes' && parent === 'Activity') || (name === 'Name' && parent === 'Course')) {
+      } else if (
+        (name === 'Notes' && parent === 'Activity') ||
+        (name === 'Name' && parent === 'Course')
+      ) {
         stated.title = text;
       } else if (name === 'Activity') {
-        contents.activities = contents.activities.concat(toActivity(segments, stated) ?? []);
+        contents.activities = contents.activities.concat(
+          toActivity(segments, stated) ?? [],
+        );
       } else if (name === 'Course') {
         contents.route ??= toRoute(segments, stated.title);
       }

@@ -1,4 +1,8 @@
-import { getBOMEncoding, isomorphicDecode, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import {
+  getBOMEncoding,
+  isomorphicDecode,
+  TextDecoder,
+} from '@exodus/bytes/encoding-lite.js';
 import { decode, Parser } from 'saxen';
 import type { FormatReader } from '../activity';
 import { checkSize, FileProblem, MAX_XML_MB, PROBLEMS } from '../problems';
@@ -18,7 +22,9 @@ export function xmlReader(head: Uint8Array): FormatReader {
     getBOMEncoding(head) ?? DECLARED_ENCODING.exec(isomorphicDecode(head))?.[1],
   );
   if (!decoder.decode(head).trimStart().startsWith('<')) {
-    throw new FileProblem(head.length > 0 ? PROBLEMS.unknownKind : PROBLEMS.damaged);
+    throw new FileProblem(
+      head.length > 0 ? PROBLEMS.unknownKind : PROBLEMS.damaged,
+    );
   }
   const path: string[] = [];
   let format: XmlFormat | undefined;
@@ -77,7 +83,9 @@ function formatOf(root: string): XmlFormat {
 
 /** saxen's own `decode` garbles an emoji that is written as a number. */
 function decodeEntities(text: string): string {
-  return text.replace(/&(?:#(x[\da-f]+|\d+)|\w+);/gi, (entity, code?: string) =>
-    code ? String.fromCodePoint(Number(`0${code}`)) : decode(entity),
+  return text.replace(
+    /&(?:#(x[\da-f]+|\d+)|\w+);/gi,
+    (entity, code?: string) =>
+      code ? String.fromCodePoint(Number(`0${code}`)) : decode(entity),
   );
 }

@@ -25,5 +25,7 @@ export function readTime(text = ''): Instant {
 /** In minutes, if the time is written in the zone where it happened. */
 export function readUtcOffset(text: string): number | undefined {
   const [, sign, hours, minutes] = UTC_OFFSET.exec(text.trim()) ?? [];
-  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) : undefined;
+  return sign
+    ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes))
+    : undefined;
 }

@@ -30,14 +30,18 @@ export function wayOf(segments: Segment[]): Way {
 function stepKm(from: Point, to: Point): number {
   const lat = ((from.lat + to.lat) / 2) * (Math.PI / 180);
   const north = (to.lat - from.lat) * (111.133 - 0.56 * Math.cos(2 * lat));
-  const east = wrapLng(to.lng - from.lng) * (111.413 * Math.cos(lat) - 0.0935 * Math.cos(3 * lat));
+  const east =
+    wrapLng(to.lng - from.lng) *
+    (111.413 * Math.cos(lat) - 0.0935 * Math.cos(3 * lat));
   return Math.sqrt(north ** 2 + east ** 2);
 }
 
 /** Undefined for a track without heights. */
 export function ascentOf(segments: Segment[]): number | undefined {
   return segments.some(({ points }) => points.some(hasHeight))
-    ? Math.round(sumBy(segments, ({ points }) => riseOf(points.filter(hasHeight))))
+    ? Math.round(
+        sumBy(segments, ({ points }) => riseOf(points.filter(hasHeight))),
+      )
     : undefined;
 }
 

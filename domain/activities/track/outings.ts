@@ -29,7 +29,9 @@ export function outingsIn<Kind extends Segment>(segments: Kind[]): Kind[][] {
 }
 
 /** The segments that took time, oldest first, and cut wherever the clock jumps. */
-export function timedSegments<Kind extends Segment>(segments: Kind[]): (Kind & Span)[] {
+export function timedSegments<Kind extends Segment>(
+  segments: Kind[],
+): (Kind & Span)[] {
   const timed = segments.flatMap(segment =>
     cutAtJumps(segment.points).map(stretch => ({ ...segment, ...stretch })),
   );

@@ -29,7 +29,9 @@ export function isRealTime(time: Instant | undefined): time is Instant {
 
 /** A receiver that has no fix yet may write 0, 0. */
 export function hasPosition({ lat, lng }: Point): boolean {
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
+  return (
+    Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
+  );
 }
 
 export function hasHeight({ heightM }: Point): boolean {

@@ -12,14 +12,24 @@ const SHORTEST_WAY_KM = 0.05;
 
 /** All that is kept of a track: its shape and its heights. */
 export function sketchOf(way: Way): Pick<Recording, 'outline' | 'heightsM'> {
-  return way.lengthKm < SHORTEST_WAY_KM ? {} : { outline: outlineOf(way), heightsM: profileOf(way) };
+  return way.lengthKm < SHORTEST_WAY_KM
+    ? {}
+    : { outline: outlineOf(way), heightsM: profileOf(way) };
 }
 
 function outlineOf({ points, alongKm }: Way): string {
   const { lat = 0, lng = 0 } = points[0] ?? {};
   const narrowing = Math.cos((lat * Math.PI) / 180);
-  const xs = resample(points.map(point => wrapLng(point.lng - lng) * narrowing), alongKm, OUTLINE_POINTS);
-  const ys = resample(points.map(point => lat - point.lat), alongKm, OUTLINE_POINTS);
+  const xs = resample(
+    points.map(point => wrapLng(point.lng - lng) * narrowing),
+    alongKm,
+    OUTLINE_POINTS,
+  );
+  const ys = resample(
+    points.map(point => lat - point.lat),
+    alongKm,
+    OUTLINE_POINTS,
+  );
   const extent = Math.max(rangeOf(xs), rangeOf(ys)) || 1;
   const rows = centred(ys, extent);
   return centred(xs, extent)
@@ -32,11 +42,19 @@ function profileOf({ points, alongKm }: Way): number[] | undefined {
   const heights = points.filter(hasHeight).map(point => point.heightM);
   return heights.length < 2
     ? undefined
-    : resample(heights, alongKm.filter((_, index) => isKnown[index]), PROFILE_POINTS).map(Math.round);
+    : resample(
+        heights,
+        alongKm.filter((_, index) => isKnown[index]),
+        PROFILE_POINTS,
+      ).map(Math.round);
 }
 
 /** `count` values at even steps of distance. */
-function resample(values: number[], alongKm: number[], count: number): number[] {
+function resample(
+  values: number[],
+  alongKm: number[],
+  count: number,
+): number[] {
   const first = alongKm[0] ?? 0;
   const length = (alongKm.at(-1) ?? 0) - first;
   let next = 1;
@@ -47,13 +65,17 @@ function resample(values: number[], alongKm: number[], count: number): number[] 
     }
     const [fromKm = km, toKm = km] = alongKm.slice(next - 1, next + 1);
     const [from = 0, to = from] = values.slice(next - 1, next + 1);
-    return toKm > fromKm ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm) : from;
+    return toKm > fromKm
+      ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm)
+      : from;
   });
 }
 
 function centred(values: number[], extent: number): number[] {
   const middle = Math.min(...values) + rangeOf(values) / 2;
-  return values.map(value => Math.round(((value - middle) / extent + 0.5) * OUTLINE_SIZE));
+  return values.map(value =>
+    Math.round(((value - middle) / extent + 0.5) * OUTLINE_SIZE),
+  );
 }
 
 function rangeOf(values: number[]): number {

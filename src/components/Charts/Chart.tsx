@@ -16,16 +16,25 @@ const LABELS_HEIGHT = 18;
 const LARGEST_LABEL_SCALE = 1.15;
 
 interface Props {
-  /** Said before each value by a screen reader: "Weekly volume". */
+  /** Said before each value by a screen reader: "Weekly time". */
   name: string;
+  /** After each caption: "Runs only". */
+  note?: string;
   shape: Shape;
   chart: ChartPage;
   page: number;
   onTurn: (page: number) => void;
 }
 
-export function Chart({ name, shape, chart, page, onTurn }: Props): ReactNode {
-  const { points, top, hasEarlier } = chart;
+export function Chart({
+  name,
+  note,
+  shape,
+  chart,
+  page,
+  onTurn,
+}: Props): ReactNode {
+  const { points, top, scaleUnit = '', hasEarlier } = chart;
   const [tapped, setTapped] = useState<number>();
   const selected = tapped ?? latestWithValue(points);
   const { reading, caption } = points[selected] ?? {};
@@ -41,7 +50,7 @@ export function Chart({ name, shape, chart, page, onTurn }: Props): ReactNode {
         <View accessible aria-live="polite" style={styles.fill}>
           <Text variant="hero">{reading}</Text>
           <Text variant="meta" color="meta">
-            {caption}
+            {note ? `${caption} · ${note}` : caption}
           </Text>
         </View>
         {(hasEarlier || page > 0) && (
@@ -69,7 +78,12 @@ export function Chart({ name, shape, chart, page, onTurn }: Props): ReactNode {
           style={styles.scale}
         >
           {GRID.map(share => (
-            <Label key={share} text={formatNumber(top * share)} />
+            <Label
+              key={share}
+              text={
+                share ? `${formatNumber(top * share)} ${scaleUnit}`.trim() : '0'
+              }
+            />
           ))}
         </View>
         <View style={styles.fill}>

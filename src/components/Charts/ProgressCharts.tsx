@@ -1,35 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { SessionType } from '../../../domain/logbook/session';
+import type { Period } from '../../../domain/logbook/volumeChart';
 import { space } from '../../theme';
-import { Card, Chip, ChipGroup } from '../ui';
+import { FilterChips } from '../Logbook/FilterChips';
+import { Card, Row, RowGroup, Segmented } from '../ui';
 import { ScoresChart } from './ScoresChart';
-import { WeeklyChart } from './WeeklyChart';
+import { VolumeChart } from './VolumeChart';
 
-const CHARTS = ['Volume', 'Elevation', 'Scores'] as const;
+const OTHER_CHARTS = ['distanceKm', 'elevationM', 'scores'] as const;
+const LABELS = {
+  distanceKm: 'Distance',
+  elevationM: 'Ascent',
+  scores: 'Scores',
+};
+const PERIODS = [
+  { value: 'week', label: 'Weeks' },
+  { value: 'month', label: 'Months' },
+] as const;
 
-export const ProgressCharts = memo((): ReactNode => {
-  const [shown, setShown] = useState<(typeof CHARTS)[number]>('Volume');
+export const ProgressCharts = memo(
+  ({ type }: { type: SessionType | undefined }): ReactNode => {
+    const { navigate } = useNavigation();
+    const [shown, setShown] = useState<(typeof OTHER_CHARTS)[number]>();
+    const [period, setPeriod] = useState<Period>('week');
 
-  return (
-    <Card style={styles.card}>
-      <ChipGroup>
-        {CHARTS.map(name => (
-          <Chip
-            key={name}
-            label={name}
-            isSelected={name === shown}
-            onPress={() => setShown(name)}
+    return (
+      <>
+        <Card style={styles.card}>
+          <FilterChips
+            allLabel="Time"
+            options={OTHER_CHARTS}
+            labels={LABELS}
+            value={shown}
+            onChange={setShown}
           />
-        ))}
-      </ChipGroup>
-      {shown === 'Scores' ? (
-        <ScoresChart />
-      ) : (
-        <WeeklyChart quantity={shown === 'Volume' ? 'minutes' : 'elevationM'} />
-      )}
-    </Card>
-  );
-});
+          {shown === 'scores' ? (
+            <ScoresChart />
+          ) : (
+            <>
+              <VolumeChart
+                key={`${period} ${type}`}
+                amount={shown ?? 'minutes'}
+                period={period}
+                type={type}
+              />
+              <Segmented
+                options={PERIODS}
+                value={period}
+                onChange={setPeriod}
+              />
+            </>
+          )}
+        </Card>
+        <RowGroup>
+          <Row
+            icon={Trophy}
+            title="Totals and bests"
+            onPress={() => navigate('Bests')}
+          />
+        </RowGroup>
+      </>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },

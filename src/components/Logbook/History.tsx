@@ -1,29 +1,32 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import {
-  SESSION_TYPE_LABELS,
-  SESSION_TYPES,
-  type Session,
-  type SessionType,
-} from '../../../domain/logbook/session';
+import type { Session, SessionType } from '../../../domain/logbook/session';
+import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useRecords } from '../../hooks/account/useRecords';
-import { useSessionSearch } from '../../hooks/logbook/useSessions';
+import { useSession, useSessionSearch } from '../../hooks/logbook/useSessions';
+import type { TabRoutes } from '../../routes';
 import type { Saved } from '../../stores/records';
 import { space } from '../../theme';
 import { ProgressCharts } from '../Charts/ProgressCharts';
+import { VisitOffer } from '../Places/VisitOffer';
 import { EmptyState, SearchBox } from '../ui';
-import { FilterChips } from './FilterChips';
 import { HistoryRow } from './HistoryRow';
 import { RefusalNotices } from './RefusalNotices';
-
-const FILTER_LABELS = { ...SESSION_TYPE_LABELS, discovery: 'Discovery' };
+import { TypeFilter } from './TypeFilter';
+import { UnsentDeletions } from './UnsentDeletions';
 
 export function History(): ReactNode {
-  const { params } = useRoute();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Progress'>>();
+  const logged = useSession(params?.loggedId);
+  const pullToSync = usePullToSync();
   const list = useRef<FlatList<Saved<Session>>>(null);
   const hasSessions = useRecords(lists => lists.sessions.length > 0);
   const hasScores = useRecords(lists => lists.assessments.length > 0);
@@ -49,6 +52,7 @@ export function History(): ReactNode {
   return (
     <FlatList
       ref={list}
+      {...pullToSync}
       data={shown}
       keyExtractor={session => session.id}
       renderItem={({ item, index }) => (
@@ -63,7 +67,11 @@ export function History(): ReactNode {
       ListHeaderComponent={
         <View style={styles.header}>
           <RefusalNotices />
-          {(hasSessions || hasScores) && !isSearching && <ProgressCharts />}
+          <UnsentDeletions />
+          {logged && <VisitOffer key={logged.id} session={logged} />}
+          {(hasSessions || hasScores) && !isSearching && (
+            <ProgressCharts type={type} />
+          )}
           {hasSessions && (
             <View style={styles.filters}>
               <SearchBox
@@ -71,13 +79,7 @@ export function History(): ReactNode {
                 value={text}
                 onChangeText={setText}
               />
-              <FilterChips
-                allLabel="All"
-                options={SESSION_TYPES}
-                labels={FILTER_LABELS}
-                value={type}
-                onChange={setType}
-              />
+              <TypeFilter value={type} onChange={setType} />
             </View>
           )}
         </View>

@@ -1,8 +1,8 @@
-import { isSameMonth } from 'date-fns/isSameMonth';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf, yearOf } from '../../../domain/calendar/days';
+import { yearOf } from '../../../domain/calendar/days';
 import { formatMonth } from '../../../domain/calendar/format';
+import { sessionDay } from '../../../domain/logbook/localTime';
 import type { Session } from '../../../domain/logbook/session';
 import type { Saved } from '../../stores/records';
 import { colors, radius, space } from '../../theme';
@@ -17,9 +17,9 @@ interface Props {
 
 /** One slice of a month's card. The month's first slice carries its heading. */
 export function HistoryRow({ session, above, below }: Props): ReactNode {
-  const day = dayOf(session.startedAt);
-  const isFirst = !above || !isSameMonth(above.startedAt, session.startedAt);
-  const isLast = !below || !isSameMonth(below.startedAt, session.startedAt);
+  const day = sessionDay(session);
+  const isFirst = monthOf(above) !== monthOf(session);
+  const isLast = monthOf(below) !== monthOf(session);
 
   return (
     <View style={styles.row}>
@@ -36,6 +36,10 @@ export function HistoryRow({ session, above, below }: Props): ReactNode {
       </View>
     </View>
   );
+}
+
+function monthOf(session: Session | undefined): string | undefined {
+  return session && sessionDay(session).slice(0, 7);
 }
 
 const styles = StyleSheet.create({

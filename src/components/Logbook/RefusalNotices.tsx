@@ -14,6 +14,8 @@ const SUBJECTS: Record<Collection, string> = {
   sessions: 'A session',
   saves: 'A saved place',
   badges: 'A badge',
+  visits: 'Your answer about a place',
+  blocks: 'A blocked author',
 };
 
 /** Names each kind of record that the server would not take, and says why. */

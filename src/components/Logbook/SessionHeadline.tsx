@@ -1,67 +1,44 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf } from '../../../domain/calendar/days';
-import {
-  formatDayWithYear,
-  formatShortWeekday,
-  formatTime,
-} from '../../../domain/calendar/format';
+import { formatShortWeekday } from '../../../domain/calendar/format';
+import { formatDate } from '../../../domain/calendar/formatSpan';
 import { effortWord } from '../../../domain/logbook/effort';
-import { sessionTitle, type Session } from '../../../domain/logbook/session';
-import { formatMinutes, formatQuantity } from '../../../domain/units/format';
-import { useUnits } from '../../hooks/profile/useUnits';
+import { sessionDay, sessionTime } from '../../../domain/logbook/localTime';
+import {
+  sessionTitle,
+  sportOf,
+  type Session,
+} from '../../../domain/logbook/session';
+import { useToday } from '../../hooks/app/useToday';
 import { space } from '../../theme';
-import { RidgeCard, Text } from '../ui';
+import { Headline, RidgeCard, Text } from '../ui';
+import { TrackOutline } from './TrackOutline';
 
-/** What a session was, when, and its figures. */
+/** What a session was, and when. */
 export function SessionHeadline({ session }: { session: Session }): ReactNode {
-  const units = useUnits();
-  const { startedAt, durationMin, distanceKm, elevationGainM, rpe } = session;
-  const day = dayOf(startedAt);
+  const today = useToday();
+  const { rpe, recording } = session;
+  const day = sessionDay(session);
+  const effort = rpe
+    ? `effort ${rpe}, ${effortWord(rpe).toLowerCase()}`
+    : 'Not rated';
 
   return (
-    <RidgeCard>
-      <Text variant="overline" color="orangeOnNavy">
-        {formatShortWeekday(day)} {formatDayWithYear(day)} ·{' '}
-        {formatTime(startedAt)}
-      </Text>
-      <Text role="heading" variant="hero" color="white">
-        {sessionTitle(session)}
-      </Text>
-      <View style={styles.figures}>
-        <Figure label="Duration" value={formatMinutes(durationMin)} />
-        <Figure label="Effort (RPE)" value={`${rpe} · ${effortWord(rpe)}`} />
-        {distanceKm !== undefined && (
-          <Figure
-            label="Distance"
-            value={formatQuantity(distanceKm, 'distanceKm', units)}
-          />
-        )}
-        {elevationGainM !== undefined && (
-          <Figure
-            label="Elevation gain"
-            value={formatQuantity(elevationGainM, 'elevationM', units)}
-          />
-        )}
+    <RidgeCard style={styles.card}>
+      <View style={styles.words}>
+        <Headline
+          overline={`${formatShortWeekday(day)} ${formatDate(day, today)} · ${sessionTime(session)}`}
+          title={sessionTitle(session)}
+          detail={`${sportOf(session)} · ${effort}`}
+        />
+        {recording && <Text color="onNavy">From your watch</Text>}
       </View>
+      {recording?.outline ? <TrackOutline outline={recording.outline} /> : null}
     </RidgeCard>
   );
 }
 
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
-  return (
-    <View accessible style={styles.figure}>
-      <Text variant="meta" color="onNavy">
-        {label}
-      </Text>
-      <Text variant="header" color="white">
-        {value}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { width: '50%', paddingTop: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1, gap: space.md },
 });

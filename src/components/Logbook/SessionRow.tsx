@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { memo, type ReactNode } from 'react';
+import { startOfDay } from '../../../domain/calendar/days';
+import { sessionDay } from '../../../domain/logbook/localTime';
 import { sessionTitle, type Session } from '../../../domain/logbook/session';
 import { formatMinutes, formatQuantity } from '../../../domain/units/format';
+import { formatGrade, type GradeScale } from '../../../domain/units/grades';
 import type { Units } from '../../../domain/units/quantities';
+import { useGradeScale } from '../../hooks/logbook/useGradeScale';
 import { useUnits } from '../../hooks/profile/useUnits';
 import type { Saved } from '../../stores/records';
 import { Row } from '../ui';
@@ -21,8 +25,9 @@ export const SessionRow = memo(
   ({ session, isUnderMonth }: Props): ReactNode => {
     const { navigate } = useNavigation();
     const units = useUnits();
+    const scale = useGradeScale();
     const day = format(
-      session.startedAt,
+      startOfDay(sessionDay(session)),
       isUnderMonth ? 'EEE d' : 'd MMM yyyy',
     );
 
@@ -30,29 +35,41 @@ export const SessionRow = memo(
       <Row
         icon={SESSION_ICONS[session.type]}
         title={sessionTitle(session)}
-        detail={[day, ...figuresOf(session, units).map(withItsUnit)].join(
-          ' · ',
-        )}
-        trailing={<SyncSign mark={session} />}
+        detail={[
+          day,
+          ...figuresOf(session, units, scale).map(withItsUnit),
+        ].join(' · ')}
+        trailing={<SyncSign session={session} />}
         onPress={() => navigate('SessionDetail', { sessionId: session.id })}
       />
     );
   },
 );
 
-function figuresOf(session: Session, units: Units): string[] {
-  const { durationMin, distanceKm, elevationGainM, rpe } = session;
+function figuresOf(
+  session: Session,
+  units: Units,
+  scale: GradeScale,
+): string[] {
+  const { durationMin, distanceKm, elevationGainM, hardestGrade, rpe } =
+    session;
   const figures = [formatMinutes(durationMin)];
+  if (hardestGrade) {
+    figures.push(formatGrade(hardestGrade, scale));
+  }
   if (distanceKm) {
     figures.push(formatQuantity(distanceKm, 'distanceKm', units));
   }
   if (elevationGainM) {
     figures.push(formatQuantity(elevationGainM, 'elevationM', units));
   }
+  if (rpe === undefined) {
+    return [...figures, 'Not rated'];
+  }
   return figures.length > 1 ? figures : [...figures, `effort ${rpe}`];
 }
 
 /** A long line then breaks between figures, not between "840" and "m". */
 function withItsUnit(figure: string): string {
-  return figure.replace(/(\d) /g, '$1\u00a0');
+  return figure.replaceAll(' ', '\u00a0');
 }

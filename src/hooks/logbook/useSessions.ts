@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 import { searchSessions } from '../../../domain/logbook/search';
-import { newestFirst, type Session } from '../../../domain/logbook/session';
+import {
+  newestFirst,
+  type Session,
+  type SessionType,
+} from '../../../domain/logbook/session';
 import type { Saved } from '../../stores/records';
 import { useRecords } from '../account/useRecords';
 
@@ -15,4 +19,15 @@ export function useSessionSearch(text: string): readonly Saved<Session>[] {
   const sessions = useRecords(lists => lists.sessions);
   const sorted = useMemo(() => newestFirst(sessions), [sessions]);
   return useMemo(() => searchSessions(sorted, text), [sorted, text]);
+}
+
+/** In no set order. Without a type, that is all of them. */
+export function useSessionsOfType(
+  type: SessionType | undefined,
+): readonly Saved<Session>[] {
+  const sessions = useRecords(lists => lists.sessions);
+  return useMemo(
+    () => (type ? sessions.filter(session => session.type === type) : sessions),
+    [sessions, type],
+  );
 }

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import Import from 'lucide-react-native/icons/import';
 import type { ReactNode } from 'react';
 import { BadgeGrid } from '../../components/Badges/BadgeGrid';
 import { History } from '../../components/Logbook/History';
@@ -12,6 +13,7 @@ import {
   Segmented,
   TopBar,
 } from '../../components/ui';
+import { usePickActivityFiles } from '../../hooks/logbook/usePickActivityFiles';
 import type { ProgressSection, TabRoutes } from '../../routes';
 
 const SECTIONS: { value: ProgressSection; label: string }[] = [
@@ -25,12 +27,20 @@ export function Progress({
   route,
 }: BottomTabScreenProps<TabRoutes, 'Progress'>): ReactNode {
   const { navigate } = useNavigation();
+  const pickFiles = usePickActivityFiles();
   const section = route.params?.section ?? 'history';
 
   return (
     <Screen>
       <TopBar
         title="Progress"
+        leading={
+          <IconButton
+            icon={Import}
+            label="Import from a watch"
+            onPress={pickFiles}
+          />
+        }
         action={
           <IconButton
             icon={Plus}

@@ -1,135 +1,115 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, type FieldErrors } from 'react-hook-form';
-import { MAX_NOTES_LENGTH } from '../../../domain/logbook/session';
+import { sessionFrom } from '../../../domain/activities/sameOuting';
+import { utcOffsetAt } from '../../../domain/logbook/localTime';
 import {
-  sessionSchema,
   usualDetails,
   wasPlayed,
   type SessionDetails,
 } from '../../../domain/logbook/sessionDetails';
-import { ExplainedError } from '../../api/errors';
-import { FigureFields } from '../../components/Logbook/FigureFields';
-import { LinkedPlaceField } from '../../components/Logbook/LinkedPlaceField';
-import { TypeChips } from '../../components/Logbook/TypeChips';
-import { PhotosField } from '../../components/Photos/PhotosField';
 import {
-  Button,
-  Card,
-  Columns,
-  EffortScale,
-  FormBody,
-  OfflineBanner,
-  Screen,
-  TextField,
-  TopBar,
-} from '../../components/ui';
+  SessionEditor,
+  type Opening,
+} from '../../components/Logbook/SessionEditor';
+import { OfflineBanner, Screen, TopBar } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
-import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
+import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useFeedback } from '../../hooks/app/useFeedback';
+import { usePickActivityFiles } from '../../hooks/logbook/usePickActivityFiles';
+import { useSession } from '../../hooks/logbook/useSessions';
 import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
 import type { ScreenProps } from '../../routes';
+import { addActivities } from '../../stores/imports/importFiles';
 import { saveSession } from '../../stores/sessions';
 
 export function SessionForm({
   navigation,
   route,
 }: ScreenProps<'SessionForm'>): ReactNode {
-  const { sessionId, place } = route.params ?? {};
+  const { sessionId, place, prefill, activity } = route.params ?? {};
   const account = useAccount();
   const feedback = useFeedback();
+  const pickFiles = usePickActivityFiles();
+  usePullToSync();
   // Read once: a change from another phone must not disturb what is being typed.
   const [{ sessions }] = useState(account.records.lists.getState);
+  const [usual] = useState(() => usualDetails(sessions, account.now()));
   const [newId] = useState(account.newId);
+  const [beforeImport, setBeforeImport] = useState<Partial<SessionDetails>>({});
   const edited = sessions.find(session => session.id === sessionId);
-  const photos = usePhotoDraft('session', edited);
-  const { control, handleSubmit, formState } = useForm<SessionDetails>({
-    // The schema is made at each check, so that its "now" is not the form's opening.
-    resolver: (...check) =>
-      yupResolver(
-        sessionSchema(Math.max(account.now(), edited?.startedAt ?? 0)),
-      )(...check),
-    // Every field is listed, or an untouched form would count as changed.
-    defaultValues: {
-      distanceKm: undefined,
-      elevationGainM: undefined,
-      placeId: place?.id,
-      placeName: place?.name,
-      ...(edited ?? usualDetails(sessions, account.now())),
-    },
-  });
-  const markSaved = useDiscardGuard(formState.isDirty || photos.isChanged);
+  const opened = edited ?? (activity ? sessionFrom(activity) : { id: newId });
+  const photos = usePhotoDraft('session', useSession(opened.id) ?? edited);
+
+  function opening(): Opening {
+    if (edited) {
+      return { origin: wasPlayed(edited) ? 'played' : 'saved', first: edited };
+    }
+    const given = { placeId: place?.id, placeName: place?.name, ...prefill };
+    if (activity) {
+      const {
+        title = activity.title,
+        notes = '',
+        rpe,
+        hardestGrade,
+        placeId,
+        placeName,
+      } = { ...given, ...beforeImport };
+      return {
+        origin: 'file',
+        first: {
+          ...sessionFrom(activity),
+          title,
+          notes,
+          rpe,
+          hardestGrade,
+          placeId,
+          placeName,
+        },
+      };
+    }
+    const first = { ...usual, ...given };
+    return {
+      origin: 'blank',
+      first: { ...first, utcOffsetMin: utcOffsetAt(first.startedAt) },
+    };
+  }
 
   function save(details: SessionDetails): void {
-    const id = edited?.id ?? newId;
-    saveSession(account, { ...edited, id, photoIds: photos.ids }, details);
-    photos.commit(id);
-    markSaved();
+    // The file's values are saved first, so that the member's count as edits and
+    // outlast an import of the same file on another phone.
+    if (activity) {
+      addActivities(account, [activity]);
+    }
+    const session = saveSession(
+      account,
+      { ...opened, photoIds: photos.ids },
+      details,
+    );
+    photos.commit(session.id);
     feedback.succeeded('Session saved');
     if (edited) {
       navigation.goBack();
-    } else {
-      navigation.popTo('Tabs', {
-        screen: 'Progress',
-        params: { section: 'history' },
-      });
+      return;
     }
-  }
-
-  // A wrong start time can be scrolled out of view, and takes no focus.
-  function pointToStart({ startedAt }: FieldErrors<SessionDetails>): void {
-    if (startedAt) {
-      feedback.failed(new ExplainedError('Check the date and start time.'));
-    }
+    navigation.popTo('Tabs', {
+      screen: 'Progress',
+      params: { section: 'history', loggedId: session.id },
+    });
   }
 
   return (
     <Screen>
       <TopBar title={edited ? 'Edit session' : 'Log session'} exit="close" />
       <OfflineBanner />
-      <FormBody
-        footer={
-          <Columns>
-            <Button
-              variant="outline"
-              label="Cancel"
-              onPress={navigation.goBack}
-            />
-            <Button
-              label="Save session"
-              isDisabled={photos.isAdding || formState.isSubmitSuccessful}
-              onPress={handleSubmit(save, pointToStart)}
-            />
-          </Columns>
-        }
-      >
-        {!(edited && wasPlayed(edited)) && <TypeChips control={control} />}
-        <FigureFields control={control} isNew={!edited} />
-        <Card>
-          <Controller
-            control={control}
-            name="rpe"
-            render={({ field }) => (
-              <EffortScale value={field.value} onChange={field.onChange} />
-            )}
-          />
-        </Card>
-        <Card>
-          <PhotosField draft={photos} />
-        </Card>
-        <Card>
-          <LinkedPlaceField control={control} />
-          <TextField
-            control={control}
-            name="notes"
-            label="Notes"
-            placeholder="Conditions, company, how it felt…"
-            limit={MAX_NOTES_LENGTH}
-            multiline
-            isOptional
-          />
-        </Card>
-      </FormBody>
+      <SessionEditor
+        key={activity?.startedAt}
+        {...opening()}
+        photos={photos}
+        onSave={save}
+        onImport={entered => {
+          setBeforeImport(entered);
+          return pickFiles();
+        }}
+      />
     </Screen>
   );
 }
