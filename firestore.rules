@@ -161,13 +161,14 @@ service cloud.firestore {
       return hasOnlyFields(data, ['createdAt', 'state', 'goal', 'goalSport', 'sports', 'targetDate',
           'level', 'results', 'startDate', 'weeks', 'intensityFactor', 'equipment', 'trainingDays',
           'schedule', 'nextReassessment', 'changes', 'pausedOn', 'endedAt', 'objective', 'start', 'turn',
-          'assessmentId', 'longDay', 'weeksBefore', 'laidOutOn', 'isIll', 'choices'])
+          'assessmentId', 'longDay', 'weeksBefore', 'laidOutOn', 'isIll', 'choices', 'hasChosenDays'])
         && data.get('turn', 0) is int
         && (!('assessmentId' in data) || isId(data.assessmentId))
         && isInt(data.get('longDay', 1), 1, 7)
         && isInt(data.get('weeksBefore', 0), 0, 1000)
         && (!('laidOutOn' in data) || isDay(data.laidOutOn))
         && data.get('isIll', false) is bool
+        && data.get('hasChosenDays', false) is bool
         && isList(data.get('choices', []), 0, 36)
         && isInstant(data.createdAt)
         && data.state in ['active', 'paused', 'completed', 'abandoned']

@@ -3,6 +3,8 @@ import { useAccount } from '../hooks/account/useAccount';
 import { Assessment } from '../screens/Assessment/Assessment';
 import { AssessmentResult } from '../screens/Assessment/AssessmentResult';
 import { Assistant } from '../screens/Assistant/Assistant';
+import { Bests } from '../screens/Logbook/Bests';
+import { ImportFiles } from '../screens/Logbook/ImportFiles';
 import { SessionDetail } from '../screens/Logbook/SessionDetail';
 import { SessionForm } from '../screens/Logbook/SessionForm';
 import { SavedPlaces } from '../screens/Map/SavedPlaces';
@@ -50,6 +52,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="BlockedAuthors" component={BlockedAuthors} />
       <Stack.Screen name="SavedPlaces" component={SavedPlaces} />
       <Stack.Screen name="WhereToGo" component={WhereToGo} />
+      <Stack.Screen name="Bests" component={Bests} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Reminders" component={Reminders} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
@@ -59,6 +62,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="SessionForm" component={SessionForm} />
         <Stack.Screen name="PlaceForm" component={PlaceForm} />
         <Stack.Screen name="Assistant" component={Assistant} />
+        <Stack.Screen name="ImportFiles" component={ImportFiles} />
       </Stack.Group>
       {screensForEveryone}
     </Stack.Navigator>

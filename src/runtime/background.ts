@@ -4,6 +4,7 @@ import { awardBadgesAsEarned } from '../stores/badges';
 import { keepCyclesReconciled } from '../stores/cycles';
 import { wipeDeletedAccounts } from '../stores/deletedAccounts';
 import { adoptDiscoverySession } from '../stores/discovery';
+import { keepOutingsSingle } from '../stores/imports/twins';
 import { keepMapFresh } from '../stores/map/upkeep';
 import type { Membership } from '../stores/membership';
 import type { Workspace } from './workspace';
@@ -31,6 +32,7 @@ export function startBackgroundWork(
       photoQueue.watch(),
       onForeground(photoQueue.flush),
       keepCyclesReconciled(account),
+      keepOutingsSingle(account),
       awardBadgesAsEarned(account),
     );
     adoptDiscoverySession(account, phoneStorage);
