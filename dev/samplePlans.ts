@@ -1,15 +1,15 @@
-import { addDays, startOfDay } from '../domain/calendar/days';
-import { assess } from '../domain/coach/assessment/assessment';
-import { generateCycle } from '../domain/coach/plan/generate';
-import { readPlan, type Plan } from '../domain/coach/plan/plan';
+import { DAYS_IN_WEEK } from '../domain/calendar/days';
+import type {
+  Objective,
+  StartingPoint,
+} from '../domain/coach/objective/objective';
 import type { Athlete } from '../domain/coach/workouts/athlete';
 import type { Sport } from '../domain/profile/profile';
 
-/** A Monday. */
-const SAMPLE_START = '2027-01-04';
-
 export interface Sample extends Athlete {
   daysToTarget?: number;
+  objective?: Objective;
+  start?: Omit<StartingPoint, 'saidOn'>;
 }
 
 function adult(sport: Sport): Omit<Sample, 'results'> {
@@ -83,19 +83,74 @@ export const SAMPLES = {
   },
 } satisfies Record<string, Sample>;
 
-/** The plan that someone gets on `SAMPLE_START`. */
-export function samplePlan(sample: Sample): Plan {
-  const { results, sports, goalSport, equipment, daysToTarget } = sample;
-  const targetDate =
-    daysToTarget === undefined
-      ? undefined
-      : addDays(SAMPLE_START, daysToTarget);
-  const cycle = generateCycle({
-    id: 'sample',
-    now: startOfDay(SAMPLE_START),
-    profile: { goal: 'A sample goal', sports, goalSport, targetDate },
-    assessment: { id: 'sample', takenAt: 0, ...assess(results, undefined) },
-    earlierCycles: [],
-  });
-  return readPlan({ ...cycle, equipment }, [], sample, SAMPLE_START);
+const RACE: Objective = {
+  kind: 'run',
+  distanceKm: 50,
+  ascentM: 3000,
+  packKg: 0,
+  days: 1,
+};
+
+/** A target on the last day of that week. */
+function inWeeks(weeks: number): number {
+  return weeks * DAYS_IN_WEEK - 1;
 }
+
+/** Six more, who have said what they do now and what they train for. */
+export const WITH_OBJECTIVES = {
+  ultraRunner: {
+    ...SAMPLES.trailRunner,
+    start: { longestMin: 100, longestAscentM: 500, weeklyMin: 300 },
+    objective: RACE,
+    daysToTarget: inWeeks(16),
+  },
+  hurriedRunner: {
+    ...SAMPLES.trailRunner,
+    start: { longestMin: 50 },
+    objective: RACE,
+    daysToTarget: inWeeks(6),
+  },
+  summiteer: {
+    ...SAMPLES.mountaineer,
+    start: { longestMin: 180, longestAscentM: 600 },
+    objective: {
+      kind: 'walk',
+      distanceKm: 16,
+      ascentM: 1400,
+      packKg: 8,
+      days: 2,
+    },
+    daysToTarget: inWeeks(12),
+  },
+  carefulHiker: {
+    ...SAMPLES.olderHiker,
+    age: 58,
+    start: { longestMin: 60 },
+    objective: {
+      kind: 'walk',
+      distanceKm: 12,
+      ascentM: 900,
+      packKg: 0,
+      days: 3,
+    },
+    daysToTarget: inWeeks(20),
+  },
+  wallClimber: {
+    ...SAMPLES.climber,
+    equipment: ['bar', 'edge', 'wall', 'weights'],
+    objective: { kind: 'climb', grade: '7a', targetGrade: '7b' },
+    daysToTarget: inWeeks(12),
+  },
+  newClimber: {
+    ...adult('climbing'),
+    results: {
+      pullUps: 3,
+      deadHangSec: 35,
+      plankSec: 90,
+      runM: 2200,
+      recoveryBpm: 125,
+    },
+    equipment: ['bar'],
+    objective: { kind: 'climb', grade: '5b' },
+  },
+} satisfies Record<string, Sample>;

@@ -1,10 +1,15 @@
 import { addDays, dayOf, startOfDay } from '../../domain/calendar/days';
 import type { TestResults } from '../../domain/coach/assessment/scoring';
+import { everyOtherDay } from '../../domain/coach/plan/defaultDays';
+import { writeStored } from '../../src/storage/stored';
 import type { Account } from '../../src/stores/account';
 import { saveAssessment } from '../../src/stores/assessments';
 import { buildCycle } from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
+import { updateProfile } from '../../src/stores/profile';
 import { finishWorkout } from '../../src/stores/workouts';
+import { WITH_OBJECTIVES } from '../samplePlans';
+import { outcomeAsPlanned } from '../simulatePlans';
 import type { CoreStandIns } from '../standIns/core';
 import { onboard } from './member';
 
@@ -37,7 +42,42 @@ export function startCycle(account: Account, phone: CoreStandIns): void {
 /** One cycle completed, and the next in its second week, with a workout today. */
 export function reachMidCycle(account: Account, phone: CoreStandIns): void {
   const now = phone.now();
-  setEvening(phone, -53);
+  completeFirstCycle(account, phone, 10);
+  buildCycle(account);
+  playWorkouts(account, phone, [9, 10, 9, 7]);
+  phone.setClock(now);
+}
+
+/** One cycle completed, and the next in week 5 of 12 to a summit, with its long day today. */
+export function trainForSummit(account: Account, phone: CoreStandIns): void {
+  const now = phone.now();
+  const today = dayOf(now);
+  completeFirstCycle(account, phone, 33);
+  const { objective, start } = WITH_OBJECTIVES.summiteer;
+  updateProfile(account, {
+    goal: 'First 4,000 m summit',
+    targetDate: addDays(today, 49),
+    objective,
+    start: { ...start, saidOn: dayOf(phone.now()) },
+  });
+  writeStored(
+    account.storage,
+    'plan/nextWeek',
+    everyOtherDay(addDays(today, -32)),
+  );
+  buildCycle(account);
+  playWorkouts(account, phone, [7, 7, 6, 7, 8, 6, 7, 8, 7, 6, 6, 5, 7, 7]);
+  phone.setClock(now);
+}
+
+/** Six weeks done as planned. It leaves the clock at their reassessment. */
+function completeFirstCycle(
+  account: Account,
+  phone: CoreStandIns,
+  daysAgo: number,
+): void {
+  const now = phone.now();
+  setEvening(phone, -daysAgo - 42);
   onboard(account);
   saveAssessment(account, FIRST_RESULTS);
   buildCycle(account);
@@ -46,13 +86,9 @@ export function reachMidCycle(account: Account, phone: CoreStandIns): void {
     phone,
     [6, 7, 7, 6, 7, 8, 7, 8, 8, 5, 6, 6, 7, 7, 8, 7, 8, 7],
   );
-
   phone.setClock(now);
-  setEvening(phone, -10);
+  setEvening(phone, -daysAgo);
   saveAssessment(account, DEMO_RESULTS);
-  buildCycle(account);
-  playWorkouts(account, phone, [9, 10, 9, 7]);
-  phone.setClock(now);
 }
 
 /** Finishes the next workouts, each on its own evening, with these efforts. */
@@ -64,13 +100,8 @@ export function playWorkouts(
   for (const rpe of efforts) {
     const workout = currentPlan(account)?.next;
     if (workout) {
-      const startedAt = startOfDay(workout.date) + EVENING_MS;
-      phone.setClock(startedAt + workout.minutes * 60_000);
-      const outcome = {
-        exercises: workout.exercises,
-        startedAt,
-        durationMin: workout.minutes,
-      };
+      const outcome = outcomeAsPlanned(workout);
+      phone.setClock(outcome.startedAt + outcome.durationMin * 60_000);
       finishWorkout(account, workout, outcome, rpe);
     }
   }

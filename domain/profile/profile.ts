@@ -61,6 +61,11 @@ export function birthYearMeasure(thisYear: number): Measure {
   };
 }
 
+export const goalSchema = string()
+  .trim()
+  .required('Say what you are training for.')
+  .max(MAX_GOAL_LENGTH, `Keep it to ${MAX_GOAL_LENGTH} characters.`);
+
 export function profileSchema(thisYear: number): ObjectSchema<ProfileDetails> {
   return object({
     displayName: string()
@@ -71,10 +76,7 @@ export function profileSchema(thisYear: number): ObjectSchema<ProfileDetails> {
     sports: array(string().oneOf(SPORTS).required())
       .required()
       .min(1, 'Choose at least one sport.'),
-    goal: string()
-      .trim()
-      .required('Say what you are training for.')
-      .max(MAX_GOAL_LENGTH, `Keep it to ${MAX_GOAL_LENGTH} characters.`),
+    goal: goalSchema,
     goalSport: string()
       .oneOf(SPORTS)
       .required('Choose the sport that your goal is for.'),

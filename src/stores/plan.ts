@@ -1,7 +1,16 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { dayOf, type Day } from '../../domain/calendar/days';
-import { openCycleOf, type Cycle } from '../../domain/coach/plan/cycle';
-import { readPlan, type Plan } from '../../domain/coach/plan/plan';
+import {
+  cyclesInOrder,
+  openCycleOf,
+  type Cycle,
+} from '../../domain/coach/plan/cycle';
+import {
+  readPlan,
+  type Plan,
+  type ScheduledWorkout,
+} from '../../domain/coach/plan/plan';
+import { turnAfter, type Stamp } from '../../domain/coach/plan/turns';
 import { conditionOf } from '../../domain/profile/condition';
 import type { Account } from './account';
 import { selectLatestHealthCheck, selectProfile } from './profile';
@@ -21,13 +30,13 @@ export function selectPlanOf(
 ): Plan {
   const profile = selectProfile(lists);
   const healthCheck = selectLatestHealthCheck(lists);
-  const sources = [lists.workouts, profile, healthCheck, today];
+  const sources = [lists.workouts, lists.sessions, profile, healthCheck, today];
   const last = lastRead.get(cycle);
   if (last && shallow(last.sources, sources)) {
     return last.plan;
   }
   const condition = conditionOf(profile, healthCheck, today);
-  const plan = readPlan(cycle, lists.workouts, condition, today);
+  const plan = readPlan(cycle, lists, condition, today);
   lastRead.set(cycle, { sources, plan });
   return plan;
 }
@@ -39,4 +48,25 @@ export function selectPlan(lists: RecordLists, today: Day): Plan | undefined {
 
 export function currentPlan({ records, now }: Account): Plan | undefined {
   return selectPlan(records.lists.getState(), dayOf(now()));
+}
+
+/** Every cycle's workouts as they stand today, for the export. */
+export function allWorkouts(
+  lists: RecordLists,
+  today: Day,
+): ScheduledWorkout[] {
+  return cyclesInOrder(lists.cycles).flatMap(
+    cycle => selectPlanOf(lists, cycle, today).workouts,
+  );
+}
+
+/** Marks something that the member does to a plan as the latest, whatever the clock says. */
+export function nextStamp({ records, newId, now }: Account): Stamp {
+  const { cycles, workouts } = records.lists.getState();
+  const changes = cycles.flatMap(cycle => cycle.changes);
+  return {
+    id: newId(),
+    at: now(),
+    turn: turnAfter([...cycles, ...changes, ...workouts]),
+  };
 }

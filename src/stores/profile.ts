@@ -35,6 +35,7 @@ export function selectLatestAssessment(
   return maxBy(lists.assessments, assessment => assessment.takenAt);
 }
 
+/** Writes all of the details. A form that edits them saves its changes with `updateProfile`. */
 export function saveProfileDetails(
   { records, uid, now }: Account,
   details: ProfileDetails,
@@ -44,8 +45,6 @@ export function saveProfileDetails(
     units: 'metric',
     createdAt: now(),
     ...selectProfile(records.lists.getState()),
-    // A target that was cleared is absent from the details.
-    targetDate: undefined,
     ...details,
   });
 }

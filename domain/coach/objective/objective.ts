@@ -44,6 +44,10 @@ export const DAY_ASCENT: Measure = {
   max: 30_000,
 };
 export const PACK: Measure = { quantity: 'weightKg', min: 0, max: 40 };
+export const DAYS_IN_A_ROW: Measure = { quantity: 'days', min: 1, max: 30 };
+export const DAY_TIME: Measure = { quantity: 'minutes', min: 10, max: 3600 };
+export const LONGEST_TIME: Measure = { quantity: 'minutes', min: 1, max: 1440 };
+export const USUAL_WEEK: Measure = { quantity: 'minutes', min: 0, max: 2400 };
 
 export function onFoot(objective?: Objective): FootObjective | undefined {
   return objective?.kind === 'climb' ? undefined : objective;

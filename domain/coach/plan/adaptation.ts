@@ -1,15 +1,19 @@
-import type { Instant } from '../../calendar/days';
-import { sortBy, sumBy } from '../../lists';
 import { formatPercent } from '../../units/format';
 import { roundTo } from '../../units/quantities';
-import { withChange, type Cycle, type CycleChange } from './cycle';
-import { effectOfIntensity } from './effect';
-import { allowedIntensity, INTENSITY_STEP } from './intensity';
-import type { Plan } from './plan';
-
-const RATINGS_FOR_CHANGE = 3;
-const TOO_HARD = 9;
-const TOO_EASY = 5;
+import {
+  changesInOrder,
+  describeEquipment,
+  withChange,
+  type Cycle,
+  type CycleChange,
+  type Equipment,
+} from './cycle';
+import { effectOfEquipment, effectOfIntensity } from './effect';
+import { replayRatings, type Restraint, type Verdict } from './effortRule';
+import { playsOf, type History } from './history';
+import { allowedIntensity } from './intensity';
+import type { Plan, ScheduledWorkout } from './plan';
+import type { Stamp } from './turns';
 
 export interface Proposal {
   /** The id of the assistant's message. */
@@ -19,75 +23,141 @@ export interface Proposal {
   note: string;
 }
 
-/** Gives the cycle itself when the last three ratings call for no change. */
+const RESTRAINT_NOTES: Record<Restraint, string> = {
+  cutShort:
+    'Your last three workouts felt easy, but one with under half of its main work done raises nothing.',
+  meantEasy:
+    'Your last three workouts felt easy, but one that was meant to be light raises nothing.',
+};
+
+/** Whether the cycle holds the intensity that its ratings give. It reads no plan, so it is quick. */
+export function isAdapted(cycle: Cycle, history: History): boolean {
+  const { intensityFactor, verdicts } = replayRatings(
+    cycle,
+    playsOf(history, cycle.id),
+  );
+  const changing = verdicts.filter(isChange);
+  return (
+    intensityFactor === cycle.intensityFactor &&
+    changing.length ===
+      cycle.changes.filter(({ kind }) => kind === 'effort').length &&
+    changing.every(verdict => keptChange(cycle, verdict))
+  );
+}
+
+/** The cycle with the intensity, and the changes to it, that its ratings now give. */
 export function adaptToEffort(plan: Plan): Cycle {
   const { cycle } = plan;
-  const since = lastIntensityChangeAt(cycle);
-  // A rating counts toward one change only.
-  const unused = plan.workouts.filter(
-    ({ finishedAt = 0 }) => finishedAt > since,
+  const { intensityFactor, verdicts } = replayRatings(cycle, plan.plays);
+  const ofEffort = verdicts.filter(isChange).map(
+    verdict =>
+      keptChange(cycle, verdict) ?? {
+        ...tell(verdict),
+        effect: effectOfIntensity(plan, verdict.to, verdict.from),
+      },
   );
-  const rated = sortBy(unused, ({ finishedAt = 0 }) => finishedAt).slice(
-    -RATINGS_FOR_CHANGE,
-  );
-  const last = rated[RATINGS_FOR_CHANGE - 1];
-  const average = sumBy(rated, ({ rpe = 0 }) => rpe) / RATINGS_FOR_CHANGE;
-
-  if (!last?.finishedAt || (average > TOO_EASY && average < TOO_HARD)) {
-    return cycle;
-  }
-  const step = average >= TOO_HARD ? -INTENSITY_STEP : INTENSITY_STEP;
-  return withIntensity(plan, cycle.intensityFactor + step, {
-    id: `effort-${last.finishedAt}`,
-    at: last.finishedAt,
-    kind: 'effort',
-    reason: `Your last three workouts averaged effort ${roundTo(average, 1)}.`,
-  });
+  const others = cycle.changes.filter(({ kind }) => kind !== 'effort');
+  return {
+    ...cycle,
+    intensityFactor,
+    changes: changesInOrder([...others, ...ofEffort]),
+  };
 }
 
 /** A proposal applies once, and only to the cycle that it was made for. */
 export function adaptToProposal(
   plan: Plan,
   proposal: Proposal,
-  at: Instant,
+  stamp: Stamp,
 ): Cycle {
   const { cycle } = plan;
+  const intensityFactor = allowedIntensity(proposal.intensityFactor);
   const wasApplied = cycle.changes.some(({ id }) => id === proposal.id);
-  if (wasApplied || proposal.cycleId !== cycle.id) {
+  if (
+    wasApplied ||
+    proposal.cycleId !== cycle.id ||
+    intensityFactor === cycle.intensityFactor
+  ) {
     return cycle;
   }
-  return withIntensity(plan, proposal.intensityFactor, {
-    id: proposal.id,
-    at,
-    kind: 'proposal',
-    reason: proposal.note,
-  });
-}
-
-function withIntensity(
-  plan: Plan,
-  wanted: number,
-  change: Omit<CycleChange, 'title' | 'effect'>,
-): Cycle {
-  const { cycle } = plan;
-  const intensityFactor = allowedIntensity(wanted);
-  if (intensityFactor === cycle.intensityFactor) {
-    return cycle;
-  }
-  const verb = intensityFactor < cycle.intensityFactor ? 'Eased' : 'Raised';
   return withChange(
     { ...cycle, intensityFactor },
     {
-      ...change,
-      title: `${verb} to ${formatPercent(intensityFactor)}`,
+      ...stamp,
+      id: proposal.id,
+      kind: 'proposal',
+      title: titleOf(cycle.intensityFactor, intensityFactor),
+      reason: proposal.note,
       effect: effectOfIntensity(plan, intensityFactor),
+      intensityFactor,
     },
   );
 }
 
-function lastIntensityChangeAt({ changes }: Cycle): Instant {
-  const ofIntensity = changes.filter(
-    ({ kind }) => kind === 'effort' || kind === 'proposal',
+export function adaptToEquipment(
+  plan: Plan,
+  equipment: Equipment[],
+  stamp: Stamp,
+): Cycle {
+  return withChange(
+    { ...plan.cycle, equipment },
+    {
+      ...stamp,
+      kind: 'equipment',
+      title: 'Equipment changed',
+      reason: `You now train with: ${describeEquipment(equipment).toLowerCase()}.`,
+      effect: effectOfEquipment(plan, equipment),
+    },
   );
-  return Math.max(0, ...ofIntensity.map(({ at }) => at));
+}
+
+/** The change that a finished workout's rating made to the plan, or why it made none. */
+export function effectOfRating(
+  { cycle, plays }: Plan,
+  { sessionId }: ScheduledWorkout,
+): { change?: CycleChange; whyNone?: string } {
+  const verdict = replayRatings(cycle, plays).verdicts.find(
+    ({ play }) => play.session.id === sessionId,
+  );
+  return {
+    change: verdict && keptChange(cycle, verdict),
+    whyNone: verdict?.restraint && RESTRAINT_NOTES[verdict.restraint],
+  };
+}
+
+function isChange({ from, to }: Verdict): boolean {
+  return from !== to;
+}
+
+/** A change that is already told keeps the effect that it had at the time. */
+function keptChange(
+  { changes }: Cycle,
+  verdict: Verdict,
+): CycleChange | undefined {
+  const { id, title, reason } = tell(verdict);
+  return changes.find(
+    kept => kept.id === id && kept.title === title && kept.reason === reason,
+  );
+}
+
+function tell({
+  play,
+  average,
+  from,
+  to,
+}: Verdict): Omit<CycleChange, 'effect'> {
+  const { at, turn } = play;
+  return {
+    // Every phone gives it the same id, so it is never told twice.
+    id: ['effort', at, turn].filter(Boolean).join('-'),
+    at,
+    turn,
+    kind: 'effort',
+    title: titleOf(from, to),
+    reason: `Your last three workouts averaged effort ${roundTo(average, 1)}.`,
+  };
+}
+
+function titleOf(from: number, to: number): string {
+  return `${to < from ? 'Eased' : 'Raised'} to ${formatPercent(to)}`;
 }

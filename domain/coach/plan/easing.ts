@@ -1,9 +1,10 @@
-import { DAYS_IN_WEEK, daysBetween, type Day } from '../../calendar/days';
+import { DAYS_IN_WEEK, type Day } from '../../calendar/days';
 import { inChunks, sumBy } from '../../lists';
+import { onFoot } from '../objective/objective';
 import type { Load } from '../workouts/dose';
-import { demands } from '../workouts/library';
-import type { Workout } from '../workouts/workout';
 import type { Cycle } from './cycle';
+import { SPORT_SLOT, type Slot } from './slots';
+import { isJustAfterTarget, isWithinDaysOfTarget } from './target';
 import {
   DELOAD_SHARE,
   isDeload,
@@ -14,89 +15,131 @@ import {
 
 /** A reason for which a workout is lighter than its week would make it. */
 export type Easing =
-  'deload' | 'taper' | 'eve' | 'afterTarget' | 'comeback' | 'fingers';
+  | 'deload'
+  | 'taper'
+  | 'afterTarget'
+  | 'comeback'
+  | 'firstAfterIllness'
+  | 'secondAfterIllness'
+  | 'hardOuting'
+  | 'fingers'
+  | 'shortened';
 
-export const EASING_NOTES: Record<Easing, string> = {
-  deload:
-    'A deload week: the same exercises with less work, so that you absorb the training.',
-  taper: 'Half the usual work, so that you reach your target fresh.',
-  eve: 'Your target is close, so there are no intervals, loaded climbs or hard finger work.',
-  afterTarget: 'Easy exercises and half the work, to recover from your target.',
-  comeback: 'Your first workout after time off, at 70% of the usual work.',
-  fingers:
-    'The finger work is easy, because a hard finger day is close before it.',
+interface EasingRule {
+  /** The share of the work that is left. */
+  share: number;
+  takesEasyRungs?: boolean;
+  /** A word for the workout's row. */
+  label?: string;
+  /** Absent where the member is told in another way. */
+  note?: string;
+}
+
+export const EASINGS: Record<Easing, EasingRule> = {
+  deload: {
+    share: DELOAD_SHARE,
+    note: 'A deload week: the same training with less work, so that you absorb it.',
+  },
+  taper: {
+    share: 0.5,
+    label: 'taper',
+    note: 'Half the usual work or less, and nothing hard, so that you reach your target fresh.',
+  },
+  afterTarget: {
+    share: 0.5,
+    takesEasyRungs: true,
+    label: 'easy',
+    note: 'Easy exercises and half the work, to recover from your target.',
+  },
+  comeback: {
+    share: 0.7,
+    label: 'lighter',
+    note: 'Your first workout after time off, at 70% of the usual work.',
+  },
+  firstAfterIllness: {
+    share: 0.5,
+    takesEasyRungs: true,
+    label: 'easy',
+    note: 'Your first workout after illness is easy, at half the usual work. Stop if you feel unwell.',
+  },
+  secondAfterIllness: {
+    share: 0.7,
+    takesEasyRungs: true,
+    label: 'easy',
+    note: 'Your second workout after illness is easy, at 70% of the usual work.',
+  },
+  hardOuting: {
+    share: 0.5,
+    takesEasyRungs: true,
+    label: 'easy',
+  },
+  fingers: {
+    share: 1,
+    note: 'The finger work is easy, because your fingers have worked hard in the days before it.',
+  },
+  // The workout itself drops what does not fit the time.
+  shortened: { share: 1, label: 'shortened' },
 };
 
-const DAYS_OFF_FOR_COMEBACK = 10;
-const COMEBACK_SHARE = 0.7;
-const HALF = 0.5;
-const EVE_DAYS = 2;
-const FINGER_REST_DAYS = 2;
-const HARD_FINGER_DAYS_IN_WEEK = 2;
+/** A big day needs this long to leave the legs. */
+const DAYS_FROM_PEAK_TO_TARGET = 10;
 
-/** The easings that follow from the calendar alone. */
+/** The easing that follows from the calendar alone. Around the target, it replaces a deload. */
 export function calendarEasings(
-  week: number,
+  { week, day }: Slot,
   date: Day,
-  { targetDate }: Cycle,
+  cycle: Cycle,
 ): Easing[] {
-  const daysToTarget = targetDate ? daysBetween(date, targetDate) : Infinity;
-  if (daysToTarget < 0 && daysToTarget >= -DAYS_IN_WEEK) {
+  // The week before a deload is too early for the peak, so the day after one still grows.
+  const isPastPeak =
+    day === SPORT_SLOT &&
+    onFoot(cycle.objective) &&
+    !isDeload(week - 1) &&
+    isWithinDaysOfTarget(cycle, date, DAYS_FROM_PEAK_TO_TARGET - 1);
+  if (isPastPeak || isWithinDaysOfTarget(cycle, date, DAYS_IN_WEEK)) {
+    return ['taper'];
+  }
+  if (isJustAfterTarget(cycle, date)) {
     return ['afterTarget'];
   }
-  const isWithin = (days: number): boolean =>
-    daysToTarget >= 0 && daysToTarget <= days;
-  const eve: Easing[] = isWithin(EVE_DAYS) ? ['eve'] : [];
-  if (isDeload(week)) {
-    return ['deload', ...eve];
-  }
-  return isWithin(DAYS_IN_WEEK) ? ['taper', ...eve] : [];
+  return isDeload(week) ? ['deload'] : [];
+}
+
+/** Reasons do not add up: the lightest holds. */
+export function shareLeft(easings: Easing[]): number {
+  return Math.min(1, ...easings.map(easing => EASINGS[easing].share));
+}
+
+export function loadOf(
+  {
+    intensityFactor,
+    weeksBefore,
+  }: Pick<Cycle, 'intensityFactor' | 'weeksBefore'>,
+  week: number,
+  easings: Easing[],
+): Load {
+  // A dose takes off the deload's share by itself, after it is rounded.
+  const isDeloaded = easings.includes('deload');
+  const eased = shareLeft(easings) / (isDeloaded ? DELOAD_SHARE : 1);
+  return {
+    share: volumeOf(modelWeek(week), weeksBefore) * intensityFactor * eased,
+    isDeload: isDeloaded,
+  };
 }
 
 /** Each week's share of the usual work, with the deloads and the taper. */
 export function weeklyVolumes(cycle: Cycle): number[] {
   return inChunks(cycle.schedule, WORKOUTS_IN_WEEK).map((dates, index) => {
     const week = index + 1;
-    const loads = dates.map(date =>
-      loadOf(week, 1, calendarEasings(week, date, cycle)),
+    const left = sumBy([...dates.entries()], ([place, date]) =>
+      shareLeft(calendarEasings({ week, day: place + 1 }, date, cycle)),
     );
-    const total = sumBy(
-      loads,
-      load => load.share * (load.isDeload ? DELOAD_SHARE : 1),
+    return (
+      (volumeOf(modelWeek(week), cycle.weeksBefore) * left) / WORKOUTS_IN_WEEK
     );
-    return total / WORKOUTS_IN_WEEK;
   });
 }
 
-export function isComeback(lastTrainedOn: Day, date: Day): boolean {
-  return daysBetween(lastTrainedOn, date) >= DAYS_OFF_FOR_COMEBACK;
-}
-
-export function loadOf(
-  week: number,
-  intensityFactor: number,
-  easings: Easing[],
-): Load {
-  const isHalved = easings.includes('taper') || easings.includes('afterTarget');
-  const eased =
-    (isHalved ? HALF : 1) * (easings.includes('comeback') ? COMEBACK_SHARE : 1);
-  return {
-    share: volumeOf(modelWeek(week)) * intensityFactor * eased,
-    isDeload: easings.includes('deload'),
-  };
-}
-
-export function isHardOnFingers({
-  exercises,
-}: Pick<Workout, 'exercises'>): boolean {
-  return exercises.some(({ exerciseId }) => demands(exerciseId, 'hardFingers'));
-}
-
-export function needsFingerRest(hardFingerDays: Day[], date: Day): boolean {
-  const gaps = hardFingerDays.map(day => daysBetween(day, date));
-  const inLastWeek = gaps.filter(gap => gap >= 0 && gap < DAYS_IN_WEEK);
-  return (
-    inLastWeek.length >= HARD_FINGER_DAYS_IN_WEEK ||
-    inLastWeek.some(gap => gap < FINGER_REST_DAYS)
-  );
-}
+export const EASING_NOTES = Object.fromEntries(
+  Object.entries(EASINGS).map(([easing, { note = '' }]) => [easing, note]),
+) as Record<Easing, string>;

@@ -1,14 +1,19 @@
 import { describeDose } from '../workouts/describeDose';
-import type { WorkoutExercise } from '../workouts/workout';
+import type { WorkoutExercise } from '../workouts/workoutExercise';
 import type { Cycle, Equipment } from './cycle';
 import { rereadPlan, type Plan } from './plan';
 import { upcomingWorkouts } from './progress';
 
 /** The first dose that another intensity changes: "Bar hang: from 4 × 22 s to 4 × 20 s." */
-export function effectOfIntensity(plan: Plan, intensityFactor: number): string {
+export function effectOfIntensity(
+  plan: Plan,
+  intensityFactor: number,
+  from = plan.cycle.intensityFactor,
+): string {
+  const before = workAhead(plan, { intensityFactor: from });
   const after = workAhead(plan, { intensityFactor });
 
-  for (const [index, was] of workAhead(plan, {}).entries()) {
+  for (const [index, was] of before.entries()) {
     const is = after[index] ?? was;
     if (describeDose(is) !== describeDose(was)) {
       return `${was.name}: from ${describeDose(was)} to ${describeDose(is)}.`;

@@ -1,81 +1,122 @@
 import {
   addDays,
   dayOf,
+  daysBetween,
   DAYS_IN_WEEK,
-  type Instant,
+  type Day,
 } from '../../calendar/days';
-import { maxBy } from '../../lists';
-import type { ProfileDetails } from '../../profile/profile';
+import { sessionDay } from '../../logbook/localTime';
+import type { Condition } from '../../profile/condition';
 import type { Assessment } from '../assessment/assessment';
 import { TESTS } from '../assessment/fitnessTests';
-import { EQUIPMENT, type Cycle, type Equipment } from './cycle';
-import { defaultTrainingDays, layOut } from './schedule';
+import { goalAhead, type Goal } from '../objective/goal';
+import { RECENT_DAYS } from '../road/outings';
+import {
+  cyclesInOrder,
+  EQUIPMENT,
+  type Cycle,
+  type Equipment,
+  type TrainingWeek,
+} from './cycle';
+import { daysForLongDay, everyOtherDay, hasChosenDays } from './defaultDays';
+import { playsOf, type History } from './history';
+import { readPlan } from './plan';
+import { daysOf, layOut } from './schedule';
+import { laterOf, slotsOf } from './slots';
+import { firstDayForTests } from './target';
+import type { Stamp } from './turns';
 import { cycleWeeks, WORKOUTS_IN_WEEK } from './weeks';
 
 export interface CycleRequest {
-  id: string;
-  now: Instant;
-  profile: Pick<ProfileDetails, 'goal' | 'goalSport' | 'sports' | 'targetDate'>;
+  stamp: Stamp;
+  profile: Goal;
+  condition: Condition;
   assessment: Assessment;
   earlierCycles: readonly Cycle[];
+  history: History;
+  /** What the member chose for this cycle, in place of the defaults. */
+  chosen?: Partial<TrainingWeek>;
 }
 
 /** A new cycle. `readPlan` gives its workouts. */
-export function generateCycle({
-  id,
-  now,
-  profile,
-  assessment,
-  earlierCycles,
-}: CycleRequest): Cycle {
-  const today = dayOf(now);
+export function generateCycle(request: CycleRequest): Cycle {
+  const { stamp, assessment, history, chosen = {} } = request;
+  const today = dayOf(stamp.at);
   const startDate =
     dayOf(assessment.takenAt) === today ? addDays(today, 1) : today;
-  const targetDate =
-    profile.targetDate && profile.targetDate >= startDate
-      ? profile.targetDate
-      : undefined;
-  const weeks = cycleWeeks(startDate, targetDate);
+  const goal = goalAhead(request.profile, startDate);
+  const weeks = cycleWeeks(startDate, goal.targetDate);
+  const last = cyclesInOrder(request.earlierCycles).at(-1);
 
-  const last = maxBy(earlierCycles, cycle => cycle.createdAt);
-  const hasChosenDays = earlierCycles.some(({ changes }) =>
-    changes.some(({ kind }) => kind === 'days'),
-  );
-  const trainingDays =
-    last && hasChosenDays ? last.trainingDays : defaultTrainingDays(startDate);
-
-  return {
-    id,
-    createdAt: now,
+  const unscheduled: Cycle = {
+    ...goal,
+    id: stamp.id,
+    turn: stamp.turn,
+    createdAt: stamp.at,
     state: 'active',
-    goal: profile.goal,
-    goalSport: profile.goalSport,
-    sports: profile.sports,
-    targetDate,
+    assessmentId: assessment.id,
     level: assessment.level,
     results: assessment.results,
     startDate,
     weeks,
+    weeksBefore: last ? weeksOnTheRoad(last, history, goal, startDate) : 0,
     intensityFactor: 1,
-    equipment: equipmentAtHand(assessment, last),
-    trainingDays,
-    schedule: layOut(startDate, weeks * WORKOUTS_IN_WEEK, {
-      trainingDays,
-      targetDate,
-    }),
+    equipment: last?.equipment ?? equipmentOfTests(assessment),
+    ...(last ? daysOf(last) : everyOtherDay(startDate)),
+    ...chosen,
+    hasChosenDays:
+      Boolean(chosen.trainingDays) || request.earlierCycles.some(hasChosenDays),
+    schedule: [],
     nextReassessment: addDays(startDate, weeks * DAYS_IN_WEEK),
+    choices: [],
     changes: [],
+  };
+
+  const cycle = withSchedule(unscheduled);
+  const days = daysForLongDay(
+    readPlan(cycle, history, request.condition, startDate),
+  );
+  return days ? withSchedule({ ...unscheduled, ...days }) : cycle;
+}
+
+function withSchedule(cycle: Cycle): Cycle {
+  const schedule = layOut(cycle, slotsOf(cycle.weeks), cycle.startDate);
+  const afterLast = addDays(schedule.reduce(laterOf), 1);
+  const endDate = laterOf(cycle.nextReassessment, afterLast);
+  return {
+    ...cycle,
+    schedule,
+    nextReassessment: firstDayForTests(cycle, endDate),
   };
 }
 
-/** What the tests used, and what the last cycle had. */
-function equipmentAtHand(
-  { tested }: Assessment,
-  last: Cycle | undefined,
-): Equipment[] {
-  return EQUIPMENT.filter(
-    item =>
-      last?.equipment.includes(item) ||
-      tested.some(test => TESTS[test].equipment === item),
+function equipmentOfTests({ tested }: Assessment): Equipment[] {
+  return EQUIPMENT.filter(item =>
+    tested.some(test => TESTS[test].equipment === item),
   );
+}
+
+/** The road goes on if the last cycle's target is still ahead, unless a month went by untrained. */
+function weeksOnTheRoad(
+  last: Cycle,
+  history: History,
+  goal: Goal,
+  startDate: Day,
+): number {
+  const plays = playsOf(history, last.id);
+  const isSameRoad =
+    goal.targetDate && last.targetDate && last.targetDate >= startDate;
+  // A cycle that is built again before its first workout hands on what it was given.
+  const trainedOn = [
+    last.startDate,
+    ...plays.map(({ session }) => sessionDay(session)),
+  ];
+  const isRecent = trainedOn.some(
+    day => daysBetween(day, startDate) < RECENT_DAYS,
+  );
+  const weeksTrained = Math.min(
+    last.weeks,
+    Math.ceil(plays.length / WORKOUTS_IN_WEEK),
+  );
+  return isSameRoad && isRecent ? (last.weeksBefore ?? 0) + weeksTrained : 0;
 }

@@ -1,116 +1,147 @@
-import { dayOf, type Day } from '../../calendar/days';
-import { maxBy } from '../../lists';
-import type { Session } from '../../logbook/session';
+import { addDays, type Day } from '../../calendar/days';
 import type { Condition } from '../../profile/condition';
+import { onRock } from '../objective/objective';
 import { estimateMinutes } from '../player/steps';
+import { RECENT_DAYS } from '../road/outings';
+import { readRoad, type Road } from '../road/road';
+import { usualWeekOf } from '../road/usualWeek';
 import type { Athlete } from '../workouts/athlete';
 import { composeWorkout } from '../workouts/compose';
 import type { Load } from '../workouts/dose';
+import { pastSetsOf } from '../workouts/pastSets';
 import type { Workout } from '../workouts/workout';
-import { isOpen, type Cycle } from './cycle';
+import { isOpen, type Cycle, type SlotChoices } from './cycle';
+import { EASINGS, loadOf, type Easing } from './easing';
+import { asDone, finishesOf, skipsOf } from './finished';
 import {
-  calendarEasings,
-  isComeback,
-  isHardOnFingers,
-  loadOf,
-  needsFingerRest,
-  type Easing,
-} from './easing';
-import { phaseOf, WORKOUTS_IN_WEEK } from './weeks';
+  loggedBetween,
+  playsOf,
+  type History,
+  type Logged,
+  type Play,
+} from './history';
+import { openSlotsOf, withWayBack } from './openSlots';
+import { isAhead } from './progress';
+import { isHardOnFingers, needsFingerRest, wayBack } from './recovery';
+import { appointmentsOf, inDateOrder, laterOf, workoutIdOf } from './slots';
+import { firstDayForTests } from './target';
+import { phaseOf } from './weeks';
 
 export interface ScheduledWorkout extends Workout {
   /** The day that it is planned for, or that it was done on. */
   date: Day;
+  /** The estimate or, once it is done, how long it took. */
   minutes: number;
   easings: Easing[];
+  choices?: SlotChoices;
 }
 
-/** A cycle as it stands today. */
-export interface Plan {
+/** All that a cycle's workouts are worked out from. */
+export interface PlanFacts {
   cycle: Cycle;
   athlete: Athlete;
   today: Day;
+  history: History;
+  plays: Play[];
+  /** The sessions from 30 days before the cycle up to today, or up to its end. */
+  logged: Logged[];
+}
+
+/** A cycle as it stands today. */
+export interface Plan extends PlanFacts {
+  /** In date order. */
   workouts: ScheduledWorkout[];
-  /** The first planned workout from today on, or else the first missed one. */
+  /** The first planned workout from today on. */
   next?: ScheduledWorkout;
+  /** The long days up to the target. A climber has none. */
+  road?: Road;
+  reassessOn: Day;
 }
 
-export interface History {
-  workouts: readonly Workout[];
-  sessions: readonly Session[];
-}
-
-type Appointment = Pick<
-  ScheduledWorkout,
-  'id' | 'cycleId' | 'week' | 'day' | 'date'
->;
-
-const NEAR_TARGET: Easing[] = ['taper', 'eve', 'afterTarget'];
+type Unwritten = Omit<ScheduledWorkout, 'title' | 'exercises' | 'minutes'>;
 
 /**
- * Finished workouts are given as they were stored. Planned ones are written
- * afresh from the cycle, so a change to the plan never has to touch them.
+ * Finished workouts are given as they were stored. The others are written afresh
+ * from the cycle, so a change to the plan never has to touch them.
  */
 export function readPlan(
   cycle: Cycle,
-  history: History | readonly Workout[],
+  history: History,
   condition: Condition,
   today: Day,
 ): Plan {
-  const { results, equipment, sports, goalSport } = cycle;
-  const athlete = { ...condition, results, equipment, sports, goalSport };
-  const stored = 'workouts' in history ? history.workouts : history;
-  const finished = stored.filter(
-    ({ cycleId, state }) => cycleId === cycle.id && state !== 'planned',
+  const known = factsOf(cycle, history, condition, today);
+  const finishes = finishesOf(known);
+  const skipped = new Set(skipsOf(known).map(workoutIdOf));
+  const appointments = appointmentsOf(
+    cycle,
+    id => !finishes.has(id) && !skipped.has(id),
   );
-  const plan: Plan = { cycle, athlete, today, workouts: [] };
 
-  for (const appointment of appointmentsOf(cycle)) {
-    const workout = finished.find(({ id }) => id === appointment.id);
-    plan.workouts.push(
-      workout ? asFinished(workout, appointment) : asPlanned(plan, appointment),
+  const done = appointments.flatMap(appointment => {
+    const finish = finishes.get(appointment.id);
+    return finish ? asDone(known, appointment, finish) : [];
+  });
+  const open = openSlotsOf(
+    known,
+    appointments.filter(({ id }) => !finishes.has(id)),
+    skipped,
+  );
+  const road = readRoad(known, done, open);
+  const midweekMin = road && usualWeekOf(known, road)?.midweekMin;
+  const facts = { ...known, athlete: { ...known.athlete, midweekMin } };
+
+  const written = [...done];
+  for (const slot of open) {
+    const longDay = road?.days.find(
+      ({ workoutId }) => workoutId === slot.id,
+    )?.longDay;
+    written.push(
+      sparingFingers(facts, written, compose(facts, { ...slot, longDay })),
     );
   }
-
-  const planned = plan.workouts.filter(({ state }) => state === 'planned');
-  const upcoming = planned.find(({ date }) => date >= today) ?? planned[0];
-  const next = upcoming && ifPlayedNext(plan, upcoming);
-  const workouts = plan.workouts.map(workout =>
-    workout.id === next?.id ? next : workout,
+  const workouts = inDateOrder(written);
+  const ahead = workouts.filter(workout => isAhead(facts, workout));
+  const afterLast = addDays(ahead.at(-1)?.date ?? cycle.startDate, 1);
+  const reassessOn = firstDayForTests(
+    cycle,
+    laterOf(cycle.nextReassessment, afterLast),
   );
-  return { ...plan, workouts, next };
+  return { ...facts, workouts, next: ahead[0], road, reassessOn };
 }
 
 /** The same plan, after a change to its cycle. */
 export function rereadPlan(plan: Plan, cycle: Cycle): Plan {
-  return readPlan(cycle, plan.workouts, plan.athlete, plan.today);
+  return readPlan(cycle, plan.history, plan.athlete, plan.today);
 }
 
-/** Whichever workout is played first after time off is lighter, unless it is light already. */
+/** Whichever workout is played first after illness or time off is the light one. */
 export function ifPlayedNext(
   plan: Plan,
   workout: ScheduledWorkout,
 ): ScheduledWorkout {
-  const done = plan.workouts.filter(({ state }) => state === 'done');
-  const lastTrainedOn =
-    maxBy(done, ({ finishedAt = 0 }) => finishedAt)?.date ??
-    plan.cycle.startDate;
-
-  const canBeEased =
-    workout.state === 'planned' &&
-    isOpen(plan.cycle) &&
-    workout.easings.every(easing => easing === 'fingers');
-
-  return canBeEased && isComeback(lastTrainedOn, plan.today)
-    ? composePlanned(plan, workout, [...workout.easings, 'comeback'])
-    : workout;
+  const [easing] = plan.cycle.state === 'active' ? wayBack(plan) : [];
+  const isAsPlanned =
+    !easing ||
+    workout.state !== 'planned' ||
+    workout.longDay ||
+    workout.easings.includes(easing);
+  return isAsPlanned
+    ? workout
+    : compose(plan, {
+        ...workout,
+        easings: withWayBack(workout.easings, easing),
+      });
 }
 
 export function withEasyFingers(
-  plan: Plan,
+  plan: PlanFacts,
   workout: ScheduledWorkout,
 ): ScheduledWorkout {
-  return composePlanned(plan, workout, [...workout.easings, 'fingers']);
+  return compose(plan, {
+    ...workout,
+    easings: [...workout.easings, 'fingers'],
+  });
 }
 
 /** Whether playing it today would load fingers that have not yet recovered. */
@@ -120,93 +151,90 @@ export function isTooSoonForFingers(
 ): boolean {
   const done = plan.workouts.filter(({ state }) => state === 'done');
   return (
-    isHardOnFingers(workout) &&
-    needsFingerRest(hardFingerDays(done), plan.today)
+    isHardOnFingers(workout) && needsFingerRest(done, plan.logged, plan.today)
   );
 }
 
 export function loadOfWorkout(
-  { cycle }: Plan,
-  workout: Pick<ScheduledWorkout, 'week' | 'easings'>,
+  { cycle }: PlanFacts,
+  { week, easings }: Pick<ScheduledWorkout, 'week' | 'easings'>,
 ): Load {
-  return loadOf(workout.week, cycle.intensityFactor, workout.easings);
+  return loadOf(cycle, week, easings);
 }
 
-/** The workout without what the plan works out when it is read. */
-export function toRecord(workout: Workout): Workout {
-  const { id, cycleId, week, day, title, focus, exercises, state } = workout;
-  return { id, cycleId, week, day, title, focus, exercises, state };
-}
-
-function appointmentsOf(cycle: Cycle): Appointment[] {
-  return cycle.schedule.map((date, index) => {
-    const week = Math.floor(index / WORKOUTS_IN_WEEK) + 1;
-    const day = (index % WORKOUTS_IN_WEEK) + 1;
-    return {
-      id: `${cycle.id}-${week}-${day}`,
-      cycleId: cycle.id,
-      week,
-      day,
-      date,
-    };
-  });
-}
-
-function asFinished(
-  workout: Workout,
-  appointment: Appointment,
-): ScheduledWorkout {
-  const date = workout.finishedAt
-    ? dayOf(workout.finishedAt)
-    : appointment.date;
-  return {
-    ...workout,
-    date,
-    minutes: estimateMinutes(workout.exercises),
-    easings: [],
-  };
-}
-
-function asPlanned(
-  planSoFar: Plan,
-  appointment: Appointment,
-): ScheduledWorkout {
-  const { cycle, today } = planSoFar;
-  // A missed workout can only be played from today on, perhaps in the taper.
-  const playedOn =
-    isOpen(cycle) && appointment.date < today ? today : appointment.date;
-  const workout = composePlanned(
-    planSoFar,
-    appointment,
-    calendarEasings(appointment.week, playedOn, cycle),
+function factsOf(
+  cycle: Cycle,
+  history: History,
+  condition: Condition,
+  today: Day,
+): PlanFacts {
+  const { results, equipment, sports, goalSport } = cycle;
+  const climb = onRock(cycle.objective);
+  const allPlays = playsOf(history);
+  const played = allPlays.flatMap(({ record, session }) =>
+    record
+      ? {
+          cycleId: record.cycleId,
+          exercises: record.exercises,
+          rpe: session.rpe,
+        }
+      : [],
   );
-  const isTooSoon =
-    isHardOnFingers(workout) &&
-    needsFingerRest(hardFingerDays(planSoFar.workouts), appointment.date);
-  return isTooSoon ? withEasyFingers(planSoFar, workout) : workout;
+  const athlete: Athlete = {
+    ...condition,
+    results,
+    equipment,
+    sports,
+    goalSport,
+    climbing: climb && { present: climb.grade, target: climb.targetGrade },
+    pastSets: pastSetsOf(played, cycle.id),
+  };
+  const isOver = !isOpen(cycle) && cycle.nextReassessment < today;
+  const logged = loggedBetween(
+    history,
+    addDays(cycle.startDate, -RECENT_DAYS),
+    isOver ? cycle.nextReassessment : today,
+  );
+  const plays = allPlays.filter(({ workoutId }) =>
+    workoutId.startsWith(`${cycle.id}-`),
+  );
+  return { cycle, athlete, today, history, plays, logged };
 }
 
-function composePlanned(
-  plan: Plan,
-  appointment: Appointment,
-  easings: Easing[],
+function sparingFingers(
+  facts: PlanFacts,
+  others: ScheduledWorkout[],
+  workout: ScheduledWorkout,
 ): ScheduledWorkout {
-  const { week, day } = appointment;
-  const load = loadOfWorkout(plan, { week, easings });
-  const isNearTarget = easings.some(easing => NEAR_TARGET.includes(easing));
-  const content = composeWorkout(plan.athlete, {
+  if (!isAhead(facts, workout) || !isHardOnFingers(workout)) {
+    return workout;
+  }
+  const trained = others.filter(
+    other => other.state === 'done' || isAhead(facts, other),
+  );
+  return needsFingerRest(trained, facts.logged, workout.date)
+    ? withEasyFingers(facts, workout)
+    : workout;
+}
+
+function compose(facts: PlanFacts, slot: Unwritten): ScheduledWorkout {
+  const { cycle, athlete } = facts;
+  const { week, day, easings, longDay, choices } = slot;
+  const isEasy = easings.some(easing => EASINGS[easing].takesEasyRungs);
+  const content = composeWorkout(athlete, {
     week,
     day,
-    phase: isNearTarget ? 'taper' : phaseOf(week, plan.cycle),
-    load,
-    easings,
+    phase: isEasy || easings.includes('taper') ? 'taper' : phaseOf(week, cycle),
+    load: loadOfWorkout(facts, slot),
+    isEasy,
+    restsFingers: easings.includes('fingers'),
+    longDay,
+    choices,
   });
-  const minutes = estimateMinutes(content.exercises);
-  return { ...appointment, ...content, state: 'planned', minutes, easings };
-}
-
-function hardFingerDays(workouts: ScheduledWorkout[]): Day[] {
-  return workouts
-    .filter(workout => workout.state !== 'skipped' && isHardOnFingers(workout))
-    .map(({ date }) => date);
+  return {
+    ...slot,
+    ...content,
+    minutes: longDay?.minutes ?? estimateMinutes(content.exercises),
+    intensityFactor: cycle.intensityFactor,
+  };
 }

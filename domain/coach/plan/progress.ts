@@ -1,12 +1,18 @@
-import { daysBetween, type Day } from '../../calendar/days';
-import { isOpen, type Cycle } from './cycle';
-import type { Plan, ScheduledWorkout } from './plan';
+import type { Day } from '../../calendar/days';
+import { isOpen } from './cycle';
+import type { Plan, PlanFacts, ScheduledWorkout } from './plan';
+import { earlierOf, firstDayOfWeek, laterOf, scheduledDay } from './slots';
+import { daysFromTarget, firstDayForTests } from './target';
+
+type Dated = Pick<ScheduledWorkout, 'state' | 'date'>;
 
 const MISSES_BEFORE_OFFER = 2;
-const TEST_FREE_DAYS_AROUND_TARGET = 4;
+
+export const REASSESSMENT_ADVICE =
+  'Take the tests again to complete this cycle, and see what has changed.';
 
 /** While a cycle is paused, its calendar stands still. */
-export function planDay({ cycle, today }: Plan): Day {
+export function planDay({ cycle, today }: PlanFacts): Day {
   return cycle.pausedOn ?? today;
 }
 
@@ -14,48 +20,48 @@ export function doneCount({ workouts }: Plan): number {
   return workouts.filter(({ state }) => state === 'done').length;
 }
 
-export function isMissed(plan: Plan, workout: ScheduledWorkout): boolean {
-  return workout.state === 'planned' && workout.date < planDay(plan);
+export function isMissed(plan: PlanFacts, { state, date }: Dated): boolean {
+  return state === 'planned' && date < planDay(plan);
+}
+
+export function isAhead(plan: PlanFacts, { state, date }: Dated): boolean {
+  return state === 'planned' && date >= planDay(plan);
 }
 
 export function upcomingWorkouts(plan: Plan): ScheduledWorkout[] {
-  return plan.workouts.filter(
-    workout => workout.state === 'planned' && !isMissed(plan, workout),
-  );
+  return plan.workouts.filter(workout => isAhead(plan, workout));
 }
 
 /** The workouts missed since the last finished one, if there are enough to act on. */
 export function missedInARow(plan: Plan): ScheduledWorkout[] {
-  let missed: ScheduledWorkout[] = [];
-  for (const workout of plan.workouts) {
-    if (isMissed(plan, workout)) {
-      missed.push(workout);
-    } else if (workout.state === 'done') {
-      missed = missed.filter(({ date }) => date > workout.date);
-    }
-  }
+  // One that was made up late does not let go of those that were due after it.
+  const lastKept = plan.workouts
+    .filter(({ state }) => state === 'done')
+    .map(done => earlierOf(done.date, scheduledDay(plan.cycle, done)))
+    .reduce(laterOf, '');
+  const missed = plan.workouts.filter(
+    workout => isMissed(plan, workout) && workout.date > lastKept,
+  );
   return missed.length >= MISSES_BEFORE_OFFER ? missed : [];
 }
 
+/** Once no workout lies ahead, an assessment completes the cycle. Missed ones don't count. */
 export function isReassessmentDue(plan: Plan): boolean {
-  const hasWorkLeft = plan.workouts.some(({ state }) => state === 'planned');
-  return (
-    isOpen(plan.cycle) &&
-    (!hasWorkLeft || planDay(plan) >= plan.cycle.nextReassessment)
-  );
+  return isOpen(plan.cycle) && !plan.next;
 }
 
-/** Maximal tests would spoil a target, and mean little just after it. */
-export function reassessmentAdvice({ targetDate }: Cycle, day: Day): string {
-  const isNearTarget =
-    targetDate &&
-    Math.abs(daysBetween(day, targetDate)) <= TEST_FREE_DAYS_AROUND_TARGET;
-  return isNearTarget
-    ? 'Your target comes first. Take the tests once you have recovered from it.'
-    : 'Take the tests again to complete this cycle, and see what has changed.';
+/** Whether only rest is left before the target, or it is too near for the tests. */
+export function isRestingForTarget({ cycle, today, next }: Plan): boolean {
+  return next
+    ? daysFromTarget(cycle, today) <= 0 && daysFromTarget(cycle, next.date) > 0
+    : firstDayForTests(cycle, today) !== today;
 }
 
-/** The week of the next workout, or the last week once none is ahead. */
+/** The week that today falls in. */
 export function currentWeek(plan: Plan): number {
-  return upcomingWorkouts(plan)[0]?.week ?? plan.cycle.weeks;
+  let week = plan.cycle.weeks;
+  while (week > 1 && firstDayOfWeek(plan.cycle, week) > planDay(plan)) {
+    week -= 1;
+  }
+  return week;
 }

@@ -1,6 +1,7 @@
 import { formatDayWithYear } from '../../calendar/format';
 import { SPORT_LABELS, type Sport } from '../../profile/profile';
 import { AXIS_LABELS, focusAxes, scoreAssessment } from '../assessment/scoring';
+import { sportDayName } from '../objective/goal';
 import { isVeteran, mayBeMinor, type Athlete } from '../workouts/athlete';
 import type { Cycle } from './cycle';
 import type { Plan } from './plan';
@@ -14,15 +15,14 @@ export interface Reason {
 
 const SPORT_APPROACHES: Record<Sport, string> = {
   climbing:
-    'Easy mileage and footwork come first, and longer climbing near the end.',
+    'Easy mileage comes first, then harder climbing, and then attempts at your target.',
   hiking:
-    'Walks move from the flat to hills, and legs are readied for the way down.',
+    'The long day builds time on your feet, and legs are readied for the way down.',
   trailRunning:
-    'Runs move from easy and flat to hilly, and strength goes to the legs.',
+    'The long run grows by a tenth at most, and strength goes to the legs.',
   mountaineering:
-    'Long, steady climbs grow through the cycle, with legs for the descent.',
-  bivouac:
-    'Long, steady climbs grow through the cycle, to ready you for carrying a camp.',
+    'The long day is a steady climb, and legs are readied for the descent.',
+  bivouac: 'The long day is a steady climb, to ready you for carrying a camp.',
 };
 
 /** Why the plan is as it is, in the user's terms. */
@@ -36,7 +36,7 @@ export function reasonsFor({ cycle, athlete }: Plan): Reason[] {
     {
       topic: 'scores',
       title: `Built for level ${cycle.level}`,
-      detail: `Your lowest scores were ${weakest}, so each gets a workout a week. The third keeps up the rest.`,
+      detail: `Your lowest scores were ${weakest}, so each gets a workout a week. The third is your ${sportDayName(cycle)}.`,
     },
     {
       topic: 'sport',
@@ -52,6 +52,7 @@ function aboutTarget({
   startDate,
   targetDate,
   weeks,
+  weeksBefore,
 }: Cycle): Omit<Reason, 'topic'> {
   if (!targetDate) {
     return {
@@ -63,13 +64,15 @@ function aboutTarget({
   const cycles = cyclesUntil(startDate, targetDate);
   if (cycles > 1) {
     return {
-      title: `The first of ${cycles} cycles to ${target}`,
-      detail: `Your target is ${weeksUntil(startDate, targetDate)} weeks from the start. The next cycle builds on your reassessment.`,
+      title: weeksBefore
+        ? `${cycles} more cycles to ${target}`
+        : `The first of ${cycles} cycles to ${target}`,
+      detail: `Your target is ${weeksUntil(startDate, targetDate)} weeks from the start. The next cycle carries on from this one, after a reassessment.`,
     };
   }
   return {
     title: `Aimed at ${target}`,
-    detail: 'The seven days before it are lighter, and the day itself is free.',
+    detail: 'The seven days before it are halved, and its own days are free.',
   };
 }
 

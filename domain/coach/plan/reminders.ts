@@ -1,6 +1,7 @@
 import { atTimeOfDay, type Instant, type TimeOfDay } from '../../calendar/days';
+import { formatMinutes } from '../../units/format';
 import type { Plan } from './plan';
-import { reassessmentAdvice, upcomingWorkouts } from './progress';
+import { REASSESSMENT_ADVICE, upcomingWorkouts } from './progress';
 
 /** Chosen on each phone, since each has its own permission. */
 export interface ReminderChoice {
@@ -30,13 +31,13 @@ export function remindersFor(
       workoutId: id,
       at: atTimeOfDay(date, time),
       title,
-      body: `Today’s workout takes about ${minutes} minutes.`,
+      body: `Today’s workout takes about ${formatMinutes(minutes)}.`,
     }),
   );
   const reassessment = {
-    at: atTimeOfDay(plan.cycle.nextReassessment, time),
+    at: atTimeOfDay(plan.reassessOn, time),
     title: 'Reassessment',
-    body: reassessmentAdvice(plan.cycle, plan.cycle.nextReassessment),
+    body: REASSESSMENT_ADVICE,
   };
   return [...workouts, reassessment].filter(({ at }) => at > now);
 }

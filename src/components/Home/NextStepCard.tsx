@@ -1,17 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { formatDay } from '../../../domain/calendar/format';
+import { hasPassed } from '../../../domain/coach/objective/goal';
 import type { Plan } from '../../../domain/coach/plan/plan';
 import {
-  isReassessmentDue,
-  reassessmentAdvice,
+  isRestingForTarget,
+  REASSESSMENT_ADVICE,
 } from '../../../domain/coach/plan/progress';
+import { firstDayForTests } from '../../../domain/coach/plan/target';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
-import { selectLatestAssessment } from '../../stores/profile';
+import { selectLatestAssessment } from '../../stores/assessmentHistory';
 import { Button, Headline, RidgeCard } from '../ui';
 import { WorkoutCard } from './WorkoutCard';
+
+const PAUSED = {
+  title: 'Your cycle is paused',
+  detail: 'Take the time that you need. The plan moves when you come back.',
+  label: 'Resume cycle',
+};
+const ILL = {
+  title: 'Rest and get well',
+  detail: 'Your plan waits. The first two workouts back will be easy.',
+  label: 'I’m well again',
+};
 
 /** The one thing that the coach loop asks for next. */
 export function NextStepCard({ plan }: { plan: Plan | undefined }): ReactNode {
@@ -52,32 +65,44 @@ export function NextStepCard({ plan }: { plan: Plan | undefined }): ReactNode {
     );
   }
   if (plan.cycle.pausedOn) {
+    const { label, ...words } = plan.cycle.isIll ? ILL : PAUSED;
     return (
       <RidgeCard>
         <Headline
           overline={`Since ${formatDay(plan.cycle.pausedOn)}`}
-          title="Your cycle is paused"
-          detail="Take the time that you need. The plan moves when you come back."
+          {...words}
         />
-        <Button
-          variant="accent"
-          label="Resume cycle"
-          onPress={actions.resume}
-        />
+        <Button variant="accent" label={label} onPress={actions.resume} />
       </RidgeCard>
     );
   }
-  if (!plan.next || isReassessmentDue(plan)) {
+  if (isRestingForTarget(plan)) {
+    const isOver = hasPassed(plan.cycle, plan.today);
     return (
       <RidgeCard>
         <Headline
-          overline="End of the cycle"
-          title="Time to reassess"
-          detail={reassessmentAdvice(plan.cycle, plan.today)}
+          overline={isOver ? 'After your target' : 'Before your target'}
+          title={isOver ? 'Time to recover' : 'Time to rest'}
+          detail={
+            isOver
+              ? `The tests can wait until ${formatDay(firstDayForTests(plan.cycle, plan.today))}.`
+              : 'The training is done. Sleep and eat well, and arrive fresh.'
+          }
         />
-        {takeTests}
       </RidgeCard>
     );
   }
-  return <WorkoutCard plan={plan} workout={plan.next} />;
+  if (plan.next) {
+    return <WorkoutCard plan={plan} workout={plan.next} />;
+  }
+  return (
+    <RidgeCard>
+      <Headline
+        overline="End of the cycle"
+        title="Time to reassess"
+        detail={REASSESSMENT_ADVICE}
+      />
+      {takeTests}
+    </RidgeCard>
+  );
 }

@@ -12,7 +12,11 @@ export function WeekStrip({ plan }: { plan: Plan }): ReactNode {
   const days = WEEKDAY_NAMES.map((name, index) => {
     const day = addDays(mondayOf(plan.today), index);
     const states = plan.workouts
-      .filter(({ date }) => date === day)
+      // A paused plan's days will move, so none is shown as planned.
+      .filter(
+        ({ date, state }) =>
+          date === day && (state === 'done' || plan.cycle.state === 'active'),
+      )
       .map(({ state }) => state);
     return {
       day,

@@ -1,24 +1,41 @@
+import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
-import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan/plan';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { isLoggedAfterwards } from '../../../domain/coach/workouts/longDay';
+import { DidThisButton } from '../Plan/DidThisButton';
 import { WorkoutHeadline } from '../Plan/WorkoutHeadline';
-import { Button, RidgeCard } from '../ui';
+import type { WorkoutProps } from '../Plan/workoutProps';
+import { Button, Columns, RidgeCard, Tappable } from '../ui';
 
-export function WorkoutCard({
-  plan,
-  workout,
-}: {
-  plan: Plan;
-  workout: ScheduledWorkout;
-}): ReactNode {
+export function WorkoutCard({ plan, workout }: WorkoutProps): ReactNode {
   const { navigate } = useNavigation();
-  const open = (): void => navigate('WorkoutPlayer', { workoutId: workout.id });
+  const params = { workoutId: workout.id };
+  const open = (): void => navigate('WorkoutPlayer', params);
+  const isDue = workout.date <= plan.today;
 
+  if (isDue && isLoggedAfterwards(workout)) {
+    return (
+      <RidgeCard>
+        <Tappable accessibilityHint="Opens the workout" onPress={open}>
+          <WorkoutHeadline plan={plan} workout={workout} />
+        </Tappable>
+        <Columns>
+          <Button
+            variant="accent"
+            icon={MapPin}
+            label="Where to go"
+            onPress={() => navigate('WhereToGo', params)}
+          />
+          <DidThisButton variant="onNavy" plan={plan} workout={workout} />
+        </Columns>
+      </RidgeCard>
+    );
+  }
   return (
     <RidgeCard>
       <WorkoutHeadline plan={plan} workout={workout} />
-      {workout.date <= plan.today ? (
+      {isDue ? (
         <Button
           variant="accent"
           icon={Play}

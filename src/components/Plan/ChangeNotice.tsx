@@ -1,3 +1,5 @@
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Flag from 'lucide-react-native/icons/flag';
 import type { LucideIcon } from 'lucide-react-native';
 import Backpack from 'lucide-react-native/icons/backpack';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -14,6 +16,8 @@ export const CHANGE_ICONS: Record<CycleChange['kind'], LucideIcon> = {
   proposal: Sparkles,
   shift: CalendarClock,
   resume: Play,
+  recovery: Thermometer,
+  goal: Flag,
   days: CalendarDays,
   equipment: Backpack,
 };

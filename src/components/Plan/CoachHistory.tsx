@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { dayOf } from '../../../domain/calendar/days';
 import { formatDayWithYear } from '../../../domain/calendar/format';
-import { isOpen } from '../../../domain/coach/plan/cycle';
-import { sortBy } from '../../../domain/lists';
+import { cyclesInOrder, isOpen } from '../../../domain/coach/plan/cycle';
 import { useRecords } from '../../hooks/account/useRecords';
-import { selectLatestAssessment } from '../../stores/profile';
+import { selectLatestAssessment } from '../../stores/assessmentHistory';
 import { Row, RowGroup } from '../ui';
 import { CycleStatePill } from './CycleStatePill';
 
@@ -36,15 +35,17 @@ export function CoachHistory(): ReactNode {
       )}
       {ended.length > 0 && (
         <RowGroup title="Past cycles">
-          {sortBy(ended, ({ createdAt }) => -createdAt).map(cycle => (
-            <Row
-              key={cycle.id}
-              title={cycle.goal}
-              detail={`${cycle.weeks} weeks from ${formatDayWithYear(cycle.startDate)}`}
-              trailing={<CycleStatePill state={cycle.state} />}
-              onPress={() => navigate('PastCycle', { cycleId: cycle.id })}
-            />
-          ))}
+          {cyclesInOrder(ended)
+            .reverse()
+            .map(cycle => (
+              <Row
+                key={cycle.id}
+                title={cycle.goal}
+                detail={`${cycle.weeks} weeks from ${formatDayWithYear(cycle.startDate)}`}
+                trailing={<CycleStatePill state={cycle.state} />}
+                onPress={() => navigate('PastCycle', { cycleId: cycle.id })}
+              />
+            ))}
         </RowGroup>
       )}
     </>

@@ -26,6 +26,11 @@ export function MissedNotice({ plan }: { plan: Plan }): ReactNode {
         />
         <Button label="Shift plan" onPress={actions.shift} />
       </Columns>
+      <Button
+        variant="quiet"
+        label="I was ill"
+        onPress={actions.shiftAfterIllness}
+      />
     </Notice>
   );
 }

@@ -1,22 +1,32 @@
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Feather from 'lucide-react-native/icons/feather';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FlagOff from 'lucide-react-native/icons/flag-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
+import type { Cycle } from '../../../domain/coach/plan/cycle';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { IconButton, MenuSheet, type MenuItem } from '../ui';
 
-export function PlanMenu({ isPaused }: { isPaused: boolean }): ReactNode {
+export function PlanMenu({ cycle }: { cycle: Cycle }): ReactNode {
   const actions = useCycleActions();
-  const [isOpen, setIsOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'goEasy'>();
 
+  const illness: MenuItem = {
+    title: 'I’m ill',
+    detail: 'Pauses the plan, and brings you back gently.',
+    icon: Thermometer,
+    onPress: actions.pauseForIllness,
+  };
   const items: MenuItem[] = [
-    isPaused
+    ...(cycle.isIll ? [] : [illness]),
+    cycle.state === 'paused'
       ? { title: 'Resume cycle', icon: Play, onPress: actions.resume }
       : {
           title: 'Pause cycle',
           detail:
-            'For illness or travel. The remaining dates move when you resume.',
+            'For travel or a busy spell. The remaining dates move when you resume.',
           icon: Pause,
           onPress: actions.pause,
         },
@@ -33,13 +43,13 @@ export function PlanMenu({ isPaused }: { isPaused: boolean }): ReactNode {
       <IconButton
         icon={Ellipsis}
         label="Cycle options"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setSheet('menu')}
       />
-      {isOpen && (
+      {sheet === 'menu' && (
         <MenuSheet
           title="This cycle"
           items={items}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setSheet(undefined)}
         />
       )}
     </>

@@ -1,64 +1,116 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactNode } from 'react';
-import { formatWeekdays, WEEKDAY_NAMES } from '../../../domain/calendar/format';
+import { useNavigation } from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
+import { formatDayWithYear } from '../../../domain/calendar/format';
+import { describeObjective } from '../../../domain/coach/objective/describe';
+import { kindFor } from '../../../domain/coach/objective/goal';
 import {
-  EQUIPMENT,
-  EQUIPMENT_LABELS,
+  describeEquipment,
   type Cycle,
+  type Equipment,
+  type TrainingDays,
 } from '../../../domain/coach/plan/cycle';
-import { describeEquipment } from '../../../domain/coach/plan/reschedule';
-import { WORKOUTS_IN_WEEK } from '../../../domain/coach/plan/weeks';
-import { useCycleActions } from '../../hooks/plan/useCycleActions';
-import { Row, RowGroup } from '../ui';
+import { describeDays } from '../../../domain/coach/plan/reschedule';
+import { daysOf } from '../../../domain/coach/plan/schedule';
+import { describeStart, knownStart } from '../../../domain/coach/road/start';
+import { useRecords } from '../../hooks/account/useRecords';
+import { useToday } from '../../hooks/app/useToday';
+import { useGradeScale } from '../../hooks/logbook/useGradeScale';
+import { useUnits } from '../../hooks/profile/useUnits';
+import { Row, RowGroup, Text } from '../ui';
 import { CHANGE_ICONS } from './ChangeNotice';
-import { ChoicesSheet } from './ChoicesSheet';
+import { DaysSheet } from './DaysSheet';
+import { EquipmentSheet } from './EquipmentSheet';
 
-const DAY_OPTIONS = WEEKDAY_NAMES.map((label, index) => ({
-  value: index + 1,
-  label,
-}));
-const EQUIPMENT_OPTIONS = EQUIPMENT.map(value => ({
-  value,
-  label: EQUIPMENT_LABELS[value],
-}));
+interface Props {
+  title: string;
+  cycle: Cycle;
+  onChooseDays: (days: TrainingDays) => void;
+  onChooseEquipment: (equipment: Equipment[]) => void;
+}
 
-export function PlanSetup({ cycle }: { cycle: Cycle }): ReactNode {
-  const actions = useCycleActions();
+/** What a cycle is built on, each with a way to change it. */
+export function PlanSetup({
+  title,
+  cycle,
+  onChooseDays,
+  onChooseEquipment,
+}: Props): ReactNode {
+  const { navigate } = useNavigation();
+  const units = useUnits();
+  const scale = useGradeScale();
+  const today = useToday();
+  const history = useRecords(lists => lists);
   const [editing, setEditing] = useState<'days' | 'equipment'>();
+  const { goal, targetDate, objective, start, equipment } = cycle;
+  const kind = kindFor(cycle.goalSport);
+  const change = <Text variant="control">Change</Text>;
 
   return (
     <>
-      <RowGroup title="How you train">
+      <RowGroup title={title}>
+        <Row
+          icon={Flag}
+          title={goal}
+          detail={
+            targetDate
+              ? `On ${formatDayWithYear(targetDate)}`
+              : 'No target date'
+          }
+          trailing={change}
+          onPress={() => navigate('Objective', { goal })}
+        />
+        <Row
+          icon={Route}
+          title="Objective"
+          detail={
+            objective
+              ? describeObjective(objective, units, scale)
+              : 'None yet. With one, the plan builds up to it.'
+          }
+          trailing={change}
+          onPress={() => navigate('Objective')}
+        />
+        {kind !== 'climb' && (
+          <Row
+            icon={Footprints}
+            title="Where you start"
+            detail={describeStart(
+              knownStart(start, history, kind, today),
+              units,
+            )}
+            trailing={change}
+            onPress={() => navigate('Objective')}
+          />
+        )}
         <Row
           icon={CHANGE_ICONS.days}
           title="Training days"
-          detail={formatWeekdays(cycle.trainingDays)}
+          detail={describeDays(daysOf(cycle), cycle)}
+          trailing={change}
           onPress={() => setEditing('days')}
         />
         <Row
           icon={CHANGE_ICONS.equipment}
           title="Equipment"
-          detail={describeEquipment(cycle.equipment)}
+          detail={describeEquipment(equipment)}
+          trailing={change}
           onPress={() => setEditing('equipment')}
         />
       </RowGroup>
       {editing === 'days' && (
-        <ChoicesSheet
-          title="Training days"
-          hint="Choose three, with a rest day between them if you can. Only planned workouts move."
-          options={DAY_OPTIONS}
-          initial={cycle.trainingDays}
-          count={WORKOUTS_IN_WEEK}
-          onSave={actions.chooseDays}
+        <DaysSheet
+          cycle={cycle}
+          onSave={onChooseDays}
           onClose={() => setEditing(undefined)}
         />
       )}
       {editing === 'equipment' && (
-        <ChoicesSheet
-          title="Equipment"
-          hint="Choose what you have at hand. Only planned workouts change."
-          options={EQUIPMENT_OPTIONS}
-          initial={cycle.equipment}
-          onSave={actions.chooseEquipment}
+        <EquipmentSheet
+          initial={equipment}
+          onSave={onChooseEquipment}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -1,33 +1,61 @@
 import type { ReactNode } from 'react';
 import { formatDayRange } from '../../../domain/calendar/format';
+import type {
+  AgendaEntry,
+  AgendaWeek,
+} from '../../../domain/coach/plan/agenda';
 import type { Plan } from '../../../domain/coach/plan/plan';
-import { isDeload, WORKOUTS_IN_WEEK } from '../../../domain/coach/plan/weeks';
-import { inChunks } from '../../../domain/lists';
+import { isDeload } from '../../../domain/coach/plan/weeks';
 import { RowGroup } from '../ui';
+import { DayAfterRow, OwnOutingRow, OwnTimeRow } from './OwnRows';
+import { TargetRow } from './TargetRow';
 import { WorkoutRow } from './WorkoutRow';
 
 export function WeekList({
   plan,
-  fromWeek = 1,
+  weeks,
 }: {
   plan: Plan;
-  fromWeek?: number;
+  weeks: AgendaWeek[];
 }): ReactNode {
-  return inChunks(plan.workouts, WORKOUTS_IN_WEEK).map((workouts, index) => {
-    const week = index + 1;
-    const [first = plan.today, , last = first] = workouts
-      .map(({ date }) => date)
-      .sort();
-    const title = `Week ${week} · ${formatDayRange(first, last)}${isDeload(week) ? ' · Deload' : ''}`;
+  return weeks.map(({ week, first, last, entries, ownTime }) => (
+    <RowGroup
+      key={week}
+      title={`Week ${week} · ${formatDayRange(first, last)}${isDeload(week) ? ' · Deload' : ''}`}
+    >
+      {entries.map(entry => rowOf(plan, entry))}
+      {ownTime && <OwnTimeRow {...ownTime} />}
+    </RowGroup>
+  ));
+}
 
-    return (
-      week >= fromWeek && (
-        <RowGroup key={week} title={title}>
-          {workouts.map(workout => (
-            <WorkoutRow key={workout.id} plan={plan} workout={workout} />
-          ))}
-        </RowGroup>
-      )
-    );
-  });
+function rowOf(plan: Plan, entry: AgendaEntry): ReactNode {
+  switch (entry.kind) {
+    case 'workout':
+      return (
+        <WorkoutRow
+          key={entry.workout.id}
+          plan={plan}
+          workout={entry.workout}
+        />
+      );
+    case 'own':
+      return (
+        <OwnOutingRow
+          key={`own-${entry.session.id}`}
+          date={entry.date}
+          session={entry.session}
+        />
+      );
+    case 'dayAfter':
+      return (
+        <DayAfterRow
+          key={`after-${entry.date}`}
+          date={entry.date}
+          minutes={entry.minutes}
+        />
+      );
+    case 'target':
+      return <TargetRow key="target" cycle={plan.cycle} />;
+  }
 }

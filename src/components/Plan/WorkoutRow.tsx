@@ -1,31 +1,32 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import Backpack from 'lucide-react-native/icons/backpack';
+import type { LucideIcon } from 'lucide-react-native';
 import { useNavigation } from '@react-navigation/native';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactNode } from 'react';
-import { formatShortWeekday } from '../../../domain/calendar/format';
+import { formatDay } from '../../../domain/calendar/format';
+import { countedSession } from '../../../domain/coach/plan/counting';
 import { isOpen } from '../../../domain/coach/plan/cycle';
+import { EASINGS } from '../../../domain/coach/plan/easing';
 import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan/plan';
 import { isMissed } from '../../../domain/coach/plan/progress';
-import { useWorkoutLength } from '../../hooks/plan/useWorkoutLength';
+import { measuresOf } from '../../../domain/coach/road/describe';
+import { sportOf } from '../../../domain/logbook/session';
+import { formatMinutes } from '../../../domain/units/format';
+import type { Units } from '../../../domain/units/quantities';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { AXIS_ICONS } from '../Assessment/axisIcons';
 import { Pill, Row } from '../ui';
+import type { WorkoutProps } from './workoutProps';
 
-interface Props {
-  plan: Plan;
-  workout: ScheduledWorkout;
-}
-
-export function WorkoutRow({ plan, workout }: Props): ReactNode {
+export function WorkoutRow({ plan, workout }: WorkoutProps): ReactNode {
   const navigation = useNavigation();
-  const details = [
-    formatShortWeekday(workout.date),
-    useWorkoutLength(workout),
-    workout.rpe && `effort ${workout.rpe}`,
-    workout.easings.includes('taper') && 'taper',
-  ];
+  const units = useUnits();
+  const details = [formatDay(workout.date), ...factsOf(plan, workout, units)];
 
   return (
     <Row
-      icon={workout.focus ? AXIS_ICONS[workout.focus] : Mountain}
+      icon={iconOf(workout)}
       title={workout.title}
       detail={details.filter(Boolean).join(' · ')}
       trailing={stateMark(plan, workout)}
@@ -34,6 +35,30 @@ export function WorkoutRow({ plan, workout }: Props): ReactNode {
       }
     />
   );
+}
+
+function iconOf({ focus, longDay }: ScheduledWorkout): LucideIcon {
+  if (longDay) {
+    return longDay.gait === 'run' ? Footprints : Backpack;
+  }
+  return focus ? AXIS_ICONS[focus] : Mountain;
+}
+
+function factsOf(
+  plan: Plan,
+  workout: ScheduledWorkout,
+  units: Units,
+): (string | undefined)[] {
+  const { state, longDay, minutes, rpe, easings } = workout;
+  const counted = countedSession(plan, workout);
+  if (counted) {
+    return [`counted from your ${sportOf(counted).toLowerCase()}`];
+  }
+  if (state === 'done') {
+    return [formatMinutes(minutes), rpe ? `effort ${rpe}` : undefined];
+  }
+  const size = longDay ? measuresOf(longDay, units) : [formatMinutes(minutes)];
+  return [...size, ...new Set(easings.map(easing => EASINGS[easing].label))];
 }
 
 function stateMark(plan: Plan, workout: ScheduledWorkout): ReactNode {

@@ -1,28 +1,53 @@
-import type { Equipment } from '../../../domain/coach/plan/cycle';
+import type { Day } from '../../../domain/calendar/days';
+import { formatDay } from '../../../domain/calendar/format';
+import type {
+  Equipment,
+  SlotChoices,
+  TrainingDays,
+} from '../../../domain/coach/plan/cycle';
+import type { ScheduledWorkout } from '../../../domain/coach/plan/plan';
 import type { Workout } from '../../../domain/coach/workouts/workout';
 import { formatCount } from '../../../domain/units/format';
 import {
+  chooseForWorkout,
   endCycle,
+  followGoal,
+  moveWorkout,
   pauseCycle,
+  pauseForIllness,
   resumeCycle,
   setEquipment,
   setTrainingDays,
   shiftCycle,
+  shiftCycleAfterIllness,
 } from '../../stores/cycles';
-import { reopenWorkout, skipWorkouts } from '../../stores/workouts';
+import {
+  countSession,
+  reopenWorkout,
+  skipWorkouts,
+  uncountSession,
+} from '../../stores/workouts';
 import { useAccount } from '../account/useAccount';
 import { useFeedback } from '../app/useFeedback';
 import { useServices } from '../app/useServices';
 
 export interface CycleActions {
   pause(): void;
+  pauseForIllness(): void;
   resume(): void;
   shift(): void;
+  shiftAfterIllness(): void;
+  followGoal(): void;
   abandon(): Promise<void>;
-  chooseDays(days: number[]): void;
+  chooseDays(days: TrainingDays): void;
   chooseEquipment(equipment: Equipment[]): void;
   skip(workouts: Workout[]): void;
   putBack(workout: Workout): void;
+  move(workout: ScheduledWorkout, day: Day): void;
+  /** A choice that is left out stays as it was. */
+  choose(workout: Workout, choices: SlotChoices): void;
+  count(sessionId: string, workoutId: string): void;
+  uncount(sessionId: string): void;
 }
 
 /** What a member can do to the open cycle, each with its toast. */
@@ -36,6 +61,10 @@ export function useCycleActions(): CycleActions {
       pauseCycle(account);
       succeeded('Cycle paused');
     },
+    pauseForIllness() {
+      pauseForIllness(account);
+      succeeded('Paused. Get well soon');
+    },
     resume() {
       resumeCycle(account);
       succeeded('Cycle resumed');
@@ -43,6 +72,14 @@ export function useCycleActions(): CycleActions {
     shift() {
       shiftCycle(account);
       succeeded('Your plan picks up where you left it');
+    },
+    shiftAfterIllness() {
+      shiftCycleAfterIllness(account);
+      succeeded('Your plan brings you back gently');
+    },
+    followGoal() {
+      followGoal(account);
+      succeeded('Plan updated');
     },
     async abandon() {
       const isSure = await confirm({
@@ -58,8 +95,8 @@ export function useCycleActions(): CycleActions {
         succeeded('Cycle abandoned');
       }
     },
-    chooseDays(days) {
-      setTrainingDays(account, days);
+    chooseDays({ trainingDays, longDay }) {
+      setTrainingDays(account, trainingDays, longDay);
       succeeded('Training days saved');
     },
     chooseEquipment(equipment) {
@@ -73,6 +110,22 @@ export function useCycleActions(): CycleActions {
     putBack(workout) {
       reopenWorkout(account, workout.id);
       succeeded('Back in your plan');
+    },
+    move(workout, day) {
+      moveWorkout(account, workout, day);
+      succeeded(`Moved to ${formatDay(day)}`);
+    },
+    choose(workout, choices) {
+      chooseForWorkout(account, workout, choices);
+      succeeded('Workout changed');
+    },
+    count(sessionId, workoutId) {
+      countSession(account, sessionId, workoutId);
+      succeeded('Counted in your plan');
+    },
+    uncount(sessionId) {
+      uncountSession(account, sessionId);
+      succeeded('The workout is back in your plan');
     },
   };
 }

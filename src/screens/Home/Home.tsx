@@ -53,30 +53,36 @@ export function Home(): ReactNode {
       <OfflineBanner />
       <ScrollBody>
         <AdvisoryBanner />
-        <CoachCards />
-        <Columns>
-          <Shortcut
-            icon={CirclePlus}
-            label="Log session"
-            onPress={() => navigate('SessionForm')}
-          />
-          <Shortcut
-            icon={MapPinned}
-            label="Open map"
-            onPress={() => navigate('Tabs', { screen: 'Map' })}
-          />
-          <Shortcut
-            icon={Sparkles}
-            label="Ask coach"
-            onPress={() => navigate('Assistant')}
-          />
-        </Columns>
+        <CoachCards shortcuts={<Shortcuts />} />
         <RowGroup>
           <LatestSummary />
           <NewestBadge />
         </RowGroup>
       </ScrollBody>
     </Screen>
+  );
+}
+
+function Shortcuts(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Columns>
+      <Shortcut
+        icon={CirclePlus}
+        label="Log session"
+        onPress={() => navigate('SessionForm')}
+      />
+      <Shortcut
+        icon={MapPinned}
+        label="Open map"
+        onPress={() => navigate('Tabs', { screen: 'Map' })}
+      />
+      <Shortcut
+        icon={Sparkles}
+        label="Ask coach"
+        onPress={() => navigate('Assistant')}
+      />
+    </Columns>
   );
 }
 

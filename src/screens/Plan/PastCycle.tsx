@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { agendaOf } from '../../../domain/coach/plan/agenda';
 import { CycleHeader } from '../../components/Plan/CycleHeader';
 import { PlanStory } from '../../components/Plan/PlanStory';
 import { WeekList } from '../../components/Plan/WeekList';
@@ -15,7 +16,7 @@ export function PastCycle({ route }: ScreenProps<'PastCycle'>): ReactNode {
       {plan && (
         <ScrollBody>
           <CycleHeader plan={plan} />
-          <WeekList plan={plan} />
+          <WeekList plan={plan} weeks={agendaOf(plan)} />
           <PlanStory plan={plan} />
         </ScrollBody>
       )}

@@ -4,19 +4,25 @@ import { useState, type ReactNode } from 'react';
 import type { Plan as OpenPlan } from '../../../domain/coach/plan/plan';
 import { NextStepCard } from '../../components/Home/NextStepCard';
 import { CoachHistory } from '../../components/Plan/CoachHistory';
+import { CycleBasis } from '../../components/Plan/CycleBasis';
 import { OpenWeeks } from '../../components/Plan/OpenWeeks';
 import { PlanMenu } from '../../components/Plan/PlanMenu';
 import { PlanSetup } from '../../components/Plan/PlanSetup';
 import { PlanStory } from '../../components/Plan/PlanStory';
+import { VolumeBars } from '../../components/Plan/VolumeBars';
 import {
+  Card,
   EmptyState,
   OfflineBanner,
   Screen,
   ScrollBody,
   Segmented,
+  Text,
   TopBar,
 } from '../../components/ui';
+import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useRecords } from '../../hooks/account/useRecords';
+import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { usePlan } from '../../hooks/plan/usePlan';
 
 const SECTIONS = [
@@ -35,24 +41,36 @@ export function Plan(): ReactNode {
 
 function CycleDetail({ plan }: { plan: OpenPlan }): ReactNode {
   const [section, setSection] = useState('weeks');
+  const actions = useCycleActions();
+  const pull = usePullToSync();
 
   return (
     <>
-      <TopBar
-        title="Plan"
-        action={<PlanMenu isPaused={plan.cycle.state === 'paused'} />}
-      >
+      <TopBar title="Plan" action={<PlanMenu cycle={plan.cycle} />}>
         <Segmented options={SECTIONS} value={section} onChange={setSection} />
       </TopBar>
       <OfflineBanner />
       {section === 'weeks' && (
-        <ScrollBody>
+        <ScrollBody {...pull}>
           <OpenWeeks plan={plan} />
         </ScrollBody>
       )}
       {section === 'details' && (
-        <ScrollBody>
-          <PlanSetup cycle={plan.cycle} />
+        <ScrollBody {...pull}>
+          <PlanSetup
+            title="Built on"
+            cycle={plan.cycle}
+            onChooseDays={actions.chooseDays}
+            onChooseEquipment={actions.chooseEquipment}
+          />
+          {plan.road?.prepares && (
+            <Card>
+              <Text role="heading" variant="title">
+                Weekly volume
+              </Text>
+              <VolumeBars plan={plan} />
+            </Card>
+          )}
           <PlanStory plan={plan} />
           <CoachHistory />
         </ScrollBody>
@@ -64,12 +82,13 @@ function CycleDetail({ plan }: { plan: OpenPlan }): ReactNode {
 function NoCycle(): ReactNode {
   const { navigate } = useNavigation();
   const isAssessed = useRecords(lists => lists.assessments.length > 0);
+  const pull = usePullToSync();
 
   return (
     <>
       <TopBar title="Plan" />
       <OfflineBanner />
-      <ScrollBody>
+      <ScrollBody {...pull}>
         {isAssessed ? (
           <NextStepCard plan={undefined} />
         ) : (
@@ -83,6 +102,7 @@ function NoCycle(): ReactNode {
             }}
           />
         )}
+        <CycleBasis />
         <CoachHistory />
       </ScrollBody>
     </>

@@ -1,25 +1,26 @@
+import { useState, type ReactNode } from 'react';
 import { yupResolver } from '@hookform/resolvers/yup';
 import LogOut from 'lucide-react-native/icons/log-out';
-import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import {
-  addDays,
-  dayOf,
-  startOfDay,
-  yearOf,
-} from '../../../domain/calendar/days';
+import { useForm } from 'react-hook-form';
+import { yearOf } from '../../../domain/calendar/days';
+import { goalOf } from '../../../domain/coach/objective/goal';
 import {
   birthYearMeasure,
-  MAX_GOAL_LENGTH,
   profileSchema,
+  type Profile,
   type ProfileDetails,
 } from '../../../domain/profile/profile';
+import { changedValues } from '../../../domain/records/revise';
+import {
+  GoalField,
+  TargetDateField,
+} from '../../components/Profile/GoalFields';
+import { ObjectiveField } from '../../components/Profile/ObjectiveField';
 import { OnboardingProgress } from '../../components/Profile/OnboardingProgress';
 import { SportFields } from '../../components/Profile/SportFields';
 import {
   Button,
   Card,
-  DateField,
   FormBody,
   IconButton,
   NumberField,
@@ -29,17 +30,20 @@ import {
   TopBar,
 } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
+import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useSignOut } from '../../hooks/account/useSignOut';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useToday } from '../../hooks/app/useToday';
+import { usePlanUpdateOffer } from '../../hooks/plan/usePlanUpdateOffer';
 import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
 import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../routes';
-import { saveProfileDetails } from '../../stores/profile';
+import { saveProfileDetails, updateProfile } from '../../stores/profile';
 
 export function ProfileForm({
   navigation,
+  route,
 }: ScreenProps<'ProfileForm'>): ReactNode {
   const account = useAccount();
   const profile = useProfile();
@@ -47,24 +51,38 @@ export function ProfileForm({
   const feedback = useFeedback();
   const signOut = useSignOut();
   const isOnboarding = useIsOnboarding();
+  const offerUpdate = usePlanUpdateOffer();
+  usePullToSync();
+  const [opened] = useState(profile && detailsOf(profile));
   const { control, handleSubmit, formState } = useForm<ProfileDetails>({
     resolver: yupResolver(profileSchema(yearOf(today)), {
       abortEarly: false,
       stripUnknown: true,
     }),
-    defaultValues: profile ?? { displayName: '', sports: [], goal: '' },
+    defaultValues: opened ?? { displayName: '', sports: [], goal: '' },
   });
-  const { field: target } = useController({ control, name: 'targetDate' });
   const markSaved = useDiscardGuard(formState.isDirty);
 
-  function save(details: ProfileDetails): void {
-    saveProfileDetails(account, details);
+  async function save(details: ProfileDetails): Promise<void> {
+    const changed = opened ? changedValues(opened, details) : details;
+    if (opened) {
+      // The leading sport must be one of the sports, so the two are saved as a pair.
+      const { sports, goalSport } = details;
+      const sportsChanged = Boolean(changed.sports ?? changed.goalSport);
+      updateProfile(
+        account,
+        sportsChanged ? { ...changed, sports, goalSport } : changed,
+      );
+    } else {
+      saveProfileDetails(account, details);
+    }
     markSaved();
     feedback.succeeded('Profile saved');
     if (isOnboarding) {
       navigation.replace('HealthCheck');
     } else {
       navigation.goBack();
+      await offerUpdate(changed);
     }
   }
 
@@ -109,31 +127,17 @@ export function ProfileForm({
           />
         </Card>
         <Card>
-          <TextField
-            control={control}
-            name="goal"
-            label="Your goal"
-            placeholder="A first alpine ridge, a week of hut to hut…"
-            limit={MAX_GOAL_LENGTH}
-            multiline
-            submitBehavior="blurAndSubmit"
-          />
+          <GoalField control={control} name="goal" />
           <SportFields control={control} />
-          <DateField
-            label="Target date"
-            hint={
-              isOnboarding
-                ? 'Your cycle builds up to this day.'
-                : 'A new goal or date shapes your next cycle.'
-            }
-            mode="date"
-            value={target.value ? startOfDay(target.value) : undefined}
-            earliest={startOfDay(addDays(today, 1))}
-            onChange={picked => target.onChange(dayOf(picked))}
-            onClear={() => target.onChange(null)}
-          />
+          <ObjectiveField control={control} returned={route.params?.aim} />
+          <TargetDateField control={control} name="targetDate" />
         </Card>
       </FormBody>
     </Screen>
   );
+}
+
+function detailsOf(profile: Profile): ProfileDetails {
+  const { displayName, birthYear } = profile;
+  return { displayName, birthYear, ...goalOf(profile) };
 }
