@@ -28,3 +28,11 @@ it('lists the weeks with a session or a summary, newest first', () => {
 
   expect(mondays).toEqual(['2027-01-18', '2027-01-04']);
 });
+
+it('lists every week that a long outing reaches', () => {
+  const tenDays = { startedAt: startOfDay('2027-01-10'), durationMin: 14_400 };
+
+  const mondays = listWeeks([tenDays], []).map(week => week.periodStart);
+
+  expect(mondays).toEqual(['2027-01-18', '2027-01-11', '2027-01-04']);
+});

@@ -3,6 +3,7 @@ import {
   addDays,
   dayOf,
   DAYS_IN_WEEK,
+  daysBetween,
   mondayOf,
   startOfDay,
   type Day,
@@ -12,11 +13,13 @@ import { formatShortDay } from '../calendar/format';
 import { formatSpan } from '../calendar/formatSpan';
 import type { Cycle } from '../coach/plan/cycle';
 import { sortBy } from '../lists';
+import { sessionDay } from '../logbook/localTime';
 import { DURATION, type Session } from '../logbook/session';
-import { totalsByWeek } from '../logbook/weeks';
+import { lastCountedDay } from '../logbook/totals';
 import type { Period } from './summary';
 import type { Calendar } from './timeZone';
 
+const A_MONDAY = '2024-01-01';
 const LONGEST_SESSION_DAYS = DURATION.max / minutesInDay;
 
 export function weekPeriod(monday: Day): Period {
@@ -52,7 +55,7 @@ export function listWeeks(
   summaries: readonly Period[],
 ): Period[] {
   const mondays = new Set([
-    ...totalsByWeek(sessions).map(week => week.monday),
+    ...mondaysWithSessions(sessions),
     ...summaries.filter(one => one.scope === 'week').map(one => one.periodId),
   ]);
   return [...mondays].sort().reverse().map(weekPeriod);
@@ -87,4 +90,24 @@ export function periodTitle(period: Period, today: Day): string {
     return 'This week';
   }
   return addDays(periodEnd, 1) === mondayOf(today) ? 'Last week' : dates;
+}
+
+function mondaysWithSessions(sessions: readonly Session[]): Day[] {
+  const weeks = new Set<number>();
+  for (const session of sessions) {
+    const last = weekNumberOf(lastCountedDay(session));
+    for (
+      let week = weekNumberOf(sessionDay(session));
+      week <= last;
+      week += 1
+    ) {
+      weeks.add(week);
+    }
+  }
+  return [...weeks].map(week => addDays(A_MONDAY, week * DAYS_IN_WEEK));
+}
+
+/** Over thousands of sessions, this is much quicker than `mondayOf`. */
+function weekNumberOf(day: Day): number {
+  return Math.floor(daysBetween(A_MONDAY, day) / DAYS_IN_WEEK);
 }

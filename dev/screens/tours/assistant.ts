@@ -1,6 +1,7 @@
 import { exhaustAllowance } from '../../seed/allowance';
 import { reachMidCycle } from '../../seed/coach';
 import { seedMember } from '../../seed/member';
+import { makeModerator } from '../../seed/moderator';
 import type { Driver } from '../driver';
 
 const ASKING = /askAssistant/;
@@ -8,6 +9,7 @@ const READING = /:runQuery|:batchGet/;
 
 export async function tour(app: Driver): Promise<void> {
   await aConversation(app);
+  await aReportedReply(app);
   await beforeAndAfterTheAllowance(app);
 }
 
@@ -45,6 +47,28 @@ async function aConversation(app: Driver): Promise<void> {
   await app.picture('assistant-thinking');
   await app.tap('Earlier conversations');
   await app.picture('assistant-conversations');
+}
+
+async function aReportedReply(app: Driver): Promise<void> {
+  const member = await seedMember();
+  await makeModerator(member.uid);
+  await app.start(member);
+  await app.tap('Ask coach');
+  await send(app, 'I think my ankle is broken');
+  await app.tap('I agree');
+  await app.tap('Report this reply');
+  await app.tap('Unsafe advice');
+  await app.picture('assistant-report');
+  await app.tap('Send report');
+  await app.see('You reported this reply.');
+  await app.picture('assistant-reported');
+
+  await app.page.reload();
+  await app.tap('Settings');
+  await app.tap('Moderation queue');
+  await app.tap('Replies');
+  await app.see('Mark as reviewed');
+  await app.picture('moderation-replies');
 }
 
 async function beforeAndAfterTheAllowance(app: Driver): Promise<void> {

@@ -1,13 +1,24 @@
+import { weekPeriod } from '../../../domain/assistant/periods';
+import {
+  addDays,
+  dayOf,
+  DAYS_IN_WEEK,
+  mondayOf,
+  startOfDay,
+} from '../../../domain/calendar/days';
+import { generateSummary } from '../../../src/stores/summaries';
 import { exhaustAllowance } from '../../seed/allowance';
+import { agreeToAssistant } from '../../seed/assistant';
 import { reachMidCycle } from '../../seed/coach';
 import { logMonthsOfHistory } from '../../seed/logbook';
-import { seedMember } from '../../seed/member';
+import { onboard, seedMember } from '../../seed/member';
 import type { Driver } from '../driver';
 
 const READING = /:runQuery/;
 
 export async function tour(app: Driver): Promise<void> {
   await withHistory(app);
+  await afterDeletions(app);
   await withNothingLogged(app);
 }
 
@@ -40,6 +51,34 @@ async function withHistory(app: Driver): Promise<void> {
   await app.tap('Last week');
   await app.see('Daily limit reached');
   await app.picture('summaries-limit');
+}
+
+async function afterDeletions(app: Driver): Promise<void> {
+  const member = await seedMember(async account => {
+    onboard(account);
+    agreeToAssistant(account);
+    const thisWeek = mondayOf(dayOf(account.now()));
+    const lastWeek = addDays(thisWeek, -DAYS_IN_WEEK);
+    const mondays = { kept: thisWeek, second: thisWeek, only: lastWeek };
+    for (const [id, monday] of Object.entries(mondays)) {
+      account.records.save('sessions', {
+        id,
+        type: 'run',
+        startedAt: startOfDay(monday),
+        durationMin: 50,
+        notes: '',
+        photoIds: [],
+      });
+    }
+    await generateSummary(account, weekPeriod(lastWeek));
+    await generateSummary(account, weekPeriod(thisWeek));
+    account.records.remove('sessions', 'second');
+    account.records.remove('sessions', 'only');
+  });
+  await app.start(member);
+  await app.tap('Your summary is out of date');
+  await app.see('Remove');
+  await app.picture('summaries-out-of-date');
 }
 
 async function withNothingLogged(app: Driver): Promise<void> {
