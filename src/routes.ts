@@ -1,16 +1,15 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Activity } from '../domain/activities/activity';
+import type { Aim } from '../domain/coach/objective/goal';
 import type {
   ClimbingObjective,
   FootObjective,
 } from '../domain/coach/objective/objective';
 import type { SessionDetails } from '../domain/logbook/sessionDetails';
 import type { Position } from '../domain/places/place';
-import type { ProfileDetails, Sport } from '../domain/profile/profile';
+import type { Sport } from '../domain/profile/profile';
 import type { PickedFile } from './services/files';
-
-type Aim = Pick<ProfileDetails, 'objective' | 'start'>;
 
 export type ProgressSection = 'history' | 'summaries' | 'badges';
 

@@ -2,7 +2,7 @@ import '../emulators/environment';
 import { auth } from '../../functions/src/firebase';
 import { upgradeServerData } from '../../scripts/upgrade/steps';
 import { reportPlace } from '../../src/api/reports.api';
-import { reachMidCycle } from './coach';
+import { trainForSummit } from './coach';
 import { logMonthsOfHistory } from './logbook';
 import { onboard, seedMember, type Story } from './member';
 import { makeModerator } from './moderator';
@@ -17,7 +17,7 @@ export const DEMO_MEMBERS: { email: string; who: string; story: Story }[] = [
     who: 'in mid-cycle, with months of history',
     async story(account, phone) {
       logMonthsOfHistory(account, phone);
-      reachMidCycle(account, phone);
+      trainForSummit(account, phone);
       // This gives the moderator something to decide.
       await reportPlace(account.server, 'demo-40', 'wrong');
     },

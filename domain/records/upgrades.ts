@@ -1,7 +1,13 @@
+import {
+  withoutStaleDoses,
+  withProposedIntensities,
+} from '../coach/plan/upgrade';
 import type { Revision } from './records';
 
 /** The first list leads from format 1 to 2. A released list is never changed. */
-const STEPS: ((old: Revision) => Revision)[][] = [[withEditTimes]];
+const STEPS: ((old: Revision) => Revision)[][] = [
+  [withEditTimes, withoutStaleDoses, withProposedIntensities],
+];
 
 export const FORMAT_VERSION = STEPS.length + 1;
 

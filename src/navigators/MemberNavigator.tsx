@@ -16,6 +16,7 @@ import { PlaceForm } from '../screens/Places/PlaceForm';
 import { PastCycle } from '../screens/Plan/PastCycle';
 import { WorkoutPlayer } from '../screens/Player/WorkoutPlayer';
 import { HealthCheck } from '../screens/Profile/HealthCheck';
+import { Objective } from '../screens/Profile/Objective';
 import { ProfileForm } from '../screens/Profile/ProfileForm';
 import { About } from '../screens/Settings/About';
 import { DeleteAccount } from '../screens/Settings/DeleteAccount';
@@ -53,6 +54,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="SavedPlaces" component={SavedPlaces} />
       <Stack.Screen name="WhereToGo" component={WhereToGo} />
       <Stack.Screen name="Bests" component={Bests} />
+      <Stack.Screen name="Objective" component={Objective} />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Reminders" component={Reminders} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
