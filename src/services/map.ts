@@ -15,7 +15,7 @@ export interface MapViewProps {
   onMove?: (viewport: Viewport) => void;
   onPressPosition?: (position: Position) => void;
   onStyleLoad?: () => void;
-  /** Called for a missing tile too. */
+  /** Called for a missing tile too, and for a style that is late but may still come. */
   onLoadError?: () => void;
   children?: ReactNode;
 }
@@ -31,6 +31,7 @@ export interface DraggableMarkerProps extends MapMarkerProps {
 /** Where the phone is. */
 export interface Fix extends Position {
   accuracyM: number;
+  /** An estimate: Android measures from the ellipsoid, 50 m off sea level in the Alps. */
   altitudeM?: number;
   /** Android does not give it. */
   altitudeAccuracyM?: number;

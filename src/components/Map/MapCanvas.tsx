@@ -21,23 +21,18 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   const [style, setStyle] = useState<'loading' | 'loaded' | 'failed'>(
     'loading',
   );
+  const [attempt, setAttempt] = useState(0);
 
-  if (style === 'failed') {
-    return (
-      <View style={[styles.canvas, styles.failed]}>
-        <Chip
-          role="button"
-          icon={RotateCw}
-          label="The map can’t be drawn. Retry"
-          onPress={() => setStyle('loading')}
-        />
-      </View>
-    );
+  function retry(): void {
+    setStyle('loading');
+    setAttempt(attempt + 1);
   }
+
   return (
     <View style={styles.canvas}>
       {camera && (
         <MapView
+          key={attempt}
           camera={camera}
           moveMs={camera.isAnimated && !isMotionReduced ? MOVE_MS : 0}
           bottomInset={radius.sheet}
@@ -50,6 +45,16 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
         >
           {children}
         </MapView>
+      )}
+      {style === 'failed' && (
+        <View style={[StyleSheet.absoluteFill, styles.failed]}>
+          <Chip
+            role="button"
+            icon={RotateCw}
+            label="The map can’t be drawn. Retry"
+            onPress={retry}
+          />
+        </View>
       )}
     </View>
   );

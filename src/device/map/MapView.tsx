@@ -1,7 +1,13 @@
 import Mapbox, { type MapState } from '@rnmapbox/maps';
-import { useEffect, useId, useRef, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
-import { CLOSEST_ZOOM } from '../../../domain/places/camera';
+import { CLOSEST_ZOOM, type Camera } from '../../../domain/places/camera';
 import type { Position } from '../../../domain/places/place';
 import type {
   DraggableMarkerProps,
@@ -11,6 +17,7 @@ import type {
 import { space } from '../../theme';
 
 export const OUTDOORS_STYLE = 'mapbox://styles/mapbox/outdoors-v12';
+const STYLE_TIME_LIMIT_MS = 15_000;
 
 export function MapView({
   camera,
@@ -23,16 +30,32 @@ export function MapView({
   children,
 }: MapViewProps): ReactNode {
   const nativeCamera = useRef<Mapbox.Camera>(null);
+  const hasStyle = useRef(false);
   const bottom = bottomInset + space.sm;
 
+  useEffect(
+    () => moveCamera(nativeCamera.current, camera, moveMs),
+    [camera, moveMs],
+  );
+  useEffect(turnTelemetryOff, []);
+
+  // On Android the library never reports that a style failed to load.
+  const reportLateStyle = useEffectEvent(() => {
+    if (!hasStyle.current) {
+      onLoadError?.();
+    }
+  });
   useEffect(() => {
-    nativeCamera.current?.setCamera({
-      centerCoordinate: toCoordinate(camera.centre),
-      zoomLevel: camera.zoom,
-      animationMode: 'easeTo',
-      animationDuration: moveMs,
-    });
-  }, [camera, moveMs]);
+    const timer = setTimeout(() => reportLateStyle(), STYLE_TIME_LIMIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function reportStyle(): void {
+    hasStyle.current = true;
+    // Android drops the latitude of a camera that is set before the first layout.
+    moveCamera(nativeCamera.current, camera, 0);
+    onStyleLoad?.();
+  }
 
   function reportMove({ properties }: MapState): void {
     const { lat: north, lng: east } = toPosition(properties.bounds.ne);
@@ -49,6 +72,8 @@ export function MapView({
       style={styles.map}
       styleURL={OUTDOORS_STYLE}
       projection="mercator"
+      // In an edge-to-edge window, Android draws no pins over a SurfaceView.
+      surfaceView={false}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -63,7 +88,7 @@ export function MapView({
       onPress={({ geometry }) =>
         onPressPosition?.(toPosition(geometry.coordinates))
       }
-      onDidFinishLoadingStyle={onStyleLoad}
+      onDidFinishLoadingStyle={reportStyle}
       onMapLoadingError={onLoadError}
     >
       <Mapbox.Camera
@@ -102,6 +127,30 @@ export function DraggableMarker({
       {children}
     </Mapbox.PointAnnotation>
   );
+}
+
+function moveCamera(
+  nativeCamera: Mapbox.Camera | null,
+  { centre, zoom }: Camera,
+  moveMs: number,
+): void {
+  nativeCamera?.setCamera({
+    centerCoordinate: toCoordinate(centre),
+    zoomLevel: zoom,
+    // To iOS an ease of 0 ms is still an animation, and a covered map runs none.
+    animationMode: moveMs > 0 ? 'easeTo' : 'none',
+    animationDuration: moveMs,
+  });
+}
+
+let isTelemetryOff = false;
+
+/** Android builds a hidden map to reach this switch, and Mapbox bills a user for any map. */
+function turnTelemetryOff(): void {
+  if (!isTelemetryOff) {
+    isTelemetryOff = true;
+    Mapbox.setTelemetryEnabled(false);
+  }
 }
 
 function toCoordinate({ lat, lng }: Position): number[] {

@@ -1,4 +1,4 @@
-import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
+import { setAccessToken } from '@rnmapbox/maps';
 import type { MapServices } from '../../services/map';
 import { openDirections } from './directions';
 import { findLocation } from './location';
@@ -6,8 +6,7 @@ import { DraggableMarker, MapMarker, MapView } from './MapView';
 import { offlinePacks } from './offlinePacks';
 
 export function createMapServices(mapboxToken: string): MapServices {
-  // Android builds a map to reach the telemetry switch, and that needs the token.
-  setAccessToken(mapboxToken).then(() => setTelemetryEnabled(false));
+  setAccessToken(mapboxToken);
 
   return {
     MapView,

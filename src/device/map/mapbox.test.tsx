@@ -1,11 +1,7 @@
 import Mapbox from '@rnmapbox/maps';
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform, View } from 'react-native';
+import { PackLimitError } from '../../services/map';
 import { createMapServices } from '.';
 
 // Each native view becomes a plain element that keeps the props it was handed.
@@ -28,18 +24,75 @@ const { MapView, MapMarker, DraggableMarker, offlinePacks, openDirections } =
 const CENTRE = { lat: 44.95, lng: 6.35 };
 const BOUNDS = { south: 44.9, west: 6.3, north: 45, east: 6.4 };
 
+const setCamera = jest.fn();
+
 function renderMap(props?) {
   render(
     <MapView camera={{ centre: CENTRE, zoom: 11 }} moveMs={0} {...props} />,
+    { createNodeMock: () => ({ setCamera }) },
   );
 }
 
 const native = name => screen.UNSAFE_getByType(name);
 
-it('turns telemetry off', async () => {
-  await waitFor(() =>
-    expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false),
-  );
+it('turns telemetry off with the first map, and not at launch', () => {
+  const callsAtLaunch = Mapbox.setTelemetryEnabled.mock.calls.length;
+
+  renderMap();
+  renderMap();
+
+  expect(callsAtLaunch).toBe(0);
+  expect(Mapbox.setTelemetryEnabled.mock.calls).toEqual([[false]]);
+});
+
+it('draws on a texture, which Android can put pins over', () => {
+  renderMap();
+
+  expect(native('MapView').props.surfaceView).toBe(false);
+});
+
+it.each([
+  [0, 'none'],
+  [400, 'easeTo'],
+])('makes a move of %d ms with the animation "%s"', (moveMs, animationMode) => {
+  renderMap({ moveMs });
+
+  expect(setCamera.mock.lastCall[0]).toMatchObject({ animationMode });
+});
+
+it('sets the camera again when the style has loaded', () => {
+  renderMap({ moveMs: 400 });
+  setCamera.mockClear();
+
+  fireEvent(native('MapView'), 'didFinishLoadingStyle');
+
+  expect(setCamera.mock.calls).toMatchObject([
+    [{ centerCoordinate: [6.35, 44.95], animationMode: 'none' }],
+  ]);
+});
+
+describe('fifteen seconds after a map opens', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('a style that has not come is reported as failed', () => {
+    const onLoadError = jest.fn();
+    renderMap({ onLoadError });
+
+    jest.advanceTimersByTime(15_000);
+
+    expect(onLoadError).toHaveBeenCalledTimes(1);
+  });
+
+  it('a style that has come is not', () => {
+    const onLoadError = jest.fn();
+    renderMap({ onLoadError });
+    fireEvent(native('MapView'), 'didFinishLoadingStyle');
+
+    jest.advanceTimersByTime(15_000);
+
+    expect(onLoadError).not.toHaveBeenCalled();
+  });
 });
 
 it('asks for the outdoors style', () => {
@@ -130,6 +183,18 @@ describe('an offline pack', () => {
         [6.3, 44.9],
       ],
     });
+  });
+
+  it('tells Mapbox’s limit on packs from other failures', async () => {
+    const download = offlinePacks.download('area', BOUNDS, jest.fn());
+    const [, , fail] = lastRequest();
+
+    fail(
+      {},
+      { message: '… to 812, which is beyond the maximum allowed 750 tiles.' },
+    );
+
+    await expect(download).rejects.toBeInstanceOf(PackLimitError);
   });
 
   it('is not finished by a report of 0 of 0 resources', async () => {

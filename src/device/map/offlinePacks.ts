@@ -1,15 +1,22 @@
 import { offlineManager, OfflinePackDownloadState } from '@rnmapbox/maps';
 import type { Bounds } from '../../../domain/places/geometry';
-import type { OfflinePacks } from '../../services/map';
+import { PackLimitError, type OfflinePacks } from '../../services/map';
 import { OUTDOORS_STYLE } from './MapView';
 
 type CreatePack = Parameters<typeof offlineManager.createPack>;
+
+/** Only Mapbox's words cross the bridge: "… beyond the maximum allowed 750 tiles." */
+const OVER_THE_LIMIT = /maximum allowed \d+ tiles/;
 
 export const offlinePacks: OfflinePacks = {
   download: (id, bounds, onProgress) =>
     new Promise((resolve, reject) => {
       const onError: CreatePack[2] = (_pack, { message }) =>
-        reject(new Error(message));
+        reject(
+          OVER_THE_LIMIT.test(message)
+            ? new PackLimitError(message)
+            : new Error(message),
+        );
 
       const onStatus: CreatePack[1] = (_pack, status) => {
         if (status.requiredResourceCount === 0) {
