@@ -5,6 +5,8 @@ const keyOf = name => nameKey({ kind: 'spot', name });
 it.each([
   ['Lake Ridge', ' lake  RIDGE '],
   ['Lake Ridge', 'Lakeridge'],
+  ['Camp 1-2', 'Camp 1 - 2'],
+  ['Hawaiʻi camp', 'Hawaii camp'],
   ['Lake Ridge', 'Lake\u200b Ridge!'],
   ['Pfälzer Hütte', 'Pfalzer Hutte'],
   ['Όλυμπος', 'ΟΛΥΜΠΟΣ'],
@@ -16,6 +18,9 @@ it.each([
 
 it.each([
   ['Camp 1', 'Camp 2'],
+  ['Roof 7a+', 'Roof 7a'],
+  ['Arête PD-', 'Arête PD+'],
+  ['Camp ⛺', 'Camp 💧'],
   ['Эльбрус', 'Казбек'],
   ['富士山', '槍ヶ岳'],
 ])('tells %j from %j', (one, other) => {

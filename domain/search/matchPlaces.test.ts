@@ -1,5 +1,7 @@
+import { NAMES_AS_TYPED } from '../../__tests__/support/names';
+import { authorKeyOf } from '../places/authorKey';
 import { matchPlaces } from './matchPlaces';
-import { placeTerms, queryTerms } from './placeTerms';
+import { placeTerms, queryTerms } from './terms';
 
 function aPlace(name, fields = {}) {
   return {
@@ -8,7 +10,7 @@ function aPlace(name, fields = {}) {
     saves: 0,
     lat: 45,
     lng: 6,
-    geohash: 'u0h',
+    kind: 'spot',
     ...fields,
   };
 }
@@ -37,9 +39,7 @@ describe.each([
   });
 
   it('asks the server only for terms that the place has', () => {
-    expect(Object.keys(placeTerms(place))).toEqual(
-      expect.arrayContaining(queryTerms(text)),
-    );
+    expect(placeTerms(place)).toEqual(expect.arrayContaining(queryTerms(text)));
   });
 });
 
@@ -67,7 +67,7 @@ it('ranks a whole name, then a word of a name, then a tag', () => {
 it('puts the user’s own place before those of others', () => {
   const places = [
     aPlace('Granite slab'),
-    aPlace('My wall', { tags: ['granite'], authorId: 'me' }),
+    aPlace('My wall', { tags: ['granite'], authorKey: authorKeyOf('me') }),
   ];
 
   expect(namesFound(places, 'granite', { uid: 'me' })).toEqual([
@@ -89,4 +89,54 @@ describe('among like matches', () => {
   it('puts the most saved first when there is no position', () => {
     expect(namesFound(places, 'hut')).toEqual(['High hut', 'Low hut']);
   });
+});
+
+it.each(NAMES_AS_TYPED)('finds by %j the place %j', (typed, name) => {
+  expect(namesFound([aPlace('Lake Ridge'), aPlace(name)], typed)).toEqual([
+    name,
+  ]);
+});
+
+it.each(['6a+', '6a', 'pd-', 'pd+', '⛺', '💧'])(
+  'finds by %s only that tag',
+  text => {
+    const places = ['6a+', '6a', 'pd-', 'pd+', '⛺', '💧'].map(tag =>
+      aPlace('Wall', { tags: [tag] }),
+    );
+
+    expect(matchPlaces(places, text)).toMatchObject([{ tags: [text] }]);
+  },
+);
+
+it.each([
+  ['bivouac water', ['Spring', 'Tagged']],
+  ['bivouacs with water', ['Spring', 'Tagged']],
+  ['no water', ['Dry', 'Tagged dry']],
+  ['allowed', ['Spring']],
+  ['hut', ['Dry']],
+  ['hiking', ['Fountain']],
+])('reads "%s" as kinds and facts', (text, names) => {
+  const bivouac = (name, fields) =>
+    aPlace(name, { kind: 'bivouac', ...fields });
+  const places = [
+    bivouac('Spring', { facts: { water: 'inSeason', rule: 'duskToDawn' } }),
+    bivouac('Dry', {
+      facts: { water: 'none', rule: 'notAllowed', shelter: 'hut' },
+    }),
+    bivouac('Tagged', { tags: ['water'] }),
+    bivouac('Tagged dry', { tags: ['no water'] }),
+    aPlace('Fountain', { tags: ['water', 'hike'] }),
+  ];
+
+  expect(namesFound(places, text)).toEqual(names);
+});
+
+it('keeps the nearest in sight, however many far places have the whole name', () => {
+  const far = Array.from({ length: 10 }, () => aPlace('Refuge', { lat: 10 }));
+
+  const names = namesFound([...far, aPlace('Refuge du Lac')], 'refuge', {
+    near: { lat: 45, lng: 6 },
+  });
+
+  expect(names.indexOf('Refuge du Lac')).toBe(3);
 });

@@ -7,8 +7,8 @@ const FACT_WORDS: Record<BivouacRule | WaterSupply | Shelter, string> = {
   duskToDawn: 'allowed dusk to dawn only',
   permit: 'permit needed',
   notAllowed: 'not allowed',
-  allYear: 'with water all year',
-  inSeason: 'with water in season',
+  allYear: 'water all year',
+  inSeason: 'water in season',
   none: 'no water',
   pitch: 'tent pitch',
   openShelter: 'open shelters',
@@ -26,7 +26,9 @@ export function placeWords(place: PlaceSummary): string[] {
   const labels = [kind, ...tags, ...factWords]
     .filter(label => label !== undefined)
     .flatMap(withActivityWords);
-  return [name, ...labels.map(asOneWordIfDenied)];
+  const words = labels.map(asOneWordIfDenied);
+  const hasWater = words.some(word => /^water\b/.test(word));
+  return [name, ...words, ...(hasWater ? ['with water'] : [])];
 }
 
 /** So "no water" is found by those two words, and not by "water". */

@@ -23,7 +23,3 @@ export async function heightAt(position: Position): Promise<Elevation> {
     recorded && terrain.zoom < FINE_ZOOM ? recorded : terrain;
   return { elevationM, isEstimate: true };
 }
-
-export async function elevationAt(position: Position): Promise<number> {
-  return (await terrainAt(position)).elevationM;
-}

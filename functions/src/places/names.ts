@@ -60,14 +60,6 @@ export async function checkNamesakes(
   };
 }
 
-export async function updateNamesakes(
-  transaction: Transaction,
-  before: Place | undefined,
-  after: Place | undefined,
-): Promise<void> {
-  (await checkNamesakes(transaction, before, after))();
-}
-
 async function refuseDuplicate(
   transaction: Transaction,
   place: Place,

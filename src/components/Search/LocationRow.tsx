@@ -11,9 +11,8 @@ import {
   type Location,
   type LocationKind,
 } from '../../../domain/geo/location';
+import { formatWayFrom, type Origin } from '../../../domain/map/format';
 import { formatElevation } from '../../../domain/places/elevation';
-import { formatWay } from '../../../domain/places/geometry';
-import type { Position } from '../../../domain/places/place';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { Row } from '../ui';
 
@@ -28,7 +27,7 @@ const ICONS: Record<LocationKind, LucideIcon> = {
 
 interface Props {
   location: Location;
-  from?: Position;
+  from?: Origin;
   onPress: () => void;
 }
 
@@ -39,7 +38,7 @@ export function LocationRow({ location, from, onPress }: Props): ReactNode {
     LOCATION_KIND_LABELS[kind],
     elevationM &&
       formatElevation(elevationM, location.isElevationEstimate, units),
-    from && formatWay(from, location, units),
+    from && formatWayFrom(from, location, units),
   ];
   const area = [region, country].filter(Boolean).join(', ');
 

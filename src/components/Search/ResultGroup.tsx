@@ -3,9 +3,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/errors';
 import type { Action } from '../../hooks/app/useAction';
+import type { Reach } from '../../hooks/search/usePlaceSearch';
 import { space } from '../../theme';
 import { RowsSkeleton } from '../skeletons/RowsSkeleton';
 import { Button, Row, RowGroup, Text } from '../ui';
+import { LookFurther } from './LookFurther';
 
 const SHOWN_AT_FIRST = 4;
 const MORE_AT_A_TIME = 20;
@@ -17,6 +19,7 @@ interface Props<Result> {
   isLoading?: boolean;
   error?: Error | null;
   retry?: Action;
+  reach?: Reach;
 }
 
 /** One kind of result. It loads and fails by itself, and is absent when empty. */
@@ -27,9 +30,10 @@ export function ResultGroup<Result>({
   isLoading,
   error,
   retry,
+  reach,
 }: Props<Result>): ReactNode {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const hasRows = found.length > 0 || Boolean(error);
+  const hasRows = found.length > 0 || error || (reach && !isLoading);
   if (!hasRows && !isLoading) {
     return null;
   }
@@ -48,6 +52,16 @@ export function ResultGroup<Result>({
               variant="quiet"
               icon={ChevronDown}
               onPress={() => setShown(shown + MORE_AT_A_TIME)}
+            />
+          )}
+          {reach && found.length <= shown && (
+            <LookFurther
+              reach={reach}
+              isLooking={Boolean(isLoading)}
+              onPress={() => {
+                setShown(found.length + MORE_AT_A_TIME);
+                reach.extend();
+              }}
             />
           )}
           {error && retry && (

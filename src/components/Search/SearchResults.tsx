@@ -1,42 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, type ReactNode } from 'react';
-import { VALLEY_ZOOM } from '../../../domain/places/camera';
-import type { Position } from '../../../domain/places/place';
 import { useIsOnline } from '../../hooks/app/useIsOnline';
 import { useSessionSearch } from '../../hooks/logbook/useSessions';
 import { useLocation } from '../../hooks/map/useLocation';
-import { useShowOnMap } from '../../hooks/map/useShowOnMap';
+import { useOrigin } from '../../hooks/map/useOrigin';
+import { useShowLocationOnMap } from '../../hooks/map/useShowOnMap';
 import { useLocationSearch } from '../../hooks/search/useLocationSearch';
 import { usePlaceSearch } from '../../hooks/search/usePlaceSearch';
 import { SessionRow } from '../Logbook/SessionRow';
 import { PlaceRow } from '../Map/PlaceRow';
-import { EmptyState, Text } from '../ui';
+import { EmptyState } from '../ui';
 import { LocationRow } from './LocationRow';
 import { ResultGroup } from './ResultGroup';
 
 interface Props {
   text: string;
-  /** The centre of the map, if the search began there. */
-  centre?: Position;
+  isFromMap: boolean;
   onOpenResult: () => void;
   onStartOver: () => void;
 }
 
 export function SearchResults({
   text,
-  centre,
+  isFromMap,
   onOpenResult,
   onStartOver,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const showOnMap = useShowOnMap();
+  const showOnMap = useShowLocationOnMap();
   const isOnline = useIsOnline();
   const { fix } = useLocation();
-  const near = centre ?? fix;
-  const from = fix ?? centre;
-  const places = usePlaceSearch(text, near);
-  const locations = useLocationSearch(text, near);
+  const onMap = useOrigin();
+  const from = isFromMap ? onMap : (fix ?? onMap);
+  const places = usePlaceSearch(text, from);
+  const locations = useLocationSearch(text, from);
   const sessions = useSessionSearch(text);
 
   // A place or a session opens on top of this screen.
@@ -47,6 +45,7 @@ export function SearchResults({
 
   const isNothingFound =
     sessions.length === 0 &&
+    !places.reach &&
     [places, locations].every(
       ({ found, isLoading, error }) =>
         found.length === 0 && !isLoading && !error,
@@ -58,8 +57,8 @@ export function SearchResults({
         title="Nothing found"
         hint={
           isOnline
-            ? 'Check the spelling, or try the start of a word, a tag or a town nearby.'
-            : 'Towns and other places can be searched once you’re back online.'
+            ? 'Check the spelling, or try the start of a word, a tag, or a peak or town nearby.'
+            : 'Peaks, towns and other places can be searched once you’re back online.'
         }
         action={{ label: 'New search', onPress: onStartOver }}
       />
@@ -92,7 +91,7 @@ export function SearchResults({
             from={from}
             onPress={() => {
               onOpenResult();
-              showOnMap({ lat: location.lat, lng: location.lng }, VALLEY_ZOOM);
+              showOnMap(location);
             }}
           />
         )}
@@ -102,11 +101,6 @@ export function SearchResults({
         found={sessions}
         renderRow={session => <SessionRow key={session.id} session={session} />}
       />
-      {centre && !fix && (
-        <Text variant="meta" color="meta" align="center">
-          Distances are from the centre of the map.
-        </Text>
-      )}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useOptionalAccount } from '../../hooks/account/useAccount';
 import { useRecentSearches } from '../../hooks/search/useRecentSearches';
 import { Button, EmptyState, Row, RowGroup } from '../ui';
 
@@ -12,18 +11,13 @@ export function SearchStart({
   onPick: (text: string) => void;
 }): ReactNode {
   const { texts, clear } = useRecentSearches();
-  const account = useOptionalAccount();
 
   if (texts.length === 0) {
     return (
       <EmptyState
         icon={Search}
         title="Where to?"
-        hint={
-          account
-            ? 'Find a place by its name or a tag, a town, or one of your sessions.'
-            : 'Find a place by its name or a tag, or a town.'
-        }
+        hint="Try a peak, a town, words such as “bivouac water”, or paste coordinates."
       />
     );
   }

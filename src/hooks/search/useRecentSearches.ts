@@ -1,4 +1,6 @@
-import { fold } from '../../../domain/text/fold';
+import { MAX_QUERY_LENGTH } from '../../../domain/geo/location';
+import { placeIdIn } from '../../../domain/places/sharing';
+import { plainName } from '../../../domain/text/spellings';
 import { useUserStorage } from '../account/useUserStorage';
 import { useStoredValue } from '../app/useStoredValue';
 
@@ -16,8 +18,11 @@ export function useRecentSearches(): RecentSearches {
   const [texts = [], setTexts] = useStoredValue(storage, 'search/recent');
 
   function remember(text: string): void {
-    if (fold(text) !== '') {
-      const others = texts.filter(other => fold(other) !== fold(text));
+    const isPasted = text.length > MAX_QUERY_LENGTH || placeIdIn(text);
+    if (plainName(text) !== '' && !isPasted) {
+      const others = texts.filter(
+        other => plainName(other) !== plainName(text),
+      );
       setTexts([text.trim(), ...others].slice(0, MAX_RECENT));
     }
   }
