@@ -35,6 +35,25 @@ it('moves the map to a location that a visitor picks', async () => {
   );
 });
 
+it.each([
+  ['a summit', 'mont blanc', /^Mont Blanc\s*Peak · 4,806/, 'Mont Blanc'],
+  [
+    'pasted coordinates',
+    '-33.9 151.2',
+    /Show on the map/,
+    '33.9000° S, 151.2000° E',
+  ],
+])('names %s on the map', async (_, text, row, name) => {
+  await openAppAs(await aMember());
+  await searchFor(text);
+
+  await tap(row);
+
+  expect(
+    await screen.findByLabelText(`Search, showing ${name}`),
+  ).toBeOnTheScreen();
+});
+
 it('lists the member’s sessions under Sessions', async () => {
   const member = await aMember();
   const session = aSession({ notes: 'Saw a marmot' });

@@ -1,7 +1,4 @@
 import { createHash } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Transaction } from 'firebase-admin/firestore';
 import { newPlace } from '../../domain/places/editing';
 import { db } from '../../functions/src/firebase';
@@ -10,6 +7,7 @@ import { importPoints } from '../../scripts/placeImport/importPoints';
 import { takeBack } from '../../scripts/placeImport/takeBack';
 import { afterThisTest } from '../support/cleanUp';
 import { runScript } from '../support/commands';
+import { fileOf } from '../support/geoJson';
 import {
   aMember,
   metresNorthOf,
@@ -39,22 +37,6 @@ async function hideImported() {
     state: 'hidden',
     hiddenBy: ['moderator'],
   }));
-}
-
-async function fileOf(points, crs?) {
-  const folder = await mkdtemp(join(tmpdir(), 'ridgeward-'));
-  afterThisTest(() => rm(folder, { recursive: true }));
-  const features = points.map(({ name, lat, lng, ele }) => ({
-    type: 'Feature',
-    geometry: { type: 'Point', coordinates: [lng, lat] },
-    properties: { name, ele },
-  }));
-  const path = join(folder, 'places.geojson');
-  await writeFile(
-    path,
-    JSON.stringify({ type: 'FeatureCollection', crs, features }),
-  );
-  return path;
 }
 
 it('keeps a recorded height', async () => {

@@ -33,6 +33,12 @@ export function centreOfShape(
   };
 }
 
+function middleOf(degrees: number[]): number {
+  const least = degrees.reduce((one, other) => Math.min(one, other));
+  const most = degrees.reduce((one, other) => Math.max(one, other));
+  return (least + most) / 2;
+}
+
 function cornersOf(shape?: Geometry | null): unknown[] {
   switch (shape?.type) {
     case 'Point':

@@ -38,6 +38,27 @@ export async function tour(app: Driver): Promise<void> {
   await app.see('More locations');
   await app.picture('search-many');
 
+  await app.type(BOX, 'mont blanc');
+  await app.see('Mont Blanc du Tacul');
+  await app.picture('search-summit');
+
+  await app.type(BOX, 'bivouac water');
+  await app.see('More places');
+  await app.picture('search-facts');
+
+  await app.type(BOX, `45°49'57"N 6°51'54"E`);
+  await app.see('Show on the map');
+  await app.picture('search-coordinates');
+
+  await app.type(BOX, '151.2, -33.9');
+  await app.picture('search-coordinates-wrong');
+
+  await app.type(BOX, 's');
+  await app.see('More locations');
+  await app.tap('More places');
+  await app.tap('More places');
+  await app.picture('search-all');
+
   await app.type(BOX, 'Qwertzuiop'.repeat(6));
   await app.see('New search');
   await app.picture('search-nothing');
