@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { fetchPlacesBy } from '../../src/api/places.api';
 import { openAppAs, tap } from '../support/app';
 import { aMember, metresNorthOf, publishAs } from '../support/places';
-import { describeBivouac } from '../support/placeScreens';
+import { describeBivouac, publishFirstPlace } from '../support/placeScreens';
 
 it('refuses a bivouac named Lake Ridge 30 m from another', async () => {
   const existing = await publishAs(await aMember(), {
@@ -15,7 +15,7 @@ it('refuses a bivouac named Lake Ridge 30 m from another', async () => {
   await tap('Add place');
 
   await describeBivouac('Lake Ridge', metresNorthOf(existing, 30));
-  await tap('Publish place');
+  await publishFirstPlace();
 
   expect(
     await screen.findByText(

@@ -1,6 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { fetchIsModerator } from '../../src/api/auth.api';
-import { moderatePlace } from '../../src/api/moderation.api';
+import { fetchIsSuspended, moderatePlace } from '../../src/api/moderation.api';
 import { deletePlace } from '../../src/api/places.api';
 import { answer, tap, type } from '../support/app';
 import { eventually } from '../support/eventually';
@@ -12,20 +18,16 @@ import {
   reportAs,
   reportUntilHidden,
   storedPlace,
+  suspend,
   uniqueName,
 } from '../support/places';
-import {
-  cardOf,
-  firstInQueue,
-  openMenuOf,
-  openQueue,
-} from '../support/placeScreens';
+import { cardOf, openMenuOf, openQueue } from '../support/placeScreens';
 
 let author;
 let place;
 beforeEach(async () => {
   author = await aMember();
-  place = await publishAs(author, { id: firstInQueue(), name: uniqueName() });
+  place = await publishAs(author, { name: uniqueName() });
 });
 afterEach(() => deletePlace(author.server, place.id));
 
@@ -87,10 +89,10 @@ describe('a moderator', () => {
 
   it('keeps it off the map with Hide', async () => {
     await reportUntilHidden(place);
-    const phone = await openQueue(await aModerator());
+    await openQueue(await aModerator());
 
     await decide('Hide');
-    await answer(phone, 'Hide');
+    await tap('Hide place');
 
     expect(await onceItLeavesTheList()).toMatchObject({ state: 'hidden' });
   });
@@ -107,12 +109,60 @@ describe('a moderator', () => {
   });
 
   it('hides a place that nobody has reported', async () => {
-    const phone = await openMenuOf(place, await aModerator());
+    await openMenuOf(place, await aModerator());
 
     await tap('Hide as moderator');
-    await answer(phone, 'Hide');
+    await tap('Offensive');
+    await tap('Hide place');
 
     expect(await screen.findByText('Hidden by a moderator')).toBeOnTheScreen();
+  });
+
+  it('is told when another moderator has already decided', async () => {
+    await reportUntilHidden(place);
+    await openQueue(await aModerator());
+    await cardOf(place);
+    await moderatePlace((await aModerator()).server, place.id, 'hide');
+
+    await decide('Dismiss');
+
+    expect(await screen.findByText(/^Already decided/)).toBeOnTheScreen();
+    expect(await onceItLeavesTheList()).toMatchObject({ state: 'hidden' });
+  });
+
+  it('dismisses all of one member’s reports from a card', async () => {
+    await reportUntilHidden(place);
+    const phone = await openQueue(await aModerator());
+
+    fireEvent.press(
+      (await cardOf(place)).getAllByRole('button', { name: 'Demo member' })[0],
+    );
+    await tap('Dismiss all their reports');
+    await answer(phone, 'Dismiss');
+
+    await expectPlaceToBecome(place, { state: 'visible', reportCount: 2 });
+  });
+
+  it('suspends a place’s author', async () => {
+    const phone = await openMenuOf(place, await aModerator());
+
+    await tap('Suspend its author');
+    await answer(phone, 'Suspend');
+
+    await screen.findByText('Member suspended');
+    expect(await fetchIsSuspended(author.server, author.uid)).toBe(true);
+  });
+
+  it('lifts a suspension', async () => {
+    await openQueue(await aModerator());
+    await suspend(author);
+    await tap('Members');
+
+    const row = within(await screen.findByTestId(`member-${author.uid}`));
+    fireEvent.press(row.getByRole('button', { name: 'Lift' }));
+
+    await screen.findByText('Suspension lifted');
+    expect(await fetchIsSuspended(author.server, author.uid)).toBe(false);
   });
 
   it('names another moderator', async () => {

@@ -37,6 +37,17 @@ it('lists each of the member’s places with its state', async () => {
   ).toBeOnTheScreen();
 });
 
+it('tells the author why a place was hidden', async () => {
+  await moderatePlace((await aModerator()).server, place.id, 'hide', {
+    reason: 'private',
+  });
+  await openMyPlaces(author);
+
+  await tap(/^Lake Ridge/);
+
+  expect(await screen.findByText(/^Reason: private land/)).toBeOnTheScreen();
+});
+
 it('lets the author hide a place', async () => {
   await openItsMenu();
 

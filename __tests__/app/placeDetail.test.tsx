@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { seedMember } from '../../dev/seed/member';
 import { aPlace, kmFrom } from '../support/aPlace';
 import { answer, signIn, tap } from '../support/app';
@@ -22,6 +22,7 @@ beforeEach(async () => {
     ...kmFrom(valley, 3, 4),
     name: 'Lake Ridge',
     elevationM: 2140,
+    facts: { walkInMin: 120, easiestGrade: '5c', hardestGrade: '7a' },
   });
   await putOnMap(place);
 });
@@ -35,9 +36,11 @@ it('shows the facts of a place', async () => {
     'Shared by Test author · 0 saves',
     '2,140 m',
     '2 of 5',
-    '5 km',
-    'North-east',
-    /Sunset at/,
+    '2 h',
+    'Unknown',
+    '5c to 7a',
+    '5 km NE of you',
+    /Sunset \d/,
   ]) {
     expect(await screen.findByText(fact)).toBeOnTheScreen();
   }
@@ -72,10 +75,24 @@ it('says that a place is gone if it was hidden meanwhile', async () => {
   expect(await screen.findByText(/no longer on the map/)).toBeOnTheScreen();
 });
 
+it('shows offline the facts of a pin that was never opened', async () => {
+  const phone = await visitMap(aPhoneAt(valley));
+  await screen.findByLabelText(PIN);
+  act(() => phone.setSignal(false));
+
+  await tap(PIN);
+
+  expect(
+    await screen.findByText(/conditions need a connection/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('5c to 7a')).toBeOnTheScreen();
+});
+
 describe('Save', () => {
   it('works offline, and is counted by the server later', async () => {
     const phone = await openMapAsMember(aPhoneAt(valley));
     await tap(PIN);
+    await screen.findByText(/ · 0 saves$/);
     phone.setSignal(false);
 
     await tap('Save');

@@ -1,15 +1,23 @@
-import { newPlace } from '../../domain/places/editing';
+import { isAuthorOf } from '../../domain/places/authorKey';
+import { newPlace, withAuthor } from '../../domain/places/editing';
 import { deletePlacesOf } from '../../functions/src/places/authors';
 import { changePlace } from '../../functions/src/places/store';
 import { fetchQueuePage } from '../../src/api/moderation.api';
 import { afterThisTest } from '../support/cleanUp';
-import { aMember, aModerator, placeDetails } from '../support/places';
+import {
+  aMember,
+  aModerator,
+  placeDetails,
+  publishAs,
+  reportUntilHidden,
+} from '../support/places';
 
 it('reaches every reported place, page by page', async () => {
   const { server, uid } = await aModerator();
   const reported = Array.from({ length: 25 }, (_, index) => ({
-    ...newPlace(placeDetails({ name: `Pitch ${index}` }), Date.now()),
-    authorId: uid,
+    ...withAuthor(newPlace(placeDetails({ name: `Pitch ${index}` }), 0), {
+      uid,
+    }),
     reportCount: 1,
   }));
   await Promise.all(reported.map(place => changePlace(place.id, () => place)));
@@ -22,13 +30,35 @@ it('reaches every reported place, page by page', async () => {
     listed.push(...page.places);
   } while (page.next);
 
-  expect(listed.filter(place => place.authorId === uid)).toHaveLength(25);
+  expect(listed.filter(place => isAuthorOf(place, uid))).toHaveLength(25);
 });
 
-it('is closed to a member', async () => {
-  const { server } = await aMember();
+async function cardSeenBy({ server }, { id }) {
+  const { places } = await fetchQueuePage(server, 'reported');
+  return places.find(place => place.id === id);
+}
 
-  await expect(fetchQueuePage(server, 'reported')).rejects.toMatchObject({
-    code: 'permission-denied',
+it('names the reporters to a moderator', async () => {
+  const author = await aMember();
+  const place = await publishAs(author);
+  afterThisTest(() => deletePlacesOf(author.uid));
+  const [{ uid }] = await reportUntilHidden(place);
+
+  const { reports } = await cardSeenBy(await aModerator(), place);
+
+  expect(reports).toContainEqual({
+    reason: 'wrong',
+    reporter: { id: uid, name: 'Demo member' },
   });
+});
+
+it('does not name them to a moderator who is the author', async () => {
+  const author = await aModerator();
+  const place = await publishAs(author);
+  afterThisTest(() => deletePlacesOf(author.uid));
+  await reportUntilHidden(place);
+
+  const { reports } = await cardSeenBy(author, place);
+
+  expect(reports).toEqual(Array(3).fill({ reason: 'wrong' }));
 });

@@ -1,11 +1,20 @@
+import { deletePlacesOf } from '../../functions/src/places/authors';
 import { setModerator } from '../../src/api/moderation.api';
 import { visitorsPhone } from '../support/phones';
-import { aMember, aModerator, publishAs, storedPlace } from '../support/places';
+import {
+  aMember,
+  aModerator,
+  publishAs,
+  storedPlace,
+  suspend,
+} from '../support/places';
 
 const INPUTS = {
   setPlaceHidden: { isHidden: true },
   moderatePlace: { decision: 'hide' },
   deletePlace: {},
+  reportPlace: { reason: 'wrong' },
+  suspendAuthor: {},
 };
 
 const callers = {};
@@ -13,6 +22,8 @@ beforeAll(async () => {
   callers['a visitor'] = visitorsPhone();
   callers['another member'] = await aMember();
   callers['the author'] = await aMember();
+  callers['a suspended member'] = await aMember();
+  await suspend(callers['a suspended member']);
   callers['a moderator'] = await aModerator();
   callers['a former moderator'] = await aModerator();
   await setModerator(callers['a moderator'].server, {
@@ -20,6 +31,8 @@ beforeAll(async () => {
     isModerator: false,
   });
 });
+
+afterAll(() => deletePlacesOf(callers['the author'].uid));
 
 function call(name, caller, input) {
   return callers[caller].server.call(name, { ...INPUTS[name], ...input });
@@ -30,6 +43,9 @@ it.each([
   ['moderatePlace', 'a moderator', 'hidden'],
   ['deletePlace', 'the author', undefined],
   ['deletePlace', 'a moderator', undefined],
+  ['reportPlace', 'another member', 'visible'],
+  ['reportPlace', 'the author', 'visible'],
+  ['reportPlace', 'a moderator', 'visible'],
 ])('%s works for %s', async (name, caller, state) => {
   const { id } = await publishAs(callers['the author']);
 
@@ -49,6 +65,10 @@ it.each([
   ['deletePlace', 'a visitor', 'unauthenticated'],
   ['deletePlace', 'another member', 'permission-denied'],
   ['deletePlace', 'a former moderator', 'permission-denied'],
+  ['deletePlace', 'a suspended member', 'permission-denied'],
+  ['moderatePlace', 'a suspended member', 'permission-denied'],
+  ['reportPlace', 'a visitor', 'unauthenticated'],
+  ['reportPlace', 'a suspended member', 'permission-denied'],
 ])('%s refuses %s', async (name, caller, code) => {
   const place = await publishAs(callers['the author']);
 
@@ -56,6 +76,35 @@ it.each([
     code: `functions/${code}`,
   });
   expect(await storedPlace(place.id)).toEqual(place);
+});
+
+describe.each([
+  'listQueue',
+  'listSuspended',
+  'dismissReportsOf',
+  'setSuspended',
+  'suspendAuthor',
+])('%s', name => {
+  it.each([
+    ['a visitor', 'unauthenticated'],
+    ['another member', 'permission-denied'],
+    ['the author', 'permission-denied'],
+    ['a suspended member', 'permission-denied'],
+    ['a former moderator', 'permission-denied'],
+  ])('refuses %s', async (caller, code) => {
+    const { uid } = callers['a suspended member'];
+    const input = {
+      id: 'a-place',
+      list: 'reported',
+      reporterId: uid,
+      memberId: uid,
+      isSuspended: false,
+    };
+
+    await expect(call(name, caller, input)).rejects.toMatchObject({
+      code: `functions/${code}`,
+    });
+  });
 });
 
 describe.each(Object.keys(INPUTS))('%s', name => {
@@ -74,6 +123,10 @@ describe.each(Object.keys(INPUTS))('%s', name => {
 it.each([
   ['setPlaceHidden', { isHidden: 'perhaps' }],
   ['moderatePlace', { decision: 'ban' }],
+  ['reportPlace', { reason: 'dull' }],
+  ['listQueue', { list: 'all' }],
+  ['dismissReportsOf', { reporterId: 'a/b' }],
+  ['setSuspended', { memberId: 'a/b', isSuspended: true }],
 ])('%s refuses %j', async (name, input) => {
   await expect(
     call(name, 'a moderator', { id: 'a-place', ...input }),

@@ -1,15 +1,23 @@
+import { exhaustAllowance } from '../../dev/seed/allowance';
 import {
   anonymizePlacesOf,
   deletePlacesOf,
-  renameAuthor,
 } from '../../functions/src/places/authors';
+import {
+  finishRenames,
+  renameAuthor,
+  waitingRenames,
+} from '../../functions/src/places/renaming';
+import { recordsOf } from '../../functions/src/records';
 import { setPlaceHidden } from '../../src/api/places.api';
 import { updateProfile } from '../../src/stores/profile';
+import { eventually } from '../support/eventually';
 import {
   aMember,
   expectPlaceToBecome,
   publishAs,
   storedPlace,
+  suspend,
 } from '../support/places';
 
 let author;
@@ -39,6 +47,44 @@ it('keeps the present name when an earlier renaming is handled late', async () =
   });
 });
 
+describe('a new name that has to wait', () => {
+  async function renameAndWait() {
+    updateProfile(author.account, { displayName: 'New name' });
+    await author.account.sync.run();
+    await eventually(async () =>
+      expect((await waitingRenames.doc(author.uid).get()).exists).toBe(true),
+    );
+  }
+  const shownName = async () => (await storedPlace(place.id)).authorName;
+
+  it('stays off the places past the day’s limit', async () => {
+    await exhaustAllowance(author.uid, 'renames');
+
+    await renameAndWait();
+
+    expect(await shownName()).toBe('Present name');
+  });
+
+  it('reaches them the next day', async () => {
+    await exhaustAllowance(author.uid, 'renames');
+    await renameAndWait();
+    await recordsOf(author.uid, 'usage').doc('renames').update({ resetsAt: 0 });
+
+    await finishRenames.run({});
+
+    expect(await shownName()).toBe('New name');
+  });
+
+  it('stays off a suspended member’s places', async () => {
+    await suspend(author);
+    await renameAndWait();
+
+    await finishRenames.run({});
+
+    expect(await shownName()).toBe('Present name');
+  });
+});
+
 it('deletes one author’s places and no others', async () => {
   const another = await publishAs(await aMember());
 
@@ -53,7 +99,9 @@ it('anonymizes a place by removing its author and nothing else', async () => {
 
   expect(await storedPlace(place.id)).toEqual({
     ...place,
+    revision: 1,
     authorId: undefined,
+    authorKey: undefined,
     authorName: undefined,
   });
 });

@@ -62,6 +62,31 @@ describe('reports', () => {
     await expectPlaceToBecome(place, { state: 'hidden', reportCount: 3 });
   });
 
+  it('give the author their commonest reason', async () => {
+    for (const reason of ['private', 'unsafe', 'private']) {
+      await reportAs(await aMember(), place, reason);
+    }
+
+    await expectPlaceToBecome(place, { hiddenFor: 'private' });
+  });
+
+  it('do not hide a place when one person signs up three times', async () => {
+    for (const reportCount of [1, 2, 3]) {
+      const member = await aMember();
+      await reportAs(member, place);
+      await expectPlaceToBecome(place, { reportCount });
+      await member.server.call('deleteAccount', {
+        places: 'delete',
+        confirmation: 'DELETE',
+      });
+    }
+
+    expect(await storedPlace(place.id)).toMatchObject({
+      state: 'visible',
+      reportCount: 3,
+    });
+  });
+
   it('are one to a member', async () => {
     const member = await aMember();
     await reportAs(member, place);
@@ -125,6 +150,25 @@ describe('Dismiss', () => {
     await moderatePlace(moderator.server, place.id, 'dismiss');
 
     await expect(reportAs(member, place)).rejects.toThrow('already reported');
+  });
+
+  it('is “Already decided” after another moderator’s Hide', async () => {
+    await reportUntilHidden(place);
+    await moderatePlace((await aModerator()).server, place.id, 'hide');
+
+    await expect(
+      moderatePlace(moderator.server, place.id, 'dismiss'),
+    ).rejects.toThrow('Already decided');
+    expect(await storedPlace(place.id)).toMatchObject({ state: 'hidden' });
+  });
+
+  it('is not undone by Hide on an old card', async () => {
+    await reportUntilHidden(place);
+    await moderatePlace((await aModerator()).server, place.id, 'dismiss');
+
+    await expect(
+      moderatePlace(moderator.server, place.id, 'hide', { decisionCount: 0 }),
+    ).rejects.toThrow('Already decided');
   });
 
   it('leaves the author’s own hiding', async () => {

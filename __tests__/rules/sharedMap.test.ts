@@ -1,173 +1,160 @@
 import {
   collection,
-  deleteDoc,
   doc,
   getDoc,
   getDocs,
+  limit,
   query,
-  serverTimestamp,
   setDoc,
   where,
 } from 'firebase/firestore/lite';
+import { authorKeyOf } from '../../domain/places/authorKey';
 import { aMember, DENIED, server, visitor } from '../support/rules';
 
 const author = aMember();
 const member = aMember();
+const suspended = aMember();
 const moderator = aMember({ moderator: true });
-const PEOPLE = { author, member, moderator, visitor };
+const PEOPLE = { author, member, suspended, moderator, visitor };
+const EVERYONE = Object.keys(PEOPLE);
+
+const authorKey = authorKeyOf(author.uid);
+const VISIBLE = where('state', '==', 'visible');
+const BY_AUTHOR = where('authorKey', '==', authorKey);
+
+beforeAll(() =>
+  setDoc(doc(server.db, `users/${suspended.uid}/suspensions/map`), {}),
+);
 
 async function aPlace(state) {
   const id = crypto.randomUUID();
-  await setDoc(doc(server.db, 'places', id), { authorId: author.uid, state });
+  await setDoc(doc(server.db, 'places', id), { authorKey, state });
   return id;
 }
 
-const read = async (who, path) => (await getDoc(doc(who.db, path))).data();
+const read = async (who, path) =>
+  (await getDoc(doc(PEOPLE[who].db, path))).data();
+const write = (who, path, data = {}) => setDoc(doc(PEOPLE[who].db, path), data);
+
+async function list(who, name, ...constraints) {
+  const { docs } = await getDocs(
+    query(collection(PEOPLE[who].db, name), ...constraints),
+  );
+  return docs.map(({ id }) => id);
+}
 
 describe('places', () => {
-  it('are listed for a visitor while visible', async () => {
+  it('are listed for a visitor, 30 at a time', async () => {
     const id = await aPlace('visible');
 
-    const { docs } = await getDocs(
-      query(collection(visitor.db, 'places'), where('state', '==', 'visible')),
-    );
-
-    expect(docs.map(place => place.id)).toContain(id);
+    expect(
+      await list('visitor', 'places', VISIBLE, BY_AUTHOR, limit(30)),
+    ).toContain(id);
   });
 
-  it('are not listed without that filter', async () => {
+  it.each(EVERYONE)('are not listed without a limit: %s', async who => {
+    await expect(list(who, 'places', VISIBLE)).rejects.toMatchObject(DENIED);
+  });
+
+  it('are not listed 31 at a time', async () => {
     await expect(
-      getDocs(collection(member.db, 'places')),
+      list('visitor', 'places', VISIBLE, limit(31)),
     ).rejects.toMatchObject(DENIED);
   });
 
-  it.each(['author', 'moderator'])(
-    'are read by the %s while hidden',
+  it('are all listed for their author, hidden ones too', async () => {
+    const id = await aPlace('hidden');
+
+    expect(await list('author', 'places', BY_AUTHOR)).toContain(id);
+  });
+
+  it('are not listed by their author’s key for anyone else', async () => {
+    await expect(
+      list('member', 'places', BY_AUTHOR, limit(30)),
+    ).rejects.toMatchObject(DENIED);
+  });
+
+  it.each(['author', 'moderator'])('are read while hidden: %s', async who => {
+    expect(await read(who, `places/${await aPlace('hidden')}`)).toMatchObject({
+      state: 'hidden',
+    });
+  });
+
+  it.each(['member', 'suspended', 'visitor'])(
+    'are not read while hidden: %s',
     async who => {
-      const id = await aPlace('hidden');
-
-      expect(await read(PEOPLE[who], `places/${id}`)).toMatchObject({
-        state: 'hidden',
-      });
-    },
-  );
-
-  it.each(['member', 'visitor'])(
-    'are not read by a %s while hidden',
-    async who => {
-      const id = await aPlace('hidden');
-
-      await expect(read(PEOPLE[who], `places/${id}`)).rejects.toMatchObject(
-        DENIED,
-      );
-    },
-  );
-
-  it.each(Object.keys(PEOPLE))(
-    'are not written directly by the %s',
-    async who => {
-      const place = doc(PEOPLE[who].db, 'places', await aPlace('hidden'));
-
       await expect(
-        setDoc(place, { authorId: author.uid, state: 'visible' }),
+        read(who, `places/${await aPlace('hidden')}`),
       ).rejects.toMatchObject(DENIED);
     },
   );
+
+  it.each(EVERYONE)('are not written directly: %s', async who => {
+    const path = `places/${await aPlace('hidden')}`;
+
+    await expect(
+      write(who, path, { authorKey, state: 'visible' }),
+    ).rejects.toMatchObject(DENIED);
+  });
 });
 
-describe('reports', () => {
-  let placeId, path;
-  beforeEach(async () => {
-    placeId = await aPlace('visible');
-    path = `reports/${placeId}_${member.uid}`;
+describe('a report', () => {
+  const path = `reports/a-place_${member.uid}`;
+  const report = {
+    placeId: 'a-place',
+    reporterId: member.uid,
+    reason: 'unsafe',
+  };
+  beforeAll(() => setDoc(doc(server.db, path), report));
+
+  it('is read by its reporter', async () => {
+    expect(await read('member', path)).toEqual(report);
   });
 
-  const report = (who, change = {}) =>
-    setDoc(doc(who.db, path), {
-      placeId,
-      reporterId: member.uid,
-      reason: 'unsafe',
-      createdAt: serverTimestamp(),
-      ...change,
-    });
-
-  it.each(['member', 'moderator'])(
-    'are read by the %s after the member reports',
+  it.each(['author', 'suspended', 'moderator', 'visitor'])(
+    'is read by nobody else: %s',
     async who => {
-      await report(member);
-
-      expect(await read(PEOPLE[who], path)).toMatchObject({ reason: 'unsafe' });
+      await expect(read(who, path)).rejects.toMatchObject(DENIED);
     },
   );
 
-  it('are not read by the place’s author', async () => {
-    await report(member);
+  it.each(EVERYONE)('is not written directly: %s', async who => {
+    const placeId = await aPlace('visible');
 
-    await expect(read(author, path)).rejects.toMatchObject(DENIED);
+    await expect(
+      write(who, `reports/${placeId}_${member.uid}`, { ...report, placeId }),
+    ).rejects.toMatchObject(DENIED);
+  });
+});
+
+describe('the map’s cells', () => {
+  it('are read one by one by a visitor', async () => {
+    await setDoc(doc(server.db, 'mapCells/u'), { children: {} });
+
+    expect(await read('visitor', 'mapCells/u')).toEqual({ children: {} });
   });
 
-  it('are not read by an author who is a moderator', async () => {
-    await setDoc(doc(server.db, 'places', placeId), {
-      authorId: moderator.uid,
-      state: 'visible',
-    });
-    await report(member);
-
-    await expect(read(moderator, path)).rejects.toMatchObject(DENIED);
+  it.each(EVERYONE)('are not listed without a limit: %s', async who => {
+    await expect(list(who, 'mapCells')).rejects.toMatchObject(DENIED);
   });
 
-  it('are made only once', async () => {
-    await report(member);
-
-    await expect(report(member)).rejects.toMatchObject(DENIED);
-  });
-
-  it('are not made again under another id', async () => {
-    path = `reports/${placeId}_again`;
-
-    await expect(report(member)).rejects.toMatchObject(DENIED);
-  });
-
-  it('are not withdrawn', async () => {
-    await report(member);
-
-    await expect(deleteDoc(doc(member.db, path))).rejects.toMatchObject(DENIED);
-  });
-
-  it.each(['author', 'visitor'])(
-    'are not made by the %s in a member’s name',
-    async who => {
-      await expect(report(PEOPLE[who])).rejects.toMatchObject(DENIED);
-    },
-  );
-
-  it('need one of the four reasons', async () => {
-    await expect(report(member, { reason: 'dull' })).rejects.toMatchObject(
+  it('are written only by the server', async () => {
+    await expect(write('moderator', 'mapCells/u')).rejects.toMatchObject(
       DENIED,
     );
   });
 });
 
-it('lets a visitor read the map’s counts', async () => {
-  await setDoc(doc(server.db, 'mapCells/u'), { children: {} });
-
-  expect(await read(visitor, 'mapCells/u')).toEqual({ children: {} });
+describe.each([
+  'photos',
+  'placeNames',
+  'privatePlaces',
+  'takedowns',
+  'waitingRenames',
+  'deletions',
+])('%s', name => {
+  it.each(EVERYONE)('is closed: %s', async who => {
+    await expect(read(who, `${name}/any`)).rejects.toMatchObject(DENIED);
+    await expect(write(who, `${name}/any`)).rejects.toMatchObject(DENIED);
+  });
 });
-
-it.each(['mapCells', 'photos', 'deletions', 'placeNames'])(
-  'lets only the server write %s',
-  async name => {
-    await expect(
-      setDoc(doc(moderator.db, name, moderator.uid), {}),
-    ).rejects.toMatchObject(DENIED);
-  },
-);
-
-it.each(['photos', 'deletions', 'placeNames'])(
-  'lets only the server read %s',
-  async name => {
-    await expect(
-      read(moderator, `${name}/${moderator.uid}`),
-    ).rejects.toMatchObject(DENIED);
-  },
-);

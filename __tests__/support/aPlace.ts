@@ -1,4 +1,3 @@
-import { geohashForLocation } from 'geofire-common';
 import { authorKeyOf } from '../../domain/places/authorKey';
 
 export const VALLEY = { lat: 44.95, lng: 6.35 };
@@ -24,6 +23,7 @@ export function aPlace(fields = {}) {
     tags: [],
     photoIds: [],
     saves: 0,
+    revision: 0,
     reportCount: 0,
     state: 'visible',
     createdAt: 0,
@@ -34,7 +34,6 @@ export function aPlace(fields = {}) {
   return {
     authorKey: place.authorId && authorKeyOf(place.authorId),
     ...place,
-    geohash: geohashForLocation([place.lat, place.lng]),
   };
 }
 

@@ -28,18 +28,24 @@ export async function describeBivouac(name, position) {
   await tap('2, Moderate');
 }
 
-/** Opens the app, finds the place by its name, and opens its menu. */
-export async function openMenuOf(place, member) {
-  const phone = await openAppAs(member);
-  await searchFor(place.name);
-  await tap(new RegExp(`^${place.name}`));
-  await tap('More actions');
-  return phone;
+/** A member's first place comes with the community rules. */
+export async function publishFirstPlace() {
+  await tap('Publish place');
+  await tap('Agree and publish');
 }
 
-/** An id that comes first among equals in the queue, which all tests share. */
-export function firstInQueue() {
-  return `z${crypto.randomUUID()}`;
+/** Opens the app, and finds the place by its name. */
+export async function openPlace(place, member, phone?) {
+  const opened = await openAppAs(member, phone);
+  await searchFor(place.name);
+  await tap(new RegExp(`^${place.name}`));
+  return opened;
+}
+
+export async function openMenuOf(place, member) {
+  const phone = await openPlace(place, member);
+  await tap('More actions');
+  return phone;
 }
 
 export async function openQueue(moderator) {

@@ -2,6 +2,7 @@ import type {
   ClimbingObjective,
   FootObjective,
 } from '../coach/objective/objective';
+import { thereAndBackMin } from '../map/planFit';
 import type { Place } from './place';
 import { isCrag } from './tags';
 
@@ -12,5 +13,9 @@ export function asObjective(
   const { facts = {} } = place;
   return isCrag(place)
     ? { kind: 'climb', targetGrade: facts.hardestGrade }
-    : { kind: 'walk', ascentM: facts.walkInAscentM };
+    : {
+        kind: 'walk',
+        ascentM: facts.walkInAscentM,
+        minutes: thereAndBackMin(facts) || undefined,
+      };
 }

@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import { geohashForLocation } from 'geofire-common';
 import type { Instant } from '../calendar/days';
 import { changedValues } from '../records/revise';
 import { authorKeyOf } from './authorKey';
@@ -12,6 +11,7 @@ export function newPlace(details: PlaceDetails, now: Instant): StoredPlace {
     ...storedDetails(details),
     photoIds: [],
     saves: 0,
+    revision: 0,
     reportCount: 0,
     state: 'visible',
     createdAt: now,
@@ -41,14 +41,11 @@ export function withDetails(
   return { ...place, ...storedDetails(details), updatedAt: now };
 }
 
-function storedDetails(
-  details: PlaceDetails,
-): PlaceDetails & Pick<Place, 'geohash'> {
+function storedDetails(details: PlaceDetails): PlaceDetails {
   return {
     ...details,
     tags: tidyTags(details.tags),
     facts: tidyFacts(details.kind, details.facts),
-    geohash: geohashForLocation([details.lat, details.lng]),
     isElevationEstimate: details.isElevationEstimate ?? false,
   };
 }

@@ -41,7 +41,6 @@ export interface Place extends Position {
   kind: PlaceKind;
   name: string;
   description: string;
-  geohash: string;
   elevationM?: number;
   isElevationEstimate?: boolean;
   /** From 1 to 5. Only an imported place may lack it. */
@@ -52,7 +51,7 @@ export interface Place extends Position {
   /** The photos that the server holds. */
   photoIds: string[];
   saves: number;
-  /** Rises whenever anything here but `saves` changes. Absent until then. */
+  /** Rises whenever anything here but `saves` changes. A copy that 1.0.0 cached has none. */
   revision?: number;
   state: 'visible' | 'hidden';
   /** Absent while it is visible. */

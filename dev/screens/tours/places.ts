@@ -1,19 +1,13 @@
 import type { Route } from 'playwright-core';
-import { newPlace } from '../../../domain/places/editing';
-import { withHiding } from '../../../domain/places/moderation';
-import type { Hider, PlaceKind } from '../../../domain/places/place';
-import { db } from '../../../functions/src/firebase';
 import { deletePlacesOf } from '../../../functions/src/places/authors';
-import { changePlace } from '../../../functions/src/places/store';
 import { seedMember, type SeededMember } from '../../seed/member';
 import { makeModerator } from '../../seed/moderator';
-import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
+import { seedDemoPlaces } from '../../seed/places';
+import { LONG_NAME, seedTroubledPlaces } from '../../seed/troubledPlaces';
 import type { Driver } from '../driver';
 
-const LONG_NAME =
-  'The sheltered ledge below the north face of the Grey Needles';
 const BESIDE_LAKE_RIDGE = { latitude: 44.9797, longitude: 6.3921 };
-const QUERIES = /:runQuery/;
+const QUERIES = /:runQuery|listQueue/;
 
 export async function tour(app: Driver): Promise<void> {
   await seedDemoPlaces();
@@ -21,7 +15,7 @@ export async function tour(app: Driver): Promise<void> {
   await makeModerator(moderator.uid);
   try {
     await adding(app, author);
-    await seedTroubledPlaces(author.uid);
+    await seedTroubledPlaces(author.uid, (await seedMember()).uid);
     await owning(app, author);
     await moderating(app, moderator);
   } finally {
@@ -47,11 +41,17 @@ async function adding(app: Driver, author: SeededMember): Promise<void> {
   await app.type('Name', 'Lake Ridge');
   await app.tap('Use my location');
   await app.see(/^about .* m$/);
-  await app.tap('2, Moderate');
   await app.picture('place-form-position');
 
+  await app.type('Walk-in', '2:30');
+  await app.type('Ascent', '820');
+  await app.tap('Dusk to dawn only');
+  await app.tap('Tent pitch');
+  await app.picture('place-form-facts');
+
+  await app.tap('2, Moderate');
   await app.type('Description', 'Demo data: dry grass beside the outflow.');
-  await app.tap('water');
+  await app.tap('lake');
   await app.type('Your own tag', 'granite, sunrise');
   app.page.once('filechooser', chooser =>
     chooser.setFiles('dev/seed/photos/autumn-ridge.jpg'),
@@ -59,6 +59,8 @@ async function adding(app: Driver, author: SeededMember): Promise<void> {
   await app.tap('Gallery');
   await app.see('1 of 6');
   await app.tap('Publish place');
+  await app.picture('place-rules');
+  await app.tap('Agree and publish');
   await app.see('See that one');
   await app.picture('place-form-duplicate');
 
@@ -85,6 +87,9 @@ async function owning(app: Driver, author: SeededMember): Promise<void> {
   await app.tap('Edit');
   await app.see('Save changes');
   await app.picture('place-form-edit');
+  await app.tap('Use my location');
+  await app.tap('Elevation');
+  await app.picture('place-form-moved');
 }
 
 async function moderating(app: Driver, moderator: SeededMember): Promise<void> {
@@ -93,6 +98,12 @@ async function moderating(app: Driver, moderator: SeededMember): Promise<void> {
   await openSlowly(app, 'Moderation queue', 'moderation');
   await app.see(LONG_NAME);
   await app.picture('moderation');
+  await app.tap('Demo member');
+  await app.picture('moderation-reporter');
+  await app.tap('Close');
+  await app.tap('Hide');
+  await app.picture('moderation-hide');
+  await app.tap('Close');
   await app.setSignal(false);
   await app.picture('moderation-offline');
   await app.setSignal(true);
@@ -106,6 +117,9 @@ async function moderating(app: Driver, moderator: SeededMember): Promise<void> {
   await app.tap('Restore');
   await app.see('Place restored');
   await app.picture('moderation-empty');
+  await app.tap('Members');
+  await app.see('Lift');
+  await app.picture('moderation-members');
 
   await app.tap('Back');
   await app.tap('Back');
@@ -138,50 +152,4 @@ async function openSlowly(
     .last()
     .waitFor({ state: 'hidden' });
   await app.tap('Retry');
-}
-
-async function seedTroubledPlaces(authorId: string): Promise<void> {
-  async function add(
-    kind: PlaceKind,
-    name: string,
-    hider?: Hider,
-  ): Promise<string> {
-    const id = crypto.randomUUID();
-    const description =
-      'Demo data: cross the fence behind the barn, then follow the stream for ten minutes.';
-    const details = {
-      ...DEMO_AREA,
-      id,
-      kind,
-      name,
-      description,
-      tags: ['water'],
-      difficulty: 3,
-      elevationM: 2480,
-    };
-    const place = {
-      ...newPlace(details, Date.now()),
-      authorId,
-      authorName: 'Demo member',
-    };
-    await changePlace(id, () =>
-      hider ? withHiding(place, hider, true) : place,
-    );
-    return id;
-  }
-
-  async function report(placeId: string, reasons: string[]): Promise<void> {
-    for (const reason of reasons) {
-      await db.collection('reports').add({ placeId, reason });
-    }
-  }
-
-  await report(await add('bivouac', LONG_NAME), [
-    'unsafe',
-    'unsafe',
-    'private',
-  ]);
-  await report(await add('spot', 'Quarry Wall'), ['wrong']);
-  await add('session', 'Farmyard bars', 'moderator');
-  await add('spot', 'Secret Slab', 'author');
 }

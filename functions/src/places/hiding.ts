@@ -4,7 +4,7 @@ import { placeDetailsSchema } from '../../../domain/places/details';
 import { withHiding } from '../../../domain/places/moderation';
 import { readInput, requireMember } from '../requests';
 import { requireOwnPlace } from './access';
-import { publishChange } from './publishing';
+import { publishEdit } from './publishing';
 import { changePlace, type Change } from './store';
 
 const hidingSchema = placeDetailsSchema
@@ -20,5 +20,5 @@ export const setPlaceHidden = onCall(async request => {
     updatedAt: Date.now(),
   });
   // No suspension or limit keeps an author from taking their place off the map.
-  await (isHidden ? changePlace(id, change) : publishChange(uid, id, change));
+  await (isHidden ? changePlace(id, change) : publishEdit(uid, id, change));
 });

@@ -1,6 +1,5 @@
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import {
-  MAX_PLACES_PER_AUTHOR,
   placeDetailsSchema,
   type PlaceDetails,
 } from '../../../domain/places/details';
@@ -14,8 +13,9 @@ import { heightAt } from '../geo/elevation';
 import { inTurn } from '../inTurn';
 import { readInput, requireMember, type Member } from '../requests';
 import { isAuthorOrModerator, requireOwnPlace } from './access';
-import { displayNameOf, placesOf } from './authors';
+import { displayNameOf } from './authors';
 import { DuplicateError } from './names';
+import { addWithinLimit } from './room';
 import { changePlace, findPlace, type Change } from './store';
 import { requireNotSuspended } from './suspensions';
 import { holdIfRepublished } from './takedowns';
@@ -44,50 +44,39 @@ export async function withElevation(
   return { ...details, elevationM, isElevationEstimate: isEstimate };
 }
 
-function publish(uid: string, details: PlaceDetails): Promise<void> {
-  return publishChange(uid, details.id, async (place, transaction) => {
+async function publish(uid: string, details: PlaceDetails): Promise<void> {
+  // A retry may find that the first try has added the place meanwhile.
+  const change: Change = async (place, transaction) => {
     if (place) {
-      const edited = withDetails(
-        requireOwnPlace(place, uid),
-        details,
-        Date.now(),
-      );
-      return holdIfRepublished(place, edited);
+      const own = requireOwnPlace(place, uid);
+      return holdIfRepublished(own, withDetails(own, details, Date.now()));
     }
-    await requireRoomForOneMore(uid);
     const name = await displayNameOf(uid, transaction);
     const added = withAuthor(newPlace(details, Date.now()), { uid, name });
     return holdIfRepublished(undefined, added);
-  });
+  };
+  if (await findPlace(details.id)) {
+    await publishEdit(uid, details.id, change);
+  } else {
+    await requireNotSuspended(uid);
+    await addWithinLimit(uid, details.id, change);
+  }
 }
 
-/**
- * A change that puts a member's words on the map. Each new place of theirs writes
- * the same allowance, so they are added one after another, and counted exactly.
- */
-export async function publishChange(
+/** A change by its author that puts a place's words on the map. */
+export async function publishEdit(
   uid: string,
   id: string,
   change: Change,
 ): Promise<void> {
   await requireNotSuspended(uid);
-  await inTurn(`places/${uid}`, () =>
+  await inTurn(`placeEdits/${uid}`, () =>
     changePlace(id, async (place, transaction, later) => {
-      const kind = place ? 'placeEdits' : 'newPlaces';
-      later((await readAllowance(transaction, uid, kind)).spend);
+      const allowance = await readAllowance(transaction, uid, 'placeEdits');
+      later(allowance.spend);
       return change(place, transaction, later);
     }),
   );
-}
-
-async function requireRoomForOneMore(authorId: string): Promise<void> {
-  const shared = await placesOf(authorId).count().get();
-  if (shared.data().count >= MAX_PLACES_PER_AUTHOR) {
-    throw new HttpsError(
-      'resource-exhausted',
-      `You can share up to ${MAX_PLACES_PER_AUTHOR} places. Delete one to add another.`,
-    );
-  }
 }
 
 async function explainDuplicate(

@@ -64,11 +64,11 @@ async function toCard(
   moderatorId: string,
 ): Promise<QueuedPlace> {
   const open = await openReportsOn(place.id);
-  const reports = open.map(async report => ({
-    reason: report.reason,
-    reporter:
-      place.authorId === moderatorId ? undefined : await reporterOf(report),
-  }));
+  const reports = open.map(async ({ reason, ...report }) => {
+    const reporter =
+      place.authorId !== moderatorId && (await reporterOf(report));
+    return reporter ? { reason, reporter } : { reason };
+  });
   return {
     ...splitPlace(place).shown,
     reports: await Promise.all(reports),
@@ -79,7 +79,7 @@ async function toCard(
 async function reporterOf({
   reporterId,
   formerReporterId,
-}: Report): Promise<Reporter | undefined> {
+}: Omit<Report, 'reason'>): Promise<Reporter | undefined> {
   if (reporterId) {
     return { id: reporterId, name: await nameToShow(reporterId) };
   }

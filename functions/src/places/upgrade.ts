@@ -35,7 +35,11 @@ export function upgradeThese(ids: string[]): Promise<void> {
 
 async function upgraded(place: StoredPlace): Promise<StoredPlace> {
   const { id, authorId: uid, authorName: name } = place;
-  const keyed = uid ? withAuthor(place, { uid, name }) : place;
+  // Revision 1 makes phones read their copies from 1.0.0 again.
+  const keyed = {
+    revision: 1,
+    ...(uid ? withAuthor(place, { uid, name }) : place),
+  };
   if (!isTakenDown(place) || place.hiddenFor) {
     return keyed;
   }

@@ -3,11 +3,11 @@ import Compass from 'lucide-react-native/icons/compass';
 import Goal from 'lucide-react-native/icons/goal';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
+import { formatWayFrom } from '../../../domain/map/format';
 import { asObjective } from '../../../domain/places/asObjective';
 import {
   distanceKm,
   formatPosition,
-  formatWay,
   RIGHT_HERE_KM,
 } from '../../../domain/places/geometry';
 import type { Place } from '../../../domain/places/place';
@@ -16,7 +16,7 @@ import {
   useLocateOrOfferSettings,
   useLocation,
 } from '../../hooks/map/useLocation';
-import { useShowOnMap } from '../../hooks/map/useShowOnMap';
+import { useShowPlaceOnMap } from '../../hooks/map/useShowOnMap';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { Row, RowGroup } from '../ui';
 
@@ -24,7 +24,7 @@ import { Row, RowGroup } from '../ui';
 export function OnwardRows({ place }: { place: Place }): ReactNode {
   const navigation = useNavigation();
   const isMember = useOptionalAccount() !== undefined;
-  const showOnMap = useShowOnMap();
+  const showOnMap = useShowPlaceOnMap();
 
   return (
     <RowGroup>
@@ -72,7 +72,7 @@ function WayRow({ place }: { place: Place }): ReactNode {
   ) : (
     <Row
       icon={Compass}
-      title={formatWay(fix, place, units)}
+      title={formatWayFrom(fix, place, units)}
       detail="In a straight line"
     />
   );

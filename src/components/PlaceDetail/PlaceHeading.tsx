@@ -17,7 +17,13 @@ const TONES: Record<PlaceKind, Tone> = {
   bivouac: 'green',
 };
 
-export function PlaceHeading({ place }: { place: Place }): ReactNode {
+export function PlaceHeading({
+  place,
+  isWhole,
+}: {
+  place: Place;
+  isWhole: boolean;
+}): ReactNode {
   const { kind } = place;
   return (
     <View style={styles.heading}>
@@ -29,7 +35,13 @@ export function PlaceHeading({ place }: { place: Place }): ReactNode {
       <Text role="heading" variant="hero" style={styles.name}>
         {place.name}
       </Text>
-      <Byline key={place.saves} place={place} />
+      {isWhole ? (
+        <Byline key={place.saves} place={place} />
+      ) : (
+        <Text variant="meta" color="meta">
+          Its description, height and conditions need a connection.
+        </Text>
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Place } from '../../../domain/places/place';
 import { useBlockedAuthors } from '../../hooks/places/useBlockedAuthors';
 import { colors, radius, space } from '../../theme';
+import { PlanFitNotice } from '../Map/PlanFitNotice';
 import { UploadNotice } from '../Photos/UploadNotice';
 import { HiddenNotice } from '../Places/HiddenNotice';
 import { PlaceMenu } from '../Places/PlaceMenu';
@@ -19,7 +20,13 @@ import { GALLERY_HEIGHT, PlaceGallery } from './PlaceGallery';
 import { PlaceHeading } from './PlaceHeading';
 import { ShareButton } from './ShareButton';
 
-export function PlacePage({ place }: { place: Place }): ReactNode {
+interface Props {
+  place: Place;
+  /** False where only its pin is known. */
+  isWhole: boolean;
+}
+
+export function PlacePage({ place, isWhole }: Props): ReactNode {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const blocked = useBlockedAuthors();
@@ -55,7 +62,7 @@ export function PlacePage({ place }: { place: Place }): ReactNode {
       >
         <PlaceGallery place={place} />
         <View style={styles.body}>
-          <PlaceHeading place={place} />
+          <PlaceHeading place={place} isWhole={isWhole} />
           <HiddenNotice place={place} />
           <UploadNotice recordId={place.id} />
           {place.authorKey !== undefined && blocked.has(place.authorKey) && (
@@ -63,6 +70,7 @@ export function PlacePage({ place }: { place: Place }): ReactNode {
           )}
           <PlaceFigures place={place} />
           <FactRows place={place} />
+          <PlanFitNotice place={place} />
           {place.description !== '' && (
             <Text selectable variant="lead" color="secondary">
               {place.description}

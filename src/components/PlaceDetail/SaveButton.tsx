@@ -5,12 +5,14 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useAccount, useOptionalAccount } from '../../hooks/account/useAccount';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useRuntime } from '../../hooks/app/useRuntime';
+import { useWorkspace } from '../../hooks/app/useWorkspace';
 import { useSavedIds } from '../../hooks/map/useSavedPlaces';
 import { holdSave, savePlace, takeHeldSave } from '../../stores/map/saves';
 import { Button, Sheet, Text } from '../ui';
 
 interface Props {
   placeId: string;
+  photoIds: string[];
 }
 
 export function SaveButton(props: Props): ReactNode {
@@ -21,14 +23,16 @@ export function SaveButton(props: Props): ReactNode {
   );
 }
 
-function MemberSave({ placeId }: Props): ReactNode {
+function MemberSave({ placeId, photoIds }: Props): ReactNode {
   const account = useAccount();
   const { confirm } = useRuntime().services;
+  const { offlinePhotos } = useWorkspace();
   const feedback = useFeedback();
   const isSaved = useSavedIds().has(placeId);
 
   function save(): void {
     savePlace(account, placeId);
+    offlinePhotos.ask(photoIds);
     feedback.succeeded('Saved, and kept for offline use');
   }
 

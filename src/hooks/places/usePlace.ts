@@ -1,9 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { Place } from '../../../domain/places/place';
 import { MAP_QUERIES } from '../../stores/map/mapStores';
 import { readPlace } from '../../stores/map/recheck';
 import { useServer } from '../app/useServer';
+import { useKnownPlaces } from '../map/useKnownPlaces';
 import { useMapStores } from '../map/useMapStores';
 
 interface PlaceReading {
@@ -39,4 +41,13 @@ export function usePlace(id: string | undefined): PlaceReading {
     error,
     refetch,
   };
+}
+
+/** As much of a place as its pin knows, for when the rest can't be read. */
+export function usePlaceOfPin(id: string): Place | undefined {
+  const summary = useKnownPlaces().find(place => place.id === id);
+  return useMemo(
+    () => summary && { description: '', state: 'visible', ...summary },
+    [summary],
+  );
 }

@@ -1,6 +1,7 @@
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useState, type ReactNode } from 'react';
 import type { QueueList } from '../../../domain/places/queue';
+import { ReportedReplies } from '../../components/Assistant/ReportedReplies';
 import { ModeratorsSheet } from '../../components/Moderation/ModeratorsSheet';
 import { QueuedPlaces } from '../../components/Moderation/QueuedPlaces';
 import { SuspendedMembers } from '../../components/Moderation/SuspendedMembers';
@@ -12,11 +13,12 @@ import {
   TopBar,
 } from '../../components/ui';
 
-type Section = QueueList | 'members';
+type Section = QueueList | 'replies' | 'members';
 
 const SECTIONS: { value: Section; label: string }[] = [
   { value: 'reported', label: 'Reported' },
   { value: 'hidden', label: 'Hidden' },
+  { value: 'replies', label: 'Replies' },
   { value: 'members', label: 'Members' },
 ];
 
@@ -42,6 +44,7 @@ export function ModerationQueue(): ReactNode {
       <OfflineBanner meaning="Moderating needs a connection." />
       {section === 'reported' && <QueuedPlaces list="reported" />}
       {section === 'hidden' && <QueuedPlaces list="hidden" />}
+      {section === 'replies' && <ReportedReplies />}
       {section === 'members' && <SuspendedMembers />}
       {isChangingRoles && (
         <ModeratorsSheet onClose={() => setIsChangingRoles(false)} />

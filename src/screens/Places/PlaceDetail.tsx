@@ -17,7 +17,7 @@ import {
 import { useServices } from '../../hooks/app/useServices';
 import { useFreshLocation } from '../../hooks/map/useLocation';
 import { useMapStores } from '../../hooks/map/useMapStores';
-import { usePlace } from '../../hooks/places/usePlace';
+import { usePlace, usePlaceOfPin } from '../../hooks/places/usePlace';
 import type { ScreenProps } from '../../routes';
 import { noteViewed } from '../../stores/map/opening';
 
@@ -27,7 +27,10 @@ export function PlaceDetail({
 }: ScreenProps<'PlaceDetail'>): ReactNode {
   const { openDirections } = useServices();
   const stores = useMapStores();
-  const { place, isGone, error, refetch } = usePlace(route.params.placeId);
+  const { placeId } = route.params;
+  const { place: whole, isGone, error, refetch } = usePlace(placeId);
+  const pin = usePlaceOfPin(placeId);
+  const place = whole ?? (error ? pin : undefined);
   useFreshLocation();
 
   useEffect(() => place && noteViewed(stores, place), [stores, place]);
@@ -35,11 +38,11 @@ export function PlaceDetail({
   if (place) {
     return (
       <Screen>
-        <PlacePage key={place.id} place={place} />
+        <PlacePage key={place.id} place={place} isWhole={place === whole} />
         <OfflineBanner meaning="This is the copy on your phone." />
         <Footer>
           <Columns>
-            <SaveButton placeId={place.id} />
+            <SaveButton placeId={place.id} photoIds={place.photoIds} />
             <Button
               icon={Navigation}
               label="Navigate"
