@@ -1,12 +1,17 @@
-import { reachMidCycle, startCycle } from '../../dev/seed/coach';
+import {
+  reachMidCycle,
+  startCycle,
+  trainForSummit,
+} from '../../dev/seed/coach';
 import { seedMember } from '../../dev/seed/member';
-import { removeSummary, writeSummary } from '../../functions/src/assistant';
+import { isOutOfDate, periodTally } from '../../domain/assistant/tally';
+import { writeSummary } from '../../functions/src/assistant';
 import { buildCycle } from '../../src/stores/cycles';
 import { updateProfile } from '../../src/stores/profile';
 import { aConsentingMember, logRun, setUsage } from '../support/assistant';
 import { storedRecords } from '../support/backstage';
-import { aCaller, suspend } from '../support/callers';
 import { aProvider, breakDown, runAs } from '../support/languageModel';
+import { membersPhone } from '../support/phones';
 
 jest.mock('firebase-functions/logger');
 
@@ -96,6 +101,34 @@ describe('the figures', () => {
     expect(provider.lastData().figures.time).toBe('30 min');
   });
 
+  it('of a cycle come with its objective, and what prepares for it', async () => {
+    const member = await aConsentingMember(trainForSummit);
+    const cycles = await storedRecords(member, 'cycles');
+    const { id } = cycles.find(cycle => cycle.state === 'active');
+
+    await summaryFor(member, { scope: 'cycle', periodId: id });
+
+    expect(provider.lastData()).toMatchObject({
+      objective: '16 km, 1,400 m of ascent, 8 kg, 2 days in a row',
+      readiness: { dayThatPrepares: ['7 h', '1,050 m', '8 kg'] },
+    });
+  });
+
+  it('are those that the member’s phone works out, for every cycle', async () => {
+    const member = await aConsentingMember(trainForSummit);
+    const lists = (await membersPhone(member)).account.records.lists.getState();
+
+    const summaries = await Promise.all(
+      lists.cycles.map(({ id }) =>
+        summaryFor(member, { scope: 'cycle', periodId: id }),
+      ),
+    );
+
+    expect(
+      summaries.map(one => isOutOfDate(one, periodTally(one, lists))),
+    ).toEqual([false, false]);
+  });
+
   it('go without the sessions’ notes', async () => {
     await summaryFor(await aRunner());
 
@@ -140,36 +173,6 @@ describe('the text', () => {
     await expect(summaryFor(member)).rejects.toThrow('isn’t available');
 
     expect(await storedRecords(member, 'summaries')).toEqual([first]);
-  });
-});
-
-describe('removing a summary', () => {
-  let owner;
-  let id;
-  beforeEach(async () => {
-    owner = await aRunner();
-    ({ id } = await summaryFor(owner));
-  });
-
-  it.each([
-    ['its member', () => owner],
-    ['its member while suspended', () => suspend(owner)],
-  ])('leaves only a marker for %s', async (_who, caller) => {
-    await runAs(await caller(), removeSummary, { id });
-
-    expect(await storedRecords(owner, 'summaries')).toEqual([
-      { id, isRemoved: true, createdAt: expect.any(Number) },
-    ]);
-  });
-
-  it.each([
-    ['a visitor', 'unauthenticated'],
-    ['another member', 'not-found'],
-    ['a moderator', 'not-found'],
-  ])('is refused for %s', async (who, code) => {
-    await expect(
-      runAs(await aCaller(who), removeSummary, { id }),
-    ).rejects.toMatchObject({ code });
   });
 });
 

@@ -74,7 +74,7 @@ function belongsTo(
   { workoutId, startedAt }: Session,
 ): boolean {
   return workoutId
-    ? workoutId.startsWith(id)
+    ? workoutId.startsWith(`${id}-`)
     : startedAt >= createdAt && startedAt < endedAt;
 }
 

@@ -15,6 +15,7 @@ import { calendarIn } from '../../../domain/assistant/timeZone';
 import { addDays, DAYS_IN_WEEK, type Day } from '../../../domain/calendar/days';
 import { formatPercent } from '../../../domain/units/format';
 import { recordIn, recordsOf } from '../records';
+import { aimFacts, readinessFacts } from './objectiveFacts';
 import { readCycle, readSessions, type Asker } from './training';
 
 export interface PeriodFacts {
@@ -60,13 +61,18 @@ export async function cycleFacts(
   if (!cycle) {
     throw new HttpsError('not-found', 'That cycle hasn’t synced yet.');
   }
-  const { plan, sessions } = await readCycle(asker, cycle);
+  const period = cyclePeriod(cycle, today, calendarIn(timeZone));
+  const { plan, sessions } = await readCycle(
+    { ...asker, today: period.periodEnd },
+    cycle,
+  );
   const done = plan.workouts.filter(workout => workout.state === 'done');
   return {
-    period: cyclePeriod(cycle, today, calendarIn(timeZone)),
+    period,
     tally: cycleTally(cycle, sessions),
     background: {
-      goal: cycle.goal,
+      ...aimFacts(cycle, profile),
+      readiness: readinessFacts(plan, profile.units),
       isOver: cycle.endedAt !== undefined,
       cycle: {
         state: cycle.state,

@@ -5,7 +5,7 @@ import { maxBy } from '../../../domain/lists';
 import { useRecords } from '../../hooks/account/useRecords';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { selectLatestAssessment } from '../../stores/profile';
+import { selectLatestAssessment } from '../../stores/assessmentHistory';
 import { EmptyState, Row, RowGroup, ScrollBody } from '../ui';
 
 interface Props {
