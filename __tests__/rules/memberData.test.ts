@@ -10,7 +10,6 @@ import {
 import { DEMO_PROFILE } from '../../dev/seed/member';
 import { assess } from '../../domain/coach/assessment/assessment';
 import { TESTS } from '../../domain/coach/assessment/fitnessTests';
-import { toRecord } from '../../domain/coach/plan/plan';
 import {
   DISTANCE,
   DURATION,
@@ -21,7 +20,7 @@ import {
 import { RESTING_HR, WEIGHT } from '../../domain/profile/healthCheck';
 import { MAX_GOAL_LENGTH, MAX_NAME_LENGTH } from '../../domain/profile/profile';
 import { FORMAT_VERSION } from '../../domain/records/upgrades';
-import { aPlan } from '../support/plans';
+import { afterRating, aPlan } from '../support/plans';
 import { aMember, DENIED, server, visitor } from '../support/rules';
 
 const stored = record =>
@@ -37,7 +36,7 @@ const RECORDS = {
   },
   '/assessments/a': { takenAt: 1, ...assess({ plankSec: 60 }) },
   '/cycles/a': stored(aPlan().cycle),
-  '/workouts/a': stored(toRecord(aPlan().next)),
+  '/workouts/a': stored(afterRating(aPlan(), 7).history.workouts[0]),
   '/sessions/a': {
     type: 'hike',
     startedAt: 1,
@@ -47,6 +46,8 @@ const RECORDS = {
     photoIds: [],
   },
   '/saves/a': { placeId: 'a', savedAt: 1 },
+  '/visits/a': { placeId: 'a', day: '2027-01-08', water: 'dry' },
+  '/blocks/a': { authorName: 'Demo', blockedAt: 1 },
   '/badges/firstSession': { earnedAt: 1 },
 };
 const OTHERS = {
@@ -181,6 +182,38 @@ it('refuses a clear status with a "yes" among the answers', async () => {
   await expect(
     write(owner, '/healthChecks/a', { answers: Array(7).fill(true) }),
   ).rejects.toMatchObject(DENIED);
+});
+
+describe.each(['', '/cycles/a'])('the objective of users/{uid}%s', path => {
+  const objective = {
+    kind: 'walk',
+    distanceKm: 16,
+    ascentM: 1400,
+    packKg: 8,
+    days: 2,
+    minutes: 600,
+  };
+  const start = {
+    saidOn: '2027-01-08',
+    longestMin: 180,
+    longestAscentM: 600,
+    weeklyMin: 300,
+  };
+
+  it('is taken with every figure filled in', async () => {
+    await write(owner, path, { objective, start });
+
+    expect(await read(owner, path)).toMatchObject({ objective, start });
+  });
+
+  it.each([
+    { objective: { ...objective, kind: 'swim' } },
+    { objective: { ...objective, packKg: 41 } },
+    { objective: { kind: 'climb', grade: 'a'.repeat(100) } },
+    { start: { ...start, extra: 1 } },
+  ])('is refused as %j', async change => {
+    await expect(write(owner, path, change)).rejects.toMatchObject(DENIED);
+  });
 });
 
 describe('each limit is the form’s own', () => {

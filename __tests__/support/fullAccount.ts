@@ -2,10 +2,13 @@ import { agreeToAssistant } from '../../dev/seed/assistant';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
 import { weekPeriod } from '../../domain/assistant/periods';
 import { dayOf, mondayOf } from '../../domain/calendar/days';
+import type { Member } from '../../functions/src/requests';
 import { saveAssessment } from '../../src/stores/assessments';
 import { awardBadge } from '../../src/stores/badges';
 import { buildCycle } from '../../src/stores/cycles';
+import { currentPlan } from '../../src/stores/plan';
 import { generateSummary } from '../../src/stores/summaries';
+import { skipWorkouts } from '../../src/stores/workouts';
 import { aQuestion, logRun } from './assistant';
 import { uploadToPlace, uploadToSession } from './photos';
 import {
@@ -30,6 +33,7 @@ export async function aMemberWithEverything() {
   agreeToAssistant(account);
   saveAssessment(account, DEMO_RESULTS);
   buildCycle(account);
+  skipWorkouts(account, [currentPlan(account).next]);
   awardBadge(account, 'firstPlace');
   logRun(account, { id: 'run', photoIds: [photoIds.session] });
   await saveAs(member, othersPlace);

@@ -1,7 +1,7 @@
 import { initializeApp } from 'firebase/app';
 import {
   connectFirestoreEmulator,
-  getFirestore,
+  initializeFirestore,
   setLogLevel,
 } from 'firebase/firestore/lite';
 import { readFileSync } from 'node:fs';
@@ -27,8 +27,11 @@ beforeAll(() =>
   ),
 );
 
-function firestoreAs(mockUserToken) {
-  const db = getFirestore(initializeApp({ projectId }, crypto.randomUUID()));
+export function firestoreAs(mockUserToken) {
+  const db = initializeFirestore(
+    initializeApp({ projectId }, crypto.randomUUID()),
+    { ignoreUndefinedProperties: true },
+  );
   connectFirestoreEmulator(db, LOCALHOST, EMULATOR_PORTS.firestore, {
     mockUserToken,
   });

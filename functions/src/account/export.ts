@@ -1,29 +1,24 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { FORMAT_VERSION } from '../../../domain/records/upgrades';
 import { replyReportsOf } from '../assistant/replyReports';
 import { auth } from '../firebase';
 import { exportMapDataOf } from '../places/memberData';
-import { profileOf, readAll } from '../records';
-
-const FORMAT_VERSION = 1;
+import { readAll } from '../records';
+import { readEveryCollection, type Held } from './exportedRecords';
 
 /** A callable's reply is capped at 32 MB. */
 const MAX_EXPORT_MB = 30;
 
-interface Held {
-  id: string;
-  photoIds?: string[];
-}
-
 /** All that the server holds about a member. docs/privacy.md gives the format. */
 export async function collectExport(uid: string): Promise<object> {
-  const [user, profile, records, mapData, replyReports] = await Promise.all([
-    auth.getUser(uid),
-    profileOf(uid).get(),
-    readEveryCollection(uid),
-    exportMapDataOf(uid),
-    readAll(replyReportsOf(uid)),
-  ]);
+  const [user, { profile, collections }, mapData, replyReports] =
+    await Promise.all([
+      auth.getUser(uid),
+      readEveryCollection(uid),
+      exportMapDataOf(uid),
+      readAll(replyReportsOf(uid)),
+    ]);
 
   return asPlainJson({
     format: 'ridgeward-export',
@@ -36,24 +31,15 @@ export async function collectExport(uid: string): Promise<object> {
       createdAt: Date.parse(user.metadata.creationTime),
       lastSignInAt: Date.parse(user.metadata.lastSignInTime),
     },
-    profile: profile.data(),
-    ...records,
+    profile,
+    ...collections,
     ...mapData,
     replyReports,
     photos: [
-      ...photosOf(records.sessions ?? [], 'sessionId'),
+      ...photosOf(collections.sessions ?? [], 'sessionId'),
       ...photosOf(mapData.places, 'placeId'),
     ],
   });
-}
-
-/** Firestore lists the collections, so one that is added later can't be missed. */
-async function readEveryCollection(
-  uid: string,
-): Promise<Record<string, Held[]>> {
-  const collections = await profileOf(uid).listCollections();
-  const entries = collections.map(async one => [one.id, await readAll(one)]);
-  return Object.fromEntries(await Promise.all(entries));
 }
 
 function photosOf(parents: Held[], parentField: string): object[] {
