@@ -2,7 +2,6 @@ import { agreeToAssistant } from '../../dev/seed/assistant';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
 import { weekPeriod } from '../../domain/assistant/periods';
 import { dayOf, mondayOf } from '../../domain/calendar/days';
-import type { Member } from '../../functions/src/requests';
 import { saveAssessment } from '../../src/stores/assessments';
 import { awardBadge } from '../../src/stores/badges';
 import { buildCycle } from '../../src/stores/cycles';

@@ -3,7 +3,6 @@ import { DEMO_RESULTS } from '../../../dev/seed/coach';
 import { outcomeAsPlanned } from '../../../dev/simulatePlans';
 import { readActivities } from '../../../domain/activities/readActivities';
 import { addDays, dayOf } from '../../../domain/calendar/days';
-import { assess } from '../../../domain/coach/assessment/assessment';
 import { daysToMoveTo } from '../../../domain/coach/plan/reschedule';
 import { MAX_SESSION_PHOTOS } from '../../../domain/logbook/session';
 import { saveAssessment } from '../../../src/stores/assessments';
