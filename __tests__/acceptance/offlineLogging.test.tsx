@@ -13,7 +13,7 @@ it('marks a session logged in airplane mode local, then synced after reconnectin
   await type('Duration', '95');
   await tap('Save session');
 
-  expect(await screen.findByText(/1 h 35 min/)).toBeOnTheScreen();
+  expect(await screen.findByText(/1 h 35 · effort/)).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
   expect(screen.getByText('Local')).toBeOnTheScreen();
 

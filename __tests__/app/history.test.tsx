@@ -81,7 +81,7 @@ describe('the weekly chart', () => {
     const phone = aPhone();
     phone.setClock(at('2025-06-15 12:00'));
     await openHistory(phone);
-    chart = await screen.findByLabelText('Weekly volume');
+    chart = await screen.findByLabelText('Weekly time');
     fireEvent(chart, 'layout', {
       nativeEvent: { layout: { width: 8 * BAR_WIDTH } },
     });
@@ -101,6 +101,23 @@ describe('the weekly chart', () => {
     expect(screen.getByText('50 min')).toBeOnTheScreen();
   });
 
+  it('adds up the distance of a month', async () => {
+    await tap('Distance');
+    await tap('Months');
+
+    expect(screen.getByLabelText('Monthly distance')).toHaveAccessibilityValue({
+      text: 'This month: 11.5 km',
+    });
+  });
+
+  it('follows the filter by type', async () => {
+    fireEvent.press(screen.getByRole('radio', { name: 'Run' }));
+
+    expect(screen.getByLabelText('Weekly time')).toHaveAccessibilityValue({
+      text: '26 May – 1 Jun: 50 min',
+    });
+  });
+
   it('follows a finger that slides, and stops at the first bar', () => {
     touch('responderGrant', 6);
     touch('responderMove', -1);
@@ -118,6 +135,76 @@ describe('the weekly chart', () => {
   });
 });
 
+describe('totals and bests', () => {
+  beforeEach(async () => {
+    const phone = aPhone();
+    phone.setClock(at('2026-02-01 12:00'));
+    await openHistory(phone);
+    await tap('Totals and bests');
+  });
+
+  it('sets this year beside the last', async () => {
+    expect(
+      await screen.findByLabelText('Time: 0 min this year, 2 h 20 last year'),
+    ).toBeOnTheScreen();
+  });
+
+  it('opens the session that holds a best', async () => {
+    await tap(/Longest day/);
+
+    expect(await screen.findByText('Larches')).toBeOnTheScreen();
+  });
+});
+
+it('keeps what another phone changed while the form was open', async () => {
+  const member = await memberWith(HIKE);
+  const other = await membersPhone(member);
+  const phone = await openAppAs(member);
+  await tap('Progress tab');
+  await tap(/11.5 km/);
+  await tap('Edit');
+  save(other, { ...HIKE, notes: 'Marmots' });
+  await syncInTurn(other);
+  phone.comeToForeground();
+  await screen.findByText('Marmots', { includeHiddenElements: true });
+
+  await tap('8, Very hard');
+  await tap('Save session');
+
+  await screen.findByText(/effort 8/);
+  expect(screen.getByText('Marmots')).toBeOnTheScreen();
+});
+
+it('says that a deletion is unsent until it is sent', async () => {
+  const phone = await openHistory();
+  await tap(/11.5 km/);
+  phone.setSignal(false);
+  await tap('Delete');
+  await answer(phone, 'Delete session');
+  await screen.findByText(/1 deletion not sent/);
+
+  phone.setSignal(true);
+
+  await waitFor(() =>
+    expect(screen.queryByText(/deletion not sent/)).not.toBeOnTheScreen(),
+  );
+});
+
+it('does not call a session synced while its photo waits', async () => {
+  const relay = await relayTo('functions');
+  await openHistory(aPhone({ ports: relay.ports }));
+  relay.beforeRequest = () => new Promise(() => {});
+  await tap('Log a session');
+  await tap('Gallery');
+  await screen.findByText('1 of 4');
+
+  await tap('Save session');
+
+  expect(
+    await screen.findByLabelText('1 photo not sent yet'),
+  ).toBeOnTheScreen();
+});
+
 it('drops a distance that was emptied in an edit', async () => {
   await openHistory();
   await tap(/11.5 km/);
@@ -126,7 +213,7 @@ it('drops a distance that was emptied in an edit', async () => {
   await type('Distance', '');
   await tap('Save session');
 
-  expect(await screen.findByText('1 h 30 min')).toBeOnTheScreen();
+  expect(await screen.findByText('1 h 30')).toBeOnTheScreen();
   expect(screen.queryByText('Distance')).not.toBeOnTheScreen();
 });
 

@@ -36,12 +36,14 @@ it('stores every field of a 30-hour outing', async () => {
   await type('Distance', '171,5');
   await type('Elevation gain', '10 000');
   await tap('10, All out');
+  await type('Title', ' Round the massif ');
   await type('Notes', ' Two nights out ');
   await tap('Gallery');
   await screen.findByText('1 of 4');
 
   await saveAndExpectStored(member, {
     type: 'run',
+    title: 'Round the massif',
     startedAt: at('2025-08-29 18:00'),
     durationMin: 1800,
     distanceKm: 171.5,
@@ -52,8 +54,40 @@ it('stores every field of a 30-hour outing', async () => {
   });
 });
 
+it('reads 24:35 as minutes once the run turns out to be 5 km', async () => {
+  const { member } = await openForm();
+
+  await tap('Run');
+  await type('Duration', '24:35');
+  await type('Distance', '5');
+
+  await screen.findByText('Read as 24 min 35 s.');
+  await saveAndExpectStored(member, { durationMin: 25, durationSec: 1475 });
+});
+
+it('asks what 24:35 means when there is no distance', async () => {
+  const { member } = await openForm();
+  await type('Duration', '24:35');
+  await tap('Save session');
+
+  await tap('24 h 35');
+
+  await saveAndExpectStored(member, { durationMin: 1475 });
+});
+
+it('asks a climb for its hardest grade, not for a distance', async () => {
+  const { member } = await openForm();
+
+  await tap('Climb');
+  await tap(/^Hardest grade/);
+  await tap('6b+');
+
+  expect(screen.queryByLabelText('Distance')).not.toBeOnTheScreen();
+  await saveAndExpectStored(member, { hardestGrade: '6b+' });
+});
+
 it.each([
-  ['Duration', '0', 'Enter a whole number from 1 to 14,400 min.'],
+  ['Duration', '0', /from 1 minute to 10 days/],
   ['Distance', 'abc', 'Enter a number from 0 to 1,000 km.'],
   ['Distance', '400', 'Too far for this duration.'],
 ])('answers %s "%s" at the field', async (label, text, message) => {
@@ -74,6 +108,19 @@ it('takes a new session to have just ended', async () => {
   await type('Duration', '8:30');
 
   expect(await screen.findByLabelText('Start: 08:30')).toBeOnTheScreen();
+});
+
+it('refuses 8 hours that began an hour ago at the duration', async () => {
+  const phone = aPhone();
+  phone.setClock(at('2026-06-14 17:00'));
+  await openAppAs(await seedMember(), phone);
+  await tap('Log session');
+
+  await pick(/^Start:/, '16:00');
+  await type('Duration', '8h');
+  await tap('Save session');
+
+  expect(await screen.findByText(/would end in the future/)).toBeOnTheScreen();
 });
 
 it('refuses a start in the future at its field', async () => {

@@ -1,4 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { readActivities } from '../../domain/activities/readActivities';
+import { completedWith } from '../../domain/activities/sameOuting';
 import {
   addDays,
   dayOf,
@@ -10,6 +12,7 @@ import {
 import { newestFirst, type Session } from '../../domain/logbook/session';
 import { roundTo } from '../../domain/units/quantities';
 import type { Account } from '../../src/stores/account';
+import { gpxFile } from '../activityFiles';
 import { seededRandom } from '../random';
 import type { CoreStandIns } from '../standIns/core';
 
@@ -37,6 +40,7 @@ const CLIMB: Outing = {
   day: 5,
   hour: 10,
   durationMin: 150,
+  hardestGrade: '6a+',
   rpe: 7,
   notes: 'Demo entry. Six pitches on warm limestone, and one fall at the crux.',
 };
@@ -103,9 +107,21 @@ export function logMonthsOfHistory(
 ): void {
   const now = phone.now();
   const sessions = demoSessions(dayOf(now), WEEKS_OF_HISTORY);
+  const lastHike = sessions.find(({ type }) => type === 'hike');
   for (const session of newestFirst(sessions).reverse()) {
     phone.setClock(session.startedAt);
-    account.records.save('sessions', session);
+    account.records.save(
+      'sessions',
+      session === lastHike ? withTrack(session) : session,
+    );
   }
   phone.setClock(now);
+}
+
+function withTrack(session: Session): Session {
+  const file = gpxFile({
+    startedAt: session.startedAt,
+    minutes: session.durationMin,
+  });
+  return readActivities('demo.gpx', file).reduce(completedWith, session);
 }

@@ -103,8 +103,17 @@ async function monthsOfHistory(app: Driver): Promise<void> {
   await app.picture('badges');
   await app.tap('History');
   await app.picture('history');
-  await app.tap('Weekly volume');
+  await app.tap('Weekly time');
   await app.picture('history-bar-tapped');
+  await app.tap('Distance');
+  await app.tap('Months');
+  await app.picture('history-months');
+  await app.tap('Totals and bests');
+  await app.picture('bests');
+  await app.tap(/^\d+ reps · /);
+  await app.picture('bests-exercise');
+  await app.tap('Close');
+  await app.tap('Back');
   await app.tap('Scores');
   await app.picture('history-scores');
   await app.type('Search your sessions', 'larch');
@@ -136,7 +145,7 @@ async function yearsOfHistory(app: Driver): Promise<void> {
   await app.tap('Progress tab');
   await app.tap('Scores');
   await app.picture('history-no-scores');
-  await app.tap('Elevation');
+  await app.tap('Ascent');
   await app.picture('history-imperial-long-names');
   await app.tap(`Hike at ${LONG_NAME}`);
   await app.picture('session-long-name');

@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { SessionDetails } from '../../../domain/logbook/sessionDetails';
-import type { Place } from '../../../domain/places/place';
+import type { PlaceSummary } from '../../../domain/map/summary';
 import { PickerField } from '../ui';
 import { LinkedPlaceSheet } from './LinkedPlaceSheet';
 
@@ -15,7 +15,7 @@ export function LinkedPlaceField({
   const { field: name } = useController({ control, name: 'placeName' });
   const [isPicking, setIsPicking] = useState(false);
 
-  function link(place?: Place): void {
+  function link(place?: PlaceSummary): void {
     id.onChange(place?.id ?? null);
     name.onChange(place?.name ?? null);
     setIsPicking(false);

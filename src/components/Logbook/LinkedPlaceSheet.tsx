@@ -3,7 +3,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Place, Position } from '../../../domain/places/place';
+import type { PlaceSummary } from '../../../domain/map/summary';
+import type { Position } from '../../../domain/places/place';
 import { useLocation } from '../../hooks/map/useLocation';
 import { useNearbyPlaces } from '../../hooks/map/useNearbyPlaces';
 import { useSavedPlaces } from '../../hooks/map/useSavedPlaces';
@@ -27,7 +28,7 @@ const SOURCES = [
 ];
 
 interface PickProps {
-  onPick: (place: Place) => void;
+  onPick: (place: PlaceSummary) => void;
 }
 
 export function LinkedPlaceSheet({
@@ -61,7 +62,10 @@ export function LinkedPlaceSheet({
   );
 }
 
-function Saved({ places, onPick }: PickProps & { places: Place[] }): ReactNode {
+function Saved({
+  places,
+  onPick,
+}: PickProps & { places: PlaceSummary[] }): ReactNode {
   return places.length > 0 ? (
     <Choices places={places} onPick={onPick} />
   ) : (
@@ -108,7 +112,7 @@ function Choices({
   places,
   from,
   onPick,
-}: PickProps & { places: Place[]; from?: Position }): ReactNode {
+}: PickProps & { places: PlaceSummary[]; from?: Position }): ReactNode {
   return (
     <RowGroup>
       {places.map(place => (
