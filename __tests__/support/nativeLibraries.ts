@@ -9,6 +9,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// A phone has no Buffer. Seeing Node's, this library would take Expo's TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // The emulators answer when they please, so updates cannot be wrapped in act().

@@ -8,6 +8,7 @@ import {
 import { hasLevelledUp, type Assessment } from '../coach/assessment/assessment';
 import { assessmentsInOrder } from '../coach/assessment/history';
 import type { Cycle } from '../coach/plan/cycle';
+import { cycleIdOf } from '../coach/plan/slots';
 import { maxBy, sortBy } from '../lists';
 import { sessionDay } from './localTime';
 import { endOf, type Session } from './session';
@@ -91,14 +92,13 @@ function reachesWeekGain(
   ).some(week => week.elevationM >= WEEK_GAIN_GOAL_M);
 }
 
-/** A workout's id begins with its cycle's. */
 function wasTrainedToItsEnd(
   { id, state }: Cycle,
   sessions: readonly Session[],
 ): boolean {
   return (
     state === 'completed' &&
-    sessions.some(session => session.workoutId?.startsWith(id))
+    sessions.some(({ workoutId }) => workoutId && cycleIdOf(workoutId) === id)
   );
 }
 

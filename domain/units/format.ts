@@ -53,3 +53,8 @@ export function formatClock(seconds: number): string {
 export function formatPercent(share: number): string {
   return `${Math.round(share * 100)}%`;
 }
+
+/** A long line then breaks between figures, not between "840" and "m". */
+export function unbroken(figure: string): string {
+  return figure.replaceAll(' ', '\u00a0');
+}

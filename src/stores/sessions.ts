@@ -5,7 +5,7 @@ import {
 } from '../../domain/logbook/sessionDetails';
 import { changedValues } from '../../domain/records/revise';
 import type { Account } from './account';
-import { reopenWorkout } from './workouts';
+import { forgetPlay } from './workouts';
 
 /**
  * A new session and an edit alike. `opened` is the session as its form first showed
@@ -28,18 +28,10 @@ export function saveSession(
   const current = records.find('sessions', id) ?? submitted;
   const session = { ...current, ...changedValues(opened, submitted), photoIds };
   records.save('sessions', session);
-
-  // The plan reads a workout's own rating, so a correction has to reach it.
-  const workout = records.find('workouts', session.workoutId ?? '');
-  if (workout?.sessionId === id) {
-    records.save('workouts', { ...workout, rpe: session.rpe });
-  }
   return session;
 }
 
 export function deleteSession(account: Account, session: Session): void {
   account.records.remove('sessions', session.id);
-  if (session.workoutId) {
-    reopenWorkout(account, session.workoutId);
-  }
+  forgetPlay(account, session.id);
 }

@@ -6,7 +6,7 @@ import { useRecords } from '../../hooks/account/useRecords';
 import { useToday } from '../../hooks/app/useToday';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useUnits } from '../../hooks/profile/useUnits';
-import { selectLatestAssessment } from '../../stores/profile';
+import { selectLatestAssessment } from '../../stores/assessmentHistory';
 import { Columns, ScrollBody, Text } from '../ui';
 import { BadgeTile } from './BadgeTile';
 

@@ -3,7 +3,7 @@ import type { Activity } from '../../../domain/activities/activity';
 import { formatDayWithYear } from '../../../domain/calendar/format';
 import { sessionDay } from '../../../domain/logbook/localTime';
 import { sportOf } from '../../../domain/logbook/session';
-import { formatMinutes } from '../../../domain/units/format';
+import { formatMinutes, unbroken } from '../../../domain/units/format';
 import { SESSION_ICONS } from '../Logbook/sessionIcons';
 import { Row } from '../ui';
 
@@ -17,7 +17,7 @@ export function ActivityRow({ activity, trailing }: Props): ReactNode {
     <Row
       icon={SESSION_ICONS[activity.type]}
       title={activity.title ?? sportOf(activity)}
-      detail={`${formatDayWithYear(sessionDay(activity))} · ${formatMinutes(activity.durationMin)}`}
+      detail={`${formatDayWithYear(sessionDay(activity))} · ${unbroken(formatMinutes(activity.durationMin))}`}
       trailing={trailing}
     />
   );

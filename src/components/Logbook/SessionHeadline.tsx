@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatShortWeekday } from '../../../domain/calendar/format';
 import { formatDate } from '../../../domain/calendar/formatSpan';
-import { effortWord } from '../../../domain/logbook/effort';
 import { sessionDay, sessionTime } from '../../../domain/logbook/localTime';
 import {
   sessionTitle,
@@ -19,9 +18,7 @@ export function SessionHeadline({ session }: { session: Session }): ReactNode {
   const today = useToday();
   const { rpe, recording } = session;
   const day = sessionDay(session);
-  const effort = rpe
-    ? `effort ${rpe}, ${effortWord(rpe).toLowerCase()}`
-    : 'Not rated';
+  const effort = rpe ? `effort ${rpe}` : 'Not rated';
 
   return (
     <RidgeCard style={styles.card}>

@@ -10,11 +10,13 @@ import { usePullToSync } from '../../hooks/account/usePullToSync';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useFeedback } from '../../hooks/app/useFeedback';
 import { useReader } from '../../hooks/logbook/useReader';
+import { useWorkoutOf } from '../../hooks/plan/useWorkoutOf';
 import type { Saved } from '../../stores/records';
 import { saveSession } from '../../stores/sessions';
 import { HeightProfile } from '../Charts/HeightProfile';
 import { UploadNotice } from '../Photos/UploadNotice';
 import { VisitOffer } from '../Places/VisitOffer';
+import { CountedRow } from '../Plan/CountedRow';
 import { ExerciseList } from '../Plan/ExerciseList';
 import {
   Card,
@@ -92,6 +94,7 @@ function FirstRating({ session }: Props): ReactNode {
 function Links({ session }: Props): ReactNode {
   const { navigate } = useNavigation();
   const { placeId, placeName } = session;
+  const hasWorkout = useWorkoutOf(session) !== undefined;
   const reader = useReader();
   const sessions = useRecords(lists => lists.sessions);
   const praise = useMemo(
@@ -101,6 +104,7 @@ function Links({ session }: Props): ReactNode {
 
   return (
     <RowGroup>
+      {hasWorkout && !wasPlayed(session) && <CountedRow session={session} />}
       {praise && <Row icon={Trophy} {...praise} />}
       {placeId && placeName ? (
         <Row

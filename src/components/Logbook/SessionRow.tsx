@@ -4,7 +4,11 @@ import { memo, type ReactNode } from 'react';
 import { startOfDay } from '../../../domain/calendar/days';
 import { sessionDay } from '../../../domain/logbook/localTime';
 import { sessionTitle, type Session } from '../../../domain/logbook/session';
-import { formatMinutes, formatQuantity } from '../../../domain/units/format';
+import {
+  formatMinutes,
+  formatQuantity,
+  unbroken,
+} from '../../../domain/units/format';
 import { formatGrade, type GradeScale } from '../../../domain/units/grades';
 import type { Units } from '../../../domain/units/quantities';
 import { useGradeScale } from '../../hooks/logbook/useGradeScale';
@@ -35,10 +39,9 @@ export const SessionRow = memo(
       <Row
         icon={SESSION_ICONS[session.type]}
         title={sessionTitle(session)}
-        detail={[
-          day,
-          ...figuresOf(session, units, scale).map(withItsUnit),
-        ].join(' · ')}
+        detail={[day, ...figuresOf(session, units, scale).map(unbroken)].join(
+          ' · ',
+        )}
         trailing={<SyncSign session={session} />}
         onPress={() => navigate('SessionDetail', { sessionId: session.id })}
       />
@@ -67,9 +70,4 @@ function figuresOf(
     return [...figures, 'Not rated'];
   }
   return figures.length > 1 ? figures : [...figures, `effort ${rpe}`];
-}
-
-/** A long line then breaks between figures, not between "840" and "m". */
-function withItsUnit(figure: string): string {
-  return figure.replaceAll(' ', '\u00a0');
 }

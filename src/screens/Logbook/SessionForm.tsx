@@ -17,6 +17,7 @@ import { useFeedback } from '../../hooks/app/useFeedback';
 import { usePickActivityFiles } from '../../hooks/logbook/usePickActivityFiles';
 import { useSession } from '../../hooks/logbook/useSessions';
 import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
+import { useCountOffer } from '../../hooks/plan/useCountOffer';
 import type { ScreenProps } from '../../routes';
 import { addActivities } from '../../stores/imports/importFiles';
 import { saveSession } from '../../stores/sessions';
@@ -25,10 +26,11 @@ export function SessionForm({
   navigation,
   route,
 }: ScreenProps<'SessionForm'>): ReactNode {
-  const { sessionId, place, prefill, activity } = route.params ?? {};
+  const { sessionId, workoutId, place, prefill, activity } = route.params ?? {};
   const account = useAccount();
   const feedback = useFeedback();
   const pickFiles = usePickActivityFiles();
+  const offerToCount = useCountOffer();
   usePullToSync();
   // Read once: a change from another phone must not disturb what is being typed.
   const [{ sessions }] = useState(account.records.lists.getState);
@@ -66,7 +68,12 @@ export function SessionForm({
         },
       };
     }
-    const first = { ...usual, ...given };
+    // A workout's effort steers the plan, so it gets no default.
+    const first = {
+      ...usual,
+      rpe: workoutId ? undefined : usual.rpe,
+      ...given,
+    };
     return {
       origin: 'blank',
       first: { ...first, utcOffsetMin: utcOffsetAt(first.startedAt) },
@@ -94,6 +101,7 @@ export function SessionForm({
       screen: 'Progress',
       params: { section: 'history', loggedId: session.id },
     });
+    offerToCount(session, workoutId).catch(feedback.failed);
   }
 
   return (
