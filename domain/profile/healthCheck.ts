@@ -13,6 +13,9 @@ export const HEALTH_QUESTIONS = [
   'Have you been advised to limit exercise, for pregnancy or any other reason?',
 ];
 
+/** The place of the question about bones, joints and tendons. */
+export const JOINT_QUESTION = 5;
+
 export type HealthStatus = 'clear' | 'advisory';
 
 export interface HealthAnswers {

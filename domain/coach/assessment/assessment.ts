@@ -47,7 +47,7 @@ export function describeLevel(
     return `Provisional, from ${testedCount} of the ${AXES.length} tests`;
   }
   const isComparable =
-    previous && scoreChanges(previous, assessment).length === AXES.length;
+    previous && sharedAxes(previous, assessment).length === AXES.length;
   if (!isComparable) {
     return 'From all five tests';
   }
@@ -60,22 +60,14 @@ export function describeLevel(
 
 /** Judged on the axes that both have, so that taking a new test gains nothing. */
 export function hasLevelledUp(before: Scores, after: Scores): boolean {
-  const shared = scoreChanges(before, after).map(({ axis }) => axis);
+  const shared = sharedAxes(before, after);
   const levelOnShared = ({ axisScores }: Scores): number =>
     levelOf(Object.fromEntries(shared.map(axis => [axis, axisScores[axis]])));
   return levelOnShared(after) > levelOnShared(before);
 }
 
-/** The points gained or lost on each axis that both have. */
-export function scoreChanges(
-  before: Scores,
-  after: Scores,
-): { axis: Axis; points: number }[] {
-  return AXES.flatMap(axis => {
-    const was = before.axisScores[axis];
-    const is = after.axisScores[axis];
-    return was === undefined || is === undefined
-      ? []
-      : [{ axis, points: is - was }];
-  });
+function sharedAxes(one: Scores, other: Scores): Axis[] {
+  return AXES.filter(
+    axis => axis in one.axisScores && axis in other.axisScores,
+  );
 }

@@ -1,9 +1,10 @@
+import { object, type ObjectSchema } from 'yup';
 import { formatClock, formatCount, formatQuantity } from '../../units/format';
-import type { Measure } from '../../units/measure';
+import { measureSchema, type Measure } from '../../units/measure';
 import type { Units } from '../../units/quantities';
 import type { Equipment } from '../plan/cycle';
 import type { ExerciseId } from '../workouts/library';
-import type { TestKey } from './scoring';
+import type { TestKey, TestResults } from './scoring';
 
 export const RUN_TEST_SEC = 12 * 60;
 
@@ -92,6 +93,14 @@ export const TESTS: Record<TestKey, FitnessTest> = {
     ],
   },
 };
+
+export const resultsSchema: ObjectSchema<TestResults> = object({
+  pullUps: measureSchema(TESTS.pullUps.measure),
+  deadHangSec: measureSchema(TESTS.deadHangSec.measure),
+  plankSec: measureSchema(TESTS.plankSec.measure),
+  runM: measureSchema(TESTS.runM.measure),
+  recoveryBpm: measureSchema(TESTS.recoveryBpm.measure),
+});
 
 export interface Battery {
   name: string;

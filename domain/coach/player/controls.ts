@@ -1,12 +1,13 @@
 import type { Instant } from '../../calendar/days';
-import { isSteady } from '../workouts/library';
+import { EXERCISES, isSteady } from '../workouts/library';
 import type { WorkoutExercise } from '../workouts/workoutExercise';
+import { catchUp, wasLeftLongAgo } from './catchUp';
 import {
-  catchUp,
   currentStep,
   endStep,
   isTimedHold,
   lasting,
+  loadInUse,
   moveTo,
   secondsLeft,
   setsBehind,
@@ -14,6 +15,8 @@ import {
   type Run,
 } from './run';
 import { LEAD_IN_SEC, stepsOf } from './steps';
+
+const REST_CHANGE_SEC = 15;
 
 /** What one of the player's buttons does to a run. */
 export type Control = (run: Run, now: Instant) => Run;
@@ -31,11 +34,21 @@ export function resume(run: Run, now: Instant): Run {
   };
 }
 
+/** What puts the clock back as it is now, once a sheet has paused it. */
+export function undoOfPause(run: Run): Control {
+  return run.pausedAt === undefined ? resume : pause;
+}
+
 export function adjustRest(run: Run, seconds: number, now: Instant): Run {
   return secondsLeft(run, now) + seconds > 0
     ? { ...run, extraSec: run.extraSec + seconds }
     : skipStep(run, now);
 }
+
+export const shortenRest: Control = (run, now) =>
+  adjustRest(run, -REST_CHANGE_SEC, now);
+export const lengthenRest: Control = (run, now) =>
+  adjustRest(run, REST_CHANGE_SEC, now);
 
 /** Moves on by one step. A set of reps that is skipped does not count. */
 export function skipStep(run: Run, now: Instant): Run {
@@ -47,13 +60,42 @@ export function skipStep(run: Run, now: Instant): Run {
   return isSudden ? withCountIn(next) : next;
 }
 
+/** Stops a timed set, which counts for the seconds or the hangs that were done. */
+export function endSetEarly(run: Run, now: Instant): Run {
+  const exercise = run.exercises[run.exercise];
+  const step = currentStep(run);
+  const isInSet = step?.kind === 'work' || step?.kind === 'gap';
+  if (!exercise || !isInSet || !EXERCISES[exercise.exerciseId].interval) {
+    return skipStep(run, now);
+  }
+
+  const steps = stepsOf(run.exercises, run.exercise);
+  const reps = steps
+    .slice(0, run.step)
+    .filter(({ kind, set }) => kind === 'work' && set === step.set).length;
+  const set = {
+    exercise: run.exercise,
+    set: step.set,
+    endedAt: run.pausedAt ?? now,
+    reps,
+    ...loadInUse(run),
+  };
+  const counted = reps > 0 ? { ...run, done: [...run.done, set] } : run;
+  const rest = steps.findIndex(
+    other => other.kind === 'rest' && other.set === step.set,
+  );
+  return rest < 0
+    ? moveTo(counted, run.exercise + 1, 0, now)
+    : moveTo(counted, run.exercise, rest, now);
+}
+
 export function skipExercise(run: Run, now: Instant): Run {
-  const next = moveTo(skipStep(run, now), run.exercise + 1, 0, now);
+  const next = moveTo(endSetEarly(run, now), run.exercise + 1, 0, now);
   return withRestOf(run, next, now);
 }
 
 export function endEarly(run: Run, now: Instant): Run {
-  return moveTo(skipStep(run, now), run.exercises.length, 0, now);
+  return moveTo(endSetEarly(run, now), run.exercises.length, 0, now);
 }
 
 /** Returns to the last set that was started, which then no longer counts. */
@@ -85,7 +127,7 @@ export function swapExercise(
   replacement: WorkoutExercise,
   now: Instant,
 ): Run {
-  const left = skipStep(run, now);
+  const left = endSetEarly(run, now);
   const current = run.exercises[run.exercise];
   const lastSet = left.done.at(-1);
   const kept =
@@ -108,6 +150,26 @@ export function reopen(run: Run, now: Instant): Run {
   return step && isTimedHold(run)
     ? restartSet(run, run.exercise, step.set, now)
     : catchUp(run, now);
+}
+
+/** The member did the work that nobody saw. If that was long ago, only the rating is left. */
+export function confirmUnseen(run: Run, now: Instant): Run {
+  const confirmed = { ...run, lastSeen: undefined };
+  return wasLeftLongAgo(run, now)
+    ? { ...confirmed, exercise: run.exercises.length, step: 0 }
+    : resume(confirmed, now);
+}
+
+/** They didn't, so the workout waits where they left it. */
+export function withdrawUnseen(run: Run, now: Instant): Run {
+  return {
+    ...run,
+    ...run.lastSeen,
+    lastSeen: undefined,
+    stepStartedAt: now,
+    pausedAt: now,
+    extraSec: 0,
+  };
 }
 
 /** A rest that is under way runs on into the next lead-in, and does not start again. */

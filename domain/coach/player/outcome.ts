@@ -1,14 +1,14 @@
 import type { Instant } from '../../calendar/days';
-import { sumBy } from '../../lists';
 import type { SessionType } from '../../logbook/session';
 import { sessionTypeOf } from '../workouts/sessionType';
 import type { WorkoutExercise } from '../workouts/workoutExercise';
+import { resultOf } from './corrections';
 import type { Run } from './run';
 
 /** A run that stood still for longer than this was picked up on another occasion. */
 const LONGEST_BREAK_MS = 3 * 3_600_000;
 
-/** What a run came to. With no exercises, everything was skipped. */
+/** What a run came to. Each exercise has its planned dose and the sets that were done. */
 export interface Outcome {
   exercises: WorkoutExercise[];
   startedAt: Instant;
@@ -19,22 +19,12 @@ export interface Outcome {
 }
 
 export function outcomeOf(run: Run): Outcome {
-  const exercises = run.exercises.flatMap((exercise, index) => {
-    const sets = run.done.filter(set => set.exercise === index);
-    if (sets.length === 0) {
-      return [];
-    }
-    const meanSeconds = Math.round(
-      sumBy(sets, ({ seconds = 0 }) => seconds) / sets.length,
-    );
-    return [
-      {
-        ...exercise,
-        sets: sets.length,
-        durationSec: exercise.durationSec && meanSeconds,
-      },
-    ];
-  });
+  const exercises = run.exercises.map((exercise, index) => ({
+    ...exercise,
+    done: run.done
+      .filter(set => set.exercise === index)
+      .map(set => resultOf(set, exercise)),
+  }));
 
   const durationMin = Math.max(1, Math.round(run.spentMs / 60_000));
   const unbrokenStart = (run.done.at(-1)?.endedAt ?? 0) - run.spentMs;

@@ -1,23 +1,21 @@
 import type { Instant } from '../../calendar/days';
-import { isAerobic } from '../workouts/library';
-import type { WorkoutExercise } from '../workouts/workoutExercise';
+import { isClimbing, isOnTheMove } from '../workouts/library';
+import type { SetResult, WorkoutExercise } from '../workouts/workoutExercise';
 import { stepsOf, type Step } from './steps';
 
-/** A step that ended longer ago than this ended while nobody was watching. */
-const UNWATCHED_AFTER_MS = 2000;
 /** A set of reps that was left open counts for no more than this. */
 const LONGEST_UNTIMED_STEP_MS = 5 * 60_000;
+const LONGEST_CLIMB_MS = 30 * 60_000;
 /** A timed set that is cut shorter than this was skipped, not done. */
-const SHORTEST_COUNTED_SEC = 5;
+const SHORTEST_COUNTED_SEC = 3;
 /** From a tap on a phone on the ground to hands on the bar. */
 const GET_SET_SEC = 5;
 
-export interface DoneSet {
+/** What it leaves out was as planned. */
+export interface DoneSet extends SetResult {
   exercise: number;
   set: number;
   endedAt: Instant;
-  /** How long a timed set lasted. */
-  seconds?: number;
 }
 
 /** A workout in progress. It is plain data, and times come from the clock. */
@@ -34,6 +32,8 @@ export interface Run {
   extraSec: number;
   spentMs: number;
   done: DoneSet[];
+  /** Where it stood before work that nobody saw. Kept until the member says if they did it. */
+  lastSeen?: Pick<Run, 'exercise' | 'step' | 'spentMs' | 'done'>;
 }
 
 export function startRun(exercises: WorkoutExercise[], now: Instant): Run {
@@ -85,7 +85,7 @@ export function moveTo(
   step: number,
   now: Instant,
 ): Run {
-  const limitMs = stepLengthMs(run) ?? LONGEST_UNTIMED_STEP_MS;
+  const limitMs = stepLengthMs(run) ?? longestUntimedMs(run);
   const spentMs = run.spentMs + Math.min(elapsedMs(run, now), limitMs);
   return {
     ...run,
@@ -106,22 +106,6 @@ export function endStep(run: Run, now: Instant): Run {
   return isLastStep
     ? moveTo(counted, run.exercise + 1, 0, now)
     : moveTo(counted, run.exercise, run.step + 1, now);
-}
-
-/**
- * Ends every step whose time is up. Walks and runs carry on in a pocket, but
- * a hang or a hold that nobody saw start waits for the user.
- */
-export function catchUp(run: Run, now: Instant): Run {
-  const endsAt = stepEndsAt(run);
-  if (endsAt === undefined || endsAt > now) {
-    return run;
-  }
-  const next = endStep(run, endsAt);
-  const wasUnwatched = now - endsAt > UNWATCHED_AFTER_MS;
-  return wasUnwatched && isTimedHold(next)
-    ? { ...withCountIn(next), pausedAt: endsAt }
-    : catchUp(next, now);
 }
 
 /** From the start of a hold, back to the last seconds of the break before it. */
@@ -147,8 +131,26 @@ export function isTimedHold(run: Run): boolean {
     exercise !== undefined &&
     step?.kind === 'work' &&
     step.seconds !== undefined &&
-    !isAerobic(exercise.exerciseId)
+    !isOnTheMove(exercise.exerciseId)
   );
+}
+
+/** A corrected load or edge holds for the exercise's later sets. */
+export function loadInUse(run: Run): Pick<SetResult, 'addedKg' | 'edgeMm'> {
+  const last = run.done.at(-1);
+  const corrected = last?.exercise === run.exercise ? last : undefined;
+  const planned = run.exercises[run.exercise];
+  return {
+    addedKg: corrected?.addedKg ?? planned?.addedKg,
+    edgeMm: corrected?.edgeMm ?? planned?.edgeMm,
+  };
+}
+
+function longestUntimedMs(run: Run): number {
+  const exercise = run.exercises[run.exercise];
+  return exercise && isClimbing(exercise.exerciseId)
+    ? LONGEST_CLIMB_MS
+    : LONGEST_UNTIMED_STEP_MS;
 }
 
 function setEndedBy(run: Run, now: Instant): DoneSet[] {
@@ -160,6 +162,7 @@ function setEndedBy(run: Run, now: Instant): DoneSet[] {
     exercise: run.exercise,
     set: step.set,
     endedAt: run.pausedAt ?? now,
+    ...loadInUse(run),
   };
   if (step.seconds === undefined) {
     return [set];

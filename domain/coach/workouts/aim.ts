@@ -52,3 +52,8 @@ export function aimedEffort(
   const isMostlySteady = steadySec / 60 > estimateMinutes(main) / 2;
   return isMostlySteady ? AIMS.steady : AIMS.strong;
 }
+
+/** "effort 3 to 4" */
+export function describeAim({ least, most }: Aim): string {
+  return `effort ${least} to ${most}`;
+}

@@ -9,6 +9,8 @@ import { unitOf, type Units } from '../../units/quantities';
 import { EXERCISES } from './library';
 import type { SetResult, WorkoutExercise } from './workoutExercise';
 
+const LONGEST_TOLD_IN_SECONDS = 15 * 60;
+
 type Dose = Pick<
   WorkoutExercise,
   'exerciseId' | 'sets' | 'reps' | 'durationSec'
@@ -71,8 +73,8 @@ export function describeSeconds(seconds: number): string {
   if (seconds <= 60) {
     return `${seconds} s`;
   }
-  return seconds % 60 === 0
-    ? formatMinutes(seconds / 60)
+  return seconds % 60 === 0 || seconds > LONGEST_TOLD_IN_SECONDS
+    ? formatMinutes(Math.round(seconds / 60))
     : formatClock(seconds);
 }
 

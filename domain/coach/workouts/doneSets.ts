@@ -29,6 +29,17 @@ export function wasDone({ done }: WorkoutExercise): boolean {
   return done?.length !== 0;
 }
 
+export function wasAsPlanned(exercise: WorkoutExercise): boolean {
+  const planned = plannedSet(exercise);
+  const asPlanned = setsDone(exercise).filter(
+    set =>
+      amountOf(set) === amountOf(planned) &&
+      set.addedKg === planned.addedKg &&
+      set.edgeMm === planned.edgeMm,
+  );
+  return asPlanned.length === exercise.sets;
+}
+
 /** The reps or seconds that were done, as a share of those planned. */
 export function shareOfDoseDone(exercise: WorkoutExercise): number {
   const planned = exercise.sets * amountOf(plannedSet(exercise));

@@ -1,3 +1,4 @@
+import { bestOf } from './bests';
 import { amountOf, plannedSet, shareOfDoseDone } from './doneSets';
 import { isSteady, type ExerciseId } from './library';
 import type { Workout } from './workout';
@@ -7,13 +8,17 @@ const WELL_SHORT = 0.75;
 const HIGHEST_EFFORT_FOR_MORE = 7;
 const SHARE_REGAINED = 0.1;
 
-/** Where one exercise stands, after all the times that it was played. */
-export interface Standing {
-  lastSets: SetResult[];
+interface Form {
   /** `shortAgain` is the second time in a row, which steps the exercise down. */
   verdict: 'comfortable' | 'done' | 'short' | 'shortAgain';
   /** The share of the usual dose that the member manages in this cycle. */
   share: number;
+}
+
+/** Where one exercise stands, after all the times that it was played. */
+export interface Standing extends Form {
+  lastSets: SetResult[];
+  bests: SetResult[];
 }
 
 export type PastSets = Partial<Record<ExerciseId, Standing>>;
@@ -31,38 +36,40 @@ export function pastSetsOf(
     for (const exercise of workout.exercises) {
       const { exerciseId, part, done } = exercise;
       if (part === 'main' && done?.length) {
-        const standing = standingAfter(exercise, workout.rpe, past[exerciseId]);
-        past[exerciseId] =
-          workout.cycleId === cycleId ? standing : carriedOver(standing);
+        const before = past[exerciseId];
+        const form = formAfter(exercise, workout.rpe, before);
+        past[exerciseId] = {
+          lastSets: done,
+          bests: bestOf([...(before?.bests ?? []), ...done]),
+          ...(workout.cycleId === cycleId ? form : carriedOver(form)),
+        };
       }
     }
   }
   return past;
 }
 
-function standingAfter(
+function formAfter(
   exercise: WorkoutExercise,
   rpe: number | undefined,
-  before: Standing | undefined,
-): Standing {
-  const lastSets = exercise.done ?? [];
+  before: Form | undefined,
+): Form {
   const share = before?.share ?? 1;
   const managed = shareOfDoseDone(exercise);
 
   if (wasComfortable(exercise, rpe)) {
     const regained = Math.min(1, share + SHARE_REGAINED);
-    return { lastSets, verdict: 'comfortable', share: regained };
+    return { verdict: 'comfortable', share: regained };
   }
   // A run that ends early says more about the day than about the runner.
   if (managed >= WELL_SHORT || isSteady(exercise.exerciseId)) {
-    return { lastSets, verdict: 'done', share };
+    return { verdict: 'done', share };
   }
   if (before?.verdict !== 'short') {
-    return { lastSets, verdict: 'short', share };
+    return { verdict: 'short', share };
   }
-  const hasLoadToShed = Boolean(lastSets.at(-1)?.addedKg);
+  const hasLoadToShed = Boolean(exercise.done?.at(-1)?.addedKg);
   return {
-    lastSets,
     verdict: 'shortAgain',
     share: hasLoadToShed ? share : share * managed,
   };
@@ -74,9 +81,8 @@ function wasComfortable(exercise: WorkoutExercise, rpe = Infinity): boolean {
   return full.length >= exercise.sets && rpe <= HIGHEST_EFFORT_FOR_MORE;
 }
 
-function carriedOver({ lastSets, verdict }: Standing): Standing {
+function carriedOver({ verdict }: Form): Form {
   return {
-    lastSets,
     verdict: verdict === 'comfortable' ? verdict : 'done',
     share: 1,
   };

@@ -37,6 +37,7 @@ export interface WorkoutExercise {
    * workout without it was done as its doses say.
    */
   done?: SetResult[];
+  newBest?: SetResult;
 }
 
 export function mainWorkOf(exercises: WorkoutExercise[]): WorkoutExercise[] {

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import {
-  scoreChanges,
-  type Assessment,
-} from '../../../domain/coach/assessment/assessment';
+import type { Assessment } from '../../../domain/coach/assessment/assessment';
+import { resultChanges } from '../../../domain/coach/assessment/changes';
 import { describeResult } from '../../../domain/coach/assessment/fitnessTests';
 import {
   AXIS_LABELS,
@@ -17,13 +15,22 @@ import { Pill, Row, RowGroup } from '../ui';
 import { AXIS_ICONS } from './axisIcons';
 import type { ResultProps } from './ScoresCard';
 
+const VERDICT_TONES = {
+  better: 'green',
+  same: 'grey',
+  worse: 'amber',
+} as const;
+
 interface Mark {
   label: string;
   tone: Tone;
 }
 
 export function StrongestAndWeakest({ assessment }: ResultProps): ReactNode {
-  const strongest = rankAxes(assessment.axisScores).at(-1);
+  const weakest = focusAxes(assessment.axisScores);
+  const strongest = rankAxes(assessment.axisScores)
+    .slice(weakest.length)
+    .at(-1);
   return (
     <RowGroup>
       {strongest && (
@@ -34,7 +41,7 @@ export function StrongestAndWeakest({ assessment }: ResultProps): ReactNode {
           tone="green"
         />
       )}
-      {focusAxes(assessment.axisScores).map(axis => (
+      {weakest.map(axis => (
         <AxisRow
           key={axis}
           assessment={assessment}
@@ -51,30 +58,22 @@ export function WhatChanged({
   assessment,
   previous,
 }: Required<ResultProps>): ReactNode {
-  const retested = scoreChanges(previous, assessment).filter(({ axis }) =>
-    assessment.tested.includes(TEST_OF_AXIS[axis]),
-  );
+  const changes = resultChanges(previous, assessment, useUnits());
   return (
-    <RowGroup title="What changed">
-      {retested.map(({ axis, points }) => (
-        <AxisRow
-          key={axis}
-          assessment={assessment}
-          axis={axis}
-          {...markFor(points)}
-        />
-      ))}
-    </RowGroup>
+    changes.length > 0 && (
+      <RowGroup title="What changed">
+        {changes.map(({ axis, verdict, label }) => (
+          <AxisRow
+            key={axis}
+            assessment={assessment}
+            axis={axis}
+            label={label}
+            tone={VERDICT_TONES[verdict]}
+          />
+        ))}
+      </RowGroup>
+    )
   );
-}
-
-function markFor(points: number): Mark {
-  if (points > 0) {
-    return { label: `Up ${points}`, tone: 'green' };
-  }
-  return points < 0
-    ? { label: `Down ${-points}`, tone: 'amber' }
-    : { label: 'Same', tone: 'grey' };
 }
 
 function AxisRow({

@@ -19,6 +19,7 @@ import {
   ScrollBody,
   Text,
 } from '../ui';
+import { EarlyRetestNotice } from './EarlyRetestNotice';
 
 const ICONS: Record<BatteryKey, LucideIcon> = {
   full: Pentagon,
@@ -40,6 +41,7 @@ export function BatteryChoice({
           detail="Warm up first, and rest between tests. You can stop after any of them and carry on within a week."
         />
       </RidgeCard>
+      <EarlyRetestNotice />
       {useHasAdvisory() && (
         <Notice
           tone="amber"
@@ -60,7 +62,7 @@ export function BatteryChoice({
         ))}
       </RowGroup>
       <Text variant="meta" color="meta">
-        A test that you leave out keeps its last result, if it has one.
+        You can leave out any test. It keeps its last result, if it has one.
       </Text>
     </ScrollBody>
   );

@@ -18,9 +18,14 @@ interface Props {
   isLast: boolean;
   result: number | undefined;
   timerStartedAt: Instant | undefined;
-  onTimer: (startedAt: Instant | undefined) => void;
+  /** Hears of every change at once, so that closing the screen loses nothing. */
+  onProgress: (
+    result: number | undefined,
+    timerStartedAt: Instant | undefined,
+  ) => void;
   onBack: () => void;
-  onNext: (result: number) => void;
+  /** A test that is left out has no result. */
+  onNext: (result: number | undefined) => void;
 }
 
 export function TestForm({
@@ -29,25 +34,29 @@ export function TestForm({
   isLast,
   result,
   timerStartedAt,
-  onTimer,
+  onProgress,
   onBack,
   onNext,
 }: Props): ReactNode {
   const { notifications, now } = useServices();
+  const schema = measureSchema(test.measure).required();
   const { control, handleSubmit, setValue } = useForm<{ result: number }>({
-    resolver: yupResolver(
-      object({ result: measureSchema(test.measure).required() }),
-    ),
+    resolver: yupResolver(object({ result: schema })),
     defaultValues: { result },
   });
+  const typed = useWatch({ control, name: 'result' });
+  const validResult = schema.isValidSync(typed) ? typed : undefined;
+
+  const keep = useEffectEvent(() => onProgress(validResult, timerStartedAt));
+  useEffect(() => keep(), [validResult]);
 
   async function startTimer(): Promise<void> {
     await notifications.requestPermission();
-    onTimer(now());
+    onProgress(validResult, now());
   }
 
   function stopTimer(seconds?: number): void {
-    onTimer(undefined);
+    onProgress(validResult, undefined);
     if (seconds !== undefined) {
       setValue('result', seconds, { shouldValidate: true });
     }
@@ -94,6 +103,11 @@ export function TestForm({
           measure={test.measure}
         />
       </Card>
+      <Button
+        variant="quiet"
+        label="Leave this test out"
+        onPress={() => onNext(undefined)}
+      />
     </FormBody>
   );
 }

@@ -3,6 +3,7 @@ import type {
   WorkoutExercise,
   WorkoutPart,
 } from '../../../domain/coach/workouts/workoutExercise';
+import { sortBy } from '../../../domain/lists';
 import { RowGroup, Sheet } from '../ui';
 import { ExerciseGuide } from './ExerciseGuide';
 import { ExerciseRow } from './ExerciseRow';
@@ -13,17 +14,24 @@ const PARTS: { part: WorkoutPart; title: string }[] = [
   { part: 'coolDown', title: 'Cool-down' },
 ];
 
-/** A workout's exercises, by part. Tapping one shows how it is done. */
-export function ExerciseList({
-  exercises,
-}: {
+interface Props {
   exercises: WorkoutExercise[];
-}): ReactNode {
+  /** What an exercise's sheet holds below its guide. */
+  optionsFor?: (exercise: WorkoutExercise, close: () => void) => ReactNode;
+}
+
+/** A workout's exercises, by part. Tapping one shows how it is done. */
+export function ExerciseList({ exercises, optionsFor }: Props): ReactNode {
   const [opened, setOpened] = useState<WorkoutExercise>();
+  const close = (): void => setOpened(undefined);
+  // Once it is played, the main work is what the member looks for.
+  const parts = exercises.some(({ done }) => done)
+    ? sortBy(PARTS, ({ part }) => (part === 'main' ? 0 : 1))
+    : PARTS;
 
   return (
     <>
-      {PARTS.map(({ part, title }) => {
+      {parts.map(({ part, title }) => {
         const ofPart = exercises.filter(exercise => exercise.part === part);
         return (
           ofPart.length > 0 && (
@@ -40,8 +48,9 @@ export function ExerciseList({
         );
       })}
       {opened && (
-        <Sheet title={opened.name} onClose={() => setOpened(undefined)}>
+        <Sheet title={opened.name} onClose={close}>
           <ExerciseGuide exerciseId={opened.exerciseId} />
+          {optionsFor?.(opened, close)}
         </Sheet>
       )}
     </>

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  describeDose,
-  describePace,
-  describeSeconds,
-} from '../../../domain/coach/workouts/describeDose';
+import { describeSeconds } from '../../../domain/coach/workouts/describeDose';
+import { describeSets } from '../../../domain/coach/workouts/describeSets';
+import { wasAsPlanned } from '../../../domain/coach/workouts/doneSets';
 import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
+import { useExerciseWords } from '../../hooks/player/useExerciseWords';
 import { useUnits } from '../../hooks/profile/useUnits';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { Row } from '../ui';
@@ -17,22 +16,33 @@ interface Props {
 }
 
 export function ExerciseRow({ exercise, onPress, trailing }: Props): ReactNode {
-  const details = [
-    describeDose(exercise),
-    describePace(exercise, useUnits()),
-    exercise.sets > 1 && `rest ${describeSeconds(exercise.restSec)}`,
-  ];
+  const { dose, adjustment } = useExerciseWords(exercise);
+  const units = useUnits();
+  const { exerciseId, sets, restSec, done } = exercise;
+
+  function lines(): (string | undefined)[] {
+    if (!done) {
+      return [
+        sets > 1 ? `${dose} · rest ${describeSeconds(restSec)}` : dose,
+        adjustment,
+      ];
+    }
+    if (wasAsPlanned(exercise)) {
+      return [`${dose} · as planned`];
+    }
+    return [
+      `Planned: ${dose}`,
+      done.length > 0
+        ? `Done: ${describeSets(exerciseId, done, units)}`
+        : 'Not done',
+    ];
+  }
 
   return (
     <Row
-      leading={
-        <ExerciseFigure
-          exerciseId={exercise.exerciseId}
-          style={styles.figure}
-        />
-      }
+      leading={<ExerciseFigure exerciseId={exerciseId} style={styles.figure} />}
       title={exercise.name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={lines().filter(Boolean).join('\n')}
       trailing={trailing}
       onPress={onPress}
     />

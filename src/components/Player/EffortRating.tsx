@@ -1,49 +1,74 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
 import type { Outcome } from '../../../domain/coach/player/outcome';
+import { describeAim, type Aim } from '../../../domain/coach/workouts/aim';
+import { setsDone, wasDone } from '../../../domain/coach/workouts/doneSets';
 import { sumBy } from '../../../domain/lists';
 import { effortWord } from '../../../domain/logbook/effort';
+import { DISTANCE, ELEVATION_GAIN } from '../../../domain/logbook/session';
 import { formatCount, formatMinutes } from '../../../domain/units/format';
+import { measureSchema } from '../../../domain/units/measure';
 import {
   Button,
   Card,
+  Columns,
   EffortScale,
-  Footer,
+  FormBody,
   Headline,
+  Notice,
+  NumberField,
   RidgeCard,
   Row,
   RowGroup,
   Screen,
-  ScrollBody,
   TopBar,
 } from '../ui';
 
 const LANDMARKS = [
   { rpe: 2, feeling: 'You could do it all again straight away.' },
   { rpe: 5, feeling: 'You worked, with plenty left.' },
-  { rpe: 7, feeling: 'The last sets took focus. This is the aim.' },
+  { rpe: 7, feeling: 'The last part took focus.' },
   { rpe: 9, feeling: 'You barely finished.' },
 ];
 
+const groundSchema = object({
+  distanceKm: measureSchema(DISTANCE),
+  elevationGainM: measureSchema(ELEVATION_GAIN),
+});
+
 interface Props {
   outcome: Outcome;
-  onRate: (rpe: number) => void;
+  aim: Aim;
+  onFinish: (outcome: Outcome, rpe: number) => void;
 }
 
-export function EffortRating({ outcome, onRate }: Props): ReactNode {
+export function EffortRating({ outcome, aim, onFinish }: Props): ReactNode {
   const [rpe, setRpe] = useState<number>();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(groundSchema),
+  });
+  const done = outcome.exercises.filter(wasDone);
   const figures = [
     formatMinutes(outcome.durationMin),
-    formatCount(outcome.exercises.length, 'exercise'),
+    formatCount(done.length, 'exercise'),
     formatCount(
-      sumBy(outcome.exercises, ({ sets }) => sets),
+      sumBy(done, exercise => setsDone(exercise).length),
       'set',
     ),
   ];
+  const finish = handleSubmit(
+    ground => rpe && onFinish({ ...outcome, ...ground }, rpe),
+  );
 
   return (
     <Screen>
       <TopBar title="Your effort" exit="close" />
-      <ScrollBody>
+      <FormBody
+        footer={<Button label="Finish" isDisabled={!rpe} onPress={finish} />}
+      >
         <RidgeCard>
           <Headline
             overline="Well done"
@@ -54,6 +79,32 @@ export function EffortRating({ outcome, onRate }: Props): ReactNode {
         <Card>
           <EffortScale value={rpe} onChange={setRpe} />
         </Card>
+        <Notice
+          tone="blue"
+          icon={Gauge}
+          title={`The aim was ${describeAim(aim)}`}
+          message={aim.feeling}
+        />
+        {(outcome.type === 'run' || outcome.type === 'hike') && (
+          <Card>
+            <Columns>
+              <NumberField
+                control={control}
+                name="distanceKm"
+                label="Distance"
+                measure={DISTANCE}
+                isOptional
+              />
+              <NumberField
+                control={control}
+                name="elevationGainM"
+                label="Ascent"
+                measure={ELEVATION_GAIN}
+                isOptional
+              />
+            </Columns>
+          </Card>
+        )}
         <RowGroup>
           {LANDMARKS.map(landmark => (
             <Row
@@ -63,14 +114,7 @@ export function EffortRating({ outcome, onRate }: Props): ReactNode {
             />
           ))}
         </RowGroup>
-      </ScrollBody>
-      <Footer>
-        <Button
-          label="Finish"
-          isDisabled={!rpe}
-          onPress={() => rpe && onRate(rpe)}
-        />
-      </Footer>
+      </FormBody>
     </Screen>
   );
 }

@@ -8,14 +8,8 @@ import {
 import type { Swap } from '../../../domain/coach/workouts/swaps';
 import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
 import { ExerciseGuide } from '../Plan/ExerciseGuide';
-import { ExerciseRow } from '../Plan/ExerciseRow';
-import { Button, Pill, RowGroup, Sheet } from '../ui';
-
-const MARKS = {
-  easier: <Pill label="Easier" tone="green" />,
-  different: <Pill label="Different" tone="blue" />,
-  harder: <Pill label="Harder" tone="amber" />,
-};
+import { Button, Sheet } from '../ui';
+import { SwapRows } from './SwapRows';
 
 interface Props {
   exercise: WorkoutExercise;
@@ -44,20 +38,10 @@ export function ExerciseSheet({
       }
     >
       <ExerciseGuide exerciseId={exercise.exerciseId} />
-      {swaps.length > 0 && (
-        <RowGroup title="Swap for">
-          {swaps.map(swap => (
-            <ExerciseRow
-              key={swap.direction}
-              exercise={swap.exercise}
-              trailing={MARKS[swap.direction]}
-              onPress={() =>
-                onControl((run, now) => swapExercise(run, swap.exercise, now))
-              }
-            />
-          ))}
-        </RowGroup>
-      )}
+      <SwapRows
+        swaps={swaps}
+        onChoose={swap => onControl((run, now) => swapExercise(run, swap, now))}
+      />
     </Sheet>
   );
 }

@@ -4,51 +4,47 @@ import Play from 'lucide-react-native/icons/play';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeNext } from '../../../domain/coach/player/announce';
 import {
   backOneSet,
+  endSetEarly,
   pause,
   resume,
   skipStep,
   type Control,
 } from '../../../domain/coach/player/controls';
 import {
+  currentStep,
   endStep,
   stepLengthMs,
   type Run,
 } from '../../../domain/coach/player/run';
-import { useServices } from '../../hooks/app/useServices';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../ui';
 import { RoundButton } from './RoundButton';
-
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
   run: Run;
   onControl: (control: Control) => void;
 }
 
+export interface ControlsProps extends Props {
+  onOptions: () => void;
+}
+
 export function PlayerControls({
   run,
   onControl,
   onOptions,
-}: Props & { onOptions: () => void }): ReactNode {
+}: ControlsProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const { now } = useServices();
-  const lastTap = useRef({ button: '', at: 0 });
-
-  // A cold thumb bounces, and its second tap would land on the next step.
-  function tapOnce(button: string, control: Control): void {
-    const last = lastTap.current;
-    if (button !== last.button || Math.abs(now() - last.at) > DOUBLE_TAP_MS) {
-      lastTap.current = { button, at: now() };
-      onControl(control);
-    }
-  }
+  const isTimedSet =
+    run.exercises[run.exercise]?.part === 'main' &&
+    currentStep(run)?.kind !== 'ready' &&
+    stepLengthMs(run) !== undefined;
 
   return (
     <View style={[styles.controls, { paddingBottom: bottom + space.sm }]}>
@@ -56,14 +52,22 @@ export function PlayerControls({
         <RoundButton
           label="Back one set"
           face={SkipBack}
-          onPress={() => tapOnce('back', backOneSet)}
+          onPress={() => onControl(backOneSet)}
         />
-        <MainButton run={run} onControl={control => tapOnce('main', control)} />
-        <RoundButton
-          label="Skip"
-          face={SkipForward}
-          onPress={() => tapOnce('skip', skipStep)}
-        />
+        <MainButton run={run} onControl={onControl} />
+        {isTimedSet ? (
+          <RoundButton
+            label="End set"
+            face="End"
+            onPress={() => onControl(endSetEarly)}
+          />
+        ) : (
+          <RoundButton
+            label="Skip"
+            face={SkipForward}
+            onPress={() => onControl(skipStep)}
+          />
+        )}
       </View>
       <View style={styles.foot}>
         <View accessible style={styles.next}>

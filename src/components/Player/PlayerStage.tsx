@@ -1,33 +1,21 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import {
-  adjustRest,
+  lengthenRest,
+  shortenRest,
   type Control,
 } from '../../../domain/coach/player/controls';
-import { describePace } from '../../../domain/coach/workouts/describeDose';
-import { EXERCISES } from '../../../domain/coach/workouts/library';
+import { useIsShortPhone } from '../../hooks/player/useIsShortPhone';
 import { useHasAdvisory } from '../../hooks/profile/useHasAdvisory';
-import { useUnits } from '../../hooks/profile/useUnits';
 import { colors, radius, space } from '../../theme';
 import { ExerciseFigure } from '../Figure/ExerciseFigure';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
-import { Text } from '../ui';
+import { ExerciseHeading } from './ExerciseHeading';
 import { RoundButton } from './RoundButton';
 import { StepDial, type StepProps } from './StepDial';
 
-const SHORT_PHONE_HEIGHT = 740;
-const REST_CHANGE_SEC = 15;
-const shortenRest: Control = (run, now) =>
-  adjustRest(run, -REST_CHANGE_SEC, now);
-const lengthenRest: Control = (run, now) =>
-  adjustRest(run, REST_CHANGE_SEC, now);
-
-interface Props extends StepProps {
+export interface StageProps extends StepProps {
+  lastTime?: string;
   onControl: (control: Control) => void;
 }
 
@@ -35,12 +23,11 @@ export function PlayerStage({
   run,
   step,
   exercise,
+  lastTime,
   onControl,
-}: Props): ReactNode {
-  const { instructions, cue } = EXERCISES[exercise.exerciseId];
-  const pace = describePace(exercise, useUnits());
-  const isResting = step.kind === 'rest' || step.kind === 'ready';
-  const isShort = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+}: StageProps): ReactNode {
+  const isResting = step.kind === 'ready';
+  const isShort = useIsShortPhone();
   const isCrowded = useHasAdvisory() && isShort && step.kind === 'ready';
 
   return (
@@ -53,23 +40,17 @@ export function PlayerStage({
             style={styles.figure}
           />
         )}
-        <View accessible aria-live="polite" style={styles.words}>
-          <Text role="heading" variant="hero" color="white" align="center">
-            {exercise.name}
-          </Text>
-          <Text color="onNavy" align="center">
-            {step.kind === 'ready' ? instructions : cue}
-          </Text>
-          {pace && (
-            <Text variant="title" color="orangeOnNavy" align="center">
-              {pace}
-            </Text>
-          )}
-        </View>
+        <ExerciseHeading
+          run={run}
+          step={step}
+          exercise={exercise}
+          lastTime={lastTime}
+        />
       </ScrollView>
       <View style={styles.dial}>
         {isResting && (
           <RoundButton
+            isRepeatable
             label="15 seconds less"
             face="−15 s"
             onPress={() => onControl(shortenRest)}
@@ -83,6 +64,7 @@ export function PlayerStage({
         />
         {isResting && (
           <RoundButton
+            isRepeatable
             label="15 seconds more"
             face="+15 s"
             onPress={() => onControl(lengthenRest)}
@@ -106,7 +88,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fillOnNavy,
     borderRadius: radius.card,
   },
-  words: { gap: space.xs },
   dial: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,37 +1,57 @@
 import { useState, type ReactNode } from 'react';
 import {
   pause,
-  resume,
+  undoOfPause,
   workLeft,
   type Control,
 } from '../../../domain/coach/player/controls';
+import { setToCorrect } from '../../../domain/coach/player/corrections';
 import { setsBehind, type Run } from '../../../domain/coach/player/run';
-import type { Swap } from '../../../domain/coach/workouts/swaps';
-import type { WorkoutExercise } from '../../../domain/coach/workouts/workoutExercise';
+import type { Athlete } from '../../../domain/coach/workouts/athlete';
+import { describeLastTime } from '../../../domain/coach/workouts/describeSets';
+import type { Load } from '../../../domain/coach/workouts/dose';
+import { swapsFor } from '../../../domain/coach/workouts/swaps';
 import { useServices } from '../../hooks/app/useServices';
 import { useRunClock } from '../../hooks/player/useRunClock';
+import { useUnits } from '../../hooks/profile/useUnits';
 import { colors } from '../../theme';
 import { NavyBackdrop, Screen, StepBar, TopBar } from '../ui';
 import { ExerciseSheet } from './ExerciseSheet';
 import { MuteButton } from './MuteButton';
 import { PlayerControls } from './PlayerControls';
 import { PlayerStage } from './PlayerStage';
+import { RestControls } from './RestControls';
+import { RestStage } from './RestStage';
 import type { StepProps } from './StepDial';
 
+/** What a member's workout knows, and a visitor's does not. */
+export interface Coaching {
+  athlete: Athlete;
+  load: Load;
+}
+
 interface Props extends StepProps {
+  coaching?: Coaching;
   onChange: (run: Run) => void;
-  swapsFor?: (exercise: WorkoutExercise) => Swap[];
 }
 
 export function Playing({
   run,
   step,
   exercise,
+  coaching,
   onChange,
-  swapsFor,
 }: Props): ReactNode {
   const { now } = useServices();
   const [options, setOptions] = useState<{ onDismiss: Control }>();
+  const lastTime = describeLastTime(
+    exercise,
+    coaching?.athlete.pastSets,
+    useUnits(),
+  );
+  const isResting = step.kind === 'rest' || setToCorrect(run) !== undefined;
+  const Stage = isResting ? RestStage : PlayerStage;
+  const Controls = isResting ? RestControls : PlayerControls;
   useRunClock(run, onChange);
 
   function apply(control: Control): void {
@@ -42,7 +62,7 @@ export function Playing({
   // The clock waits, so that the exercise cannot change under the sheet.
   function openOptions(): void {
     onChange(pause(run, now()));
-    setOptions({ onDismiss: run.pausedAt === undefined ? resume : pause });
+    setOptions({ onDismiss: undoOfPause(run) });
   }
 
   return (
@@ -60,17 +80,27 @@ export function Playing({
           trackColor={colors.trackOnNavy}
         />
       </TopBar>
-      <PlayerStage
+      <Stage
+        lastTime={lastTime}
         run={run}
         step={step}
         exercise={exercise}
         onControl={apply}
       />
-      <PlayerControls run={run} onControl={apply} onOptions={openOptions} />
+      <Controls run={run} onControl={apply} onOptions={openOptions} />
       {options && (
         <ExerciseSheet
           exercise={exercise}
-          swaps={swapsFor?.(workLeft(run, exercise, now())) ?? []}
+          swaps={
+            coaching
+              ? swapsFor(
+                  workLeft(run, exercise, now()),
+                  run.exercises,
+                  coaching.athlete,
+                  coaching.load,
+                )
+              : []
+          }
           onControl={apply}
           onClose={() => apply(options.onDismiss)}
         />

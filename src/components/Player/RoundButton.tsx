@@ -9,6 +9,7 @@ interface Props {
   /** An icon, or a few characters. */
   face: LucideIcon | string;
   isMain?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -17,13 +18,19 @@ export function RoundButton({
   label,
   face: Face,
   isMain,
+  isRepeatable,
   onPress,
 }: Props): ReactNode {
   return (
     <Tappable
       aria-label={label}
+      isRepeatable={isRepeatable}
       onPress={onPress}
-      style={[styles.button, isMain && styles.main]}
+      style={[
+        styles.button,
+        isMain && styles.main,
+        isRepeatable && styles.stepper,
+      ]}
     >
       {typeof Face === 'string' ? (
         <Text variant="control" color="white" maxFontSizeMultiplier={1.2}>
@@ -48,5 +55,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fillOnNavy,
     borderRadius: radius.pill,
   },
+  stepper: { width: 52, height: 52 },
   main: { width: 78, height: 78, backgroundColor: colors.orange },
 });

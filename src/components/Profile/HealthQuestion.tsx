@@ -9,34 +9,44 @@ interface Props {
   control: Control<HealthAnswers>;
   index: number;
   question: string;
+  /** A follow-up, shown below the answer. */
+  children?: ReactNode;
 }
 
-export function HealthQuestion({ control, index, question }: Props): ReactNode {
+export function HealthQuestion({
+  control,
+  index,
+  question,
+  children,
+}: Props): ReactNode {
   const { field, fieldState } = useController({
     control,
     name: `answers.${index}`,
   });
 
   return (
-    <View role="radiogroup" aria-label={question} style={styles.row}>
-      <View style={styles.words}>
-        <Text>{question}</Text>
-        {fieldState.error && (
-          <Text variant="meta" color="danger">
-            {fieldState.error.message}
-          </Text>
-        )}
+    <View>
+      <View role="radiogroup" aria-label={question} style={styles.row}>
+        <View style={styles.words}>
+          <Text>{question}</Text>
+          {fieldState.error && (
+            <Text variant="meta" color="danger">
+              {fieldState.error.message}
+            </Text>
+          )}
+        </View>
+        <Chip
+          label="Yes"
+          isSelected={field.value === true}
+          onPress={() => field.onChange(true)}
+        />
+        <Chip
+          label="No"
+          isSelected={field.value === false}
+          onPress={() => field.onChange(false)}
+        />
       </View>
-      <Chip
-        label="Yes"
-        isSelected={field.value === true}
-        onPress={() => field.onChange(true)}
-      />
-      <Chip
-        label="No"
-        isSelected={field.value === false}
-        onPress={() => field.onChange(false)}
-      />
+      {children && <View style={styles.followUp}>{children}</View>}
     </View>
   );
 }
@@ -48,5 +58,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingVertical: 10,
   },
+  followUp: { marginHorizontal: space.xs, paddingBottom: space.sm },
   words: { flex: 1, marginHorizontal: space.xs },
 });

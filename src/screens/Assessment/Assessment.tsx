@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { DAYS_IN_WEEK, daysBetween } from '../../../domain/calendar/days';
-import type { AssessmentDraft } from '../../../domain/coach/assessment/draft';
+import {
+  resultsToSave,
+  withResult,
+  type AssessmentDraft,
+} from '../../../domain/coach/assessment/draft';
 import {
   BATTERIES,
   TESTS,
@@ -18,8 +21,8 @@ import {
 } from '../../components/ui';
 import { useAccount } from '../../hooks/account/useAccount';
 import { useFeedback } from '../../hooks/app/useFeedback';
-import { useStoredValue } from '../../hooks/app/useStoredValue';
 import { useToday } from '../../hooks/app/useToday';
+import { useAssessmentDraft } from '../../hooks/assessment/useAssessmentDraft';
 import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
 import type { ScreenProps } from '../../routes';
 import { saveAssessment } from '../../stores/assessments';
@@ -32,24 +35,17 @@ export function Assessment({
   const feedback = useFeedback();
   const isOnboarding = useIsOnboarding();
   const today = useToday();
-  const [stored, setDraft] = useStoredValue(
-    account.storage,
-    'assessment/draft',
-  );
-  const draft =
-    stored && daysBetween(stored.startedOn, today) > DAYS_IN_WEEK
-      ? undefined
-      : stored;
+  const [draft, setDraft] = useAssessmentDraft();
   const tests = draft ? BATTERIES[draft.battery].tests : [];
   const test = draft && tests[draft.step];
 
   function goToStep(current: AssessmentDraft, step: number): void {
-    const { id, results } = current;
+    const { id } = current;
     if (step < tests.length) {
       setDraft({ ...current, step, timerStartedAt: undefined });
       return;
     }
-    saveAssessment(account, results, id);
+    saveAssessment(account, resultsToSave(current), id);
     feedback.succeeded('Assessment saved');
     navigation.replace('AssessmentResult', { assessmentId: id });
     setDraft(undefined);
@@ -79,12 +75,13 @@ export function Assessment({
           isLast={draft.step + 1 === tests.length}
           result={draft.results[test]}
           timerStartedAt={draft.timerStartedAt}
-          onTimer={timerStartedAt => setDraft({ ...draft, timerStartedAt })}
+          onProgress={(result, timerStartedAt) =>
+            setDraft({ ...withResult(draft, test, result), timerStartedAt })
+          }
           onBack={() => goToStep(draft, draft.step - 1)}
-          onNext={result => {
-            const results = { ...draft.results, [test]: result };
-            goToStep({ ...draft, results }, draft.step + 1);
-          }}
+          onNext={result =>
+            goToStep(withResult(draft, test, result), draft.step + 1)
+          }
         />
       ) : (
         <BatteryChoice

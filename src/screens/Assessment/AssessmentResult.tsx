@@ -1,13 +1,16 @@
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { sortBy } from '../../../domain/lists';
 import {
   StrongestAndWeakest,
   WhatChanged,
 } from '../../components/Assessment/AxisRows';
 import { LevelCard } from '../../components/Assessment/LevelCard';
 import { ScoresCard } from '../../components/Assessment/ScoresCard';
+import { CycleBasis } from '../../components/Plan/CycleBasis';
 import {
   Button,
+  EmptyState,
   Footer,
   Screen,
   ScrollBody,
@@ -16,37 +19,46 @@ import {
 import { useRecords } from '../../hooks/account/useRecords';
 import { useBuildCycle } from '../../hooks/plan/useBuildCycle';
 import type { ScreenProps } from '../../routes';
-import { selectOpenCycle } from '../../stores/plan';
+import { selectAssessments } from '../../stores/assessmentHistory';
+import { selectCycleOnLatest } from '../../stores/assessments';
 
 export function AssessmentResult({
   navigation,
   route,
 }: ScreenProps<'AssessmentResult'>): ReactNode {
   const buildCycle = useBuildCycle();
-  const openCycle = useRecords(selectOpenCycle);
+  const isInUse = useRecords(selectCycleOnLatest) !== undefined;
   const hasHadCycle = useRecords(lists => lists.cycles.length > 0);
-  const newestFirst = sortBy(
-    useRecords(lists => lists.assessments),
-    ({ takenAt }) => -takenAt,
+  const history = useRecords(selectAssessments);
+  const index = history.findIndex(({ id }) => id === route.params.assessmentId);
+  const assessment = history[index];
+  const previous = history[index - 1];
+  const topBar = (
+    <TopBar
+      title="Your result"
+      exit="close"
+      onExit={() => navigation.popTo('Tabs')}
+    />
   );
-  const index = newestFirst.findIndex(
-    ({ id }) => id === route.params.assessmentId,
-  );
-  const assessment = newestFirst[index];
-  const previous = newestFirst[index + 1];
+
   if (!assessment) {
-    return null;
+    return (
+      <Screen>
+        {topBar}
+        <EmptyState
+          icon={ClipboardX}
+          title="This assessment was deleted"
+          hint="You can take the tests again from Plan."
+        />
+      </Screen>
+    );
   }
-  const isInUse =
-    openCycle !== undefined && openCycle.createdAt >= assessment.takenAt;
+  const isLatest = index === history.length - 1;
+  const offersCycle = isLatest && !isInUse;
 
   return (
     <Screen>
-      <TopBar
-        title="Your result"
-        exit="close"
-        onExit={() => navigation.popTo('Tabs')}
-      />
+      {topBar}
       <ScrollBody>
         <LevelCard assessment={assessment} previous={previous} />
         <ScoresCard assessment={assessment} previous={previous} />
@@ -54,8 +66,17 @@ export function AssessmentResult({
         {previous && (
           <WhatChanged assessment={assessment} previous={previous} />
         )}
+        {offersCycle && <CycleBasis assessment={assessment} />}
+        {isLatest && (
+          <Button
+            variant="quiet"
+            icon={Pencil}
+            label="Correct or delete"
+            onPress={() => navigation.navigate('AssessmentCorrection')}
+          />
+        )}
       </ScrollBody>
-      {index === 0 && !isInUse && (
+      {offersCycle && (
         <Footer>
           <Button
             label={hasHadCycle ? 'Build my next cycle' : 'Build my cycle'}

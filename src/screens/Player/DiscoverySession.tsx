@@ -4,7 +4,9 @@ import { useState, type ReactNode } from 'react';
 import type { Outcome } from '../../../domain/coach/player/outcome';
 import { startRun, type Run } from '../../../domain/coach/player/run';
 import { estimateMinutes } from '../../../domain/coach/player/steps';
+import { aimedEffort } from '../../../domain/coach/workouts/aim';
 import { DISCOVERY_EXERCISES } from '../../../domain/coach/workouts/discoverySession';
+import { utcOffsetAt } from '../../../domain/logbook/localTime';
 import { ExerciseList } from '../../components/Plan/ExerciseList';
 import { JoinInvitation } from '../../components/Player/JoinInvitation';
 import { Player } from '../../components/Player/Player';
@@ -33,6 +35,7 @@ export function DiscoverySession(): ReactNode {
         id: services.newId(),
         type: 'discovery',
         startedAt,
+        utcOffsetMin: utcOffsetAt(startedAt),
         durationMin,
         rpe,
         notes: '',
@@ -47,7 +50,14 @@ export function DiscoverySession(): ReactNode {
     return <JoinInvitation />;
   }
   if (run) {
-    return <Player run={run} onChange={setRun} onFinish={finish} />;
+    return (
+      <Player
+        aim={aimedEffort(DISCOVERY_EXERCISES, true)}
+        run={run}
+        onChange={setRun}
+        onFinish={finish}
+      />
+    );
   }
   return (
     <Screen>

@@ -6,10 +6,12 @@ import {
   HEALTH_QUESTIONS,
   healthAnswersSchema,
   healthStatus,
+  JOINT_QUESTION,
   RESTING_HR,
   WEIGHT,
   type HealthAnswers,
 } from '../../../domain/profile/healthCheck';
+import { BodyAreaChips } from '../../components/Profile/BodyAreaChips';
 import { HealthQuestion } from '../../components/Profile/HealthQuestion';
 import { OnboardingProgress } from '../../components/Profile/OnboardingProgress';
 import {
@@ -29,6 +31,7 @@ import { useAccount } from '../../hooks/account/useAccount';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
 import { useFeedback } from '../../hooks/app/useFeedback';
+import { useGoEasyChoice } from '../../hooks/profile/useGoEasyChoice';
 import { useIsOnboarding } from '../../hooks/profile/useIsOnboarding';
 import type { ScreenProps } from '../../routes';
 import { offerFirstAssessment } from '../../stores/onboarding';
@@ -50,10 +53,13 @@ export function HealthCheck({
     },
   });
   const answers = useWatch({ control, name: 'answers' });
+  const goEasy = useGoEasyChoice();
+  const asksWhere = answers[JOINT_QUESTION] || goEasy.areas.length > 0;
   const markSaved = useDiscardGuard(formState.isDirty);
 
   function save(values: HealthAnswers): void {
     saveHealthCheck(account, values);
+    goEasy.save();
     markSaved();
     feedback.succeeded('Health check saved');
     if (isOnboarding) {
@@ -102,7 +108,16 @@ export function HealthCheck({
               control={control}
               index={index}
               question={question}
-            />
+            >
+              {index === JOINT_QUESTION && asksWhere && (
+                <>
+                  <Text variant="meta" color="meta">
+                    Where? Your workouts will go easy on it.
+                  </Text>
+                  <BodyAreaChips choice={goEasy} />
+                </>
+              )}
+            </HealthQuestion>
           ))}
         </RowGroup>
         <Card>
