@@ -1,5 +1,6 @@
-import { withSize } from '../workouts/dose';
+import { at, main, working } from '../../../__tests__/support/runs';
 import { alertsAhead, describeNext } from './announce';
+import { catchUp } from './catchUp';
 import {
   adjustRest,
   backOneSet,
@@ -13,15 +14,10 @@ import {
   workLeft,
 } from './controls';
 import { outcomeOf } from './outcome';
-import { catchUp, currentStep, endStep, secondsLeft, startRun } from './run';
+import { currentStep, secondsLeft, startRun } from './run';
 import { estimateMinutes, stepsOf } from './steps';
 
-const at = seconds => seconds * 1000;
-const main = (id, sets, amount) => withSize(id, 'main', { sets, amount });
 const hangs = main('barHang', 4, 20);
-
-/** Its first set starts at time 0. */
-const working = (...exercises) => endStep(startRun(exercises, 0), 0);
 /** The 90 s rest after the first hang starts at 20 s. */
 const resting = catchUp(working(hangs), at(20));
 
@@ -113,7 +109,8 @@ describe('a swap', () => {
 
   it('keeps the sets from before it', () => {
     expect(outcomeOf(swapped).exercises).toMatchObject([
-      { name: 'Bar hang', sets: 1 },
+      { name: 'Bar hang', done: [{ seconds: 20 }] },
+      { name: 'Feet-assisted hang', done: [] },
     ]);
   });
 
@@ -138,7 +135,7 @@ describe('a swap', () => {
       at(1800),
     );
 
-    expect(outcomeOf(run).exercises).toMatchObject([{ durationSec: 1800 }]);
+    expect(outcomeOf(run).exercises[0].done).toEqual([{ seconds: 1800 }]);
   });
 });
 
@@ -174,7 +171,7 @@ it('estimates the length from the lead-in, the work and the rests', () => {
 describe('what was done', () => {
   it('is nothing when every exercise was skipped', () => {
     expect(
-      outcomeOf(skipExercise(startRun([hangs], 0), at(1))).exercises,
+      outcomeOf(skipExercise(startRun([hangs], 0), at(1))).exercises[0].done,
     ).toEqual([]);
   });
 
@@ -187,7 +184,7 @@ describe('what was done', () => {
 
     expect(outcomeOf(run)).toMatchObject({
       durationMin: 25,
-      exercises: [{ durationSec: 1500 }],
+      exercises: [{ durationSec: 2400, done: [{ seconds: 1500 }] }],
     });
   });
 

@@ -1,7 +1,8 @@
 import { sumBy } from '../../lists';
+import type { ScheduledWorkout } from '../plan/plan';
 import { estimateMinutes, workSeconds } from '../player/steps';
 import { demands, isSteady } from './library';
-import { mainWorkOf, type WorkoutExercise } from './workoutExercise';
+import { mainWorkOf } from './workoutExercise';
 
 /** The effort, from 1 to 10, that a workout is written to take. */
 export interface Aim {
@@ -10,7 +11,7 @@ export interface Aim {
   feeling: string;
 }
 
-const AIMS = {
+export const AIMS = {
   easy: { least: 3, most: 4, feeling: 'Easy enough to talk throughout.' },
   light: { least: 3, most: 5, feeling: 'Light, so that you finish fresh.' },
   long: {
@@ -29,10 +30,11 @@ const AIMS = {
 
 const LONG_OUTING_SEC = 90 * 60;
 
-export function aimedEffort(
-  exercises: WorkoutExercise[],
-  isEased: boolean,
-): Aim {
+export function aimedEffort({
+  exercises,
+  easings,
+}: Pick<ScheduledWorkout, 'exercises' | 'easings'>): Aim {
+  const isEased = easings.some(easing => easing !== 'fingers');
   const main = mainWorkOf(exercises);
   const steady = main.filter(({ exerciseId }) => isSteady(exerciseId));
   const steadySec = sumBy(steady, workSeconds);

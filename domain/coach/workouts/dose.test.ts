@@ -1,14 +1,10 @@
-import { SAMPLES } from '../../../dev/samplePlans';
+import { aClimber } from '../../../__tests__/support/workouts';
 import { describeDose } from './describeDose';
 import { prescribe } from './dose';
 
 function doseOf(id, results, share = 1) {
   return describeDose(
-    prescribe(
-      { id },
-      { ...SAMPLES.climber, results },
-      { share, isDeload: false },
-    ),
+    prescribe({ id }, { ...aClimber(), results }, { share, isDeload: false }),
   );
 }
 

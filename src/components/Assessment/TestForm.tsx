@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
 import type { Instant } from '../../../domain/calendar/days';
 import type { FitnessTest } from '../../../domain/coach/assessment/fitnessTests';

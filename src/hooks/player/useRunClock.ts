@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { alertsAhead } from '../../../domain/coach/player/announce';
-import { catchUp, type Run } from '../../../domain/coach/player/run';
+import { catchUp } from '../../../domain/coach/player/catchUp';
+import type { Run } from '../../../domain/coach/player/run';
 import { useServices } from '../app/useServices';
 import { useTicks } from '../app/useTicks';
 import { useTimerWatch } from './useTimerWatch';

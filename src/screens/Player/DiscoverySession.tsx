@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { Outcome } from '../../../domain/coach/player/outcome';
 import { startRun, type Run } from '../../../domain/coach/player/run';
 import { estimateMinutes } from '../../../domain/coach/player/steps';
-import { aimedEffort } from '../../../domain/coach/workouts/aim';
+import { AIMS } from '../../../domain/coach/workouts/aim';
 import { DISCOVERY_EXERCISES } from '../../../domain/coach/workouts/discoverySession';
 import { utcOffsetAt } from '../../../domain/logbook/localTime';
 import { ExerciseList } from '../../components/Plan/ExerciseList';
@@ -51,12 +51,7 @@ export function DiscoverySession(): ReactNode {
   }
   if (run) {
     return (
-      <Player
-        aim={aimedEffort(DISCOVERY_EXERCISES, true)}
-        run={run}
-        onChange={setRun}
-        onFinish={finish}
-      />
+      <Player aim={AIMS.light} run={run} onChange={setRun} onFinish={finish} />
     );
   }
   return (
