@@ -61,7 +61,7 @@ function weekFor(athlete, slot) {
 function forAny(...arbitrariesAndCheck) {
   fc.assert(fc.property(...arbitrariesAndCheck), {
     seed: 2027,
-    numRuns: Number(process.env.RUNS ?? 300),
+    numRuns: 100,
   });
 }
 

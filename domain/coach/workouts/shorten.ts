@@ -6,8 +6,7 @@ export const TIME_LIMITS_MIN = [20, 30, 45];
 
 const FEWEST_SETS = 2;
 const SHORTEST_STRETCH_MIN = 5;
-const SHRINK = 0.98;
-const SMALLEST_SHARE = 0.03;
+const SHRINK = 0.96;
 
 /**
  * Fits a workout into the time that the member has. All of its main work shrinks
@@ -19,19 +18,22 @@ export function shorten(
   limitMin: number | undefined,
   arrange: (main: WorkoutExercise[]) => WorkoutExercise[],
 ): WorkoutExercise[] {
-  let whole = arrange(main);
   if (limitMin === undefined) {
-    return whole;
+    return arrange(main);
   }
-  for (let share = SHRINK; share > SMALLEST_SHARE; share *= SHRINK) {
-    if (estimateMinutes(whole) <= limitMin) {
-      return whole;
-    }
-    whole = arrange(main.map(exercise => shrunk(exercise, share)));
+  const at = (share: number): WorkoutExercise[] =>
+    arrange(main.map(exercise => shrunk(exercise, share)));
+
+  if (estimateMinutes(at(0)) > limitMin) {
+    return main.length > 1
+      ? shorten(main.slice(0, -1), limitMin, arrange)
+      : at(0);
   }
-  return main.length > 1
-    ? shorten(main.slice(0, -1), limitMin, arrange)
-    : whole;
+  let share = 1;
+  while (estimateMinutes(at(share)) > limitMin) {
+    share *= SHRINK;
+  }
+  return at(share);
 }
 
 function shrunk(exercise: WorkoutExercise, share: number): WorkoutExercise {
