@@ -40,6 +40,10 @@ export async function playAndRate(phone, rpe) {
   await tap('Begin');
   await tap('Skip');
   letSecondsPass(phone, 60);
+  await stopAndRate(rpe);
+}
+
+export async function stopAndRate(rpe) {
   await tap('Close');
   await tap(/Save what I did/);
   await tap(new RegExp(`^${rpe}, `));

@@ -11,11 +11,13 @@ import type { TestResults } from '../../domain/coach/assessment/scoring';
 import { isBuiltOn, type Cycle } from '../../domain/coach/plan/cycle';
 import { isReassessmentDue } from '../../domain/coach/plan/progress';
 import { ExplainedError } from '../api/errors';
+import type { Unsubscribe } from '../services/core';
 import type { Account } from './account';
 import { selectAssessments, selectLatestAssessment } from './assessmentHistory';
 import { endCycle } from './cycles';
 import { currentPlan, selectOpenCycle } from './plan';
 import type { RecordLists } from './records';
+import { watchWholeRecords } from './watchRecords';
 
 /** The open cycle, if its doses come from the latest assessment. */
 export function selectCycleOnLatest(lists: RecordLists): Cycle | undefined {
@@ -54,40 +56,53 @@ export function correctLatestAssessment(
   const lists = account.records.lists.getState();
   const history = selectAssessments(lists);
   const latest = history.at(-1);
-  if (latest) {
-    const entered = { ...enteredResults(latest), ...corrections };
-    account.records.save('assessments', {
-      ...latest,
-      ...score(entered, history.at(-2)),
-    });
-    followLatest(account, selectCycleOnLatest(lists));
-  }
-}
-
-export function deleteLatestAssessment(account: Account): void {
-  const lists = account.records.lists.getState();
-  const latest = selectLatestAssessment(lists);
-  if (latest) {
-    account.records.remove('assessments', latest.id);
-    followLatest(account, selectCycleOnLatest(lists));
-  }
-}
-
-/** A cycle takes the results that now stand. With none left, it has nothing to dose from. */
-function followLatest(account: Account, cycle: Cycle | undefined): void {
-  if (!cycle) {
+  if (!latest) {
     return;
   }
-  const latest = selectLatestAssessment(account.records.lists.getState());
-  if (latest) {
-    account.records.save('cycles', {
-      ...cycle,
-      results: latest.results,
-      level: latest.level,
-    });
-  } else {
+  const entered = { ...enteredResults(latest), ...corrections };
+  const corrected = { ...latest, ...score(entered, history.at(-2)) };
+  const cycle = selectCycleOnLatest(lists);
+  account.records.save('assessments', corrected);
+  if (cycle) {
+    doseFrom(account, cycle, corrected);
+  }
+}
+
+/** A cycle that was built on it goes over to the one before, and ends if there is none. */
+export function deleteLatestAssessment(account: Account): void {
+  const lists = account.records.lists.getState();
+  const [latest, previous] = selectAssessments(lists).slice(-2).reverse();
+  const cycle = selectCycleOnLatest(lists);
+  if (cycle && previous) {
+    doseFrom(account, cycle, previous);
+  } else if (cycle) {
     endCycle(account, 'abandoned');
   }
+  if (latest) {
+    account.records.remove('assessments', latest.id);
+  }
+}
+
+/** The open cycle follows a correction of its assessment, on whichever phone it was made. */
+export function keepCycleOnItsResults(account: Account): Unsubscribe {
+  return watchWholeRecords(account, ({ assessments, cycles }) => {
+    const lists = account.records.lists.getState();
+    const cycle = (assessments ?? cycles) && selectOpenCycle(lists);
+    const source =
+      cycle &&
+      selectAssessments(lists).find(({ id }) => id === cycle.assessmentId);
+    if (source && !isEqual(source.results, cycle.results)) {
+      doseFrom(account, cycle, source);
+    }
+  });
+}
+
+function doseFrom(
+  { records }: Account,
+  cycle: Cycle,
+  { id, results, level }: Assessment,
+): void {
+  records.save('cycles', { ...cycle, assessmentId: id, results, level });
 }
 
 function score(

@@ -23,9 +23,8 @@ export function reopenRun(
 }
 
 export function interruptedWorkoutId(account: Account): string | undefined {
-  return currentPlan(account)?.workouts.find(
-    ({ id, state }) =>
-      state === 'planned' && account.storage.getString(keyOf(id)),
+  return currentPlan(account)?.workouts.find(({ id }) =>
+    account.storage.getString(keyOf(id)),
   )?.id;
 }
 

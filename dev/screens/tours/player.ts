@@ -9,7 +9,7 @@ export async function tour(app: Driver): Promise<void> {
   await discovery(app);
 }
 
-async function skipExercises(app: Driver, count: number): Promise<void> {
+export async function skipExercises(app: Driver, count: number): Promise<void> {
   for (let skipped = 0; skipped < count; skipped += 1) {
     await app.tap('Swap or skip this exercise');
     await app.tap('Skip this exercise');

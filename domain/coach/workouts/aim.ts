@@ -1,4 +1,5 @@
 import { sumBy } from '../../lists';
+import { shareLeft } from '../plan/easing';
 import type { ScheduledWorkout } from '../plan/plan';
 import { estimateMinutes, workSeconds } from '../player/steps';
 import { demands, isSteady } from './library';
@@ -19,7 +20,11 @@ export const AIMS = {
     most: 6,
     feeling: 'Easy enough to talk, and tiring only by its length.',
   },
-  steady: { least: 5, most: 6, feeling: 'Steady work, with plenty left.' },
+  steady: {
+    least: 4,
+    most: 5,
+    feeling: 'Easy enough to talk, apart from a few sets.',
+  },
   strong: {
     least: 6,
     most: 7,
@@ -34,7 +39,7 @@ export function aimedEffort({
   exercises,
   easings,
 }: Pick<ScheduledWorkout, 'exercises' | 'easings'>): Aim {
-  const isEased = easings.some(easing => easing !== 'fingers');
+  const isEased = shareLeft(easings) < 1;
   const main = mainWorkOf(exercises);
   const steady = main.filter(({ exerciseId }) => isSteady(exerciseId));
   const steadySec = sumBy(steady, workSeconds);

@@ -62,6 +62,10 @@ export function trainsOnWall({ goalSport, equipment }: Athlete): boolean {
   return goalSport === 'climbing' && equipment.includes('wall');
 }
 
+export function climbsWithoutWall(athlete: Athlete): boolean {
+  return athlete.goalSport === 'climbing' && !trainsOnWall(athlete);
+}
+
 function isStrenuous(id: ExerciseId, { results }: Athlete): boolean {
   const isNearLimit =
     demands(id, 'maximalPull') && (results.pullUps ?? 0) < PULL_UPS_FOR_SETS;

@@ -9,6 +9,7 @@ import {
   worksLegs,
   type ExerciseId,
 } from './library';
+import { isHardRun } from './playingOrder';
 import type { WorkoutExercise } from './workoutExercise';
 
 const OPENING_WALK_SEC = 240;
@@ -20,6 +21,7 @@ const MOBILITY_ROUTINE: ExerciseId[] = [
   'catCow',
   'childsPose',
 ];
+const CLOSING_JOG = { sets: 1, amount: 300 };
 const WARM_UP_HANGS = { sets: 2, amount: 15 };
 
 /** Raises the pulse, then readies the parts that the main work uses. */
@@ -68,5 +70,11 @@ export function coolDownFor(
   ];
   const routine = focus === 'recovery' ? MOBILITY_ROUTINE : stretches;
   const allowed = new Set(routine.map(id => allowedRung(id, athlete)));
-  return [...allowed].map(id => withSize(id, 'coolDown', EXERCISES[id]));
+  const jog = main.slice(-1).some(isHardRun)
+    ? [withSize('easyRun', 'coolDown', CLOSING_JOG)]
+    : [];
+  return [
+    ...jog,
+    ...[...allowed].map(id => withSize(id, 'coolDown', EXERCISES[id])),
+  ];
 }

@@ -27,6 +27,12 @@ describe('the climbing day', () => {
     expect(gradesIn(climbingDay('specific'), 'routeAttempts')).toBe('7b');
   });
 
+  it('adds laps for a route target, if no other day has them', () => {
+    const fit = aClimber({ results: { pullUps: 5, plankSec: 60, runM: 3000 } });
+
+    expect(mainIds(climbingDay('specific', fit)).at(-1)).toBe('routeLaps');
+  });
+
   it('gives a boulderer’s grades in their own scale', () => {
     expect(
       gradesIn(
@@ -80,6 +86,10 @@ it('trains recovery with easy continuous climbing', () => {
 });
 
 describe('max hangs', () => {
+  it('are named in the title of the workout that they open', () => {
+    expect(workoutFor(aClimber()).title).toBe('Hangs and climbing endurance');
+  });
+
   it.each([
     [0.63, 3],
     [1, 4],

@@ -1,5 +1,10 @@
 import type { Axis } from '../assessment/scoring';
-import { isAllowed, trainsOnWall, type Athlete } from './athlete';
+import {
+  isAllowed,
+  PULL_UPS_FOR_SETS,
+  trainsOnWall,
+  type Athlete,
+} from './athlete';
 import { climbingKind } from './climbingGrades';
 import type { Block } from './dose';
 import type { ExerciseId } from './library';
@@ -13,6 +18,8 @@ import {
   pullsFor,
   pushFor,
 } from './rungs';
+
+const WARM_UP: Block = { id: 'warmUpClimbs', mostMinutes: 20 };
 
 const ON_THE_WALL = {
   route: {
@@ -41,11 +48,10 @@ export const WALL_DAYS: Partial<Record<Axis, (athlete: Athlete) => Outline>> = {
     outline(
       titleWith('Body tension', easyAerobicFor(athlete)),
       ...coreFor(athlete),
-      brief(pushFor(athlete)),
       outing(easyAerobicFor(athlete), 20, athlete),
     ),
   endurance: athlete =>
-    outline('Climbing endurance', 'warmUpClimbs', {
+    outline('Climbing endurance', WARM_UP, {
       id: ON_THE_WALL[climbingKind(athlete.climbing)].laps,
       sets: 4,
     }),
@@ -62,41 +68,42 @@ export function climbingDay(athlete: Athlete, week: Week): Outline {
   if (!trainsOnWall(athlete)) {
     return dayWithoutWall(athlete, week);
   }
-  const { mileage, attempts } = ON_THE_WALL[climbingKind(athlete.climbing)];
+  const { mileage, laps, attempts } =
+    ON_THE_WALL[climbingKind(athlete.climbing)];
   const someMileage = { id: mileage, sets: 3 };
 
   if (week.phase === 'specific' && isAllowed(attempts, athlete)) {
+    // A route takes endurance too. A climber who is weak in it has a day of laps already.
+    const endsWithLaps =
+      laps === 'routeLaps' && !week.weakest.includes('endurance');
     return outline(
       'Attempts at your target',
-      'warmUpClimbs',
-      someMileage,
+      WARM_UP,
+      endsWithLaps ? brief(mileage) : someMileage,
       attempts,
+      ...(endsWithLaps ? [brief(laps)] : []),
     );
   }
   if (week.phase === 'build' && isAllowed('limitBoulders', athlete)) {
-    return outline(
-      'Limit bouldering',
-      'warmUpClimbs',
-      'limitBoulders',
-      someMileage,
-    );
+    return outline('Limit bouldering', WARM_UP, 'limitBoulders', someMileage);
   }
   // A rope spares knees and a back the falls of bouldering.
   const volume = eitherOf(mileage, 'routeMileage', athlete);
-  return outline('Climbing mileage', 'warmUpClimbs', volume);
+  return outline('Climbing mileage', WARM_UP, volume);
 }
 
-/** What climbing asks of the body, without the axes that have a day of their own. */
+/** What climbing asks of the body, with less of the axes that have a day of their own. */
 function dayWithoutWall(athlete: Athlete, { weakest }: Week): Outline {
   const hasAerobicDay =
     weakest.includes('endurance') || weakest.includes('recovery');
+  const doesSingles = (athlete.results.pullUps ?? 0) < PULL_UPS_FOR_SETS;
   const doseOf = (axis: Axis, id: ExerciseId): Block =>
     weakest.includes(axis) ? brief(id) : { id };
 
   return outline(
     'Climber’s circuit',
     doseOf('finger', gripFor(athlete)),
-    doseOf('strength', pullsFor(athlete)[0]),
+    doseOf('strength', doesSingles ? 'towelRow' : pullsFor(athlete)[0]),
     'footworkDrill',
     ...coreFor(athlete).map(id => doseOf('core', id)),
     ...(hasAerobicDay ? [] : [outing(easyAerobicFor(athlete), 20, athlete)]),

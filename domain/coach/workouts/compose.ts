@@ -1,11 +1,10 @@
-import { sortBy, sumBy } from '../../lists';
+import { sumBy } from '../../lists';
 import {
   AXES,
   focusAxes,
   scoreAssessment,
   type Axis,
 } from '../assessment/scoring';
-import type { Easing } from '../plan/easing';
 import { DELOAD_SHARE, modelWeek, WORKOUTS_IN_WEEK } from '../plan/weeks';
 import { workSeconds } from '../player/steps';
 import { trainsOnWall, type Athlete } from './athlete';
@@ -13,15 +12,10 @@ import { coolDownFor, warmUpFor } from './bookends';
 import { climbingDay, WALL_DAYS } from './climbingDays';
 import { prescribe, type Block, type Load } from './dose';
 import { FOCUS_DAYS } from './focusDays';
-import { demands, isClimbing, isSteady } from './library';
-import {
-  longDayGait,
-  longDayTitle,
-  longOuting,
-  testedLongDayMin,
-  type LongDay,
-} from './longDay';
-import type { Outline, Week } from './outline';
+import { isClimbing, isHang, isHard, isSteady } from './library';
+import { longOuting, type LongDay } from './longDay';
+import { titleWithHangs, type Outline, type Week } from './outline';
+import { inPlayingOrder } from './playingOrder';
 import type { WorkoutChoices } from './preferences';
 import { rungForToday, type Caution } from './rungForToday';
 import { shorten } from './shorten';
@@ -37,32 +31,12 @@ export interface Slot extends Caution {
   /** For the third workout of every goal but a climber's. */
   longDay?: LongDay;
   choices?: WorkoutChoices;
-  easings?: Easing[];
 }
 
 type Content = Pick<Workout, 'title' | 'focus' | 'exercises'>;
 
 /** Writes one workout. The same athlete and slot always give the same one. */
-export function composeWorkout(athlete: Athlete, given: Slot): Content {
-  const slot: Slot = given.easings
-    ? {
-        isEasy: given.easings.includes('afterTarget'),
-        restsFingers: given.easings.includes('fingers'),
-        longDay:
-          given.day === 3 && athlete.goalSport !== 'climbing'
-            ? {
-                gait: longDayGait(athlete),
-                minutes:
-                  testedLongDayMin(athlete) *
-                  given.load.share *
-                  (given.load.isDeload ? DELOAD_SHARE : 1),
-                ascentM: 0,
-                packKg: 0,
-              }
-            : undefined,
-        ...given,
-      }
-    : given;
+export function composeWorkout(athlete: Athlete, slot: Slot): Content {
   return slot.longDay
     ? composeLongDay(athlete, slot, slot.longDay)
     : composeSession(athlete, slot);
@@ -73,9 +47,13 @@ function composeLongDay(
   slot: Slot,
   longDay: LongDay,
 ): Content {
+  const isShort =
+    (slot.isEasy || slot.phase === 'taper') && longDay.minutes < 60;
+  const outing = longOuting(longDay, athlete);
+  const name = isShort ? `Short ${longDay.gait}` : outing.name;
   return {
-    title: longDayTitle(longDay, slot.isEasy || slot.phase === 'taper'),
-    exercises: withSwaps([longOuting(longDay, athlete)], athlete, slot),
+    title: isShort || longDay.gait === 'run' ? name : 'Long day',
+    exercises: withSwaps([{ ...outing, name }], athlete, slot),
   };
 }
 
@@ -94,10 +72,7 @@ function composeSession(athlete: Athlete, slot: Slot): Content {
   const main = withSwaps(prescribeAll(work, athlete, slot.load), athlete, slot);
 
   function arrange(kept: WorkoutExercise[]): WorkoutExercise[] {
-    // Hangs follow the warm-up, on fresh fingers.
-    const inOrder = sortBy(kept, ({ exerciseId: id }) =>
-      demands(id, 'hardFingers') && !isClimbing(id) ? 0 : 1,
-    );
+    const inOrder = inPlayingOrder(kept);
     const ids = inOrder.map(({ exerciseId }) => exerciseId);
     return [
       ...withSwaps(warmUpFor(ids, athlete), athlete, slot),
@@ -106,10 +81,19 @@ function composeSession(athlete: Athlete, slot: Slot): Content {
     ];
   }
 
+  const exercises = shorten(main, slot.choices?.limitMin, arrange);
+  // A climber's hangs are the day's hardest work, whatever else it trains.
+  const addsHangs =
+    trainsOnWall(athlete) &&
+    !week.weakest.includes('finger') &&
+    exercises.some(
+      ({ exerciseId }) => isHang(exerciseId) && isHard(exerciseId),
+    );
+  const fullTitle = addsHangs ? titleWithHangs(title) : title;
   return {
-    title: slot.isEasy ? 'Easy recovery session' : title,
+    title: slot.isEasy ? 'Easy recovery session' : fullTitle,
     focus,
-    exercises: shorten(main, slot.choices?.limitMin, arrange),
+    exercises,
   };
 }
 

@@ -79,7 +79,7 @@ export function describeSeconds(seconds: number): string {
 }
 
 /** "6:40–7:40 /km", where the exercise has a pace. */
-export function describePace(
+function describePace(
   { paceSecPerKm }: WorkoutExercise,
   units: Units,
 ): string | undefined {

@@ -3,7 +3,14 @@ import { isHardPhase, type Phase } from '../plan/weeks';
 import type { Athlete } from './athlete';
 import { isSteady } from './library';
 import { midweekOuting, outing, usualMinutes } from './outings';
-import { brief, nameOf, outline, type Outline, type Week } from './outline';
+import {
+  brief,
+  nameOf,
+  outline,
+  titleWith,
+  type Outline,
+  type Week,
+} from './outline';
 import {
   ankleWorkFor,
   coreFor,
@@ -82,12 +89,12 @@ function runnersStrengthDay(athlete: Athlete, phase: Phase): Outline {
 
   return outline(
     isHardPhase(phase) ? 'Downhill legs and a pull' : 'Uphill legs and a pull',
-    ...(runsOften ? [outing(run, 20, athlete, 0.5)] : []),
     squatFor(athlete),
     ...(isHardPhase(phase) ? [brief(stepUpFor(athlete))] : []),
     lowering,
     'calfRaise',
     pull,
+    ...(runsOften ? [outing(run, 20, athlete, 0.4)] : []),
   );
 }
 
@@ -119,7 +126,7 @@ function coreDay(athlete: Athlete, week: Week): Outline {
   }
   const legs = week.phase === 'specific' ? 'slowStepDown' : stepUpFor(athlete);
   const { title, blocks } = midweekOuting(athlete, week, 'core');
-  return outline(`Core and ${title}`, ...blocks, ...core, brief(legs));
+  return outline(`Core and ${title}`, ...core, ...blocks, brief(legs));
 }
 
 function enduranceDay(athlete: Athlete, { phase }: Week): Outline {
@@ -142,7 +149,7 @@ function enduranceDay(athlete: Athlete, { phase }: Week): Outline {
       ? eitherOf('hillWalk', easy, athlete)
       : easy;
   return outline(
-    `${nameOf(steady)} and step-ups`,
+    titleWith('Step-ups', steady),
     outing(steady, 32, athlete),
     brief(stepUpFor(athlete)),
   );

@@ -58,17 +58,6 @@ export function isLoggedAfterwards({
   );
 }
 
-/** "Long run", or "Short walk" for one that a taper or an easy day has cut down. */
-export function longDayTitle(
-  { gait, minutes }: LongDay,
-  isEased: boolean,
-): string {
-  if (isEased && minutes < 60) {
-    return `Short ${gait}`;
-  }
-  return gait === 'run' ? 'Long run' : 'Long day';
-}
-
 function outingOf({ gait, packKg }: LongDay, athlete: Athlete): ExerciseId {
   if (gait === 'run') {
     return 'longRun';

@@ -73,7 +73,7 @@ export function midweekOuting(
   ) {
     return outline(
       'hill repeats',
-      outing(easy, 15, athlete, share / 2),
+      outing(easy, 15, athlete, share / 3),
       'hillRepeats',
     );
   }

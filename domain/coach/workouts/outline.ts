@@ -43,3 +43,8 @@ export function nameOf(id: ExerciseId): string {
 export function titleWith(lead: string, id: ExerciseId): string {
   return `${lead} and ${nameOf(id).toLowerCase()}`;
 }
+
+/** "Hangs and climbing endurance", or "Hangs, pull and push" */
+export function titleWithHangs(title: string): string {
+  return `Hangs${title.includes(' and ') ? ',' : ' and'} ${title.toLowerCase()}`;
+}

@@ -1,4 +1,4 @@
-import { trainsOnWall, type Athlete } from './athlete';
+import { climbsWithoutWall, trainsOnWall, type Athlete } from './athlete';
 import type { Block } from './dose';
 import { brief, type Week } from './outline';
 import { coreFor, gripFor, pullsFor } from './rungs';
@@ -13,7 +13,7 @@ export function upkeepFor(
   day: number,
 ): Block[] {
   // With no wall to climb on, the third workout is made of this work.
-  if (athlete.goalSport === 'climbing' && !trainsOnWall(athlete)) {
+  if (climbsWithoutWall(athlete)) {
     return [];
   }
   const grip = gripFor(athlete);

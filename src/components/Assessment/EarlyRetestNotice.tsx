@@ -15,7 +15,7 @@ export function EarlyRetestNotice(): ReactNode {
       tone="blue"
       icon={CalendarClock}
       title="Testing now won’t complete your cycle"
-      message={`You still have workouts ahead. The reassessment is due after the last one, or on ${formatDay(plan.cycle.nextReassessment)}.`}
+      message={`You still have workouts ahead. The reassessment is due after the last one, or on ${formatDay(plan.reassessOn)}.`}
     />
   );
 }

@@ -4,9 +4,11 @@ import type {
   WorkoutPart,
 } from '../../../domain/coach/workouts/workoutExercise';
 import { sortBy } from '../../../domain/lists';
+import { SwapChoices } from '../Player/SwapChoices';
 import { RowGroup, Sheet } from '../ui';
 import { ExerciseGuide } from './ExerciseGuide';
 import { ExerciseRow } from './ExerciseRow';
+import type { WorkoutProps } from './workoutProps';
 
 const PARTS: { part: WorkoutPart; title: string }[] = [
   { part: 'warmUp', title: 'Warm-up' },
@@ -16,12 +18,12 @@ const PARTS: { part: WorkoutPart; title: string }[] = [
 
 interface Props {
   exercises: WorkoutExercise[];
-  /** What an exercise's sheet holds below its guide. */
-  optionsFor?: (exercise: WorkoutExercise, close: () => void) => ReactNode;
+  /** The workout, while it is still ahead. Its exercises can then be swapped. */
+  plannedIn?: WorkoutProps;
 }
 
 /** A workout's exercises, by part. Tapping one shows how it is done. */
-export function ExerciseList({ exercises, optionsFor }: Props): ReactNode {
+export function ExerciseList({ exercises, plannedIn }: Props): ReactNode {
   const [opened, setOpened] = useState<WorkoutExercise>();
   const close = (): void => setOpened(undefined);
   // Once it is played, the main work is what the member looks for.
@@ -50,7 +52,9 @@ export function ExerciseList({ exercises, optionsFor }: Props): ReactNode {
       {opened && (
         <Sheet title={opened.name} onClose={close}>
           <ExerciseGuide exerciseId={opened.exerciseId} />
-          {optionsFor?.(opened, close)}
+          {plannedIn && (
+            <SwapChoices {...plannedIn} exercise={opened} onSwapped={close} />
+          )}
         </Sheet>
       )}
     </>

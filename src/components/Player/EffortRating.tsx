@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import Gauge from 'lucide-react-native/icons/gauge';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { object } from 'yup';
+import { object, type ObjectSchema } from 'yup';
 import type { Outcome } from '../../../domain/coach/player/outcome';
 import { describeAim, type Aim } from '../../../domain/coach/workouts/aim';
 import { setsDone, wasDone } from '../../../domain/coach/workouts/doneSets';
@@ -34,7 +34,9 @@ const LANDMARKS = [
   { rpe: 9, feeling: 'You barely finished.' },
 ];
 
-const groundSchema = object({
+type Ground = Pick<Outcome, 'distanceKm' | 'elevationGainM'>;
+
+const groundSchema: ObjectSchema<Ground> = object({
   distanceKm: measureSchema(DISTANCE),
   elevationGainM: measureSchema(ELEVATION_GAIN),
 });
@@ -47,7 +49,7 @@ interface Props {
 
 export function EffortRating({ outcome, aim, onFinish }: Props): ReactNode {
   const [rpe, setRpe] = useState<number>();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<Ground>({
     resolver: yupResolver(groundSchema),
   });
   const done = outcome.exercises.filter(wasDone);

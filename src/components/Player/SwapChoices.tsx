@@ -52,7 +52,7 @@ export function SwapChoices({
       ...workout.choices?.swaps,
       [planned]: isForGood ? undefined : id,
     };
-    actions.choose(workout, { ...workout.choices, swaps });
+    actions.choose(workout, { swaps });
     onSwapped();
   }
 

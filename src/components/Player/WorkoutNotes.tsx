@@ -1,24 +1,22 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Feather from 'lucide-react-native/icons/feather';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Mountain from 'lucide-react-native/icons/mountain';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
-import type { Cycle } from '../../../domain/coach/plan/cycle';
-import { EASING_NOTES } from '../../../domain/coach/plan/easing';
-import type { ScheduledWorkout } from '../../../domain/coach/plan/plan';
+import { SPORT_SLOT } from '../../../domain/coach/plan/slots';
+import { aimedEffort, describeAim } from '../../../domain/coach/workouts/aim';
+import { climbsWithoutWall } from '../../../domain/coach/workouts/athlete';
+import { isLoggedAfterwards } from '../../../domain/coach/workouts/longDay';
 import { effortWord } from '../../../domain/logbook/effort';
-import { ChangeNotice } from '../Plan/ChangeNotice';
+import { WorkoutEffect } from '../Plan/WorkoutEffect';
+import type { WorkoutProps } from '../Plan/workoutProps';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
 import { Notice } from '../ui';
 import { AlarmNotice } from './AlarmNotice';
+import { NewBests } from './NewBests';
 
 /** Before a workout, why it is lighter. After it, how it went and what it changed. */
-export function WorkoutNotes({
-  cycle,
-  workout,
-}: {
-  cycle: Cycle;
-  workout: ScheduledWorkout;
-}): ReactNode {
+export function WorkoutNotes({ plan, workout }: WorkoutProps): ReactNode {
   if (workout.state === 'skipped') {
     return (
       <Notice
@@ -29,32 +27,42 @@ export function WorkoutNotes({
       />
     );
   }
-  if (workout.rpe) {
-    const change = cycle.changes.find(({ at }) => at === workout.finishedAt);
+  if (workout.state === 'done') {
+    const effort = workout.rpe
+      ? `Effort ${workout.rpe}, ${effortWord(workout.rpe).toLowerCase()}. `
+      : '';
     return (
       <>
         <Notice
           tone="green"
           icon={CircleCheck}
           title="Workout done"
-          message={`Effort ${workout.rpe}, ${effortWord(workout.rpe).toLowerCase()}. It is in your history.`}
+          message={`${effort}It is in your history.`}
         />
-        {change && <ChangeNotice change={change} />}
+        <WorkoutEffect plan={plan} workout={workout} />
+        <NewBests exercises={workout.exercises} />
       </>
     );
   }
+  const aim = aimedEffort(workout);
   return (
     <>
       <AdvisoryBanner />
-      <AlarmNotice />
-      {workout.easings.map(easing => (
+      {!isLoggedAfterwards(workout) && <AlarmNotice />}
+      <WorkoutEffect plan={plan} workout={workout} />
+      <Notice
+        tone="grey"
+        icon={Gauge}
+        title={`Aim for ${describeAim(aim)}`}
+        message={aim.feeling}
+      />
+      {workout.day === SPORT_SLOT && climbsWithoutWall(plan.athlete) && (
         <Notice
-          key={easing}
-          tone="blue"
-          icon={Feather}
-          message={EASING_NOTES[easing]}
+          tone="grey"
+          icon={Mountain}
+          message="Nothing trains climbing like climbing. Whenever you get to a wall or a crag, do that instead and tap “I did this”."
         />
-      ))}
+      )}
     </>
   );
 }

@@ -3,13 +3,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import type { ScheduledWorkout } from '../../../domain/coach/plan/plan';
-import { BODY_AREA_LABELS } from '../../../domain/coach/workouts/preferences';
 import { TIME_LIMITS_MIN } from '../../../domain/coach/workouts/shorten';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
 import { selectGoEasyOn } from '../../stores/exercisePreferences';
 import { GoEasySheet } from '../Profile/GoEasySheet';
-import { MenuSheet, Row, RowGroup, type MenuItem } from '../ui';
+import { Chip, ChipGroup, MenuSheet, type MenuItem } from '../ui';
 
 /** Fits a planned workout to the member's time, and to what hurts. */
 export function WorkoutOptions({
@@ -27,7 +26,7 @@ export function WorkoutOptions({
     return {
       title: limitMin ? `I have ${limitMin} minutes` : 'The whole workout',
       icon: limitMin ? Timer : Undo2,
-      onPress: () => actions.choose(workout, { ...workout.choices, limitMin }),
+      onPress: () => actions.choose(workout, { limitMin }),
     };
   }
 
@@ -39,22 +38,24 @@ export function WorkoutOptions({
 
   return (
     <>
-      <RowGroup>
+      <ChipGroup>
         {limits.length > 0 && (
-          <Row
+          <Chip
+            role="button"
             icon={Timer}
-            title="I have less time"
-            detail={chosenMin ? `Fitted into ${chosenMin} minutes` : undefined}
+            label={chosenMin ? `Fitted into ${chosenMin} min` : 'Less time'}
             onPress={() => setSheet('time')}
           />
         )}
-        <Row
+        <Chip
+          role="button"
           icon={Bandage}
-          title="Go easy on my…"
-          detail={areas.map(area => BODY_AREA_LABELS[area]).join(', ')}
+          label={
+            areas.length > 0 ? `Easy on ${areas.join(', ')}` : 'Go easy on…'
+          }
           onPress={() => setSheet('goEasy')}
         />
-      </RowGroup>
+      </ChipGroup>
       {sheet === 'time' && (
         <MenuSheet
           title="How long do you have?"

@@ -1,34 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { isOpen } from '../../../domain/coach/plan/cycle';
-import type { Plan, ScheduledWorkout } from '../../../domain/coach/plan/plan';
-import { terrainsOf } from '../../../domain/coach/workouts/terrain';
+import { isLoggedAfterwards } from '../../../domain/coach/workouts/longDay';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
+import { DidThisButton } from '../Plan/DidThisButton';
 import { ExerciseList } from '../Plan/ExerciseList';
 import { WorkoutHeadline } from '../Plan/WorkoutHeadline';
+import { WorkoutPlanRows } from '../Plan/WorkoutPlanRows';
+import type { WorkoutProps } from '../Plan/workoutProps';
 import {
   Button,
+  Columns,
   Footer,
   RidgeCard,
-  Row,
-  RowGroup,
   Screen,
   ScrollBody,
   TopBar,
 } from '../ui';
 import { WorkoutNotes } from './WorkoutNotes';
+import { WorkoutOptions } from './WorkoutOptions';
 
-interface Props {
-  plan: Plan;
-  workout: ScheduledWorkout;
+interface Props extends WorkoutProps {
   onStart: () => Promise<void>;
 }
 
 export function WorkoutOverview({ plan, workout, onStart }: Props): ReactNode {
-  const { navigate } = useNavigation();
   const actions = useCycleActions();
   const isAhead = workout.state === 'planned' && isOpen(plan.cycle);
 
@@ -39,18 +37,13 @@ export function WorkoutOverview({ plan, workout, onStart }: Props): ReactNode {
         <RidgeCard>
           <WorkoutHeadline plan={plan} workout={workout} />
         </RidgeCard>
-        <WorkoutNotes cycle={plan.cycle} workout={workout} />
-        {isAhead && terrainsOf(workout).length > 0 && (
-          <RowGroup>
-            <Row
-              icon={MapPinned}
-              title="Where to train"
-              detail="Nearby places that suit this workout"
-              onPress={() => navigate('PlaceList', { workoutId: workout.id })}
-            />
-          </RowGroup>
-        )}
-        <ExerciseList exercises={workout.exercises} />
+        <WorkoutNotes plan={plan} workout={workout} />
+        {isAhead && <WorkoutOptions workout={workout} />}
+        <WorkoutPlanRows plan={plan} workout={workout} />
+        <ExerciseList
+          exercises={workout.exercises}
+          plannedIn={isAhead ? { plan, workout } : undefined}
+        />
         {isAhead && (
           <Button
             variant="quiet"
@@ -86,5 +79,13 @@ function MainAction({ plan, workout, onStart }: Props): ReactNode {
   if (plan.cycle.state === 'paused') {
     return <Button label="Resume cycle" onPress={actions.resume} />;
   }
-  return <Button icon={Play} label="Begin" onPress={onStart} />;
+  if (isLoggedAfterwards(workout)) {
+    return <DidThisButton plan={plan} workout={workout} />;
+  }
+  return (
+    <Columns>
+      <DidThisButton plan={plan} workout={workout} variant="outline" />
+      <Button icon={Play} label="Begin" onPress={onStart} />
+    </Columns>
+  );
 }

@@ -66,6 +66,7 @@ export function AssessmentCorrection({
       title: 'Delete this assessment?',
       message: effectOfDeleting,
       confirmLabel: 'Delete',
+      cancelLabel: 'Keep it',
       isDestructive: true,
     });
     if (isSure) {

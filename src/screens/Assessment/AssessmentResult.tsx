@@ -66,7 +66,7 @@ export function AssessmentResult({
         {previous && (
           <WhatChanged assessment={assessment} previous={previous} />
         )}
-        {offersCycle && <CycleBasis assessment={assessment} />}
+        {offersCycle && <CycleBasis />}
         {isLatest && (
           <Button
             variant="quiet"

@@ -8,8 +8,10 @@ import {
   type Plan,
   type ScheduledWorkout,
 } from '../../../domain/coach/plan/plan';
+import { cycleIdOf } from '../../../domain/coach/plan/slots';
 import { startRun, type Run } from '../../../domain/coach/player/run';
-import { swapsFor } from '../../../domain/coach/workouts/swaps';
+import { aimedEffort } from '../../../domain/coach/workouts/aim';
+import { withNewBests } from '../../../domain/coach/workouts/bests';
 import { Player } from '../../components/Player/Player';
 import { WorkoutOverview } from '../../components/Player/WorkoutOverview';
 import { EmptyState, Screen, TopBar } from '../../components/ui';
@@ -34,7 +36,7 @@ export function WorkoutPlayer({
   route,
 }: ScreenProps<'WorkoutPlayer'>): ReactNode {
   const { workoutId } = route.params;
-  const plan = usePlanOf(workoutId.replace(/-\d+-\d$/, ''));
+  const plan = usePlanOf(cycleIdOf(workoutId));
   const workout = plan?.workouts.find(({ id }) => id === workoutId);
 
   if (!plan || !workout) {
@@ -84,24 +86,23 @@ function OverviewThenPlayer({
     changeRun(startRun(exercises, now()));
   }
 
-  if (!run || workout.state === 'done') {
+  // A run goes on even if another phone finishes its workout: each play is a session.
+  if (!run) {
     return <WorkoutOverview plan={plan} workout={workout} onStart={start} />;
   }
   return (
     <Player
       run={run}
       onChange={changeRun}
-      swapsFor={exercise =>
-        swapsFor(
-          exercise,
-          run.exercises,
-          plan.athlete,
-          loadOfWorkout(plan, workout),
-        )
-      }
+      aim={aimedEffort({ ...workout, exercises: run.exercises })}
+      coaching={{ athlete: plan.athlete, load: loadOfWorkout(plan, workout) }}
       onAllSkipped={() => actions.skip([workout])}
       onFinish={(outcome, rpe) => {
-        finishWorkout(account, workout, outcome, rpe);
+        const exercises = withNewBests(
+          outcome.exercises,
+          plan.athlete.pastSets,
+        );
+        finishWorkout(account, workout, { ...outcome, exercises }, rpe);
         feedback.succeeded('Workout saved');
       }}
     />

@@ -85,7 +85,7 @@ export const CLIMBING = {
     sets: 3,
     fewestSets: 1,
     amount: 1,
-    restSec: 720,
+    restSec: 600,
   },
   boulderMileage: {
     name: 'Boulder mileage',

@@ -63,6 +63,10 @@ export function isClimbing(id: ExerciseId): boolean {
   return id in CLIMBING;
 }
 
+export function isHang(id: ExerciseId): boolean {
+  return id in GRIP && EXERCISES[id].equipment !== undefined;
+}
+
 /** The phone is in a pocket or on the ground, so nobody watches its timer. */
 export function isOnTheMove(id: ExerciseId): boolean {
   return isAerobic(id) || isClimbing(id);

@@ -98,7 +98,7 @@ export const LEGS = {
     load: { startKg: 6, mostKg: 20 },
     unit: 'reps',
     sets: 3,
-    amount: 14,
+    amount: 10,
     restSec: 75,
   },
   singleLegBalance: {
