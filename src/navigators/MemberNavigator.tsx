@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../hooks/account/useAccount';
 import { Assessment } from '../screens/Assessment/Assessment';
+import { AssessmentCorrection } from '../screens/Assessment/AssessmentCorrection';
 import { AssessmentResult } from '../screens/Assessment/AssessmentResult';
 import { Assistant } from '../screens/Assistant/Assistant';
 import { Bests } from '../screens/Logbook/Bests';
@@ -55,6 +56,10 @@ export function MemberNavigator(): ReactNode {
       <Stack.Screen name="WhereToGo" component={WhereToGo} />
       <Stack.Screen name="Bests" component={Bests} />
       <Stack.Screen name="Objective" component={Objective} />
+      <Stack.Screen
+        name="AssessmentCorrection"
+        component={AssessmentCorrection}
+      />
       <Stack.Screen name="Settings" component={Settings} />
       <Stack.Screen name="Reminders" component={Reminders} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccount} />

@@ -1,5 +1,6 @@
 import { keepRemindersPlanned } from '../notifications/planning';
 import type { Unsubscribe } from '../services/core';
+import { keepCycleOnItsResults } from '../stores/assessments';
 import { awardBadgesAsEarned } from '../stores/badges';
 import { keepCyclesReconciled } from '../stores/cycles';
 import { wipeDeletedAccounts } from '../stores/deletedAccounts';
@@ -32,6 +33,7 @@ export function startBackgroundWork(
       photoQueue.watch(),
       onForeground(photoQueue.flush),
       keepCyclesReconciled(account),
+      keepCycleOnItsResults(account),
       keepOutingsSingle(account),
       awardBadgesAsEarned(account),
     );

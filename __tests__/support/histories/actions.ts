@@ -5,7 +5,12 @@ import { readActivities } from '../../../domain/activities/readActivities';
 import { addDays, dayOf } from '../../../domain/calendar/days';
 import { daysToMoveTo } from '../../../domain/coach/plan/reschedule';
 import { MAX_SESSION_PHOTOS } from '../../../domain/logbook/session';
-import { saveAssessment } from '../../../src/stores/assessments';
+import { selectLatestAssessment } from '../../../src/stores/assessmentHistory';
+import {
+  correctLatestAssessment,
+  deleteLatestAssessment,
+  saveAssessment,
+} from '../../../src/stores/assessments';
 import { blockAuthor, saveVisit } from '../../../src/stores/community';
 import {
   applyProposal,
@@ -22,6 +27,7 @@ import {
   shiftCycle,
   shiftCycleAfterIllness,
 } from '../../../src/stores/cycles';
+import { swapFromNowOn } from '../../../src/stores/exercisePreferences';
 import { addActivities } from '../../../src/stores/imports/importFiles';
 import { savePlace } from '../../../src/stores/map/saves';
 import { currentPlan } from '../../../src/stores/plan';
@@ -211,6 +217,23 @@ const MEMBER = {
     );
     witness.created('assessments', id);
   },
+  correctAssessment: (account, dice) =>
+    correctLatestAssessment(account, {
+      ...DEMO_RESULTS,
+      pullUps: dice.pick([3, 12]),
+    }),
+  deleteAssessment(account, _dice, witness) {
+    if (listsOf(account).assessments.length > 1) {
+      witness.deleted(selectLatestAssessment(listsOf(account)).id);
+      deleteLatestAssessment(account);
+    }
+  },
+  swap: (account, dice) =>
+    swapFromNowOn(
+      account,
+      'barHang',
+      dice.pick(['assistedHang', 'towelWring']),
+    ),
   checkHealth: (account, dice) =>
     saveHealthCheck(account, {
       answers: Array(7).fill(dice.pick([true, false])),
