@@ -1,15 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { dayOf, type Day } from '../../domain/calendar/days';
-import {
-  cyclesInOrder,
-  openCycleOf,
-  type Cycle,
-} from '../../domain/coach/plan/cycle';
-import {
-  readPlan,
-  type Plan,
-  type ScheduledWorkout,
-} from '../../domain/coach/plan/plan';
+import { openCycleOf, type Cycle } from '../../domain/coach/plan/cycle';
+import { readPlan, type Plan } from '../../domain/coach/plan/plan';
 import { turnAfter, type Stamp } from '../../domain/coach/plan/turns';
 import { conditionOf } from '../../domain/profile/condition';
 import type { Account } from './account';
@@ -48,16 +40,6 @@ export function selectPlan(lists: RecordLists, today: Day): Plan | undefined {
 
 export function currentPlan({ records, now }: Account): Plan | undefined {
   return selectPlan(records.lists.getState(), dayOf(now()));
-}
-
-/** Every cycle's workouts as they stand today, for the export. */
-export function allWorkouts(
-  lists: RecordLists,
-  today: Day,
-): ScheduledWorkout[] {
-  return cyclesInOrder(lists.cycles).flatMap(
-    cycle => selectPlanOf(lists, cycle, today).workouts,
-  );
 }
 
 /** Marks something that the member does to a plan as the latest, whatever the clock says. */

@@ -1,7 +1,16 @@
-import { afterRating, aPlan } from '../../../__tests__/support/plans';
-import { startOfDay } from '../../calendar/days';
-import { adaptToProposal } from './adaptation';
-import { rereadPlan } from './plan';
+import {
+  after,
+  afterRating,
+  aPlan,
+  on,
+  withSessions,
+} from '../../../__tests__/support/plans';
+import { afterPlaying, outcomeAsPlanned } from '../../../dev/simulatePlans';
+import {
+  adaptToEquipment,
+  adaptToProposal,
+  effectOfRating,
+} from './adaptation';
 
 const intensityAfter = (...efforts) =>
   afterRating(aPlan(), ...efforts).cycle.intensityFactor;
@@ -44,6 +53,85 @@ it('keeps the change with its reason and effect', () => {
   ]);
 });
 
+describe('a rating that is changed afterwards', () => {
+  const eased = afterRating(aPlan(), 9, 9, 10);
+  const { sessions } = eased.history;
+  const correctedTo = rpe =>
+    withSessions(eased, sessions.with(2, { ...sessions[2], rpe })).cycle;
+
+  it('undoes the change that it caused', () => {
+    expect(correctedTo(5)).toMatchObject({ intensityFactor: 1, changes: [] });
+  });
+
+  it('corrects the reason of a change that still holds', () => {
+    expect(correctedTo(9).changes).toMatchObject([
+      { reason: 'Your last three workouts averaged effort 9.' },
+    ]);
+  });
+
+  it('counts no more once its session is deleted', () => {
+    expect(withSessions(eased, sessions.slice(1)).cycle.intensityFactor).toBe(
+      1,
+    );
+  });
+});
+
+describe('low ratings', () => {
+  function afterWarmUpOnly(plan) {
+    const exercises = plan.next.exercises.map(exercise =>
+      exercise.part === 'warmUp' ? exercise : { ...exercise, done: [] },
+    );
+    return afterPlaying(plan, plan.next, 2, {
+      ...outcomeAsPlanned(plan.next),
+      exercises,
+    });
+  }
+  const warmedUp = [1, 2, 3].reduce(afterWarmUpOnly, aPlan());
+
+  it('raise nothing after three warm-ups', () => {
+    expect(warmedUp.cycle.intensityFactor).toBe(1);
+  });
+
+  it('are told why they raised nothing', () => {
+    expect(effectOfRating(warmedUp, warmedUp.workouts[2]).whyNone).toMatch(
+      /under half of its main work/,
+    );
+  });
+
+  it('of two warm-ups do not make an ordinary workout look easy', () => {
+    expect(afterRating(warmedUp, 7).cycle.intensityFactor).toBe(1);
+  });
+
+  it('raise nothing in a taper', () => {
+    expect(
+      afterRating(aPlan({ daysToTarget: 7 }), 2, 2, 2).cycle.intensityFactor,
+    ).toBe(1);
+  });
+
+  it('raise nothing on a comeback', () => {
+    const back = on('2027-01-18', afterRating(aPlan(), 3, 3));
+
+    expect(afterRating(back, 3).cycle.intensityFactor).toBe(1);
+  });
+});
+
+it('keeps adapting after a workout that was finished with the clock a year ahead', () => {
+  const plan = afterRating(aPlan(), 9, 9);
+  const nextYear = outcomeAsPlanned({ ...plan.next, date: '2028-01-08' });
+  const corrected = on(
+    '2027-01-08',
+    afterPlaying(plan, plan.next, 9, nextYear),
+  );
+
+  expect(afterRating(corrected, 10, 10, 10, 7).cycle.intensityFactor).toBe(0.8);
+});
+
+it('says which exercises a change of equipment brings and drops', () => {
+  const { changes } = after(adaptToEquipment, aPlan(), ['step', 'pack']).cycle;
+
+  expect(changes[0].effect).toMatch(/^In: .*bag carry.* Out: .*bar hang/);
+});
+
 describe('a proposal', () => {
   const proposal = {
     id: 'message',
@@ -52,7 +140,7 @@ describe('a proposal', () => {
     note: 'Sore elbow',
   };
   const applied = (plan, which = proposal) =>
-    rereadPlan(plan, adaptToProposal(plan, which, startOfDay(plan.today) + 1));
+    after(adaptToProposal, plan, which);
 
   it('sets the intensity', () => {
     expect(applied(aPlan()).cycle.intensityFactor).toBe(0.8);

@@ -29,7 +29,7 @@ export function agendaOf(plan: Plan): AgendaWeek[] {
   );
   const entries = entriesOf(plan);
 
-  return starts.flatMap((first, index) => {
+  const weeks = starts.map((first, index) => {
     const next = starts[index + 1];
     const inWeek = entries.filter(
       ({ date }) => weekIndexOf(date, starts) === index,
@@ -37,11 +37,12 @@ export function agendaOf(plan: Plan): AgendaWeek[] {
     const last = next
       ? addDays(next, -1)
       : laterOf(addDays(first, DAYS_IN_WEEK - 1), inWeek.at(-1)?.date ?? first);
-    const week = { week: index + 1, first, last };
-    return inWeek.length === 0
-      ? []
-      : { ...week, entries: inWeek, ownTime: ownTimeIn(plan, week) };
+    return { week: index + 1, first, last, entries: inWeek };
   });
+  const ownTimes = ownTimeIn(plan, weeks);
+  return weeks
+    .map((week, index) => ({ ...week, ownTime: ownTimes[index] }))
+    .filter(week => week.entries.length > 0);
 }
 
 /** A target after the reassessment is reached by later cycles. */

@@ -90,11 +90,9 @@ export function calendarEasings(
   date: Day,
   cycle: Cycle,
 ): Easing[] {
-  // The week before a deload is too early for the peak, so the day after one still grows.
   const isPastPeak =
     day === SPORT_SLOT &&
     onFoot(cycle.objective) &&
-    !isDeload(week - 1) &&
     isWithinDaysOfTarget(cycle, date, DAYS_FROM_PEAK_TO_TARGET - 1);
   if (isPastPeak || isWithinDaysOfTarget(cycle, date, DAYS_IN_WEEK)) {
     return ['taper'];
@@ -139,7 +137,3 @@ export function weeklyVolumes(cycle: Cycle): number[] {
     );
   });
 }
-
-export const EASING_NOTES = Object.fromEntries(
-  Object.entries(EASINGS).map(([easing, { note = '' }]) => [easing, note]),
-) as Record<Easing, string>;

@@ -1,4 +1,4 @@
-import { SAMPLES } from '../../../dev/samplePlans';
+import { SAMPLES, WITH_OBJECTIVES } from '../../../dev/samplePlans';
 import { addDays, startOfDay } from '../../calendar/days';
 import { assess } from '../assessment/assessment';
 import { generateCycle } from './generate';
@@ -9,19 +9,23 @@ function aCycle({
   testedOn = '2027-01-01',
   results = SAMPLES.climber.results,
   targetDate,
-  earlierCycles = [],
+  objective,
+  ...request
 } = {}) {
   return generateCycle({
-    id: 'cycle',
-    now: startOfDay(TODAY),
+    stamp: { id: 'cycle', at: startOfDay(TODAY), turn: 9 },
     profile: {
       goal: 'A ridge',
       sports: ['climbing'],
       goalSport: 'climbing',
       targetDate,
+      objective,
     },
+    condition: { age: 35, hasAdvisory: false },
     assessment: { takenAt: startOfDay(testedOn), ...assess(results) },
-    earlierCycles,
+    earlierCycles: [],
+    history: { workouts: [], sessions: [] },
+    ...request,
   });
 }
 
@@ -54,12 +58,72 @@ it('takes its equipment from the tests', () => {
   ).toEqual(['step']);
 });
 
-it('keeps the training days that the member chose before', () => {
-  const earlier = {
-    ...aCycle(),
-    trainingDays: [2, 4, 7],
-    changes: [{ kind: 'days' }],
+describe('with an objective of many hours', () => {
+  const summit = {
+    objective: WITH_OBJECTIVES.summiteer.objective,
+    targetDate: '2027-03-28',
   };
 
-  expect(aCycle({ earlierCycles: [earlier] }).trainingDays).toEqual([2, 4, 7]);
+  it('puts the long day at the weekend', () => {
+    expect(aCycle(summit).longDay).toBe(6);
+  });
+
+  it('leaves it on a weekday that the member chose', () => {
+    const chosen = { trainingDays: [1, 3, 5], longDay: 3 };
+
+    expect(aCycle({ ...summit, chosen }).schedule[2]).toBe('2027-01-06');
+  });
+
+  it('trains for the objective’s sport', () => {
+    expect(aCycle(summit)).toMatchObject({
+      goalSport: 'hiking',
+      sports: ['climbing', 'hiking'],
+    });
+  });
+
+  it('is not named after it once its date has passed', () => {
+    expect(aCycle({ ...summit, targetDate: '2027-01-01' })).toMatchObject({
+      goal: 'Climbing fitness',
+      objective: undefined,
+    });
+  });
+});
+
+describe('a later cycle', () => {
+  const last = {
+    ...aCycle(),
+    turn: 2,
+    trainingDays: [2, 4, 7],
+    longDay: 7,
+    equipment: ['step'],
+  };
+
+  it('keeps the days of the last, and its long day', () => {
+    expect(aCycle({ earlierCycles: [last] })).toMatchObject({
+      trainingDays: [2, 4, 7],
+      longDay: 7,
+    });
+  });
+
+  it('does not bring back a bar that was removed', () => {
+    expect(aCycle({ earlierCycles: [last] }).equipment).toEqual(['step']);
+  });
+
+  it('follows the last one built, not one whose clock was a year ahead', () => {
+    const ahead = { ...aCycle(), turn: 1, createdAt: startOfDay('2028-01-04') };
+
+    expect(aCycle({ earlierCycles: [last, ahead] }).equipment).toEqual([
+      'step',
+    ]);
+  });
+
+  it('finds the long day of a cycle from release 1.0.0 in its schedule', () => {
+    const released = {
+      ...aCycle(),
+      longDay: undefined,
+      trainingDays: [5, 1, 3],
+    };
+
+    expect(aCycle({ earlierCycles: [released] }).longDay).toBe(5);
+  });
 });

@@ -8,7 +8,7 @@ import { sessionDay } from '../../logbook/localTime';
 import type { Session } from '../../logbook/session';
 import type { Workout } from '../workouts/workout';
 import { inDateOrder, workoutIdOf } from './slots';
-import { inTurns, type InTurn } from './turns';
+import { inTurns, turnAfter, type InTurn } from './turns';
 
 /** What the member has done. A plan is read from it and from its cycle. */
 export interface History {
@@ -33,15 +33,18 @@ export interface Logged {
   record?: Workout;
 }
 
-/** The plays of one cycle or, with no id, of all. Oldest first. */
+/** A few cycles' worth. Sets from before that say little about today. */
+const TURNS_REMEMBERED = 150;
+
+/** Oldest first. */
 export function playsOf(
   { workouts, sessions }: History,
-  cycleId?: string,
+  cycleId: string,
 ): Play[] {
-  const prefix = cycleId ? `${cycleId}-` : '';
+  const prefix = `${cycleId}-`;
   const records = new Map(
     workouts
-      .filter(workout => !cycleId || workout.cycleId === cycleId)
+      .filter(workout => workout.cycleId === cycleId)
       .map(workout => [workout.sessionId, workout]),
   );
   const plays: Play[] = [];
@@ -59,6 +62,23 @@ export function playsOf(
   // Every phone must see the same order, even of plays at the same moment.
   plays.sort((one, other) => (one.session.id < other.session.id ? -1 : 1));
   return inTurns(plays, play => play.at);
+}
+
+/** The last workouts of any cycle, oldest first, each with its session's rating. */
+export function latestPlayed({ workouts, sessions }: History): Workout[] {
+  const firstTurn = Math.max(1, turnAfter(workouts) - TURNS_REMEMBERED);
+  const records = new Map(
+    workouts
+      .filter(({ turn = 0 }) => turn >= firstTurn)
+      .map(record => [record.id, record]),
+  );
+  const played = sessions
+    .filter(({ id }) => records.has(id))
+    .flatMap(({ id, rpe }) => {
+      const record = records.get(id);
+      return record ? { ...record, rpe } : [];
+    });
+  return inTurns(played, ({ finishedAt = 0 }) => finishedAt);
 }
 
 /** In date order, from `first` to `last`. */

@@ -12,7 +12,7 @@ export const CYCLE_MERGING: MergeRules<Cycle> = {
     ['schedule', 'weeks', 'laidOutOn', 'nextReassessment'],
     ['trainingDays', 'longDay'],
     ['goal', 'goalSport', 'sports', 'targetDate', 'objective', 'start'],
-    ['results', 'level'],
+    ['results', 'level', 'assessmentId'],
   ],
   byId: ['changes', 'choices'],
   settle: (merged, one, other) =>

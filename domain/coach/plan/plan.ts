@@ -14,6 +14,7 @@ import { isOpen, type Cycle, type SlotChoices } from './cycle';
 import { EASINGS, loadOf, type Easing } from './easing';
 import { asDone, finishesOf, skipsOf } from './finished';
 import {
+  latestPlayed,
   loggedBetween,
   playsOf,
   type History,
@@ -170,16 +171,6 @@ function factsOf(
 ): PlanFacts {
   const { results, equipment, sports, goalSport } = cycle;
   const climb = onRock(cycle.objective);
-  const allPlays = playsOf(history);
-  const played = allPlays.flatMap(({ record, session }) =>
-    record
-      ? {
-          cycleId: record.cycleId,
-          exercises: record.exercises,
-          rpe: session.rpe,
-        }
-      : [],
-  );
   const athlete: Athlete = {
     ...condition,
     results,
@@ -187,7 +178,7 @@ function factsOf(
     sports,
     goalSport,
     climbing: climb && { present: climb.grade, target: climb.targetGrade },
-    pastSets: pastSetsOf(played, cycle.id),
+    pastSets: pastSetsOf(latestPlayed(history), cycle.id),
   };
   const isOver = !isOpen(cycle) && cycle.nextReassessment < today;
   const logged = loggedBetween(
@@ -195,9 +186,7 @@ function factsOf(
     addDays(cycle.startDate, -RECENT_DAYS),
     isOver ? cycle.nextReassessment : today,
   );
-  const plays = allPlays.filter(({ workoutId }) =>
-    workoutId.startsWith(`${cycle.id}-`),
-  );
+  const plays = playsOf(history, cycle.id);
   return { cycle, athlete, today, history, plays, logged };
 }
 

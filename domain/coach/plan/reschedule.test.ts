@@ -1,150 +1,160 @@
-import { afterRating, aPlan, on } from '../../../__tests__/support/plans';
-import { startOfDay } from '../../calendar/days';
-import { rereadPlan } from './plan';
-import { isReassessmentDue, missedInARow } from './progress';
 import {
-  changeEquipment,
+  after,
+  afterRating,
+  aPlan,
+  on,
+  weekOf,
+  withSkipped,
+} from '../../../__tests__/support/plans';
+import { afterPlaying } from '../../../dev/simulatePlans';
+import { missedInARow } from './progress';
+import {
   changeTrainingDays,
+  daysToMoveTo,
+  moveToDay,
+  pausePlan,
   resumePlan,
   shiftPlan,
 } from './reschedule';
 
-const stamp = { id: 'change', at: 1 };
 const afterMonday = afterRating(aPlan(), 7);
-
-function withWorkout(plan, index, change) {
-  const workouts = plan.workouts.with(index, {
-    ...plan.workouts[index],
-    ...change,
-  });
-  return on(plan.today, { ...plan, workouts });
-}
-
-describe('missed workouts', () => {
-  it('call for nothing while there is one', () => {
-    expect(missedInARow(on('2027-01-07', afterMonday))).toEqual([]);
-  });
-
-  it('call for a choice at two in a row', () => {
-    expect(missedInARow(on('2027-01-09', afterMonday))).toHaveLength(2);
-  });
-
-  it('are let go once a later one is done', () => {
-    expect(missedInARow(afterRating(on('2027-01-09', afterMonday), 7))).toEqual(
-      [],
-    );
-  });
-});
+const datesOf = workouts => workouts.map(({ date }) => date);
 
 describe('shifting the plan', () => {
-  const shifted = shiftPlan(on('2027-01-09', afterMonday), stamp);
+  const shifted = after(shiftPlan, on('2027-01-09', afterMonday));
 
-  it('moves what is left to the next training days, one to each', () => {
-    expect(shifted.schedule.slice(0, 4)).toEqual([
+  it('moves what is left to the next training days, and the long day to its own', () => {
+    expect(datesOf(shifted.workouts.slice(0, 4))).toEqual([
       '2027-01-04',
       '2027-01-11',
-      '2027-01-13',
       '2027-01-15',
+      '2027-01-18',
     ]);
   });
 
   it('happens once on a double tap', () => {
-    const plan = rereadPlan(on('2027-01-09', afterMonday), shifted);
-
-    expect(shiftPlan(plan, stamp)).toBe(shifted);
+    expect(after(shiftPlan, shifted).cycle).toBe(shifted.cycle);
   });
 
   it('adds nothing to a day on which a missed workout was made up', () => {
-    const madeUp = withWorkout(on('2027-01-11', aPlan()), 0, {
-      state: 'done',
-      finishedAt: startOfDay('2027-01-11'),
+    const late = on('2027-01-11', aPlan());
+    const madeUp = afterPlaying(late, {
+      ...late.workouts[0],
+      date: late.today,
     });
 
-    expect(shiftPlan(madeUp, stamp).schedule[1]).toBe('2027-01-13');
+    expect(after(shiftPlan, madeUp).next.date).toBe('2027-01-13');
   });
 
-  it('keeps a day of its own for a skipped workout, which may be put back', () => {
-    const plan = withWorkout(on('2027-01-09', afterMonday), 4, {
-      state: 'skipped',
-    });
+  it('keeps date order after one miss, one skip and two more misses', () => {
+    const late = on('2027-01-12', aPlan());
 
-    expect(new Set(shiftPlan(plan, stamp).schedule).size).toBe(18);
+    const { workouts } = after(shiftPlan, withSkipped(late, late.workouts[1]));
+
+    expect(workouts.slice(0, 4)).toMatchObject([
+      { date: '2027-01-06', state: 'skipped' },
+      { date: '2027-01-13', week: 1 },
+      { date: '2027-01-15', week: 1 },
+      { date: '2027-01-18', week: 2 },
+    ]);
+  });
+
+  it('keeps a day of its own for a later skipped workout, which may be put back', () => {
+    const plan = withSkipped(
+      on('2027-01-09', afterMonday),
+      afterMonday.workouts[4],
+    );
+
+    expect(new Set(after(shiftPlan, plan).cycle.schedule).size).toBe(18);
   });
 
   it('moves the reassessment with the last workout', () => {
-    expect([shifted.schedule.at(-1), shifted.nextReassessment]).toEqual([
-      '2027-02-17',
-      '2027-02-20',
+    expect([shifted.workouts.at(-1).date, shifted.reassessOn]).toEqual([
+      '2027-02-19',
+      '2027-02-22',
     ]);
   });
 });
 
 describe('a pause', () => {
-  const paused = rereadPlan(afterMonday, {
-    ...afterMonday.cycle,
-    state: 'paused',
-    pausedOn: '2027-01-05',
-  });
+  const paused = after(pausePlan, on('2027-01-05', afterMonday), false);
 
   it('misses nothing', () => {
     expect(missedInARow(on('2027-01-19', paused))).toEqual([]);
   });
 
   it('of two weeks moves the remaining dates and the reassessment by two weeks', () => {
-    const resumed = resumePlan(on('2027-01-19', paused), stamp);
+    const resumed = after(resumePlan, on('2027-01-19', paused));
 
-    expect([resumed.schedule[1], resumed.nextReassessment]).toEqual([
+    expect([resumed.next.date, resumed.reassessOn]).toEqual([
       '2027-01-20',
       '2027-03-01',
     ]);
   });
 
-  it('after the last workout’s day still moves the reassessment', () => {
-    const late = rereadPlan(paused, {
-      ...paused.cycle,
-      pausedOn: '2027-02-13',
-    });
-
-    expect(resumePlan(on('2027-02-20', late), stamp).nextReassessment).toBe(
-      '2027-02-22',
-    );
-  });
-
   it('that ends on the same day moves nothing', () => {
-    expect(resumePlan(on('2027-01-05', paused), stamp)).toEqual(
-      afterMonday.cycle,
+    expect(after(resumePlan, paused).cycle).toEqual(afterMonday.cycle);
+  });
+
+  it('after skipping today’s workout gives the first day back to a real one', () => {
+    const skipped = after(pausePlan, withSkipped(aPlan(), aPlan().next), false);
+
+    expect(after(resumePlan, on('2027-01-11', skipped)).next).toMatchObject({
+      date: '2027-01-11',
+      day: 2,
+    });
+  });
+});
+
+describe('new training days', () => {
+  const days = { trainingDays: [1, 4, 6], longDay: 6 };
+
+  it('put no second workout on a day already trained', () => {
+    const { workouts } = after(changeTrainingDays, afterMonday, days);
+
+    expect(datesOf(workouts.slice(0, 3))).toEqual([
+      '2027-01-04',
+      '2027-01-07',
+      '2027-01-09',
+    ]);
+  });
+
+  it('pull no workout into a week that is finished', () => {
+    const { next } = after(
+      changeTrainingDays,
+      afterRating(aPlan(), 7, 7, 7),
+      days,
     );
+
+    expect(next.date).toBe('2027-01-11');
   });
 });
 
-it('puts no second workout on a day already trained when the days change', () => {
-  const { schedule } = changeTrainingDays(afterMonday, [1, 4, 6], stamp);
+describe('moving one workout', () => {
+  const moved = after(moveToDay, afterMonday, afterMonday.next, '2027-01-09');
 
-  expect(schedule.slice(0, 3)).toEqual([
-    '2027-01-04',
-    '2027-01-07',
-    '2027-01-09',
-  ]);
-});
-
-it('says which exercises a change of equipment brings and drops', () => {
-  expect(
-    changeEquipment(afterMonday, ['step', 'pack'], stamp).changes[0].effect,
-  ).toMatch(/^In: .*bag carry.* Out: .*bar hang/);
-});
-
-describe('the reassessment', () => {
-  it('is not due before the end date', () => {
-    expect(isReassessmentDue(on('2027-02-14', afterMonday))).toBe(false);
+  it('offers the free days from today to six days after it', () => {
+    expect(daysToMoveTo(afterMonday, afterMonday.next)).toEqual([
+      '2027-01-05',
+      '2027-01-07',
+      '2027-01-09',
+      '2027-01-10',
+      '2027-01-12',
+    ]);
   });
 
-  it('is due on the end date', () => {
-    expect(isReassessmentDue(on('2027-02-15', afterMonday))).toBe(true);
+  it('leaves the others where they are', () => {
+    expect(weekOf(moved, 1)).toMatchObject([
+      { day: 1, date: '2027-01-04' },
+      { day: 3, date: '2027-01-08' },
+      { day: 2, date: '2027-01-09' },
+    ]);
   });
 
-  it('is due once no workout is left', () => {
-    expect(isReassessmentDue(afterRating(aPlan(), ...Array(18).fill(7)))).toBe(
-      true,
-    );
+  it('gives way to a later shift', () => {
+    expect(after(shiftPlan, on('2027-01-10', moved)).next).toMatchObject({
+      day: 2,
+      date: '2027-01-11',
+    });
   });
 });

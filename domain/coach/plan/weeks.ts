@@ -57,9 +57,10 @@ export function volumeOf(week: number, weeksBefore = 0): number {
   return (block?.[(week - 1) % WEEKS_IN_BLOCK] ?? 100) / 100;
 }
 
-/** The weeks that hold this many weeks of growth, and the deloads between them. */
-export function withDeloads(growingWeeks: number): number {
-  return growingWeeks + Math.floor(growingWeeks / (WEEKS_IN_BLOCK - 1));
+/** The weeks that hold this many weeks of growth, with the deloads and reassessments between them. */
+export function weeksToHold(growingWeeks: number): number {
+  const weeks = growingWeeks + Math.ceil(growingWeeks / (WEEKS_IN_BLOCK - 1));
+  return weeks + Math.ceil(weeks / MOST_WEEKS);
 }
 
 /** The week whose exercises this one takes: a deload repeats the week before. */

@@ -1,7 +1,7 @@
 import { addDays } from '../../calendar/days';
 import type { Plan } from '../plan/plan';
 import { daysFromTarget } from '../plan/target';
-import { withDeloads } from '../plan/weeks';
+import { weeksToHold } from '../plan/weeks';
 import { stepsToReach } from './growth';
 import type { DaySize } from './limits';
 import { largestOf, outingsBefore } from './outings';
@@ -57,7 +57,7 @@ export function readinessOf({
 function weeksToGrow(road: Road, reached: DaySize, goal: DaySize): number {
   const { time, ascent, pack, mostAscentAnHour, mayCarry } = road.limits;
   const from = baseOf(road, [reached]);
-  return withDeloads(
+  return weeksToHold(
     Math.max(
       stepsToReach(from.minutes, goal.minutes, time),
       mostAscentAnHour > 0

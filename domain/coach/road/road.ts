@@ -54,7 +54,7 @@ type Unsized = Omit<RoadDay, 'longDay'>;
 
 const MOST_GAIN_FROM_ONE_OUTING = 1.25;
 const MOST_WEEKS_AHEAD = 104;
-const LEAST_START_MIN = 15;
+const LEAST_START_MIN = 20;
 /** A walker with no ascent on record still gets a small hill. */
 const LEAST_WALK_ASCENT_M = 100;
 

@@ -25,7 +25,6 @@ export interface LongSlot {
   stepsLeft: number;
 }
 
-const SHORTEST_MIN = 10;
 /** This close to the target, it only loosens the legs. */
 const FLAT_DAYS = 2;
 /** From this many days before the target, a taper's limit falls toward nothing. */
@@ -58,15 +57,13 @@ export function sizeLongDay(
   const isNearTarget = slot.easings.some(
     easing => easing === 'taper' || easing === 'afterTarget',
   );
-  const nearness = Math.min(1, Math.abs(fromTarget) / DAYS_FOR_WHOLE_TAPER);
+  const daysAway = Math.max(1, Math.abs(fromTarget));
+  const nearness = Math.min(1, daysAway / DAYS_FOR_WHOLE_TAPER);
   const most = Math.min(
     mostAfter(longest.minutes, limits.time),
     isNearTarget ? Math.round(limits.mostInTaperMin * nearness) : Infinity,
   );
-  const minutes = Math.max(
-    SHORTEST_MIN,
-    Math.min(most, rounded(full.minutes * eased, limits)),
-  );
+  const minutes = Math.min(most, rounded(full.minutes * eased, limits));
 
   const ascentM = Math.min(
     inStepsOf(10, full.ascentM * (eased < 1 ? minutes / full.minutes : 1)),
@@ -77,7 +74,7 @@ export function sizeLongDay(
     limits.mayCarry && slot.easings.every(easing => easing === 'deload');
   return {
     minutes,
-    ascentM: Math.abs(fromTarget) > FLAT_DAYS ? ascentM : 0,
+    ascentM: daysAway > FLAT_DAYS ? ascentM : 0,
     packKg: carries ? full.packKg : 0,
   };
 }

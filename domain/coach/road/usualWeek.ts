@@ -60,35 +60,34 @@ export function usualWeekOf(
   return { besideLongDayMin, midweekMin: Math.round(midweekMin) };
 }
 
-/** What three workouts leave of the usual week, scaled by a deload or a taper. */
+/** For each week, what three workouts leave of the usual one, scaled by a deload or a taper. */
 export function ownTimeIn(
   plan: Plan,
-  { week, first, last }: { week: number; first: Day; last: Day },
-): OwnTime | undefined {
+  weeks: { week: number; first: Day; last: Day }[],
+): OwnTime[] {
   const { cycle, road, logged } = plan;
   const usual = road && usualWeekOf(plan, road);
-  if (!road || !usual) {
-    return undefined;
-  }
-  const days = Array.from({ length: DAYS_IN_WEEK }, (_, index) =>
-    addDays(first, index),
-  );
-  const share =
-    sumBy(days, day =>
-      shareLeft(calendarEasings({ week, day: 1 }, day, cycle)),
-    ) / DAYS_IN_WEEK;
-  const left = usual.besideLongDayMin - midweekMinutesOnFoot(plan);
-  if (left < LEAST_OWN_MIN) {
-    return undefined;
+  const left = usual ? usual.besideLongDayMin - midweekMinutesOnFoot(plan) : 0;
+  if (!road || left < LEAST_OWN_MIN) {
+    return [];
   }
   const own = logged.filter(({ session }) => !session.workoutId);
-  return {
-    minutes: inStepsOf(5, left * share),
-    loggedMin: sumBy(
-      daysOnFoot(own, road.limits.gait, first, last),
-      ({ minutes }) => minutes,
-    ),
-  };
+
+  return weeks.map(({ week, first, last }) => {
+    const days = Array.from({ length: DAYS_IN_WEEK }, (_, index) =>
+      addDays(first, index),
+    );
+    const shares = sumBy(days, day =>
+      shareLeft(calendarEasings({ week, day: 1 }, day, cycle)),
+    );
+    return {
+      minutes: inStepsOf(5, (left * shares) / DAYS_IN_WEEK),
+      loggedMin: sumBy(
+        daysOnFoot(own, road.limits.gait, first, last),
+        ({ minutes }) => minutes,
+      ),
+    };
+  });
 }
 
 function weeksBefore(logged: Logged[], gait: Gait, before: Day): DaySize[][] {

@@ -4,6 +4,7 @@ import { daysFromTarget, isTargetDay } from '../../../domain/coach/plan/target';
 import { useToday } from '../../hooks/app/useToday';
 import { usePlan } from '../../hooks/plan/usePlan';
 import { useProfile } from '../../hooks/profile/useProfile';
+import { CarryOnAssessment } from '../Assessment/CarryOnAssessment';
 import { CycleBasis } from '../Plan/CycleBasis';
 import { EasedNotice } from '../Plan/EasedNotice';
 import { MissedNotice } from '../Plan/MissedNotice';
@@ -32,6 +33,7 @@ export function CoachCards({ shortcuts }: { shortcuts: ReactNode }): ReactNode {
         <TargetDayCard goal={underWay} />
       ) : (
         <>
+          <CarryOnAssessment />
           {justOver && <LogTargetNotice goal={justOver} />}
           {plan && <MissedNotice plan={plan} />}
           <NextStepCard plan={plan} />

@@ -7,6 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import type { Cycle } from '../../../domain/coach/plan/cycle';
 import { useCycleActions } from '../../hooks/plan/useCycleActions';
+import { GoEasySheet } from '../Profile/GoEasySheet';
 import { IconButton, MenuSheet, type MenuItem } from '../ui';
 
 export function PlanMenu({ cycle }: { cycle: Cycle }): ReactNode {
@@ -21,6 +22,12 @@ export function PlanMenu({ cycle }: { cycle: Cycle }): ReactNode {
   };
   const items: MenuItem[] = [
     ...(cycle.isIll ? [] : [illness]),
+    {
+      title: 'Go easy on…',
+      detail: 'Your knees, back, shoulders or fingers.',
+      icon: Feather,
+      onPress: () => setSheet('goEasy'),
+    },
     cycle.state === 'paused'
       ? { title: 'Resume cycle', icon: Play, onPress: actions.resume }
       : {
@@ -45,6 +52,9 @@ export function PlanMenu({ cycle }: { cycle: Cycle }): ReactNode {
         label="Cycle options"
         onPress={() => setSheet('menu')}
       />
+      {sheet === 'goEasy' && (
+        <GoEasySheet onClose={() => setSheet(undefined)} />
+      )}
       {sheet === 'menu' && (
         <MenuSheet
           title="This cycle"

@@ -3,16 +3,19 @@ import { selectPlan, selectPlanOf } from '../../stores/plan';
 import { useRecords } from '../account/useRecords';
 import { useToday } from '../app/useToday';
 
+// A selector runs inside every save. The plan is read while rendering, so no save waits for it.
+
 /** The open cycle as it stands today. A visitor has none. */
 export function usePlan(): Plan | undefined {
-  const today = useToday();
-  return useRecords(lists => selectPlan(lists, today));
+  return selectPlan(
+    useRecords(all => all),
+    useToday(),
+  );
 }
 
 export function usePlanOf(cycleId: string | undefined): Plan | undefined {
   const today = useToday();
-  return useRecords(lists => {
-    const cycle = lists.cycles.find(({ id }) => id === cycleId);
-    return cycle && selectPlanOf(lists, cycle, today);
-  });
+  const lists = useRecords(all => all);
+  const cycle = lists.cycles.find(({ id }) => id === cycleId);
+  return cycle && selectPlanOf(lists, cycle, today);
 }
