@@ -11,7 +11,6 @@ export const DAILY_LIMITS = {
   renames: 3,
   exports: 3,
   uploads: 100,
-  newPlaces: 600,
   placeEdits: 100,
 };
 export type AllowanceKind = keyof typeof DAILY_LIMITS;
@@ -23,7 +22,6 @@ const NAMES: Record<AllowanceKind, string> = {
   renames: 'name changes',
   exports: 'exports',
   uploads: 'photo uploads',
-  newPlaces: 'new places',
   placeEdits: 'changes to places',
 };
 

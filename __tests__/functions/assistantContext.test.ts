@@ -153,8 +153,8 @@ describe('what the provider is sent', () => {
   });
 
   it('holds no word of an illness', async () => {
-    const member = await aConsentingMember(account => {
-      startCycle(account);
+    const member = await aConsentingMember((account, phone) => {
+      startCycle(account, phone);
       pauseForIllness(account);
       resumeCycle(account);
     });
