@@ -13,6 +13,7 @@ const BYTES_IN_MB = 1_000_000;
 export const PROBLEMS = {
   unknownKind: 'This is not a GPX, TCX or FIT file.',
   damaged: 'This file is damaged or cut short. Export it again.',
+  noBytes: 'This file is empty, or could not be copied. The phone may be full.',
   empty: 'This file holds no activity.',
   noDistance: 'This file has no route or distance.',
   route:

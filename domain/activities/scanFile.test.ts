@@ -164,6 +164,7 @@ describe.each([
       totalsOf(whole),
       [PROBLEMS.damaged],
       [PROBLEMS.unknownKind],
+      [PROBLEMS.noBytes],
     ];
     fc.assert(
       fc.property(place, end => {

@@ -26,6 +26,9 @@ export function* scanFile(
   depth = 0,
 ): Generator<FileOutcome | undefined, void> {
   try {
+    if (source.size === 0) {
+      throw new FileProblem(PROBLEMS.noBytes);
+    }
     yield* ARCHIVE.test(source.name)
       ? scanArchive(source, onProgress, depth)
       : scanSingle(source, onProgress);

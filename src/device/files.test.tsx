@@ -46,6 +46,16 @@ it('copies the user’s own file on Android, and never moves it', async () => {
   expect([copy.mock.calls.length, move.mock.calls.length]).toEqual([1, 0]);
 });
 
+it('gives the other files when one cannot be copied', async () => {
+  const [{ copy, move }] = willPick(2);
+  [copy, move].forEach(call => call.mockRejectedValue(new Error('No space')));
+
+  expect(await fileServices.pickFiles('many')).toMatchObject([
+    { size: 0 },
+    { size: 9 },
+  ]);
+});
+
 it('closes a file after reading a piece from its offset', () => {
   const handle = {
     offset: 0,

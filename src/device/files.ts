@@ -34,8 +34,13 @@ async function pickFiles(count: 'one' | 'many'): Promise<PickedFile[]> {
  * at an address that hides its name and may not allow reading from an offset.
  */
 async function bringInto(folder: Directory, file: File): Promise<PickedFile[]> {
-  folder.create({ intermediates: true });
-  await (Platform.OS === 'ios' ? file.move(folder) : file.copy(folder));
+  try {
+    folder.create({ intermediates: true });
+    await (Platform.OS === 'ios' ? file.move(folder) : file.copy(folder));
+  } catch {
+    // Given as empty, it is listed with its reason and stops no other file.
+    return [{ name: file.name, uri: file.uri, size: 0 }];
+  }
   return folder
     .list()
     .map(({ name, uri, size }) => ({ name, uri, size: size ?? 0 }));

@@ -235,7 +235,7 @@ describe.each([
 it.each([
   ['a web page', '<html><body>Sign in</body></html>', PROBLEMS.unknownKind],
   ['a table', 'date,km\n2026-06-14,12', PROBLEMS.unknownKind],
-  ['an empty file', '', PROBLEMS.damaged],
+  ['an empty file', '', PROBLEMS.noBytes],
 ])('refuses %s', (_what, text, problem) => {
   expect(() => read(text)).toThrow(problem);
 });

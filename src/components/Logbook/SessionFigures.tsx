@@ -1,12 +1,10 @@
-import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 import { paceOf } from '../../../domain/logbook/duration';
 import type { Session } from '../../../domain/logbook/session';
 import { formatMinutes, formatQuantity } from '../../../domain/units/format';
 import { formatGrade } from '../../../domain/units/grades';
 import { useReader } from '../../hooks/logbook/useReader';
-import { colors, space } from '../../theme';
-import { Card, Text } from '../ui';
+import { FigureStrip } from '../ui/FigureStrip';
 
 export function SessionFigures({ session }: { session: Session }): ReactNode {
   const { units, scale } = useReader();
@@ -20,32 +18,5 @@ export function SessionFigures({ session }: { session: Session }): ReactNode {
       elevationGainM && formatQuantity(elevationGainM, 'elevationM', units),
   }).filter(([, value]) => value);
 
-  return (
-    <Card style={styles.figures}>
-      {figures.map(([label, value], index) => (
-        <Fragment key={label}>
-          {index > 0 && <View style={styles.line} />}
-          <View accessible style={styles.figure}>
-            <Text variant="title" align="center">
-              {value}
-            </Text>
-            <Text variant="meta" color="meta" align="center">
-              {label}
-            </Text>
-          </View>
-        </Fragment>
-      ))}
-    </Card>
-  );
+  return <FigureStrip figures={figures} />;
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
-  },
-  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
-  line: { width: 1, backgroundColor: colors.border },
-});
