@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { answer, openAppAs, restartApp, tap } from '../support/app';
+import { answer, openAppAs, restartApp, tap, type } from '../support/app';
 import {
   aMember,
   blockAs,

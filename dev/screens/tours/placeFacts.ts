@@ -26,6 +26,7 @@ export async function tour(app: Driver): Promise<void> {
 
   await app.tap('More actions');
   await app.tap('Block its author');
+  await app.tap('Block');
   await app.see('You blocked this author');
   await app.page.getByText('Unblock').scrollIntoViewIfNeeded();
   await app.picture('place-blocked');
