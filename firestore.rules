@@ -1,6 +1,8 @@
 rules_version = '2';
 
 // Whatever is not allowed below is denied. The limits repeat those in domain/.
+// Firestore evaluates at most 1,000 expressions a request, and a full cycle comes near that.
+// A comparison or a method on the wrong type fails, so not every value needs an `is`.
 service cloud.firestore {
   match /databases/{database}/documents {
 
@@ -36,7 +38,7 @@ service cloud.firestore {
     }
 
     function isNumber(value, min, max) {
-      return value is number && value >= min && value <= max;
+      return value >= min && value <= max;
     }
 
     function isList(value, min, max) {
@@ -44,16 +46,21 @@ service cloud.firestore {
     }
 
     function isId(value) {
-      return value is string && value.matches('[A-Za-z0-9_-]{1,128}');
+      return value.matches('[A-Za-z0-9_-]{1,128}');
     }
 
     function isDay(value) {
-      return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+      return value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}');
+    }
+
+    // An absent one is given as ''.
+    function areDays(values) {
+      return values.join('').matches('([0-9]{4}-[0-9]{2}-[0-9]{2})+');
     }
 
     // Milliseconds, from 1970 to the year 2200.
     function isInstant(value) {
-      return isInt(value, 0, 7258118400000);
+      return value is int && value >= 0 && value <= 7258118400000;
     }
 
     function isClimbingObjective(data) {
@@ -86,7 +93,7 @@ service cloud.firestore {
 
     function hasGoal(data) {
       return isText(data.goal, 1, 140)
-        && isList(data.sports, 1, 5)
+        && data.sports.size() <= 5
         && data.sports.hasOnly(['climbing', 'hiking', 'trailRunning', 'mountaineering', 'bivouac'])
         && data.goalSport in data.sports
         && (!('targetDate' in data) || isDay(data.targetDate))
@@ -162,31 +169,27 @@ service cloud.firestore {
           'level', 'results', 'startDate', 'weeks', 'intensityFactor', 'equipment', 'trainingDays',
           'schedule', 'nextReassessment', 'changes', 'pausedOn', 'endedAt', 'objective', 'start', 'turn',
           'assessmentId', 'longDay', 'weeksBefore', 'laidOutOn', 'isIll', 'choices', 'hasChosenDays'])
-        && data.get('turn', 0) is int
-        && (!('assessmentId' in data) || isId(data.assessmentId))
-        && isInt(data.get('longDay', 1), 1, 7)
-        && isInt(data.get('weeksBefore', 0), 0, 1000)
-        && (!('laidOutOn' in data) || isDay(data.laidOutOn))
-        && data.get('isIll', false) is bool
-        && data.get('hasChosenDays', false) is bool
-        && isList(data.get('choices', []), 0, 36)
-        && isInstant(data.createdAt)
         && data.state in ['active', 'paused', 'completed', 'abandoned']
+        && isInstant(data.createdAt)
+        && isInstant(data.get('endedAt', 0))
+        && data.get('turn', 0) is int
         && hasGoal(data)
-        && isInt(data.level, 1, 5)
+        && isId(data.get('assessmentId', 'none'))
+        && data.level in [1, 2, 3, 4, 5]
         && areResults(data.results)
-        && isDay(data.startDate)
+        && areDays([data.startDate, data.nextReassessment, data.get('laidOutOn', ''),
+          data.get('pausedOn', '')])
         && isInt(data.weeks, 4, 12)
+        && data.get('weeksBefore', 0) is int
         && isNumber(data.intensityFactor, 0.7, 1.3)
-        && isList(data.equipment, 0, 6)
+        && data.equipment.size() <= 6
         && data.equipment.hasOnly(['bar', 'edge', 'step', 'pack', 'wall', 'weights'])
-        && isList(data.trainingDays, 3, 3)
-        && data.trainingDays.hasOnly([1, 2, 3, 4, 5, 6, 7])
+        && data.trainingDays.size() == 3
+        && data.trainingDays.concat([data.get('longDay', 1)]).hasOnly([1, 2, 3, 4, 5, 6, 7])
+        && [data.get('hasChosenDays', false), data.get('isIll', false)].hasOnly([true, false])
         && isList(data.schedule, 12, 36)
-        && isDay(data.nextReassessment)
-        && isList(data.changes, 0, 600)
-        && (!('pausedOn' in data) || isDay(data.pausedOn))
-        && isInstant(data.get('endedAt', 0));
+        && isList(data.get('choices', []), 0, 36)
+        && isList(data.changes, 0, 600);
     }
 
     function isWorkout(data) {
@@ -277,23 +280,18 @@ service cloud.firestore {
       }
 
       // A phone merges the server's copy into its own first, so it undoes no edit unseen.
-      function hasTakenInServersCopy() {
-        return resource == null
-          || (incoming().get('replaces', -1) >= resource.data.updatedAt
-            && incoming().updatedAt > resource.data.updatedAt);
-      }
-
       function isOwnersNewerRevision(id) {
+        let data = incoming();
+        let replaces = data.get('replaces', -1);
         return isUser(uid)
           && isId(id)
-          && incoming().format == 2
-          && isInstant(incoming().writtenAt)
-          && incoming().editedAt is map
-          && incoming().editedAt.size() <= 2000
-          && isInstant(incoming().updatedAt)
-          && isInstant(incoming().get('replaces', 0))
-          && incoming().syncedAt == request.time
-          && hasTakenInServersCopy()
+          && data.format == 2
+          && data.writtenAt is int
+          && data.editedAt.keys().size() <= 2000
+          && isInstant(data.updatedAt)
+          && data.syncedAt == request.time
+          && replaces < data.updatedAt
+          && (resource == null || replaces >= resource.data.updatedAt)
           && isNotDeleted();
       }
 

@@ -30,7 +30,10 @@ it('holds everything in every collection', async () => {
   const data = await member.server.call('exportData', {});
 
   for (const name of OWN_COLLECTIONS) {
-    const held = await storedRecords(member, name);
+    // The export's own use is counted once it has been made.
+    const held = (await storedRecords(member, name)).filter(
+      ({ id }) => id !== 'exports',
+    );
     expect(held).not.toEqual([]);
     expect(data[name].map(ownFields)).toEqual(
       expect.arrayContaining(held.map(ownFields)),

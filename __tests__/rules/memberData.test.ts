@@ -70,7 +70,7 @@ const write = (who, path, change = {}) =>
     writtenAt: 10,
     editedAt: {},
     updatedAt: 10,
-    replaces: 10,
+    replaces: (change.updatedAt ?? 10) - 1,
     syncedAt: serverTimestamp(),
     ...change,
   });
@@ -184,22 +184,22 @@ it('refuses a clear status with a "yes" among the answers', async () => {
   ).rejects.toMatchObject(DENIED);
 });
 
-describe.each(['', '/cycles/a'])('the objective of users/{uid}%s', path => {
-  const objective = {
-    kind: 'walk',
-    distanceKm: 16,
-    ascentM: 1400,
-    packKg: 8,
-    days: 2,
-    minutes: 600,
-  };
-  const start = {
-    saidOn: '2027-01-08',
-    longestMin: 180,
-    longestAscentM: 600,
-    weeklyMin: 300,
-  };
+const objective = {
+  kind: 'walk',
+  distanceKm: 16,
+  ascentM: 1400,
+  packKg: 8,
+  days: 2,
+  minutes: 600,
+};
+const start = {
+  saidOn: '2027-01-08',
+  longestMin: 180,
+  longestAscentM: 600,
+  weeklyMin: 300,
+};
 
+describe.each(['', '/cycles/a'])('the objective of users/{uid}%s', path => {
   it('is taken with every figure filled in', async () => {
     await write(owner, path, { objective, start });
 
@@ -214,6 +214,30 @@ describe.each(['', '/cycles/a'])('the objective of users/{uid}%s', path => {
   ])('is refused as %j', async change => {
     await expect(write(owner, path, change)).rejects.toMatchObject(DENIED);
   });
+});
+
+it('takes an edit of a cycle that has every field, within the limit on expressions', async () => {
+  const day = '2027-01-08';
+  await write(owner, '/cycles/a');
+
+  await write(owner, '/cycles/a', {
+    objective,
+    start,
+    targetDate: day,
+    laidOutOn: day,
+    pausedOn: day,
+    endedAt: 1,
+    turn: 1,
+    assessmentId: 'a',
+    longDay: 7,
+    weeksBefore: 12,
+    isIll: true,
+    hasChosenDays: true,
+    choices: [],
+    updatedAt: 11,
+  });
+
+  expect(await read(owner, '/cycles/a')).toMatchObject({ updatedAt: 11 });
 });
 
 describe('each limit is the form’s own', () => {
