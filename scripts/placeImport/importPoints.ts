@@ -3,12 +3,12 @@ import { inChunks, sortBy } from '../../domain/lists';
 import type { PlaceDetails } from '../../domain/places/details';
 import { detailsOf, newPlace, withDetails } from '../../domain/places/editing';
 import type { PlaceKind, StoredPlace } from '../../domain/places/place';
-import { heightAt } from '../../functions/src/geo/elevation';
 import {
   deletedPlaces,
   readPlaces,
 } from '../../functions/src/places/documents';
 import { DuplicateError } from '../../functions/src/places/names';
+import { withElevation } from '../../functions/src/places/publishing';
 import { inOneBatch, PLACES_PER_BATCH, type Batch } from './batches';
 import type { Point } from './geoJson';
 import { isImportOf, possibleIdsOf } from './identity';
@@ -116,10 +116,7 @@ async function store(
   given: PlaceDetails,
   credit: string,
 ): Promise<Result['outcome']> {
-  const details =
-    given.elevationM === undefined
-      ? { ...given, ...(await heightAt(given)) }
-      : given;
+  const details = await withElevation(given);
   const [before, ...doubles] = sortBy(earlier, place =>
     place.kind === details.kind ? 0 : 1,
   );
