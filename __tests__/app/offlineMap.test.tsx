@@ -1,10 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { savePlace } from '../../src/stores/map/saves';
-import { aPlace } from '../support/aPlace';
+import { aPlace, kmFrom } from '../support/aPlace';
 import { answer, openAppAs, restartApp, tap } from '../support/app';
 import { anEmptyValley, hideFromMap, putOnMap } from '../support/map';
-import { aPhoneAt, openMapAsMember, visitMap } from '../support/mapScreen';
+import {
+  aPhoneAt,
+  moveMap,
+  openMapAsMember,
+  visitMap,
+} from '../support/mapScreen';
+import { uploadToPlace } from '../support/photos';
+import { aMember, publishAs } from '../support/places';
 import { cutConnection, relayTo } from '../support/relay';
 
 const PIN = 'Spot: Lake Ridge';
@@ -85,6 +93,13 @@ describe('Download this area', () => {
     await tap('Offline areas');
   });
 
+  it('shows the outline and an estimate first', async () => {
+    expect(
+      await screen.findByText(/^Roughly \d+ MB of map, and 1 place /),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Outline of the area')).toBeOnTheScreen();
+  });
+
   it('shows its progress', async () => {
     phone.offlinePacks.download = (_id, _bounds, onProgress) =>
       new Promise(() => onProgress(0.4));
@@ -106,7 +121,77 @@ describe('Download this area', () => {
     await tap('Remove Around Lake Ridge');
     await answer(phone, 'Remove');
 
-    expect(await screen.findByText('Take the map with you')).toBeOnTheScreen();
+    expect(await screen.findByText('Download this area')).toBeOnTheScreen();
     expect(phone.packs.size).toBe(0);
   });
+});
+
+it('opens all of an area from its row', async () => {
+  await putOnMap(aPlace({ ...kmFrom(place, 25, 15), name: 'Corner' }));
+  await visitMap(aPhoneAt(place));
+  await moveMap(place, 9);
+  const corner = await screen.findByLabelText('Spot: Corner');
+  await tap('Offline areas');
+  await tap('Download this area');
+  await tap('Back');
+  await moveMap(place, 13);
+  await waitFor(() => expect(corner).not.toBeOnTheScreen());
+  await tap('Offline areas');
+
+  await tap(/^Around /);
+
+  expect(await screen.findByLabelText('Spot: Corner')).toBeOnTheScreen();
+});
+
+it('says which photos an area lacks, and fetches them by itself', async () => {
+  const author = await aMember();
+  await uploadToPlace(author, await publishAs(author, kmFrom(place, 1)));
+  const relay = await relayTo('functions');
+  const stalled = [];
+  relay.beforeRequest = () => new Promise(resume => stalled.push(resume));
+  await visitMap(aPhoneAt(place, { ports: relay.ports }));
+  await screen.findByLabelText('2 places');
+  await tap('Offline areas');
+
+  await tap('Download this area');
+  await screen.findByText(/1 photo still to download/);
+  relay.beforeRequest = async () => {};
+  stalled.forEach(resume => resume(cutConnection()));
+
+  await waitFor(() =>
+    expect(screen.queryByText(/still to download/)).toBeNull(),
+  );
+});
+
+it('opens offline an area and its place as 1.0.0 stored them', async () => {
+  const sample = JSON.parse(
+    readFileSync('__tests__/data/stored-1.0.0.json', 'utf8'),
+  );
+  const cached = sample.phone['place/<uid>-saved'];
+  const { id, name, description, lat, lng } = JSON.parse(cached).place;
+  const bounds = {
+    south: lat - 0.1,
+    west: lng - 0.1,
+    north: lat + 0.1,
+    east: lng + 0.1,
+  };
+  const area = {
+    id: 'a',
+    name: 'Around home',
+    bounds,
+    placeIds: [id],
+    createdAt: 0,
+    sizeBytes: 9e6,
+  };
+  const phone = aPhoneAt('denied');
+  phone.openStorage('phone').set(`place/${id}`, cached);
+  phone.openStorage('phone').set('offlineAreas', JSON.stringify([area]));
+  phone.setSignal(false);
+  await visitMap(phone);
+
+  await tap('Offline areas');
+  await tap(/^Around home/);
+  await tap(new RegExp(`: ${name}$`));
+
+  expect(await screen.findByText(description)).toBeOnTheScreen();
 });

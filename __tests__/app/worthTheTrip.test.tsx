@@ -36,7 +36,9 @@ it('suggests a place for the member’s next workout', async () => {
 
   await openMapAsMember(aPhoneAt(valley), startCycle);
 
-  expect(await screen.findByText(/^Suits \w+’s /)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Has a \w+ for \w+’s workout$/),
+  ).toBeOnTheScreen();
 });
 
 it('offers the nearest places when none is nearby', async () => {
@@ -74,6 +76,16 @@ describe('the list', () => {
 
   it('opens in order of distance', async () => {
     expect(await names()).toEqual(['Near Tarn', 'Loved Tarn']);
+  });
+
+  it('says where each distance is from', async () => {
+    expect(await screen.findByText(/ 20 km N of you /)).toBeOnTheScreen();
+  });
+
+  it('says how far it has looked', async () => {
+    expect(
+      await screen.findByText(/^That is all within 5\d km of you/),
+    ).toBeOnTheScreen();
   });
 
   it('can be ordered by saves', async () => {

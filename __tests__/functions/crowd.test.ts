@@ -1,8 +1,9 @@
-import { geohashForLocation } from 'geofire-common';
-import { cellsIn, totalOf } from '../../domain/places/mapCells';
+import { isNearby } from '../../domain/places/nearest';
 import { db } from '../../functions/src/firebase';
 import { deletePlacesOf } from '../../functions/src/places/authors';
+import { placesAround } from '../support/aPlace';
 import { afterThisTest } from '../support/cleanUp';
+import { anEmptyValley, putOnMap } from '../support/map';
 import {
   aMember,
   expectPlaceToBecome,
@@ -10,27 +11,32 @@ import {
   publishAs,
   reportAs,
   saveAs,
-  somewhereRemote,
 } from '../support/places';
+import { expectCellsToHold } from '../support/storedCells';
 
 const CROWD = 50;
 /** The emulator runs a few functions at a time, so a call may queue for long. */
 const PATIENCE_MS = 300_000;
 
-async function placesCountedAt({ lat, lng }) {
-  const cell = await db
-    .doc(`mapCells/${geohashForLocation([lat, lng], 5)}`)
+async function visiblePlacesNear(position) {
+  const { docs } = await db
+    .collection('places')
+    .where('state', '==', 'visible')
     .get();
-  return totalOf(cellsIn(cell.data()));
+  return docs
+    .map(place => place.data())
+    .filter(place => isNearby(position, place));
 }
 
 it(
-  'keeps every count exact when 50 members save, report and publish at once',
+  'keeps every count and cell exact when 50 members save, report and publish at once',
   async () => {
     const members = await Promise.all(
       Array.from({ length: CROWD }, () => aMember()),
     );
-    const position = somewhereRemote();
+    const position = await anEmptyValley();
+    // With these, the cell fills and splits while the crowd is publishing.
+    await putOnMap(...placesAround(position, 180, 0.2));
     const loved = await publishAs(members[0], { ...position, name: 'Loved' });
     const disputed = await publishAs(members[0], {
       ...position,
@@ -57,7 +63,9 @@ it(
       state: 'hidden',
       reportCount: accepted.length,
     });
-    expect(await placesCountedAt(position)).toBe(CROWD + 1);
+    const visible = await visiblePlacesNear(position);
+    expect(visible).toHaveLength(180 + CROWD + 1);
+    await expectCellsToHold(position, visible);
   },
   PATIENCE_MS,
 );

@@ -5,13 +5,8 @@ import {
   VALLEY,
 } from '../../__tests__/support/aPlace';
 import { CLOSEST_ZOOM } from '../places/camera';
-import { WORLD } from '../places/geometry';
-import { totalOf } from '../places/mapCells';
-import { indexMarkers, markersIn } from './clusters';
-
-function markersOf(items, zoom, bounds = WORLD) {
-  return markersIn(indexMarkers(items), { centre: VALLEY, zoom, bounds });
-}
+import { totalOf } from './cells';
+import { markersOf } from './clusters';
 
 it('has pins and clusters that add up to 12 at any zoom', () => {
   const places = placesAround(VALLEY, 12, 0.3);
@@ -43,11 +38,30 @@ it('gives no such zoom to places that share a point', () => {
   ]);
 });
 
-it('shows both sides of the 180th meridian, and not 0°', () => {
-  const places = [179.5, -179.5, 0].map(lng => aPlace({ lat: 0, lng }));
-  const view = { south: -1, west: 179, north: 1, east: -179 };
+it('draws a cell of one place as a pin of its kind, not as a 1', () => {
+  const lone = { ...VALLEY, geohash: 'sp', count: 1, kinds: ['bivouac'] };
 
-  expect(markersOf(places, 8, view).map(({ lng }) => lng)).toEqual([
-    179.5, -179.5,
-  ]);
+  expect(markersOf([lone], 5)).toMatchObject([{ kind: 'bivouac' }]);
+});
+
+it('keeps markers in one order, however the places come', () => {
+  const places = placesAround(VALLEY, 24, 1);
+  const keysOf = some => markersOf(some, 13).map(marker => marker.key);
+
+  expect(keysOf([...places].reverse())).toEqual(keysOf(places));
+});
+
+it.each([
+  [11, false],
+  [13, true],
+])('at zoom %d, a pin shows its name: %s', (zoom, showsName) => {
+  const [pin] = markersOf([aPlace()], zoom);
+
+  expect(Boolean(pin.showsName)).toBe(showsName);
+});
+
+it('names only one of two pins whose names would overlap', () => {
+  const pins = markersOf(placesAround(VALLEY, 2, 0.55), 13);
+
+  expect(pins.map(pin => pin.showsName)).toEqual([true, false]);
 });

@@ -1,7 +1,7 @@
 import { daysBetween, type Day } from '../calendar/days';
 import { formatShortDay, formatWeekday } from '../calendar/format';
 import type { Gait } from '../coach/objective/objective';
-import type { Plan } from '../coach/plan/plan';
+import type { ScheduledWorkout } from '../coach/plan/plan';
 import { terrainsOf, type Terrain } from '../coach/workouts/terrain';
 import type { Grade } from '../units/grades';
 
@@ -27,7 +27,7 @@ export interface Need {
 
 const DAYS_IN_WEEK = 7;
 
-export function needOf(workout: Plan['workouts'][number], today: Day): Need {
+export function needOf(workout: ScheduledWorkout, today: Day): Need {
   const main = workout.exercises.filter(({ part }) => part === 'main');
   return {
     when: nameDay(workout.date, today),

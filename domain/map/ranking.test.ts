@@ -32,16 +32,16 @@ it('puts a place for the next workout before a nearer, better loved one', () => 
       { saves: 90, photoIds: ['photo'], tags: ['crag'] },
       { ...kmFrom(VALLEY, 20), tags: ['Uphill'] },
     ],
-    { workout: HILL_DAY },
+    { need: HILL_DAY },
   );
 
-  expect(first.reason).toBe('Suits Saturday’s uphill');
+  expect(first.reason).toBe('Has a hill for Saturday’s workout');
 });
 
 it.each([1, 2, undefined])('never leads level %s to a difficulty 5', level => {
   const tempting = { difficulty: 5, saves: 500, tags: ['hill'] };
 
-  expect(rank([tempting], { level, workout: HILL_DAY })).toEqual([]);
+  expect(rank([tempting], { level, need: HILL_DAY })).toEqual([]);
 });
 
 it('does not say that a place without a rating suits a beginner', () => {
@@ -68,4 +68,24 @@ it('does not call a far place nearby', () => {
   const [far] = rank([kmFrom(VALLEY, 900)]);
 
   expect(far.reason).toBe('Among the nearest');
+});
+
+it('never suggests a bivouac that is not allowed', () => {
+  const forbidden = {
+    kind: 'bivouac',
+    tags: ['hill'],
+    facts: { rule: 'notAllowed' },
+  };
+
+  expect(rank([forbidden], { need: HILL_DAY })).toEqual([]);
+});
+
+it.each([
+  [{ rule: 'allowed', water: 'allYear' }, 'Allowed, with water'],
+  [{ rule: 'duskToDawn' }, 'Allowed overnight'],
+  [undefined, 'Nearby'],
+])('says of a bivouac with the facts %j: %s', (facts, reason) => {
+  const [first] = rank([{ kind: 'bivouac', facts }], { sports: ['bivouac'] });
+
+  expect(first.reason).toBe(reason);
 });

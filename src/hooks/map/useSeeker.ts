@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
+import { upcomingWorkouts } from '../../../domain/coach/plan/progress';
 import { isWithinAWeek, needOf, type Need } from '../../../domain/map/need';
 import type { Seeker } from '../../../domain/map/ranking';
-import { selectLatestAssessment } from '../../stores/profile';
+import { selectLatestAssessment } from '../../stores/assessmentHistory';
 import { useRecords } from '../account/useRecords';
 import { useToday } from '../app/useToday';
 import { useGradeScale } from '../logbook/useGradeScale';
@@ -36,9 +37,8 @@ export function useSeeker(workoutId?: string): Seeker {
 export function useComingNeeds(): Need[] {
   const today = useToday();
   const plan = usePlan();
-  const workouts = plan?.cycle.state === 'active' ? plan.workouts : [];
+  const workouts = plan?.cycle.state === 'active' ? upcomingWorkouts(plan) : [];
   return workouts
-    .filter(({ state, date }) => state === 'planned' && date >= today)
     .filter(({ date }) => isWithinAWeek(date, today))
     .map(workout => needOf(workout, today));
 }
