@@ -2,8 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { saveAssessment } from '../../src/stores/assessments';
+import { currentPlan } from '../../src/stores/plan';
 import { openAppAs, tap } from '../support/app';
 import { storedRecords } from '../support/backstage';
+import { membersPhone } from '../support/phones';
 import { secondsOfWork, weekOf } from '../support/plans';
 
 async function buildMyCycle() {
@@ -27,12 +29,15 @@ it('shows six weeks, with the fourth at 70% volume', async () => {
 });
 
 it('makes 18 workouts, and those of week 4 hold 70% of the work', async () => {
-  const { uid } = await buildMyCycle();
+  const member = await buildMyCycle();
 
-  await waitFor(async () =>
-    expect(await storedRecords({ uid }, 'workouts')).toHaveLength(18),
+  expect(await screen.findAllByText(/^\w{3} \d+ \w+ · \d+ min/)).toHaveLength(
+    18,
   );
-  const plan = { workouts: await storedRecords({ uid }, 'workouts') };
+  await waitFor(async () =>
+    expect(await storedRecords(member, 'cycles')).toHaveLength(1),
+  );
+  const plan = currentPlan((await membersPhone(member)).account);
   const share = secondsOfWork(weekOf(plan, 4)) / secondsOfWork(weekOf(plan, 3));
   expect(Math.abs(share - 0.7)).toBeLessThanOrEqual(0.03);
 });

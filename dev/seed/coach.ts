@@ -1,5 +1,6 @@
 import { addDays, dayOf, startOfDay } from '../../domain/calendar/days';
 import type { TestResults } from '../../domain/coach/assessment/scoring';
+import { goalOf } from '../../domain/coach/objective/goal';
 import { everyOtherDay } from '../../domain/coach/plan/defaultDays';
 import { writeStored } from '../../src/storage/stored';
 import type { Account } from '../../src/stores/account';
@@ -8,8 +9,8 @@ import { buildCycle } from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
 import { updateProfile } from '../../src/stores/profile';
 import { finishWorkout } from '../../src/stores/workouts';
-import { WITH_OBJECTIVES } from '../samplePlans';
-import { outcomeAsPlanned } from '../simulatePlans';
+import { WITH_OBJECTIVES, type Sample } from '../samplePlans';
+import { outcomeAsPlanned, samplePlan } from '../simulatePlans';
 import type { CoreStandIns } from '../standIns/core';
 import { onboard } from './member';
 
@@ -36,6 +37,21 @@ export function startCycle(account: Account, phone: CoreStandIns): void {
   onboard(account);
   saveAssessment(account, DEMO_RESULTS);
   phone.setClock(now);
+  buildCycle(account);
+}
+
+/** Onboards and tests one of the sample people today. Their cycle starts tomorrow. */
+export function buildCycleFor(
+  account: Account,
+  sample: Sample,
+  goal: string,
+): void {
+  const { cycle } = samplePlan(sample, addDays(dayOf(account.now()), 1));
+  onboard(account, { ...goalOf(cycle), goal });
+  saveAssessment(account, sample.results);
+  writeStored(account.storage, 'plan/nextWeek', {
+    equipment: sample.equipment,
+  });
   buildCycle(account);
 }
 

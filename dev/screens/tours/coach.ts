@@ -12,32 +12,12 @@ import { onboard, seedMember } from '../../seed/member';
 import type { Driver } from '../driver';
 
 export async function tour(app: Driver): Promise<void> {
-  await firstAssessment(app);
-  await midCycle(app);
-  await afterTimeOff(app);
-  await reassessment(app);
-}
-
-async function firstAssessment(app: Driver): Promise<void> {
   await app.start(await seedMember());
   await app.tap('Plan tab');
   await app.picture('plan-empty');
-  await app.tap('Take the tests');
-  await app.picture('assessment-choice');
-  await app.tap('No bar');
-  await app.type('Plank time', 'abc');
-  await app.tap('Next test');
-  await app.picture('assessment-test-error');
-  await app.type('Plank time', '2:05');
-  await app.tap('Next test');
-  await app.type('Distance', '2,400');
-  await app.tap('Next test');
-  await app.tap('Start the countdown');
-  await app.see('Step to the beat');
-  await app.picture('assessment-test-timer');
-  await app.type('Recovery heart rate', '125');
-  await app.tap('See my result');
-  await app.picture('assessment-result-provisional');
+  await midCycle(app);
+  await afterTimeOff(app);
+  await reassessment(app);
 }
 
 async function midCycle(app: Driver): Promise<void> {
@@ -52,7 +32,7 @@ async function midCycle(app: Driver): Promise<void> {
   await app.picture('plan');
   await app.tap('Cycle options');
   await app.picture('plan-menu');
-  await app.tap('Pause cycle');
+  await app.tap('I’m ill');
   await app.picture('plan-paused');
   await app.tap('Details');
   await app.picture('plan-details');

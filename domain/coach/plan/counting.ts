@@ -32,12 +32,15 @@ export function workoutFitting(
       session.durationMin >= workout.minutes * LEAST_SHARE_TO_OFFER,
   );
   // Twice or half the length weighs as much as two days apart.
-  return sortBy(
+  const [best] = sortBy(
     fitting,
     workout =>
       daysApart(session, workout) +
       2 * Math.abs(Math.log2(session.durationMin / workout.minutes)),
-  )[0];
+  );
+  return best?.easings.includes('hardOuting')
+    ? asPlannedBefore(plan, session.id, best.id)
+    : best;
 }
 
 /** The logged sessions that could count as this workout, newest first. */

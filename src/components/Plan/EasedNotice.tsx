@@ -22,8 +22,8 @@ export function EasedNotice({ plan, workout }: WorkoutProps): ReactNode {
     <Notice
       tone="blue"
       icon={Gauge}
-      title={`${formatWeekday(workout.date)} was made easy`}
-      message={describeHardOuting(outing, workout.date)}
+      title={`${day === workout.date ? formatWeekday(day) : 'This workout'} was made easy`}
+      message={describeHardOuting(outing, day)}
     >
       <Button
         variant="outline"
