@@ -123,6 +123,13 @@ describe('among more matches than one query reads', () => {
     });
   });
 
+  it('reads on past places that have the terms but not the words', async () => {
+    await publishAs(author, { id, name: `${word} Vouac hut` });
+
+    // Each of the others is a bivouac, which has these letters inside.
+    expect(await idsFound(`${word} vouac`)).toEqual([id]);
+  });
+
   it('finds the place with that whole name', async () => {
     await publishAs(author, { id, name: word });
 

@@ -140,3 +140,13 @@ it('keeps the nearest in sight, however many far places have the whole name', ()
 
   expect(names.indexOf('Refuge du Lac')).toBe(3);
 });
+
+it.each([
+  ['6b+', ['Slab']],
+  ['5.10c', ['Slab']],
+  ['7a', []],
+])('finds by the grade %s the crags %j', (text, names) => {
+  const facts = { easiestGrade: '6a', hardestGrade: '6c' };
+
+  expect(namesFound([aPlace('Slab', { facts })], text)).toEqual(names);
+});

@@ -1,6 +1,13 @@
 import type { PlaceSummary } from '../map/summary';
-import type { BivouacRule, Shelter, WaterSupply } from '../places/facts';
+import type { BivouacRule, Facts, Shelter, WaterSupply } from '../places/facts';
 import { withActivityWords } from '../text/activityWords';
+import {
+  ALL_GRADES,
+  formatGrade,
+  GRADE_SCALES,
+  gradeRank,
+  kindOfGrade,
+} from '../units/grades';
 
 const FACT_WORDS: Record<BivouacRule | WaterSupply | Shelter, string> = {
   allowed: 'allowed',
@@ -23,12 +30,25 @@ export function placeWords(place: PlaceSummary): string[] {
   const factWords = [facts.rule, facts.water, facts.shelter].map(
     fact => fact && FACT_WORDS[fact],
   );
-  const labels = [kind, ...tags, ...factWords]
+  const labels = [kind, ...tags, ...factWords, ...gradeWords(facts)]
     .filter(label => label !== undefined)
     .flatMap(withActivityWords);
   const words = labels.map(asOneWordIfDenied);
   const hasWater = words.some(word => /^water\b/.test(word));
   return [name, ...words, ...(hasWater ? ['with water'] : [])];
+}
+
+/** Every grade in a crag's range, in every scale. */
+function gradeWords({ easiestGrade, hardestGrade }: Facts): string[] {
+  if (!easiestGrade || !hardestGrade) {
+    return [];
+  }
+  return ALL_GRADES.filter(
+    grade =>
+      kindOfGrade(grade) === kindOfGrade(easiestGrade) &&
+      gradeRank(grade) >= gradeRank(easiestGrade) &&
+      gradeRank(grade) <= gradeRank(hardestGrade),
+  ).flatMap(grade => GRADE_SCALES.map(scale => formatGrade(grade, scale)));
 }
 
 /** So "no water" is found by those two words, and not by "water". */

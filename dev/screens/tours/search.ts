@@ -1,3 +1,5 @@
+import { importPoints } from '../../../scripts/placeImport/importPoints';
+import { takeBack } from '../../../scripts/placeImport/takeBack';
 import { logMonthsOfHistory } from '../../seed/logbook';
 import { onboard, seedMember } from '../../seed/member';
 import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
@@ -5,6 +7,13 @@ import type { Driver } from '../driver';
 
 const BOX = 'Places, towns, your sessions';
 const LOCATIONS = /searchLocations/;
+const SHARED_TEXT = '44.95000, 6.35000 Shared from Ridgeward, place demo-1';
+/** More than fit one page of results. */
+const DEMO_HUTS = Array.from({ length: 45 }, (_, index) => ({
+  name: `Demo refuge ${index + 1}`,
+  lat: DEMO_AREA.lat + (index + 1) / 100,
+  lng: DEMO_AREA.lng,
+}));
 
 export async function tour(app: Driver): Promise<void> {
   await seedDemoPlaces();
@@ -53,11 +62,22 @@ export async function tour(app: Driver): Promise<void> {
   await app.type(BOX, '151.2, -33.9');
   await app.picture('search-coordinates-wrong');
 
-  await app.type(BOX, 's');
-  await app.see('More locations');
+  await app.type(BOX, SHARED_TEXT);
+  await app.see('Places');
+  await app.picture('search-shared');
+
+  await importPoints(DEMO_HUTS, { kind: 'bivouac', credit: 'Demo data' });
+  await app.start(member);
+  await app.tap('Open map');
+  await app.see('Add place');
+  await app.tap('Search');
+  await app.type(BOX, 'demo refuge');
+  await app.see('Demo refuge 1');
   await app.tap('More places');
   await app.tap('More places');
-  await app.picture('search-all');
+  await app.page.getByText('Look further').scrollIntoViewIfNeeded();
+  await app.picture('search-further');
+  await takeBack({ points: DEMO_HUTS });
 
   await app.type(BOX, 'Qwertzuiop'.repeat(6));
   await app.see('New search');

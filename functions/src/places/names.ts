@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import {
   FieldValue,
   type DocumentReference,
+  type DocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import {
@@ -12,7 +13,7 @@ import {
 import type { Place, Position } from '../../../domain/places/place';
 import { db } from '../firebase';
 
-export interface Namesake extends Position {
+interface Namesake extends Position {
   id: string;
 }
 
@@ -48,8 +49,11 @@ export async function checkNamesakes(
   if (after) {
     await refuseDuplicate(transaction, after);
   }
+  const isEmptied = await leavesListEmpty(transaction, before, after);
   return () => {
-    if (before) {
+    if (before && isEmptied) {
+      transaction.delete(listOf(before));
+    } else if (before) {
       const places = FieldValue.arrayRemove(asNamesake(before));
       transaction.set(listOf(before), { places }, { merge: true });
     }
@@ -64,14 +68,29 @@ async function refuseDuplicate(
   transaction: Transaction,
   place: Place,
 ): Promise<void> {
-  const list = await transaction.get(listOf(place));
-  const namesakes: Namesake[] = list.get('places') ?? [];
+  const namesakes = namesakesIn(await transaction.get(listOf(place)));
   const twin = namesakes.find(
     other => other.id !== place.id && areTooClose(other, place),
   );
   if (twin) {
     throw new DuplicateError(place, twin.id);
   }
+}
+
+async function leavesListEmpty(
+  transaction: Transaction,
+  before: Place | undefined,
+  after: Place | undefined,
+): Promise<boolean> {
+  if (!before || (after && nameKey(after) === nameKey(before))) {
+    return false;
+  }
+  const namesakes = namesakesIn(await transaction.get(listOf(before)));
+  return namesakes.every(({ id }) => id === before.id);
+}
+
+export function namesakesIn(list: DocumentSnapshot): Namesake[] {
+  return list.get('places') ?? [];
 }
 
 export function listOf(place: Place): DocumentReference {

@@ -7,7 +7,7 @@ import {
 import { inChunks } from '../../../domain/lists';
 import type { Place } from '../../../domain/places/place';
 import { db } from '../firebase';
-import { asNamesake, listOf, placeNames, type Namesake } from '../places/names';
+import { asNamesake, listOf, placeNames, namesakesIn } from '../places/names';
 import { placeSearch, searchEntryOf } from './entries';
 
 const PLACES_AT_ONCE = 50;
@@ -74,10 +74,6 @@ async function pruneLists(
       transaction.set(list.ref, { places: kept });
     }
   }
-}
-
-function namesakesIn(list: DocumentSnapshot): Namesake[] {
-  return list.get('places') ?? [];
 }
 
 async function idsIn(collection: CollectionReference): Promise<string[]> {
