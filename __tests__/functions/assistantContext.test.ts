@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { startCycle, trainForSummit } from '../../dev/seed/coach';
 import { askAssistant } from '../../functions/src/assistant';
 import { pauseForIllness, resumeCycle } from '../../src/stores/cycles';
@@ -154,8 +155,10 @@ describe('what the provider is sent', () => {
 
   it('holds no word of an illness', async () => {
     const member = await aConsentingMember((account, phone) => {
+      phone.setClock(Date.now() - 3 * millisecondsInDay);
       startCycle(account, phone);
       pauseForIllness(account);
+      phone.setClock(Date.now());
       resumeCycle(account);
     });
 
