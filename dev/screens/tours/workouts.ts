@@ -16,7 +16,7 @@ async function aClimber(app: Driver): Promise<void> {
   await app.tap('Max hang');
   await app.picture('workout-swap');
   await app.tap('Close');
-  await app.picture('workout-climber');
+  await app.picture('workout-next-dose');
   await app.tap('Begin');
   await skipExercises(app, 4);
   await app.tap('15 seconds more');

@@ -66,8 +66,12 @@ const LADDERS: Record<string, Ladder> = {
       'barHang',
       'jugRepeaters',
       'edgeRepeaters',
-      'maxHang',
     ],
+    others: ['fingerGlides', 'bladeSqueeze'],
+  },
+  // Repeaters are no easier on the fingers than max hangs.
+  fingerStrength: {
+    rungs: ['fingerGlides', 'assistedHang', 'barHang', 'maxHang'],
     others: ['fingerGlides', 'bladeSqueeze'],
   },
   routes: {

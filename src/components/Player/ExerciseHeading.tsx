@@ -11,7 +11,7 @@ interface Props extends StepProps {
   lastTime?: string;
 }
 
-/** Names the exercise, with its instructions before it and a cue during it. */
+/** Before an exercise, its instructions or, once it is known, last time. During it, a cue. */
 export function ExerciseHeading({
   run,
   step,
@@ -24,10 +24,10 @@ export function ExerciseHeading({
     ...loadInUse(run),
   });
   const lines = {
-    ready: [instructions, [lastTime, adjustment].filter(Boolean).join('. ')],
+    ready: [lastTime ?? instructions, adjustment],
     work: [cue],
     gap: [cue],
-    rest: [lastTime],
+    rest: [lastTime ?? dose],
   };
 
   return (

@@ -28,7 +28,7 @@ export function PlayerStage({
 }: StageProps): ReactNode {
   const isResting = step.kind === 'ready';
   const isShort = useIsShortPhone();
-  const isCrowded = useHasAdvisory() && isShort && step.kind === 'ready';
+  const isCrowded = useHasAdvisory() && isShort;
 
   return (
     <>

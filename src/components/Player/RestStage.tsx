@@ -35,7 +35,7 @@ export function RestStage({
             style={styles.figure}
           />
         )}
-        <StepDial {...position} size={isShort || isLeadIn ? 156 : 188} />
+        <StepDial {...position} size={isShort || isLeadIn ? 152 : 212} />
       </View>
       {lastSet && (
         <SetCard

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radius } from '../../theme';
+import { colors, radius, TOUCH_TARGET } from '../../theme';
 import { Tappable, Text } from '../ui';
 
 interface Props {
@@ -9,6 +9,7 @@ interface Props {
   /** An icon, or a few characters. */
   face: LucideIcon | string;
   isMain?: boolean;
+  isSmall?: boolean;
   isRepeatable?: boolean;
   onPress: () => void;
 }
@@ -18,6 +19,7 @@ export function RoundButton({
   label,
   face: Face,
   isMain,
+  isSmall,
   isRepeatable,
   onPress,
 }: Props): ReactNode {
@@ -26,11 +28,7 @@ export function RoundButton({
       aria-label={label}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      style={[
-        styles.button,
-        isMain && styles.main,
-        isRepeatable && styles.stepper,
-      ]}
+      style={[styles.button, isMain && styles.main, isSmall && styles.small]}
     >
       {typeof Face === 'string' ? (
         <Text variant="control" color="white" maxFontSizeMultiplier={1.2}>
@@ -55,6 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fillOnNavy,
     borderRadius: radius.pill,
   },
-  stepper: { width: 52, height: 52 },
+  small: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   main: { width: 78, height: 78, backgroundColor: colors.orange },
 });

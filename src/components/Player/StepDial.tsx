@@ -43,6 +43,7 @@ export function StepDial({
   useCountdownCue(isRunning ? seconds : 0);
 
   const label = step.detail ?? (lengthMs ? KIND_LABELS[step.kind] : 'Reps');
+  const isWaiting = step.kind === 'ready' || step.kind === 'gap';
   const set = setsBehind(run) + 1;
 
   return (
@@ -51,7 +52,7 @@ export function StepDial({
         share={lengthMs ? 1 - elapsedMs(run, now) / lengthMs : 1}
         size={size}
         thickness={9}
-        color={step.kind === 'work' ? colors.orange : colors.onNavy}
+        color={isWaiting ? colors.onNavy : colors.orange}
         trackColor={colors.trackOnNavy}
       >
         <Text

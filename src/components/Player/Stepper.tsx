@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortPhone } from '../../hooks/player/useIsShortPhone';
 import { Text } from '../ui';
 import { RoundButton } from './RoundButton';
 
@@ -12,6 +13,7 @@ interface Props {
 }
 
 export function Stepper({ label, value, onStep }: Props): ReactNode {
+  const isShort = useIsShortPhone();
   return (
     <View style={styles.row}>
       <Text color="onNavy" style={styles.label}>
@@ -19,6 +21,7 @@ export function Stepper({ label, value, onStep }: Props): ReactNode {
       </Text>
       <RoundButton
         isRepeatable
+        isSmall={isShort}
         label={`${label}: less`}
         face={Minus}
         onPress={() => onStep(-1)}
@@ -35,6 +38,7 @@ export function Stepper({ label, value, onStep }: Props): ReactNode {
       </Text>
       <RoundButton
         isRepeatable
+        isSmall={isShort}
         label={`${label}: more`}
         face={Plus}
         onPress={() => onStep(1)}

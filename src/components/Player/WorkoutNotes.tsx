@@ -11,7 +11,7 @@ import { effortWord } from '../../../domain/logbook/effort';
 import { WorkoutEffect } from '../Plan/WorkoutEffect';
 import type { WorkoutProps } from '../Plan/workoutProps';
 import { AdvisoryBanner } from '../Profile/AdvisoryBanner';
-import { Notice } from '../ui';
+import { Notice, Row, RowGroup } from '../ui';
 import { AlarmNotice } from './AlarmNotice';
 import { NewBests } from './NewBests';
 
@@ -50,19 +50,20 @@ export function WorkoutNotes({ plan, workout }: WorkoutProps): ReactNode {
       <AdvisoryBanner />
       {!isLoggedAfterwards(workout) && <AlarmNotice />}
       <WorkoutEffect plan={plan} workout={workout} />
-      <Notice
-        tone="grey"
-        icon={Gauge}
-        title={`Aim for ${describeAim(aim)}`}
-        message={aim.feeling}
-      />
-      {workout.day === SPORT_SLOT && climbsWithoutWall(plan.athlete) && (
-        <Notice
-          tone="grey"
-          icon={Mountain}
-          message="Nothing trains climbing like climbing. Whenever you get to a wall or a crag, do that instead and tap “I did this”."
+      <RowGroup>
+        <Row
+          icon={Gauge}
+          title={`Aim for ${describeAim(aim)}`}
+          detail={aim.feeling}
         />
-      )}
+        {workout.day === SPORT_SLOT && climbsWithoutWall(plan.athlete) && (
+          <Row
+            icon={Mountain}
+            title="Climb whenever you can"
+            detail="If you get to a wall or a crag, do that instead and tap “I did this”."
+          />
+        )}
+      </RowGroup>
     </>
   );
 }
