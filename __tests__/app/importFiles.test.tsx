@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { gpxFile, routeFile } from '../../dev/activityFiles';
 import { openAppAs, tap, type } from '../support/app';
@@ -107,11 +107,9 @@ describe('an archive, with no signal', () => {
 
 it('stops reading at Cancel', async () => {
   await openProgress();
-  await pick(
-    Object.fromEntries(
-      Array.from({ length: 50_000 }, (_, index) => [`${index}.gpx`, HIKE]),
-    ),
-  );
+  phone.willPickFiles({ ...Array(5000).fill(HIKE) });
+  // `tap` would wait for the screen to stand still, which is when all are read.
+  fireEvent.press(screen.getByLabelText('Import from a watch'));
 
   await tap('Cancel');
 
@@ -148,6 +146,15 @@ describe('a file from the time of a typed session', () => {
 
     await expectStored([{ type: 'hike' }, { type: 'hike' }]);
   });
+});
+
+it('offers a route’s distance to the objective', async () => {
+  await openProgress();
+  await pick({ 'route.gpx': routeFile() });
+
+  await tap('Use it for my objective');
+
+  expect(await screen.findByLabelText('Distance')).toHaveDisplayValue(/^12\.1/);
 });
 
 it('says that a route is not an outing', async () => {

@@ -1,6 +1,7 @@
 import { fitFile, gpxFile } from '../../dev/activityFiles';
 import { fileStandIns } from '../../dev/standIns/files';
 import { PROBLEMS } from '../../domain/activities/problems';
+import { fetchExport } from '../../src/api/account.api';
 import {
   completeSession,
   importFiles,
@@ -119,6 +120,31 @@ describe('on one phone', () => {
     const { added, known } = await importOn(one, days(150));
 
     expect([added.length, known.length]).toEqual([50, 100]);
+  });
+});
+
+describe('an outline', () => {
+  beforeEach(() => importOn(one, [GPX, SETTINGS]));
+
+  it('is in the member’s export', async () => {
+    await syncInTurn(one);
+
+    expect(JSON.stringify(await fetchExport(one.account.server))).toContain(
+      sessionsOn(one)[0].recording.outline,
+    );
+  });
+
+  it('is refused by the server if it is far larger than the app makes it', async () => {
+    edit(one, {
+      recording: {
+        ...sessionsOn(one)[0].recording,
+        outline: '1,1 '.repeat(500),
+      },
+    });
+
+    await syncInTurn(one);
+
+    expect(sessionsOn(one)).toMatchObject([{ refusal: expect.any(String) }]);
   });
 });
 
