@@ -38,15 +38,18 @@ export function LocationRow({ location, from, onPress }: Props): ReactNode {
     LOCATION_KIND_LABELS[kind],
     elevationM &&
       formatElevation(elevationM, location.isElevationEstimate, units),
+    [region, country].filter(Boolean).join(', '),
+  ];
+  const lines = [
+    facts.filter(Boolean).join(' · '),
     from && formatWayFrom(from, location, units),
   ];
-  const area = [region, country].filter(Boolean).join(', ');
 
   return (
     <Row
       icon={ICONS[kind]}
       title={name}
-      detail={`${facts.filter(Boolean).join(' · ')}\n${area}`.trim()}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );
