@@ -121,7 +121,7 @@ async function monthsOfHistory(app: Driver): Promise<void> {
   await app.tap('Training');
   await app.picture('history-no-match');
   await app.tap('Clear search');
-  await app.tap(/effort 10/);
+  await app.tap('Pull and mountain legs');
   await app.picture('session-workout');
   await app.tap('Edit');
   await app.picture('session-edit');

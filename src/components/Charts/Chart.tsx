@@ -18,7 +18,7 @@ const LARGEST_LABEL_SCALE = 1.15;
 interface Props {
   /** Said before each value by a screen reader: "Weekly time". */
   name: string;
-  /** After each caption: "Runs only". */
+  /** After each caption: "Run". */
   note?: string;
   shape: Shape;
   chart: ChartPage;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Trophy from 'lucide-react-native/icons/trophy';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SessionType } from '../../../domain/logbook/session';
 import type { Period } from '../../../domain/logbook/volumeChart';
-import { space } from '../../theme';
+import { colors, space, TOUCH_TARGET } from '../../theme';
 import { FilterChips } from '../Logbook/FilterChips';
-import { Card, Row, RowGroup, Segmented } from '../ui';
+import { Card, Segmented, Tappable, Text } from '../ui';
 import { ScoresChart } from './ScoresChart';
 import { VolumeChart } from './VolumeChart';
 
@@ -28,45 +28,50 @@ export const ProgressCharts = memo(
     const [period, setPeriod] = useState<Period>('week');
 
     return (
-      <>
-        <Card style={styles.card}>
-          <FilterChips
-            allLabel="Time"
-            options={OTHER_CHARTS}
-            labels={LABELS}
-            value={shown}
-            onChange={setShown}
+      <Card style={styles.card}>
+        <FilterChips
+          allLabel="Time"
+          options={OTHER_CHARTS}
+          labels={LABELS}
+          value={shown}
+          onChange={setShown}
+        />
+        {shown === 'scores' ? (
+          <ScoresChart />
+        ) : (
+          <VolumeChart
+            key={`${period} ${type}`}
+            amount={shown ?? 'minutes'}
+            period={period}
+            type={type}
           />
-          {shown === 'scores' ? (
-            <ScoresChart />
-          ) : (
-            <>
-              <VolumeChart
-                key={`${period} ${type}`}
-                amount={shown ?? 'minutes'}
-                period={period}
-                type={type}
-              />
+        )}
+        <View style={styles.line}>
+          <View style={styles.periods}>
+            {shown !== 'scores' && (
               <Segmented
                 options={PERIODS}
                 value={period}
                 onChange={setPeriod}
               />
-            </>
-          )}
-        </Card>
-        <RowGroup>
-          <Row
-            icon={Trophy}
-            title="Totals and bests"
+            )}
+          </View>
+          <Tappable
             onPress={() => navigate('Bests')}
-          />
-        </RowGroup>
-      </>
+            style={[styles.line, styles.link]}
+          >
+            <Text variant="control">Totals and bests</Text>
+            <ChevronRight size={16} color={colors.meta} />
+          </Tappable>
+        </View>
+      </Card>
     );
   },
 );
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  periods: { flexGrow: 1, flexBasis: 120 },
+  link: { minHeight: TOUCH_TARGET, paddingLeft: space.md },
 });

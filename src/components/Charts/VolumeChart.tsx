@@ -34,7 +34,7 @@ export function VolumeChart({ amount, period, type }: Props): ReactNode {
   return (
     <Chart
       name={`${PERIOD_NAMES[period]} ${AMOUNT_NAMES[amount]}`}
-      note={type && `${SESSION_TYPE_LABELS[type]}s only`}
+      note={type && SESSION_TYPE_LABELS[type]}
       shape="bars"
       chart={volumeChart(sessions, { amount, period, units, today, page })}
       page={page}
