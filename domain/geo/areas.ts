@@ -26,7 +26,7 @@ export function areaScorer(typed: string[]): AreaScorer {
 function wordsOf(area: Area): string {
   const words =
     wordsByArea.get(area) ??
-    searchable([area.region, area.country, ...area.shortNames]);
+    [area.region, area.country, ...area.shortNames].map(searchable).join('');
   wordsByArea.set(area, words);
   return words;
 }

@@ -1,5 +1,4 @@
-import { withActivityWords } from '../text/activityWords';
-import { matcherFor, searchable } from '../text/matching';
+import { matcherFor, searchable, searchableLabel } from '../text/matching';
 import { plainName } from '../text/spellings';
 import { formatGrade, GRADE_SCALES } from '../units/grades';
 import { wallClockOf } from './localTime';
@@ -8,8 +7,6 @@ import { MONTHS, readTypedDay, type TypedDay } from './typedDay';
 
 /** An edit makes a new session object, so its words are never out of date. */
 const wordsBySession = new WeakMap<Session, string>();
-/** Sports, workouts and places come up in session after session. */
-const wordsByLabel = new Map<string, string>();
 
 /**
  * The sessions that hold every typed word, or that began on the typed day and
@@ -64,15 +61,7 @@ function gatherWords(session: Session): string {
       scale => hardestGrade && formatGrade(hardestGrade, scale),
     ),
   ];
-  const written = title ? [title, notes] : [notes];
-  return labels.map(wordsOfLabel).join('') + searchable(written);
-}
-
-function wordsOfLabel(label = ''): string {
-  let words = wordsByLabel.get(label);
-  if (words === undefined) {
-    words = searchable(withActivityWords(label));
-    wordsByLabel.set(label, words);
-  }
-  return words;
+  return (
+    labels.map(searchableLabel).join('') + searchable(title) + searchable(notes)
+  );
 }

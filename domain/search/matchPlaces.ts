@@ -3,9 +3,9 @@ import type { PlaceSummary } from '../map/summary';
 import { authorKeyOf } from '../places/authorKey';
 import { distanceKm } from '../places/geometry';
 import type { Position } from '../places/place';
-import { matcherFor, searchable } from '../text/matching';
+import { matcherFor, searchable, searchableLabel } from '../text/matching';
 import { wholeNames } from '../text/spellings';
-import { placeWords } from './placeWords';
+import { placeLabels } from './placeLabels';
 
 /** More would push the nearest places out of sight. */
 const MOST_LEADING = 3;
@@ -16,7 +16,6 @@ export interface Searcher {
 }
 
 interface SearchablePlace {
-  wholeNames: string[];
   name: string;
   all: string;
 }
@@ -54,7 +53,7 @@ export function leadingPlaces<Found extends PlaceSummary>(
 ): Found[] {
   const typed = wholeNames(text);
   const named = ranked.filter(place =>
-    searchableOf(place).wholeNames.some(name => typed.includes(name)),
+    wholeNames(place.name).some(name => typed.includes(name)),
   );
   const ownKey = uid && authorKeyOf(uid);
   const own = ownKey ? ranked.filter(place => place.authorKey === ownKey) : [];
@@ -75,11 +74,9 @@ function byNameThenSaves<Found extends PlaceSummary>(
 function searchableOf(place: PlaceSummary): SearchablePlace {
   let known = searchables.get(place);
   if (!known) {
-    known = {
-      wholeNames: wholeNames(place.name),
-      name: searchable([place.name]),
-      all: searchable(placeWords(place)),
-    };
+    const labels = placeLabels(place);
+    const name = searchable(place.name);
+    known = { name, all: name + labels.map(searchableLabel).join('') };
     searchables.set(place, known);
   }
   return known;

@@ -1,6 +1,7 @@
 import type { PlaceSummary } from '../map/summary';
+import { withActivityWords } from '../text/activityWords';
 import { spellingsOf, tailsOf } from '../text/spellings';
-import { placeWords } from './placeWords';
+import { placeLabels } from './placeLabels';
 
 // Firestore cannot match text, so a place is filed under terms: each letter,
 // each run of three letters, and the beginnings of each word. A place that
@@ -11,7 +12,7 @@ const LONGEST_BEGINNING = 4;
 const MOST_QUERY_TERMS = 12;
 
 export function placeTerms(place: PlaceSummary): string[] {
-  const terms = placeWords(place)
+  const terms = [place.name, ...placeLabels(place).flatMap(withActivityWords)]
     .flatMap(spellingsOf)
     .flatMap(words => [
       ...words.join(''),

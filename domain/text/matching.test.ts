@@ -1,7 +1,7 @@
 import { NAMES_AS_TYPED } from '../../__tests__/support/names';
 import { matcherFor, searchable } from './matching';
 
-const finds = (typed, name) => matcherFor(typed)(searchable([name]));
+const finds = (typed, name) => matcherFor(typed)(searchable(name));
 
 it.each([
   ...NAMES_AS_TYPED,
@@ -30,5 +30,7 @@ it.each([
 });
 
 it('does not run one text into the next', () => {
-  expect(matcherFor('blackrock')(searchable(['black', 'rock']))).toBe(false);
+  expect(
+    matcherFor('blackrock')(searchable('black') + searchable('rock')),
+  ).toBe(false);
 });

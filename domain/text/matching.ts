@@ -1,3 +1,4 @@
+import { withActivityWords } from './activityWords';
 import { inParts, spellingsOf } from './spellings';
 
 /** So many typed words may be one word of a name: "black rock" finds Blackrock. */
@@ -7,12 +8,22 @@ const SHORTEST_ACROSS_WORDS = 5;
 /** A shorter word must begin a word, or "ice" would find every nice day. */
 const SHORTEST_INSIDE_WORDS = 4;
 
-/** Texts in the form that a `Matcher` reads. Making it is slow, so keep it. */
-export function searchable(texts: readonly string[]): string {
-  return texts
-    .flatMap(spellingsOf)
-    .map(words => ` ${inParts(words)} |`)
-    .join('');
+/** A text in the form that a `Matcher` reads. Several can be joined end to end. */
+export function searchable(text = ''): string {
+  const spellings = text === '' ? [] : spellingsOf(text);
+  return spellings.map(words => ` ${inParts(words)} |`).join('');
+}
+
+const searchableLabels = new Map<string, string>();
+
+/** The same for a tag, a sport or another text that comes up again and again. */
+export function searchableLabel(label = ''): string {
+  let known = searchableLabels.get(label);
+  if (known === undefined) {
+    known = withActivityWords(label).map(searchable).join('');
+    searchableLabels.set(label, known);
+  }
+  return known;
 }
 
 export type Matcher = (searchableText: string) => boolean;

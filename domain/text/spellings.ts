@@ -4,6 +4,9 @@ import { inPlainLetters } from './fold';
 const UNTYPED = /[\u02b9-\u02bf]|[\ufe00-\ufe0f]|\u00ad/g;
 const MINUS = /[\u2010-\u2013\u2212]/g;
 
+/** Most text is, and then there are no accents to spend time on. */
+const IS_ASCII = /^[\n -~]*$/;
+
 /** A grade with its sign, such as 6a+ or PD-; a run of letters; or one symbol. */
 const WORD =
   /(?:[a-z]{0,2}\d+[a-d]?|[pate]?d|f|abo|[ivx]+)(?:\+|-(?![\p{L}\p{N}]))|[\p{L}\p{N}\p{M}]+|(?!°)\p{So}/gu;
@@ -48,6 +51,9 @@ export function plainName(text: string): string {
  * also "moench", and Mt is also "mount". All have the same number of words.
  */
 export function spellingsOf(text: string): string[][] {
+  if (IS_ASCII.test(text)) {
+    return withLongForms(text.toLowerCase().match(WORD) ?? []);
+  }
   const composed = text.normalize('NFC');
   const spelledOut = composed.replace(
     HAS_TWO_LETTER_FORM,

@@ -1,6 +1,5 @@
 import type { PlaceSummary } from '../map/summary';
 import type { BivouacRule, Facts, Shelter, WaterSupply } from '../places/facts';
-import { withActivityWords } from '../text/activityWords';
 import {
   ALL_GRADES,
   formatGrade,
@@ -24,18 +23,18 @@ const FACT_WORDS: Record<BivouacRule | WaterSupply | Shelter, string> = {
 
 const DENIAL = /^(?:no|not|without)[ -]/;
 
-/** All that a place is found by: its name, kind, tags and facts. */
-export function placeWords(place: PlaceSummary): string[] {
-  const { name, kind, tags, facts = {} } = place;
+/** What a place is found by beside its name: its kind, tags and facts. */
+export function placeLabels(place: PlaceSummary): string[] {
+  const { kind, tags, facts = {} } = place;
   const factWords = [facts.rule, facts.water, facts.shelter].map(
     fact => fact && FACT_WORDS[fact],
   );
-  const labels = [kind, ...tags, ...factWords, ...gradeWords(facts)]
-    .filter(label => label !== undefined)
-    .flatMap(withActivityWords);
+  const labels = [kind, ...tags, ...factWords, ...gradeWords(facts)].filter(
+    label => label !== undefined,
+  );
   const words = labels.map(asOneWordIfDenied);
   const hasWater = words.some(word => /^water\b/.test(word));
-  return [name, ...words, ...(hasWater ? ['with water'] : [])];
+  return [...words, ...(hasWater ? ['with water'] : [])];
 }
 
 /** Every grade in a crag's range, in every scale. */
