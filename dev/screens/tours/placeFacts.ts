@@ -39,8 +39,9 @@ export async function tour(app: Driver): Promise<void> {
   await app.picture('blocked-authors-empty');
 }
 
+/** With a tag, so that no town of the same name is found. */
 async function open(app: Driver, name: string): Promise<void> {
-  await app.type('Places, towns, your sessions', name.toLowerCase());
+  await app.type('Places, towns, your sessions', `${name} granite`);
   await app.tap(name);
   await app.see('Navigate');
 }

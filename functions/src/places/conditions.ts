@@ -32,6 +32,7 @@ async function conditionsAt(placeId: string): Promise<Conditions> {
     .collectionGroup('visits')
     .where('placeId', '==', placeId)
     .where('day', '>=', addDays(today, -CURRENT_FOR_DAYS))
+    .where('day', '<=', addDays(today, 1))
     .orderBy('day', 'desc')
     .limit(MOST_VISITS_READ)
     .get();

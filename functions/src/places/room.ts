@@ -42,8 +42,10 @@ export async function addWithinLimit(
 function countUpTo(uid: string, claimedAt: Timestamp): Promise<number> {
   return db.runTransaction(
     async transaction => {
-      const claims = await transaction.get(recordsOf(uid, 'placeClaims'));
-      const shared = await transaction.get(placesOf(uid).count());
+      const [claims, shared] = await Promise.all([
+        transaction.get(recordsOf(uid, 'placeClaims')),
+        transaction.get(placesOf(uid).count()),
+      ]);
       const inLine = claims.docs.filter(
         ({ createTime }) =>
           createTime <= claimedAt &&

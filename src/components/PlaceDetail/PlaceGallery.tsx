@@ -6,7 +6,7 @@ import { PlacePicture } from '../Map/PlacePicture';
 import { PhotoPager } from '../Photos/PhotoPager';
 import { PhotoViewer } from '../Photos/PhotoViewer';
 
-export const GALLERY_HEIGHT = 300;
+export const GALLERY_HEIGHT = 250;
 
 export function PlaceGallery({ place }: { place: Place }): ReactNode {
   const ids = usePhotoIds(place);

@@ -13,6 +13,7 @@ import {
   WALK_IN_ASCENT,
   WALK_IN_TIME,
 } from '../../../domain/places/factsSchema';
+import { formatMinutes } from '../../../domain/units/format';
 import { useGradeScale } from '../../hooks/logbook/useGradeScale';
 import { GradeField } from '../Logbook/GradeField';
 import { Columns, NumberField, Text } from '../ui';
@@ -23,6 +24,7 @@ import { OptionalChoice } from './OptionalChoice';
 export function FactFields(): ReactNode {
   const { control } = useFormContext<PlaceDetails>();
   const kind = useWatch({ control, name: 'kind' });
+  const walkInMin = useWatch({ control, name: 'facts.walkInMin' });
 
   return (
     <>
@@ -34,6 +36,7 @@ export function FactFields(): ReactNode {
           control={control}
           name="facts.walkInMin"
           label="Walk-in"
+          hint={walkInMin ? `Read as ${formatMinutes(walkInMin)}` : undefined}
           measure={WALK_IN_TIME}
           isOptional
         />
