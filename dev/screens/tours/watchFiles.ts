@@ -72,6 +72,7 @@ async function anArchive(app: Driver): Promise<void> {
   await app.tap('Complete it');
   await app.picture('import-results-completed');
   await app.tap('Done');
+  await app.picture('history-not-rated');
   await app.tap('Evening loop');
   await app.picture('session-not-rated');
   await app.tap('Back');

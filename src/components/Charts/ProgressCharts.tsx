@@ -56,10 +56,7 @@ export const ProgressCharts = memo(
               />
             )}
           </View>
-          <Tappable
-            onPress={() => navigate('Bests')}
-            style={[styles.line, styles.link]}
-          >
+          <Tappable onPress={() => navigate('Bests')} style={styles.link}>
             <Text variant="control">Totals and bests</Text>
             <ChevronRight size={16} color={colors.meta} />
           </Tappable>
@@ -73,5 +70,10 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   periods: { flexGrow: 1, flexBasis: 120 },
-  link: { minHeight: TOUCH_TARGET, paddingLeft: space.md },
+  link: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+  },
 });
