@@ -1,5 +1,3 @@
-import type { Assessment } from '../../domain/coach/assessment/assessment';
-import { maxBy } from '../../domain/lists';
 import { isAdvisory } from '../../domain/profile/condition';
 import {
   healthStatus,
@@ -27,12 +25,6 @@ export function selectLatestHealthCheck(
 
 export function selectHasAdvisory(lists: RecordLists): boolean {
   return isAdvisory(selectLatestHealthCheck(lists));
-}
-
-export function selectLatestAssessment(
-  lists: RecordLists,
-): Assessment | undefined {
-  return maxBy(lists.assessments, assessment => assessment.takenAt);
 }
 
 /** Writes all of the details. A form that edits them saves its changes with `updateProfile`. */

@@ -98,10 +98,12 @@ export function objectiveFrom(
     minutes,
   } = answers;
   if (kind === 'climb') {
-    return grade ? { kind, grade, targetGrade } : undefined;
+    return grade
+      ? { kind, grade, ...(targetGrade && { targetGrade }) }
+      : undefined;
   }
   return kind && distanceKm
-    ? { kind, distanceKm, ascentM, packKg, days, minutes }
+    ? { kind, distanceKm, ascentM, packKg, days, ...(minutes && { minutes }) }
     : undefined;
 }
 

@@ -5,7 +5,8 @@ import type { Outcome } from '../player/outcome';
 import { estimateMinutes } from '../player/steps';
 import type { Workout } from '../workouts/workout';
 import { isOpen } from './cycle';
-import type { PlanFacts, ScheduledWorkout } from './plan';
+import type { PlanFacts } from './facts';
+import type { ScheduledWorkout } from './plan';
 import { workoutIdOf, type Appointment } from './slots';
 import type { Stamp } from './turns';
 

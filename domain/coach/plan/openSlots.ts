@@ -1,6 +1,6 @@
 import { choicesOf, isOpen, type SlotChoices } from './cycle';
 import { calendarEasings, EASINGS, shareLeft, type Easing } from './easing';
-import type { PlanFacts } from './plan';
+import type { PlanFacts } from './facts';
 import { planDay } from './progress';
 import { hardOutingBefore, wayBack } from './recovery';
 import { laterOf, type Appointment } from './slots';

@@ -1,26 +1,16 @@
 import { addDays, type Day } from '../../calendar/days';
 import type { Condition } from '../../profile/condition';
-import { onRock } from '../objective/objective';
 import { estimateMinutes } from '../player/steps';
-import { RECENT_DAYS } from '../road/outings';
 import { readRoad, type Road } from '../road/road';
 import { usualWeekOf } from '../road/usualWeek';
-import type { Athlete } from '../workouts/athlete';
 import { composeWorkout } from '../workouts/compose';
 import type { Load } from '../workouts/dose';
-import { pastSetsOf } from '../workouts/pastSets';
 import type { Workout } from '../workouts/workout';
-import { isOpen, type Cycle, type SlotChoices } from './cycle';
+import type { Cycle, SlotChoices } from './cycle';
 import { EASINGS, loadOf, type Easing } from './easing';
+import { factsOf, type PlanFacts } from './facts';
 import { asDone, finishesOf, skipsOf } from './finished';
-import {
-  latestPlayed,
-  loggedBetween,
-  playsOf,
-  type History,
-  type Logged,
-  type Play,
-} from './history';
+import type { History } from './history';
 import { openSlotsOf, withWayBack } from './openSlots';
 import { isAhead } from './progress';
 import { isHardOnFingers, needsFingerRest, wayBack } from './recovery';
@@ -35,17 +25,6 @@ export interface ScheduledWorkout extends Workout {
   minutes: number;
   easings: Easing[];
   choices?: SlotChoices;
-}
-
-/** All that a cycle's workouts are worked out from. */
-export interface PlanFacts {
-  cycle: Cycle;
-  athlete: Athlete;
-  today: Day;
-  history: History;
-  plays: Play[];
-  /** The sessions from 30 days before the cycle up to today, or up to its end. */
-  logged: Logged[];
 }
 
 /** A cycle as it stands today. */
@@ -161,33 +140,6 @@ export function loadOfWorkout(
   { week, easings }: Pick<ScheduledWorkout, 'week' | 'easings'>,
 ): Load {
   return loadOf(cycle, week, easings);
-}
-
-function factsOf(
-  cycle: Cycle,
-  history: History,
-  condition: Condition,
-  today: Day,
-): PlanFacts {
-  const { results, equipment, sports, goalSport } = cycle;
-  const climb = onRock(cycle.objective);
-  const athlete: Athlete = {
-    ...condition,
-    results,
-    equipment,
-    sports,
-    goalSport,
-    climbing: climb && { present: climb.grade, target: climb.targetGrade },
-    pastSets: pastSetsOf(latestPlayed(history), cycle.id),
-  };
-  const isOver = !isOpen(cycle) && cycle.nextReassessment < today;
-  const logged = loggedBetween(
-    history,
-    addDays(cycle.startDate, -RECENT_DAYS),
-    isOver ? cycle.nextReassessment : today,
-  );
-  const plays = playsOf(history, cycle.id);
-  return { cycle, athlete, today, history, plays, logged };
 }
 
 function sparingFingers(

@@ -1,6 +1,7 @@
 import type { Day } from '../../calendar/days';
 import { isOpen } from './cycle';
-import type { Plan, PlanFacts, ScheduledWorkout } from './plan';
+import type { PlanFacts } from './facts';
+import type { Plan, ScheduledWorkout } from './plan';
 import { earlierOf, firstDayOfWeek, laterOf, scheduledDay } from './slots';
 import { daysFromTarget, firstDayForTests } from './target';
 
@@ -13,7 +14,7 @@ export const REASSESSMENT_ADVICE =
 
 /** While a cycle is paused, its calendar stands still. */
 export function planDay({ cycle, today }: PlanFacts): Day {
-  return cycle.pausedOn ?? today;
+  return earlierOf(cycle.pausedOn ?? today, today);
 }
 
 export function doneCount({ workouts }: Plan): number {

@@ -8,8 +8,9 @@ import { demands } from '../workouts/library';
 import type { Workout } from '../workouts/workout';
 import { changesInOrder } from './cycle';
 import type { Easing } from './easing';
+import type { PlanFacts } from './facts';
 import type { Logged } from './history';
-import type { PlanFacts, ScheduledWorkout } from './plan';
+import type { ScheduledWorkout } from './plan';
 import { laterOf } from './slots';
 
 // What the member's own days ask of the workouts that follow them.

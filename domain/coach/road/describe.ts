@@ -35,9 +35,9 @@ export function measuresOf(
 }
 
 export function ascentWithoutHills(ascentM: number, units: Units): string {
-  const repeats = formatCount(Math.ceil(ascentM / SMALL_HILL_M), 'time');
+  const repeats = formatCount(Math.ceil(ascentM / SMALL_HILL_M), 'repeat');
   const floors = formatCount(Math.round(ascentM / FLOOR_M), 'floor');
-  return `Go up a slope of ${formatAscent(SMALL_HILL_M, units)} ${repeats}, or climb ${floors} of stairs, and spend the rest of the time on the flat. Keep it easy.`;
+  return `Do ${repeats} of a ${formatAscent(SMALL_HILL_M, units)} slope, or ${floors} of stairs, at an easy pace. Spend the rest of the time on the flat.`;
 }
 
 /** What a plan that is not on course reaches, and what would get it there. */

@@ -8,8 +8,8 @@ import {
 import type { Session } from '../../logbook/session';
 import type { Gait, StartingPoint } from '../objective/objective';
 import type { Cycle } from '../plan/cycle';
+import type { PlanFacts } from '../plan/facts';
 import type { Logged } from '../plan/history';
-import type { PlanFacts } from '../plan/plan';
 import { earlierOf, inDateOrder } from '../plan/slots';
 import { minutesOnFoot } from '../workouts/sessionType';
 import type { DaySize } from './limits';

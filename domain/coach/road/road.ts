@@ -8,8 +8,9 @@ import { kindFor } from '../objective/goal';
 import { onFoot } from '../objective/objective';
 import { isOpen } from '../plan/cycle';
 import { calendarEasings, shareLeft, type Easing } from '../plan/easing';
+import type { PlanFacts } from '../plan/facts';
 import type { OpenSlot } from '../plan/openSlots';
-import type { PlanFacts, ScheduledWorkout } from '../plan/plan';
+import type { ScheduledWorkout } from '../plan/plan';
 import { isAhead, planDay } from '../plan/progress';
 import { daysOf } from '../plan/schedule';
 import { inDateOrder, laterOf, SPORT_SLOT } from '../plan/slots';
@@ -54,7 +55,7 @@ type Unsized = Omit<RoadDay, 'longDay'>;
 
 const MOST_GAIN_FROM_ONE_OUTING = 1.25;
 const MOST_WEEKS_AHEAD = 104;
-const LEAST_START_MIN = 20;
+const LEAST_START_MIN = 10;
 /** A walker with no ascent on record still gets a small hill. */
 const LEAST_WALK_ASCENT_M = 100;
 

@@ -63,7 +63,10 @@ export function sizeLongDay(
     mostAfter(longest.minutes, limits.time),
     isNearTarget ? Math.round(limits.mostInTaperMin * nearness) : Infinity,
   );
-  const minutes = Math.min(most, rounded(full.minutes * eased, limits));
+  const wanted = Math.round(full.minutes) * eased;
+  // Rounding down a day that is at its limit would slow a road with no time to spare.
+  const minutes =
+    wanted >= most ? most : Math.min(most, rounded(wanted, limits));
 
   const ascentM = Math.min(
     inStepsOf(10, full.ascentM * (eased < 1 ? minutes / full.minutes : 1)),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { isJustOver } from '../../../domain/coach/objective/bigDay';
+import { gradeStandingOf } from '../../../domain/coach/objective/grades';
 import { daysFromTarget, isTargetDay } from '../../../domain/coach/plan/target';
 import { useToday } from '../../hooks/app/useToday';
 import { usePlan } from '../../hooks/plan/usePlan';
@@ -24,7 +25,9 @@ export function CoachCards({ shortcuts }: { shortcuts: ReactNode }): ReactNode {
   const justOver = goals.find(goal => isJustOver(goal, today));
   const countsDown =
     plan &&
-    Boolean(plan.cycle.objective ?? plan.cycle.targetDate) &&
+    Boolean(
+      plan.cycle.targetDate ?? plan.road?.prepares ?? gradeStandingOf(plan),
+    ) &&
     daysFromTarget(plan.cycle, today) < 0;
 
   return (

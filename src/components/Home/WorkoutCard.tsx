@@ -1,12 +1,14 @@
+import { StyleSheet, View } from 'react-native';
 import type { ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { isLoggedAfterwards } from '../../../domain/coach/workouts/longDay';
+import { space } from '../../theme';
 import { DidThisButton } from '../Plan/DidThisButton';
 import { WorkoutHeadline } from '../Plan/WorkoutHeadline';
 import type { WorkoutProps } from '../Plan/workoutProps';
-import { Button, Columns, RidgeCard, Tappable } from '../ui';
+import { Button, RidgeCard, Tappable } from '../ui';
 
 export function WorkoutCard({ plan, workout }: WorkoutProps): ReactNode {
   const { navigate } = useNavigation();
@@ -20,15 +22,19 @@ export function WorkoutCard({ plan, workout }: WorkoutProps): ReactNode {
         <Tappable accessibilityHint="Opens the workout" onPress={open}>
           <WorkoutHeadline plan={plan} workout={workout} />
         </Tappable>
-        <Columns>
-          <Button
-            variant="accent"
-            icon={MapPin}
-            label="Where to go"
-            onPress={() => navigate('WhereToGo', params)}
-          />
-          <DidThisButton variant="onNavy" plan={plan} workout={workout} />
-        </Columns>
+        <View style={styles.actions}>
+          <View style={styles.action}>
+            <Button
+              variant="accent"
+              icon={MapPin}
+              label="Where to go"
+              onPress={() => navigate('WhereToGo', params)}
+            />
+          </View>
+          <View style={styles.action}>
+            <DidThisButton variant="onNavy" plan={plan} workout={workout} />
+          </View>
+        </View>
       </RidgeCard>
     );
   }
@@ -48,3 +54,8 @@ export function WorkoutCard({ plan, workout }: WorkoutProps): ReactNode {
     </RidgeCard>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  action: { flexGrow: 1 },
+});

@@ -18,7 +18,7 @@ export function OwnOutingRow({ date, session }: Logged): ReactNode {
   const details = [
     formatDay(date),
     formatMinutes(session.durationMin),
-    session.rpe && `effort ${session.rpe}`,
+    session.rpe && `effort\u00a0${session.rpe}`,
   ];
   return (
     <Row

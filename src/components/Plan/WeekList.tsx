@@ -21,12 +21,23 @@ export function WeekList({
   return weeks.map(({ week, first, last, entries, ownTime }) => (
     <RowGroup
       key={week}
-      title={`Week ${week} · ${formatDayRange(first, last)}${isDeload(week) ? ' · Deload' : ''}`}
+      title={`Week ${week} · ${formatDayRange(first, last)}${isDeloaded(week, entries) ? ' · Deload' : ''}`}
     >
       {entries.map(entry => rowOf(plan, entry))}
       {ownTime && <OwnTimeRow {...ownTime} />}
     </RowGroup>
   ));
+}
+
+/** A taper takes the place of a deload. */
+function isDeloaded(week: number, entries: AgendaEntry[]): boolean {
+  return (
+    isDeload(week) &&
+    !entries.some(
+      entry =>
+        entry.kind === 'workout' && entry.workout.easings.includes('taper'),
+    )
+  );
 }
 
 function rowOf(plan: Plan, entry: AgendaEntry): ReactNode {

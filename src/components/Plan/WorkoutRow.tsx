@@ -55,7 +55,7 @@ function factsOf(
     return [`counted from your ${sportOf(counted).toLowerCase()}`];
   }
   if (state === 'done') {
-    return [formatMinutes(minutes), rpe ? `effort ${rpe}` : undefined];
+    return [formatMinutes(minutes), rpe ? `effort\u00a0${rpe}` : undefined];
   }
   const size = longDay ? measuresOf(longDay, units) : [formatMinutes(minutes)];
   return [...size, ...new Set(easings.map(easing => EASINGS[easing].label))];

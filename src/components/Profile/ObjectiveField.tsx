@@ -44,6 +44,11 @@ export function ObjectiveField({ control, returned }: Props): ReactNode {
     <>
       <PickerField
         label="Objective"
+        hint={
+          objective && objective.kind !== kindFor(goalSport)
+            ? 'This objective is for another sport, and your plan will follow it.'
+            : undefined
+        }
         icon={ChevronRight}
         text={objective && describeObjective(objective, units, scale)}
         onOpen={() =>

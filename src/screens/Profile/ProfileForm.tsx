@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { yupResolver } from '@hookform/resolvers/yup';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useForm } from 'react-hook-form';
+import { DAILY_LIMITS } from '../../../domain/allowance';
 import { yearOf } from '../../../domain/calendar/days';
 import { goalOf } from '../../../domain/coach/objective/goal';
 import {
@@ -114,7 +115,7 @@ export function ProfileForm({
             control={control}
             name="displayName"
             label="Display name"
-            hint="Shown on the places that you share."
+            hint={`Shown on the places that you share, where it can change ${DAILY_LIMITS.renames} times a day.`}
             autoComplete="nickname"
             autoCapitalize="words"
           />
