@@ -1,9 +1,8 @@
-import { minutesInDay } from 'date-fns/constants';
+import { millisecondsInWeek, minutesInDay } from 'date-fns/constants';
 import {
   addDays,
   dayOf,
   DAYS_IN_WEEK,
-  daysBetween,
   mondayOf,
   startOfDay,
   type Day,
@@ -13,7 +12,7 @@ import { formatShortDay } from '../calendar/format';
 import { formatSpan } from '../calendar/formatSpan';
 import type { Cycle } from '../coach/plan/cycle';
 import { sortBy } from '../lists';
-import { sessionDay } from '../logbook/localTime';
+import { wallClockOf } from '../logbook/localTime';
 import { DURATION, type Session } from '../logbook/session';
 import { lastCountedDay } from '../logbook/totals';
 import type { Period } from './summary';
@@ -92,22 +91,22 @@ export function periodTitle(period: Period, today: Day): string {
   return addDays(periodEnd, 1) === mondayOf(today) ? 'Last week' : dates;
 }
 
+/** It counts weeks by number, because making a date for each of thousands of sessions is slow. */
 function mondaysWithSessions(sessions: readonly Session[]): Day[] {
+  const origin = Date.parse(A_MONDAY);
+  const weekOf = (clock: number): number =>
+    Math.floor((clock - origin) / millisecondsInWeek);
+
   const weeks = new Set<number>();
   for (const session of sessions) {
-    const last = weekNumberOf(lastCountedDay(session));
-    for (
-      let week = weekNumberOf(sessionDay(session));
-      week <= last;
-      week += 1
-    ) {
+    const first = weekOf(wallClockOf(session));
+    const last =
+      session.durationMin > minutesInDay
+        ? weekOf(Date.parse(lastCountedDay(session)))
+        : first;
+    for (let week = first; week <= last; week += 1) {
       weeks.add(week);
     }
   }
   return [...weeks].map(week => addDays(A_MONDAY, week * DAYS_IN_WEEK));
-}
-
-/** Over thousands of sessions, this is much quicker than `mondayOf`. */
-function weekNumberOf(day: Day): number {
-  return Math.floor(daysBetween(A_MONDAY, day) / DAYS_IN_WEEK);
 }

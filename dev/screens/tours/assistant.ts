@@ -40,6 +40,9 @@ async function aConversation(app: Driver): Promise<void> {
   await app.setSignal(false);
   await app.picture('assistant-offline');
   await app.setSignal(true);
+  await app.page
+    .getByText(/The assistant needs a connection/)
+    .waitFor({ state: 'hidden' });
   await app.picture('assistant-failed');
 
   await app.page.route(ASKING, () => {}, { times: 1 });

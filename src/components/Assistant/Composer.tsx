@@ -32,7 +32,7 @@ export function Composer({ draft, canSend, onSend }: Props): ReactNode {
       >
         {isTooLong
           ? `${QUESTION_TOO_LONG} This has ${formatNumber(text.length)}.`
-          : 'Sees your profile, objective, tests, cycle and last 10 sessions.'}
+          : 'Sees your profile, tests, cycle and last 10 sessions.'}
       </Text>
       <View style={styles.row}>
         <View style={styles.field}>

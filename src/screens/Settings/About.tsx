@@ -51,22 +51,25 @@ export function About(): ReactNode {
           <Row
             icon={Lock}
             title="In your account"
-            detail="Your profile, health checks, tests, plans, sessions, their photos and your chats. No other member can see them."
+            detail="Your profile, health checks, tests, plans, sessions, their photos and your chats. No other member can see them, apart from a reply that you report."
           />
           <Row
             icon={Globe}
             title="In public"
-            detail="The places that you share, with their photos and your display name."
+            detail="The places that you share, with their photos and your display name. The conditions that you give, without your name."
           />
           <Row
             icon={Sparkles}
             title="With the assistant’s provider"
-            detail="Your questions and recent training, and only once you have agreed."
+            detail="Your questions, objective and recent training, and only once you have agreed."
           />
         </RowGroup>
         <RowGroup title="Credits">
           <Row title="Map" detail="© Mapbox, © OpenStreetMap contributors." />
-          <Row title="Town names" detail="GeoNames, under CC BY 4.0." />
+          <Row
+            title="Towns, peaks and other landmarks"
+            detail="GeoNames, under CC BY 4.0."
+          />
           <Row
             title="Elevation"
             detail="Mapzen Terrain Tiles and their sources, among them USGS, NOAA and Copernicus, by way of pvlib (BSD-3-Clause)."
