@@ -6,10 +6,11 @@ import {
   openAppAs,
   restartApp,
   tap,
+  type,
 } from '../support/app';
 import { aSession } from '../support/logbook';
 import { aMember, publishAs, uniqueName } from '../support/places';
-import { openMenuOf } from '../support/placeScreens';
+import { openMenuOf, openPlaceForm } from '../support/placeScreens';
 import { relayTo } from '../support/relay';
 import { inGroup, searchFor, typeSearch } from '../support/search';
 
@@ -52,6 +53,19 @@ it.each([
   expect(
     await screen.findByLabelText(`Search, showing ${name}`),
   ).toBeOnTheScreen();
+});
+
+it.each([
+  ['a summit', 'matterhorn', 'Matterhorn', '45.9764° N, 7.6586° E'],
+  ['coordinates', '-33.9 151.2', 'Put the pin here', '33.9000° S, 151.2000° E'],
+])('puts a new place’s pin at %s', async (_, text, row, position) => {
+  await openPlaceForm(await aMember());
+  await type('Peak, town or coordinates', text);
+
+  await tap(row);
+
+  expect(await screen.findByLabelText('Pin')).toBeOnTheScreen();
+  expect(screen.getByText(position)).toBeOnTheScreen();
 });
 
 it('lists the member’s sessions under Sessions', async () => {

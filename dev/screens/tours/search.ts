@@ -66,6 +66,12 @@ export async function tour(app: Driver): Promise<void> {
   await app.see('Places');
   await app.picture('search-shared');
 
+  await app.tap('Back');
+  await app.tap('Add place');
+  await app.type('Peak, town or coordinates', 'meije');
+  await app.page.getByText('La Meije').scrollIntoViewIfNeeded();
+  await app.picture('search-position');
+
   await importPoints(DEMO_HUTS, { kind: 'bivouac', credit: 'Demo data' });
   await app.start(member);
   await app.tap('Open map');

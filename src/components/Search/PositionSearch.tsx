@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { readCoordinates } from '../../../domain/geo/coordinates';
 import { MAX_PASTED_LENGTH } from '../../../domain/geo/location';
 import type { Position } from '../../../domain/places/place';
 import { useLocationSearch } from '../../hooks/search/useLocationSearch';
+import { space } from '../../theme';
 import { SearchBox, Text } from '../ui';
 import { CoordinatesResult } from './CoordinatesResult';
 import { LocationRow } from './LocationRow';
@@ -26,7 +27,7 @@ export function PositionSearch({ near, onPick }: Props): ReactNode {
   }
 
   return (
-    <>
+    <View style={styles.search}>
       <SearchBox
         placeholder="Peak, town or coordinates"
         maxLength={MAX_PASTED_LENGTH}
@@ -47,7 +48,7 @@ export function PositionSearch({ near, onPick }: Props): ReactNode {
       ) : (
         text.trim() !== '' && <Found text={text} near={near} onPick={pick} />
       )}
-    </>
+    </View>
   );
 }
 
@@ -75,3 +76,7 @@ function Found({ text, near, onPick }: Props & { text: string }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  search: { gap: space.md, marginBottom: space.xs },
+});
