@@ -1,3 +1,4 @@
+import { JOINT_QUESTION } from '../../../domain/profile/healthCheck';
 import { seedMember, unusedLogin } from '../../seed/member';
 import type { Driver } from '../driver';
 
@@ -55,7 +56,11 @@ async function joining(app: Driver): Promise<void> {
   for (const no of await app.page.getByRole('radio', { name: 'No' }).all()) {
     await no.click();
   }
-  await app.tap('Yes');
+  await app.page
+    .getByRole('radio', { name: 'Yes' })
+    .nth(JOINT_QUESTION)
+    .click();
+  await app.tap('Knees');
   await app.type('Weight', '93,5');
   await app.picture('health-check-advisory');
 }
