@@ -1,4 +1,5 @@
 import type { Axis } from '../assessment/scoring';
+import { isHardPhase } from '../plan/weeks';
 import {
   isAllowed,
   PULL_UPS_FOR_SETS,
@@ -68,11 +69,17 @@ export function climbingDay(athlete: Athlete, week: Week): Outline {
   if (!trainsOnWall(athlete)) {
     return dayWithoutWall(athlete, week);
   }
-  const { mileage, laps, attempts } =
-    ON_THE_WALL[climbingKind(athlete.climbing)];
+  // Half an hour holds many boulders, and hardly a route.
+  const ownKind = climbingKind(athlete.climbing);
+  const kind = week.isShortOfTime ? 'boulder' : ownKind;
+  const { mileage, laps, attempts } = ON_THE_WALL[kind];
   const someMileage = { id: mileage, sets: 3 };
 
-  if (week.phase === 'specific' && isAllowed(attempts, athlete)) {
+  if (
+    week.phase === 'specific' &&
+    kind === ownKind &&
+    isAllowed(attempts, athlete)
+  ) {
     // A route takes endurance too. A climber who is weak in it has a day of laps already.
     const endsWithLaps =
       laps === 'routeLaps' && !week.weakest.includes('endurance');
@@ -84,7 +91,7 @@ export function climbingDay(athlete: Athlete, week: Week): Outline {
       ...(endsWithLaps ? [brief(laps)] : []),
     );
   }
-  if (week.phase === 'build' && isAllowed('limitBoulders', athlete)) {
+  if (isHardPhase(week.phase) && isAllowed('limitBoulders', athlete)) {
     return outline('Limit bouldering', WARM_UP, 'limitBoulders', someMileage);
   }
   // A rope spares knees and a back the falls of bouldering.

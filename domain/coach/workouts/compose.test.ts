@@ -119,10 +119,20 @@ describe('a shortened workout', () => {
     expect(mainIds(shortened)).toEqual(['squat', 'pullUp', 'highStepUp']);
   });
 
-  it('keeps real climbing in a climbing day', () => {
+  it('is named for what is left of it', () => {
+    const workout = workoutFor(aRunner(), {
+      day: 2,
+      phase: 'build',
+      choices: { limitMin: 20 },
+    });
+
+    expect(workout.title).toBe('Bar hang and easy run');
+  });
+
+  it('turns a route climber’s attempts into limit bouldering', () => {
     const workout = workoutFor(aClimber(), {
       day: 3,
-      phase: 'build',
+      phase: 'specific',
       choices: { limitMin: 30 },
     });
 

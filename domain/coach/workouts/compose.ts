@@ -14,7 +14,7 @@ import { prescribe, type Block, type Load } from './dose';
 import { FOCUS_DAYS } from './focusDays';
 import { isClimbing, isHang, isHard, isSteady } from './library';
 import { longOuting, type LongDay } from './longDay';
-import { titleWithHangs, type Outline, type Week } from './outline';
+import { titleWith, titleWithHangs, type Outline, type Week } from './outline';
 import { inPlayingOrder } from './playingOrder';
 import type { WorkoutChoices } from './preferences';
 import { rungForToday, type Caution } from './rungForToday';
@@ -22,7 +22,7 @@ import { shorten } from './shorten';
 import { withSwaps } from './swaps';
 import { upkeepFor } from './upkeep';
 import type { Workout } from './workout';
-import type { WorkoutExercise } from './workoutExercise';
+import { mainWorkOf, type WorkoutExercise } from './workoutExercise';
 
 export interface Slot extends Caution {
   week: number;
@@ -61,11 +61,11 @@ function composeSession(athlete: Athlete, slot: Slot): Content {
   const tested = focusAxes(scoreAssessment(athlete.results).axisScores);
   const focus = tested[slot.day - 1];
   const week = weekOf(slot, tested);
-  const { title, blocks } = outlineOf(athlete, week, slot.day);
+  const planned = outlineOf(athlete, week, slot.day);
 
   // Most needed first: a shortened workout loses its last exercises.
   const work = withoutRepeats(
-    [...blocks, ...upkeepFor(athlete, week, slot.day)].map(block =>
+    [...planned.blocks, ...upkeepFor(athlete, week, slot.day)].map(block =>
       rungForToday(block, athlete, slot),
     ),
   );
@@ -82,23 +82,32 @@ function composeSession(athlete: Athlete, slot: Slot): Content {
   }
 
   const exercises = shorten(main, slot.choices?.limitMin, arrange);
+  const title = slot.isEasy
+    ? 'Easy recovery session'
+    : titleOf(planned, mainWorkOf(exercises), athlete, week);
+  return { title, focus, exercises };
+}
+
+function titleOf(
+  planned: Outline,
+  main: WorkoutExercise[],
+  athlete: Athlete,
+  week: Week,
+): string {
+  const [first, second] = main;
+  if (first && week.isShortOfTime && main.length < planned.blocks.length) {
+    return second ? titleWith(first.name, second.exerciseId) : first.name;
+  }
   // A climber's hangs are the day's hardest work, whatever else it trains.
   const addsHangs =
     trainsOnWall(athlete) &&
     !week.weakest.includes('finger') &&
-    exercises.some(
-      ({ exerciseId }) => isHang(exerciseId) && isHard(exerciseId),
-    );
-  const fullTitle = addsHangs ? titleWithHangs(title) : title;
-  return {
-    title: slot.isEasy ? 'Easy recovery session' : fullTitle,
-    focus,
-    exercises,
-  };
+    main.some(({ exerciseId: id }) => isHang(id) && isHard(id));
+  return addsHangs ? titleWithHangs(planned.title) : planned.title;
 }
 
 function weekOf(
-  { week, phase, day, isEasy, restsFingers }: Slot,
+  { week, phase, day, isEasy, restsFingers, choices }: Slot,
   tested: Axis[],
 ): Week {
   // A day that can't be hard is written as in the first weeks.
@@ -106,6 +115,7 @@ function weekOf(
   return {
     number: modelWeek(week),
     phase: isGentle ? 'base' : phase,
+    isShortOfTime: choices?.limitMin !== undefined,
     // With a single test taken, the second workout trains another axis.
     weakest: [...new Set([...tested, ...AXES])].slice(0, 2),
   };

@@ -43,7 +43,8 @@ function strengthDay(athlete: Athlete, { phase }: Week): Outline {
   const loadedStepUp = isHardPhase(phase)
     ? eitherOf('packStepUp', stepUp, athlete)
     : stepUp;
-  const legs = phase === 'specific' ? 'slowStepDown' : squat;
+  const legs =
+    phase === 'specific' ? eitherOf('slowStepDown', squat, athlete) : squat;
 
   switch (athlete.goalSport) {
     case 'climbing':

@@ -16,6 +16,8 @@ export interface Week {
   phase: Phase;
   /** The axes of its first two workouts. */
   weakest: Axis[];
+  /** The member has asked to shorten this workout. */
+  isShortOfTime: boolean;
 }
 
 const UPKEEP_SETS = 2;

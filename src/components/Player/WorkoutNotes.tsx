@@ -60,7 +60,7 @@ export function WorkoutNotes({ plan, workout }: WorkoutProps): ReactNode {
           <Row
             icon={Mountain}
             title="Climb whenever you can"
-            detail="If you get to a wall or a crag, do that instead and tap “I did this”."
+            detail="Climb instead, and tap “I did this”. Add a wall to your equipment to have climbing sessions planned."
           />
         )}
       </RowGroup>

@@ -5,10 +5,12 @@ import type { Demand, Exercise } from './exercise';
 import { GRIP } from './grip';
 import { LEGS } from './legs';
 import { MOBILITY } from './mobility';
-import { UPPER_BODY } from './upperBody';
+import { PULLS } from './pulls';
+import { PUSHES } from './pushes';
 
 const LIBRARY = {
-  ...UPPER_BODY,
+  ...PULLS,
+  ...PUSHES,
   ...LEGS,
   ...GRIP,
   ...CLIMBING,
@@ -78,7 +80,7 @@ export function isSteady(id: ExerciseId): boolean {
 }
 
 export function worksArms(id: ExerciseId): boolean {
-  return id in UPPER_BODY || id in GRIP || id in CLIMBING;
+  return id in PULLS || id in PUSHES || id in GRIP || id in CLIMBING;
 }
 
 export function worksLegs(id: ExerciseId): boolean {
