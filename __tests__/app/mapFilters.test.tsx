@@ -13,7 +13,7 @@ let valley;
 beforeAll(async () => {
   valley = await anEmptyValley();
   const hut = { kind: 'bivouac', difficulty: undefined, tags: ['stove'] };
-  const loneHuts = [-68, -48, 48, 68].flatMap(north =>
+  const loneHuts = [-68, -48, -28, 28, 48, 68].flatMap(north =>
     [-50, 50].map(east =>
       aPlace({ ...hut, ...kmFrom(valley, north, east), name: 'Lone hut' }),
     ),

@@ -147,16 +147,15 @@ it('says which photos an area lacks, and fetches them by itself', async () => {
   const author = await aMember();
   await uploadToPlace(author, await publishAs(author, kmFrom(place, 1)));
   const relay = await relayTo('functions');
-  const stalled = [];
-  relay.beforeRequest = () => new Promise(resume => stalled.push(resume));
-  await visitMap(aPhoneAt(place, { ports: relay.ports }));
+  relay.beforeRequest = cutConnection;
+  const phone = await visitMap(aPhoneAt(place, { ports: relay.ports }));
   await screen.findByLabelText('2 places');
   await tap('Offline areas');
 
   await tap('Download this area');
   await screen.findByText(/1 photo still to download/);
   relay.beforeRequest = async () => {};
-  stalled.forEach(resume => resume(cutConnection()));
+  phone.comeToForeground();
 
   await waitFor(() =>
     expect(screen.queryByText(/still to download/)).toBeNull(),

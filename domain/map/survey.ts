@@ -13,7 +13,7 @@ import { boundsOfGeohash } from './geohash';
 import type { PlaceSummary } from './summary';
 
 /** A view that more cells of one size reach into shows their counts. */
-const MOST_CELLS_IN_VIEW = 9;
+const MOST_CELLS_IN_VIEW = 12;
 
 /** Each place in view is either listed or counted. */
 export interface Survey extends Answer {

@@ -1,4 +1,5 @@
-import { reachMidCycle } from '../../seed/coach';
+import { savePlace } from '../../../src/stores/map/saves';
+import { trainForSummit } from '../../seed/coach';
 import { onboard, seedMember } from '../../seed/member';
 import { DEMO_AREA, seedDemoPlaces } from '../../seed/places';
 import type { Driver } from '../driver';
@@ -12,10 +13,16 @@ export async function tour(app: Driver): Promise<void> {
     longitude: DEMO_AREA.lng,
   });
 
-  await app.start(await seedMember(reachMidCycle));
+  const member = await seedMember((account, phone) => {
+    trainForSummit(account, phone);
+    ['demo-1', 'demo-5', 'deleted'].forEach(id => savePlace(account, id));
+  });
+  await app.start(member);
+  await planningTheLongDay(app);
   await app.tap('Map tab');
   await browsing(app);
   await openingPlaces(app);
+  await findingANight(app);
   await goingOffline(app);
 
   await browser.clearPermissions();
@@ -26,6 +33,37 @@ export async function tour(app: Driver): Promise<void> {
 const ANY_PIN = /^(Spot|Session|Bivouac): |^\d+ places$/;
 const SEE_ALL = /^See all$|^All \d+ nearby$/;
 const ANY_CARD = /difficulty\s\d$/;
+
+async function planningTheLongDay(app: Driver): Promise<void> {
+  await app.tap('Where to go');
+  await app.see(/there and back/);
+  await app.picture('where-to-go');
+  await app.tap(/there and back/);
+  await app.page.getByText(/^Fits today/).scrollIntoViewIfNeeded();
+  await app.picture('place-detail-fits');
+  await app.tap('Back');
+  await app.tap('Back');
+}
+
+async function findingANight(app: Driver): Promise<void> {
+  await app.tap('Saved places');
+  await app.see(/hidden or deleted/);
+  await app.picture('saved-places');
+  await app.tap('Marmot Slabs');
+  await app.tap('Show on the map');
+  await app.see('Spot: Marmot Slabs');
+  await app.picture('map-close');
+
+  await app.tap('Search');
+  await app.page.getByRole('textbox').last().fill('la grave');
+  await app.tap('La Grave');
+  await app.tap('Filters');
+  await app.tap('Allowed');
+  await app.tap('Water');
+  await app.picture('map-filters-night');
+  await app.tap('Show places');
+  await app.picture('map-landmark');
+}
 
 async function browsing(app: Driver): Promise<void> {
   await app.see(ANY_PIN);
