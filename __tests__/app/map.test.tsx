@@ -32,6 +32,12 @@ describe('opening', () => {
     expect(await pin()).toBeOnTheScreen();
   });
 
+  it('widens to the nearest place if none is in view', async () => {
+    await visitMap(aPhoneAt(kmFrom(valley, -25)));
+
+    expect(await pin()).toBeOnTheScreen();
+  });
+
   it.each(['denied', 'slow'])(
     'shows the last place viewed if location is %s',
     async whereabouts => {

@@ -10,6 +10,8 @@ export interface ListedPlace {
   place: PlaceSummary;
   /** What puts it at its position in the list. */
   note?: string;
+  /** For a note that is made of them. */
+  hidesFacts?: boolean;
 }
 
 export function listPlaces(

@@ -59,7 +59,7 @@ export function rankPlaces(
   return [...forWorkout, ...byScore].map(place => ({
     place,
     reason:
-      fitFor(place, seeker)?.title ??
+      (forWorkout.includes(place) ? fitFor(place, seeker)?.title : undefined) ??
       mostSavedReason(place, places, origin) ??
       plainReason(place, origin, seeker),
   }));

@@ -75,7 +75,7 @@ export function cameraAround(centre: Position, others: Position[]): Camera {
     return Math.log2(CLEAR_RADIUS_PT / Math.hypot(right, down));
   });
   return {
-    centre: { lat: centre.lat, lng: centre.lng },
+    centre,
     zoom: Math.max(0, Math.min(VALLEY_ZOOM, ...zooms)),
   };
 }

@@ -55,8 +55,8 @@ async function findingANight(app: Driver): Promise<void> {
   await app.picture('map-close');
 
   await app.tap('Search');
-  await app.page.getByRole('textbox').last().fill('la grave');
-  await app.tap('La Grave');
+  await app.page.getByRole('textbox').last().fill('briancon');
+  await app.page.getByText('Briançon', { exact: true }).first().click();
   await app.tap('Filters');
   await app.tap('Allowed');
   await app.tap('Water');

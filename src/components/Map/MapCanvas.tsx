@@ -62,7 +62,7 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
 
 /** Nothing renders, and nothing is read, until the map has come to rest. */
 function useSettle(): (viewport: Viewport) => void {
-  const { state } = useMapStores();
+  const { state, live } = useMapStores();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   return useCallback(
@@ -72,10 +72,11 @@ function useSettle(): (viewport: Viewport) => void {
         zoom,
         bounds: wrapBounds(bounds),
       };
+      live.viewport = viewport;
       clearTimeout(timer.current);
       timer.current = setTimeout(() => state.setState({ viewport }), SETTLE_MS);
     },
-    [state],
+    [state, live],
   );
 }
 

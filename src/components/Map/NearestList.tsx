@@ -64,13 +64,12 @@ export function NearestList({
     <FlatList
       data={rows}
       keyExtractor={({ place }) => place.id}
-      renderItem={({ item: { place, note } }) => (
+      renderItem={({ item }) => (
         <PlaceRow
-          place={place}
+          {...item}
           from={origin}
-          note={note}
           onPress={() =>
-            navigation.navigate('PlaceDetail', { placeId: place.id })
+            navigation.navigate('PlaceDetail', { placeId: item.place.id })
           }
         />
       )}

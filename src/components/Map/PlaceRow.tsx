@@ -22,13 +22,21 @@ interface Props {
   from?: Origin;
   /** One more line. */
   note?: string;
+  hidesFacts?: boolean;
 }
 
-export function PlaceRow({ place, from, note, onPress }: Props): ReactNode {
+export function PlaceRow({
+  place,
+  from,
+  note,
+  hidesFacts,
+  onPress,
+}: Props): ReactNode {
   const units = useUnits();
+  const facts = describeFacts(place.facts, units, useGradeScale());
   const lines = [
     summarizePlace(place, from && formatWayFrom(from, place, units)),
-    describeFacts(place.facts, units, useGradeScale()).join(' · '),
+    !hidesFacts && facts.join(' · '),
     note,
   ];
   const [photoId] = place.photoIds;

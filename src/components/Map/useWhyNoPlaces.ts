@@ -40,7 +40,7 @@ export function useWhyNoPlaces(
     return {
       icon: Sliders,
       title: 'No places match',
-      hint: 'Try fewer filters, or another part of the map.',
+      hint: 'Try fewer filters, or more layers.',
       action: {
         label: 'Clear filters',
         onPress: () => changeFilters(NO_FILTERS),

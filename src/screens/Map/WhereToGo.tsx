@@ -33,7 +33,9 @@ export function WhereToGo({ route }: ScreenProps<'WhereToGo'>): ReactNode {
   });
   const rows = nearest.places.map(place => {
     const fit = fitFor(place, seeker);
-    return { place, note: fit?.offer ?? fit?.title };
+    return fit?.offer
+      ? { place, note: fit.offer, hidesFacts: true }
+      : { place, note: fit?.title };
   });
   const whyEmpty = useUnfinishedSearch(nearest) ?? {
     icon: MapPinOff,

@@ -33,6 +33,8 @@ export interface MapState {
 /** The map's stores, for one member or for a visitor. */
 export interface MapStores {
   state: StoreApi<MapState>;
+  /** What the map shows at this instant, in the middle of a drag too. */
+  live: { viewport?: Viewport };
   /** The member's own, so that the places they looked at leave with them. */
   storage: KeyValueStore;
   cache: PlaceCache;
@@ -90,6 +92,7 @@ export function openMapStores({
 
   return {
     state: createStore<MapState>(() => ({ filters: NO_FILTERS })),
+    live: {},
     storage,
     cache,
     cells,

@@ -6,14 +6,12 @@ import {
   WHOLE_WORLD,
   type Camera,
 } from '../../../domain/places/camera';
-import { diagonalKm, distanceKm } from '../../../domain/places/geometry';
 import type { Position } from '../../../domain/places/place';
 import { readStored, writeStored } from '../../storage/stored';
 import type { MapStores } from './mapStores';
+import { widenToPlaces } from './widening';
 
 const PATIENCE_MS = 2000;
-/** Of the view's diagonal. A smaller shift is the map settling, not the user. */
-const LEAST_MOVE = 0.02;
 
 export function noteViewed(
   { storage }: MapStores,
@@ -39,7 +37,11 @@ export async function openMap(stores: MapStores): Promise<void> {
 
   const onUser = locator.refresh().then(fix => {
     if (fix) {
-      offer({ centre: fix, zoom: VALLEY_ZOOM });
+      const camera = { centre: fix, zoom: VALLEY_ZOOM };
+      offer(camera);
+      if (offered === camera) {
+        widenToPlaces(stores, camera, 1);
+      }
     }
   });
   await patiently(onUser);
@@ -79,16 +81,6 @@ async function cameraOnPlaces({
       zoom: REGION_ZOOM,
     }
   );
-}
-
-/** Whether the user has taken the map away from where it was sent. */
-export function wasMoved({ state }: MapStores): boolean {
-  const { camera, viewport } = state.getState();
-  if (!camera || !viewport) {
-    return false;
-  }
-  const shiftKm = distanceKm(camera.centre, viewport.centre);
-  return shiftKm > LEAST_MOVE * diagonalKm(viewport.bounds);
 }
 
 function patiently(work: Promise<void>): Promise<void> {

@@ -1,13 +1,9 @@
-import { asOneCell, knownPlaces } from '../../../domain/map/cells';
-import { passesFilters } from '../../../domain/map/filters';
 import type { Origin } from '../../../domain/map/format';
-import { findNearest, type Question } from '../../../domain/map/nearest';
 import type { PlaceSummary } from '../../../domain/map/summary';
-import { cameraAround, PLACE_ZOOM } from '../../../domain/places/camera';
-import { NEARBY_KM } from '../../../domain/places/nearest';
+import { PLACE_ZOOM, VALLEY_ZOOM } from '../../../domain/places/camera';
 import type { MapStores } from './mapStores';
-import { wasMoved } from './opening';
 import { renewShown } from './upkeep';
+import { widenToPlaces } from './widening';
 
 const PLACES_BROUGHT_INTO_VIEW = 3;
 
@@ -22,35 +18,12 @@ export function showPlace(stores: MapStores, place: PlaceSummary): void {
   }));
 }
 
-/** Marks it at once, then widens the view to the nearest places, unless the user has moved on. */
-export async function showLandmark(
+export function showLandmark(
   stores: MapStores,
   { lat, lng, name }: Required<Origin>,
-): Promise<void> {
-  const { state, cells, cache } = stores;
+): void {
+  const camera = { centre: { lat, lng }, zoom: VALLEY_ZOOM };
   const landmark = { lat, lng, name };
-  const camera = cameraAround(landmark, []);
-  state.setState({ landmark, camera, shownPlaceId: undefined });
-
-  const { filters, viewport: viewportBefore } = state.getState();
-  const question: Question = {
-    origin: landmark,
-    matches: place => passesFilters(place, filters),
-    kinds: filters.kinds,
-    pages: 1,
-    enoughKm: NEARBY_KM,
-  };
-  const { places } = await cells
-    .answer(held => findNearest(held, question))
-    .catch(() => {
-      const { places: whole } = cache.state.getState();
-      const known = knownPlaces(cells.state.getState(), whole);
-      return findNearest(asOneCell(known), question);
-    });
-
-  const hasArrived = state.getState().viewport !== viewportBefore;
-  if (state.getState().camera === camera && !(hasArrived && wasMoved(stores))) {
-    const nearest = places.slice(0, PLACES_BROUGHT_INTO_VIEW);
-    state.setState({ camera: cameraAround(landmark, nearest) });
-  }
+  stores.state.setState({ landmark, camera, shownPlaceId: undefined });
+  widenToPlaces(stores, camera, PLACES_BROUGHT_INTO_VIEW);
 }
