@@ -29,7 +29,7 @@ beforeEach(async () => {
   phone = await openAppAs(await seedMember());
   await tap('Search');
   await typeSearch('denali');
-  await tap(/^Denali\s*Peak/);
+  await tap(/^Peak · 6,190 m/);
 });
 
 it('marks and names the chosen summit', async () => {

@@ -147,19 +147,18 @@ it('says which photos an area lacks, and fetches them by itself', async () => {
   const author = await aMember();
   await uploadToPlace(author, await publishAs(author, kmFrom(place, 1)));
   const relay = await relayTo('functions');
-  relay.beforeRequest = cutConnection;
-  const phone = await visitMap(aPhoneAt(place, { ports: relay.ports }));
+  const stalled = [];
+  relay.beforeRequest = () => new Promise((_resume, cut) => stalled.push(cut));
+  await visitMap(aPhoneAt(place, { ports: relay.ports }));
   await screen.findByLabelText('2 places');
   await tap('Offline areas');
 
   await tap('Download this area');
-  await screen.findByText(/1 photo still to download/);
+  const row = await screen.findByText(/1 photo still to download/);
   relay.beforeRequest = async () => {};
-  phone.comeToForeground();
+  stalled.forEach(cut => cut());
 
-  await waitFor(() =>
-    expect(screen.queryByText(/still to download/)).toBeNull(),
-  );
+  await waitFor(() => expect(row).not.toHaveTextContent(/still to download/));
 });
 
 it('opens offline an area and its place as 1.0.0 stored them', async () => {

@@ -6,9 +6,8 @@ import { formatTime } from '../../domain/calendar/format';
 import { fetchPhoto } from '../../src/api/photos.api';
 import { aPhone, openAppAs, restartApp, tap } from '../support/app';
 import { FIRESTORE_EMULATOR } from '../support/backstage';
-import { putOnMap } from '../support/map';
+import { upgradeOntoMap } from '../support/map';
 import { membersPhone } from '../support/phones';
-import { storedPlace } from '../support/places';
 import { searchFor } from '../support/search';
 
 // What release 1.0.0 stored for a made-up member. Never edit the sample: if a
@@ -55,9 +54,7 @@ async function fillFirestore() {
     headers: { Authorization: 'Bearer owner' },
     body: JSON.stringify({ writes }),
   });
-  // Other tests' map queries rely on every visible place being counted.
-  await putOnMap(await storedPlace(`${member.uid}-place`));
-  await putOnMap(await storedPlace(`${member.uid}-saved`));
+  await upgradeOntoMap(`${member.uid}-place`, `${member.uid}-saved`);
 }
 
 async function openFromFirestore() {

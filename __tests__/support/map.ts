@@ -1,13 +1,23 @@
 import { collection, getDocs, query, where } from 'firebase/firestore/lite';
+import { basename } from 'node:path';
+import { seededRandom } from '../../dev/random';
 import { boundsOfGeohash, geohashOf } from '../../domain/map/geohash';
 import { centreOf, contains } from '../../domain/places/geometry';
 import { backstage } from './backstage';
 
+/** Each test file has its own run of valleys, the same every time. */
+const random = seededRandom(
+  [...basename(expect.getState().testPath)].reduce(
+    (seed, letter) => (31 * seed + letter.charCodeAt(0)) % 1e9,
+    1,
+  ),
+);
+
 /** A point with no place of any other test within 50 km. */
 export async function anEmptyValley() {
   const somewhere = {
-    lat: -35 + 30 * Math.random(),
-    lng: -30 + 170 * Math.random(),
+    lat: -35 + 30 * random(),
+    lng: -30 + 170 * random(),
   };
   const bounds = boundsOfGeohash(geohashOf(somewhere, 3));
   const { docs } = await getDocs(
@@ -50,4 +60,9 @@ export function hideFromMap(place) {
 
 export function deleteFromMap(...places) {
   return writer().changePlaces(places.map(place => place.id));
+}
+
+/** What `data:upgrade` does for the map, to these places alone. */
+export function upgradeOntoMap(...ids) {
+  return writer().upgradePlaces(ids);
 }

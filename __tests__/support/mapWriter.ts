@@ -3,6 +3,7 @@ import { db } from '../../functions/src/firebase';
 import { planCellWrites } from '../../functions/src/map/cellWrites';
 import { tidyCells } from '../../functions/src/map/tidyCells';
 import { readPlaces, writePlace } from '../../functions/src/places/documents';
+import { upgradeThese } from '../../functions/src/places/upgrade';
 
 export async function addPlaces(places) {
   for (const some of inChunks(places, 200)) {
@@ -17,6 +18,11 @@ export function changePlaces(ids, fields) {
       after: fields && { ...before, ...fields },
     })),
   );
+}
+
+export async function upgradePlaces(ids) {
+  await upgradeThese(ids);
+  await addPlaces(await readPlaces(db, ids));
 }
 
 /** Goes through the server's own cell writer, and skips its checks. */

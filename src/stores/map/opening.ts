@@ -9,7 +9,7 @@ import {
 import type { Position } from '../../../domain/places/place';
 import { readStored, writeStored } from '../../storage/stored';
 import type { MapStores } from './mapStores';
-import { widenToPlaces } from './widening';
+import { wasMoved, widenToPlaces } from './widening';
 
 const PATIENCE_MS = 2000;
 
