@@ -95,7 +95,7 @@ describe('Download this area', () => {
 
   it('shows the outline and an estimate first', async () => {
     expect(
-      await screen.findByText(/^Roughly \d+ MB of map, and 1 place /),
+      await screen.findByText(/^Roughly \d+ MB of map, and 1 place\./),
     ).toBeOnTheScreen();
     expect(screen.getByLabelText('Outline of the area')).toBeOnTheScreen();
   });

@@ -55,7 +55,7 @@ it('says so when distances are from the map’s centre', async () => {
 
   await moveMap(kmFrom(valley, 40), 11);
 
-  expect(await screen.findByText('From the map’s centre')).toBeOnTheScreen();
+  expect(await screen.findByText('Near the map’s centre')).toBeOnTheScreen();
 });
 
 describe('the list', () => {

@@ -63,6 +63,9 @@ async function findingANight(app: Driver): Promise<void> {
   await app.picture('map-filters-night');
   await app.tap('Show places');
   await app.picture('map-landmark');
+  await app.tap('Clear search');
+  await app.tap('Go to my location');
+  await app.see('Bivouac: Moraine Camp');
 }
 
 async function browsing(app: Driver): Promise<void> {
@@ -110,7 +113,7 @@ async function openingPlaces(app: Driver): Promise<void> {
 
 async function goingOffline(app: Driver): Promise<void> {
   await app.tap('Offline areas');
-  await app.picture('offline-areas-empty');
+  await app.picture('offline-areas-outline');
   await app.tap('Download this area');
   await app.see(/^Downloading, /);
   await app.picture('offline-areas-downloading');
@@ -159,7 +162,7 @@ async function visiting(app: Driver): Promise<void> {
   await app.start();
   await app.page.route(queries, () => {});
   await app.tap('Explore the map');
-  await app.see('From the map’s centre');
+  await app.see('Near the map’s centre');
   await app.picture('map-loading');
   await app.tap(SEE_ALL);
   await app.picture('place-list-loading');

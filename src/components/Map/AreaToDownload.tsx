@@ -39,7 +39,7 @@ export function AreaToDownload({ bounds }: { bounds: Bounds }): ReactNode {
       ) : (
         <Text color="secondary">
           Roughly {formatMegabytes(estimateMapBytes(bounds))} of map, and{' '}
-          {counted} with any photos. They will open where there’s no signal.
+          {counted}. Photos come too, and it all opens where there’s no signal.
         </Text>
       )}
     </Card>

@@ -50,7 +50,7 @@ export function WorthTheTrip(): ReactNode {
               <Text variant="header">Worth the trip</Text>
               {origin && (
                 <Text variant="caption" color="meta" numberOfLines={1}>
-                  From {nameOf(origin)}
+                  Near {nameOf(origin)}
                 </Text>
               )}
             </Tappable>
