@@ -5,8 +5,9 @@ import type { LongDay } from '../workouts/longDay';
 import type { DaySize } from './limits';
 import type { Readiness } from './readiness';
 
-const FLOOR_M = 3;
-/** A round figure in metres and in feet. */
+/** Walking at 4 km/h up a 15% incline. */
+const TREADMILL_M_A_MINUTE = 10;
+/** Ten floors, and a round figure in metres and in feet. */
 const SMALL_HILL_M = 30.48;
 
 /** "4 h 35 uphill, with 6 kg", or "1 h 48 on the trails" */
@@ -35,9 +36,9 @@ export function measuresOf(
 }
 
 export function ascentWithoutHills(ascentM: number, units: Units): string {
-  const repeats = formatCount(Math.ceil(ascentM / SMALL_HILL_M), 'repeat');
-  const floors = formatCount(Math.round(ascentM / FLOOR_M), 'floor');
-  return `Do ${repeats} of a ${formatAscent(SMALL_HILL_M, units)} slope, or ${floors} of stairs, at an easy pace. Spend the rest of the time on the flat.`;
+  const laps = formatCount(Math.ceil(ascentM / SMALL_HILL_M), 'lap');
+  const time = formatMinutes(Math.ceil(ascentM / TREADMILL_M_A_MINUTE));
+  return `Do ${laps} of a ${formatAscent(SMALL_HILL_M, units)} slope or a ten-floor stairwell, or walk ${time} on a treadmill at 15%. Part of it is fine. Spend the rest of the time on the flat.`;
 }
 
 /** What a plan that is not on course reaches, and what would get it there. */

@@ -9,6 +9,7 @@ import {
 import { WITH_OBJECTIVES } from '../../../dev/samplePlans';
 import { samplePlan } from '../../../dev/simulatePlans';
 import { upcomingWorkouts } from '../plan/progress';
+import { ascentWithoutHills } from './describe';
 import { largestOf } from './outings';
 import { knownStart } from './start';
 
@@ -119,4 +120,10 @@ it('fills in where the member starts from the logbook', () => {
     weeklyMin: 45,
     source: { date: '2026-12-20' },
   });
+});
+
+it('says how to get the ascent with no hills near', () => {
+  expect(ascentWithoutHills(830, 'imperial')).toMatch(
+    /^Do 28 laps of a 100 ft slope .* or walk 1 h 23 on a treadmill/,
+  );
 });
