@@ -1,5 +1,7 @@
 import { collection, getDocs, limit, query } from 'firebase/firestore/lite';
 import { exhaustAllowance } from '../../dev/seed/allowance';
+import { eraseData } from '../../functions/src/account/deletion';
+import { collectExport } from '../../functions/src/account/export';
 import { readUsage } from '../../functions/src/allowance';
 import {
   askAssistant,
@@ -115,6 +117,18 @@ describe('a reported reply', () => {
     await expect(runAs(moderator, reviewReportedReply, { id })).rejects.toThrow(
       'Already decided',
     );
+  });
+
+  it('is in its member’s export', async () => {
+    const { replyReports } = await collectExport(owner.uid);
+
+    expect(replyReports).toMatchObject([{ text, reason: 'unsafe' }]);
+  });
+
+  it('is erased with its member’s account', async () => {
+    await eraseData(owner.uid, 'delete');
+
+    expect(await queued()).toEqual([]);
   });
 
   describe.each([
