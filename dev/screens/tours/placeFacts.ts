@@ -12,6 +12,7 @@ export async function tour(app: Driver): Promise<void> {
 
   await open(app, 'Lake Ridge');
   await app.see('Flowing');
+  await app.page.locator('img:visible').first().waitFor();
   await app.picture('place-bivouac');
   await app.tap('Share');
   await app.picture('place-share');
