@@ -19,7 +19,7 @@ beforeAll(async () => {
     batch.set(db.doc(`users/${member.uid}/sessions/${id}`), {
       ...fields,
       updatedAt: 1,
-      syncedAt: Timestamp.fromMillis(at('2026-01-01 00:00') + index * 60_000),
+      syncedAt: Timestamp.fromMillis(at('2026-01-01 00:00') + index),
     }),
   );
   await batch.commit();

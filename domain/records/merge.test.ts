@@ -1,5 +1,6 @@
 import { mergeRevisions } from './merge';
 import { changedValues, revise } from './revise';
+import { upgradeRevision } from './upgrades';
 
 function created(fields, at = 1, collection = 'sessions') {
   return revise(undefined, { collection, id: 'a', fields }, at);
@@ -7,6 +8,10 @@ function created(fields, at = 1, collection = 'sessions') {
 
 function edited(last, change, at) {
   return revise(last, { ...last, fields: { ...last.fields, ...change } }, at);
+}
+
+function ofFormat1(fields, updatedAt, collection = 'sessions') {
+  return upgradeRevision({ collection, id: 'a', fields, updatedAt }, 1);
 }
 
 const SESSION = created({ notes: '', rpe: 5, photoIds: ['old'] });
@@ -53,6 +58,59 @@ describe.each([
       const noted = edited(SESSION, { notes: 'Windy' }, 10);
 
       expect(merged(noted, created(SESSION.fields, 20)).notes).toBe('Windy');
+    });
+
+    it('orders later edits by their own times, after a creation with the clock ahead', () => {
+      const ahead = created(SESSION.fields, 1000);
+
+      expect(
+        merged(
+          edited(ahead, { notes: 'Late' }, 20),
+          edited(ahead, { notes: 'Early' }, 10),
+        ).notes,
+      ).toBe('Late');
+    });
+
+    it('keeps the later visit to a place, although the earlier was edited', () => {
+      const monday = edited(
+        created({ day: '2027-01-04', water: 'flowing' }, 1, 'visits'),
+        { snow: 'snow' },
+        2,
+      );
+      const friday = created({ day: '2027-01-08', water: 'dry' }, 5, 'visits');
+
+      expect(merged(monday, friday)).toEqual(friday.fields);
+    });
+
+    it('keeps a note and a photo against a later session of format 1', () => {
+      const noted = ofFormat1({ notes: 'Windy', rpe: 5, photoIds: ['a'] }, 10);
+      const rated = ofFormat1({ notes: '', rpe: 8, photoIds: [] }, 20);
+
+      expect(merged(noted, rated)).toEqual({
+        notes: 'Windy',
+        rpe: 8,
+        photoIds: ['a'],
+      });
+    });
+
+    it('keeps a title, which format 1 would have dropped', () => {
+      const titled = created({ ...SESSION.fields, title: 'Cirque' }, 10);
+
+      expect(merged(titled, ofFormat1(SESSION.fields, 20)).title).toBe(
+        'Cirque',
+      );
+    });
+
+    it('keeps a consent withdrawn on a phone that had not been updated', () => {
+      const agreed = edited(
+        created({}, 1, 'profile'),
+        { assistantConsentAt: 10 },
+        10,
+      );
+
+      expect(merged(agreed, ofFormat1({ format: 2 }, 20, 'profile'))).toEqual(
+        {},
+      );
     });
 
     it('keeps a goal’s sport among the sports', () => {

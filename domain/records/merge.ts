@@ -1,6 +1,7 @@
 import { mergeRulesOf } from './mergeRules';
 import { fromParts, pathsOf, toParts, type Parts } from './parts';
 import type { Revision } from './records';
+import { lastActionAt } from './revise';
 
 /**
  * Joins the server's revision and a phone's. Each part takes its latest edit, so
@@ -40,10 +41,8 @@ export function mergeRevisions(theirs: Revision, ours: Revision): Revision {
 
 /** The later one wins. Made at the same time, the edit does. */
 function editOrDeletion(theirs: Revision, ours: Revision): Revision {
-  if (ours.updatedAt === theirs.updatedAt) {
-    return ours.fields ? ours : theirs;
-  }
-  return ours.updatedAt > theirs.updatedAt ? ours : theirs;
+  const lead = lastActionAt(ours) - lastActionAt(theirs);
+  return lead > 0 || (lead === 0 && ours.fields) ? ours : theirs;
 }
 
 /** An edit beats a value that was never edited, however late that was written. */

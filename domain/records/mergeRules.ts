@@ -29,7 +29,12 @@ const RULES: { [Name in Collection]?: MergeRules<Records[Name]> } = {
     ],
     byId: ['photoIds'],
   },
-  visits: { together: [['day', 'water', 'snow', 'access']] },
+  visits: {
+    together: [['day', 'water', 'snow', 'access']],
+    // What the community needs is the later visit.
+    settle: (merged, one, other) =>
+      [one, other].find(({ day }) => day > merged.day) ?? merged,
+  },
 };
 
 export function mergeRulesOf(collection: Collection): MergeRules {

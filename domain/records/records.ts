@@ -46,10 +46,10 @@ export interface Revision {
   id: string;
   /** Null marks a deleted record. */
   fields: Fields | null;
-  /** When the record was written whole. */
+  /** When the record was created or deleted. */
   writtenAt: Instant;
   /** When each part was last edited since: "notes", or "photoIds/<id>" for a list's item. */
   editedAt: Record<string, Instant>;
-  /** The latest of all these. */
+  /** Rises with every revision, whatever the clock says. */
   updatedAt: Instant;
 }

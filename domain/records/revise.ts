@@ -1,36 +1,45 @@
 import isEqual from 'fast-deep-equal';
 import type { Instant } from '../calendar/days';
 import { mergeRulesOf, type MergeRules } from './mergeRules';
-import { pathsOf, toParts } from './parts';
-import type { Fields, Revision } from './records';
+import { pathsOf, toParts, type Parts } from './parts';
+import type { Revision } from './records';
 
 type Write = Pick<Revision, 'collection' | 'id' | 'fields'>;
 
-/** The revision that a write makes of the last one. A write that changes nothing makes none. */
+/**
+ * The revision that a write makes of the last one, if it changes anything. Even on a
+ * clock that runs behind, a write is stamped later than what it changed.
+ */
 export function revise(
   last: Revision | undefined,
   write: Write,
   now: Instant,
 ): Revision | undefined {
-  // Even on a clock that runs behind, an edit is later than what it changed.
   const updatedAt = Math.max(now, (last?.updatedAt ?? 0) + 1);
   if (!last?.fields || !write.fields) {
-    return { ...write, writtenAt: updatedAt, editedAt: {}, updatedAt };
+    const writtenAt = Math.max(now, last ? lastActionAt(last) + 1 : 0);
+    return { ...write, writtenAt, editedAt: {}, updatedAt };
   }
 
-  const touched = touchedParts(
-    last.fields,
-    write.fields,
-    mergeRulesOf(write.collection),
+  const rules = mergeRulesOf(write.collection);
+  const touched = differingParts(
+    toParts(last.fields, rules),
+    toParts(write.fields, rules),
+    rules,
   );
   if (touched.length === 0) {
     return undefined;
   }
   const editedAt = { ...last.editedAt };
   for (const path of touched) {
-    editedAt[path] = updatedAt;
+    editedAt[path] = Math.max(now, (last.editedAt[path] ?? 0) + 1);
   }
   return { ...write, writtenAt: last.writtenAt, editedAt, updatedAt };
+}
+
+export function lastActionAt({ writtenAt, editedAt }: Revision): Instant {
+  const edits = Object.values(editedAt);
+  return edits.length > 0 ? Math.max(...edits) : writtenAt;
 }
 
 /**
@@ -40,27 +49,22 @@ export function revise(
 export function changedValues<Values extends object>(
   opened: Values,
   submitted: Values,
+  rules: MergeRules = {},
 ): Partial<Values> {
-  const changed: Partial<Values> = {};
-  for (const name of Object.keys({
-    ...opened,
-    ...submitted,
-  }) as (keyof Values)[]) {
-    if (!isEqual(opened[name], submitted[name])) {
-      changed[name] = submitted[name];
-    }
-  }
-  return changed;
+  const before = new Map(Object.entries(opened));
+  const after = new Map(Object.entries(submitted));
+  const changed = differingParts(before, after, rules);
+  return Object.fromEntries(
+    changed.map(name => [name, after.get(name)]),
+  ) as Partial<Values>;
 }
 
-function touchedParts(
-  before: Fields,
-  after: Fields,
-  rules: MergeRules,
+function differingParts(
+  before: Parts,
+  after: Parts,
+  { together }: MergeRules,
 ): string[] {
-  const old = toParts(before, rules);
-  const next = toParts(after, rules);
-  return pathsOf(old, next)
-    .filter(path => !isEqual(old.get(path), next.get(path)))
-    .flatMap(path => rules.together?.find(set => set.includes(path)) ?? path);
+  return pathsOf(before, after)
+    .filter(path => !isEqual(before.get(path), after.get(path)))
+    .flatMap(path => together?.find(set => set.includes(path)) ?? path);
 }

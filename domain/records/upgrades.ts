@@ -2,6 +2,7 @@ import {
   withoutStaleDoses,
   withProposedIntensities,
 } from '../coach/plan/upgrade';
+import { withEditTimes } from './editTimesOfFormat1';
 import type { Revision } from './records';
 
 /** The first list leads from format 1 to 2. A released list is never changed. */
@@ -16,8 +17,4 @@ export function upgradeRevision(stored: Revision, version: number): Revision {
   return STEPS.slice(version - 1)
     .flat()
     .reduce((revision, step) => step(revision), stored);
-}
-
-function withEditTimes(old: Revision): Revision {
-  return { ...old, writtenAt: old.updatedAt, editedAt: {} };
 }

@@ -5,6 +5,7 @@ import type { PhotoCache } from './photos/photoCache';
 
 /** What the ZIP format can address. */
 const MOST_BYTES = 4e9;
+const TRIES_PER_PHOTO = 4;
 
 /**
  * A ZIP of the export and its photos, given piece by piece. A photo that never left
@@ -37,7 +38,7 @@ export async function* exportArchive(
 
   const listed: object[] = [];
   for (const photo of data.photos) {
-    const jpeg = await photos.read(photo.id);
+    const jpeg = await readPatiently(photos, photo.id);
     const file = `photos/${photo.id}.jpg`;
     if (jpeg) {
       add(new ZipPassThrough(file), jpeg);
@@ -50,4 +51,19 @@ export async function* exportArchive(
   add(new ZipDeflate('ridgeward.json'), strToU8(json));
   zip.end();
   yield* pieces;
+}
+
+/** One lost request must not cost the whole export. */
+function readPatiently(
+  photos: PhotoCache,
+  id: string,
+  triesLeft = TRIES_PER_PHOTO,
+): Promise<Uint8Array | undefined> {
+  return photos
+    .read(id)
+    .catch(error =>
+      triesLeft > 1
+        ? readPatiently(photos, id, triesLeft - 1)
+        : Promise.reject(error),
+    );
 }

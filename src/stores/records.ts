@@ -87,10 +87,9 @@ export function createRecordStore(
     collection: Collection,
     id: string,
     fields: Fields | null,
-    at = now(),
   ): Entry[] {
     const last = ledger.get(collection, id);
-    const next = revise(last, { collection, id, fields }, at);
+    const next = revise(last, { collection, id, fields }, now());
     const replaces = lastSeenOnServer(last);
     return next ? [{ ...next, syncState: 'local', replaces }] : [];
   }
@@ -110,7 +109,12 @@ export function createRecordStore(
       ),
     remove: (collection, id) => ledger.put(toEntries(collection, id, null)),
     withdraw: (collection, id) =>
-      ledger.put(toEntries(collection, id, null, 0)),
+      ledger.put(
+        toEntries(collection, id, null).map(marker => ({
+          ...marker,
+          writtenAt: 0,
+        })),
+      ),
     revisionOf: ledger.get,
     unsent: ledger.unsent,
     onWritten: listener =>

@@ -13,6 +13,8 @@ export interface Bookmark {
   arrivedAt: Instant;
   /** The server's time when the last pull began, at the earliest. */
   pulledAt: Instant;
+  /** The collections that have pages left. */
+  hasMore?: Collection[];
   /** Set until this phone's first pull has reached its end. */
   isUnfinished?: boolean;
 }
@@ -26,7 +28,11 @@ export const START: Bookmark = {
 
 /** The overlap runs back from the last pull, so an idle phone soon reads nothing twice. */
 export function resumeAt(last: Bookmark, collection: Collection): Instant {
-  return Math.min(last.newest[collection] ?? 0, last.pulledAt - OVERLAP_MS);
+  const newest = last.newest[collection] ?? 0;
+  // Ten seconds of a bulk upload can be more than a weak signal ever gets through.
+  return last.hasMore?.includes(collection)
+    ? newest
+    : Math.min(newest, last.pulledAt - OVERLAP_MS);
 }
 
 export function advance(
@@ -42,7 +48,12 @@ export function advance(
   }
   const latest = latestOf(newest);
   const arrivedAt = latest > latestOf(last.newest) ? endedAt : last.arrivedAt;
-  return { newest, arrivedAt, pulledAt: latest + (startedAt - arrivedAt) };
+  return {
+    newest,
+    arrivedAt,
+    pulledAt: latest + (startedAt - arrivedAt),
+    hasMore: pages.filter(page => page.fetchNext).map(page => page.collection),
+  };
 }
 
 function latestOf(newest: Bookmark['newest']): Instant {

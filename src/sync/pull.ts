@@ -19,6 +19,10 @@ export function hasPulled(storage: KeyValueStore): boolean {
   return !bookmarkIn(storage).isUnfinished;
 }
 
+export function isBetweenPulls(storage: KeyValueStore): boolean {
+  return hasPulled(storage) && !bookmarkIn(storage).hasMore?.length;
+}
+
 /** An account that was just created is known to hold nothing. */
 export function noteEmptyServer(storage: KeyValueStore): void {
   writeStored(storage, 'sync/bookmark', { ...START, isUnfinished: false });

@@ -44,9 +44,14 @@ export function readEntries(storage: KeyValueStore): {
   for (const address of storedIds(storage, 'record/')) {
     const [collection, id] = address.split('/') as [Collection, string];
     const key = keyOf(collection, id);
-    const entry = upgraded(readStored(storage, key));
+    const stored = readStored(storage, key);
+    const entry =
+      stored?.version === FORMAT_VERSION ? stored.entry : upgraded(stored);
     if (isWhole(entry, collection)) {
       entries.set(key, entry);
+      if (entry !== stored?.entry) {
+        writeEntry(storage, entry);
+      }
     } else {
       // The copy outlives the server's revision arriving under the same key.
       storage.set(`unreadable/${key}`, storage.getString(key) ?? '');

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { describeError } from '../api/errors';
 import type { Unsubscribe } from '../services/core';
 import type { Link } from './link';
-import { hasPulled, ProfileGoneError, pull } from './pull';
+import { hasPulled, isBetweenPulls, ProfileGoneError, pull } from './pull';
 import { push } from './push';
 
 const RETRY_AFTER_MS = 30_000;
@@ -33,7 +33,7 @@ export interface Sync {
 export function createSync(link: Link): Sync {
   const status = createStore<SyncStatus>(() => ({
     hasPulled: hasPulled(link.storage),
-    isWhole: hasPulled(link.storage),
+    isWhole: isBetweenPulls(link.storage),
   }));
   let latestRound: Promise<void> = Promise.resolve();
   let isRoundWaiting = false;

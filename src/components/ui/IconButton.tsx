@@ -19,6 +19,7 @@ interface Props {
   onPress: Action;
   variant?: keyof typeof INK;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -27,12 +28,14 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
+  isRepeatable,
 }: Props): ReactNode {
   const { run } = useAction(onPress);
   return (
     <Tappable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={run}
       style={[
         styles.button,
