@@ -81,7 +81,7 @@ it('never suggests a bivouac that is not allowed', () => {
 });
 
 it.each([
-  [{ rule: 'allowed', water: 'allYear' }, 'Allowed, with water'],
+  [{ rule: 'allowed', water: 'allYear' }, 'Allowed overnight, with water'],
   [{ rule: 'duskToDawn' }, 'Allowed overnight'],
   [undefined, 'Nearby'],
 ])('says of a bivouac with the facts %j: %s', (facts, reason) => {

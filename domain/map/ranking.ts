@@ -125,7 +125,9 @@ function plainReason(
 ): string {
   const sport = sportAt(place, seeker);
   if (maySleepAt(place)) {
-    return offersWater(place) ? 'Allowed, with water' : 'Allowed overnight';
+    return offersWater(place)
+      ? 'Allowed overnight, with water'
+      : 'Allowed overnight';
   }
   if (sport && sport !== 'bivouac' && place.kind !== 'bivouac') {
     return `Good for ${SPORT_LABELS[sport].toLowerCase()}`;

@@ -122,6 +122,10 @@ async function goingOffline(app: Driver): Promise<void> {
   await app.tap('Back');
 
   await app.setSignal(false);
+  // A browser learns that it is offline from a request, and this list makes one.
+  await app.tap('Saved places');
+  await app.see(/^You’re offline/);
+  await app.tap('Back');
   await app.picture('map-offline');
 
   await app.page.locator('canvas').dispatchEvent('webglcontextlost');
