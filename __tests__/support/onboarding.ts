@@ -41,7 +41,7 @@ export async function playDiscoverySession(phone) {
   await tap('Begin');
   for (const number of [1, 2, 3, 4, 5]) {
     await screen.findByText(`Exercise ${number} of 5`);
-    await tap('Skip');
+    await tap(/^Skip( rest)?$/);
     letSecondsPass(phone, 10);
     await skipExercise();
   }

@@ -1,8 +1,11 @@
+import { dayOf } from '../../domain/calendar/days';
+import { cycleIdOf } from '../../domain/coach/plan/slots';
 import { reopen } from '../../domain/coach/player/controls';
+import { outcomeOf } from '../../domain/coach/player/outcome';
 import type { Run } from '../../domain/coach/player/run';
-import { readStored, writeStored } from '../storage/stored';
+import { readStored, storedIds, writeStored } from '../storage/stored';
 import type { Account } from './account';
-import { currentPlan } from './plan';
+import { selectPlanOf } from './plan';
 
 // A workout in progress is kept on this phone at every step, so a kill loses nothing.
 
@@ -15,17 +18,38 @@ export function keepRun(
 }
 
 export function reopenRun(
-  { storage, now }: Account,
+  account: Account,
   workoutId: string,
 ): Run | undefined {
-  const run = readStored(storage, keyOf(workoutId));
-  return run && reopen(run, now());
+  const run = readStored(account.storage, keyOf(workoutId));
+  return run && !isLogged(account, workoutId, run)
+    ? reopen(run, account.now())
+    : undefined;
 }
 
+/** Of any cycle, since another phone may have ended the one that it began in. */
 export function interruptedWorkoutId(account: Account): string | undefined {
-  return currentPlan(account)?.workouts.find(({ id }) =>
-    account.storage.getString(keyOf(id)),
-  )?.id;
+  return storedIds(account.storage, 'run/').find(
+    id => reopenRun(account, id) && isInItsCycle(account, id),
+  );
+}
+
+/** A kill just after saving leaves the run behind. */
+function isLogged({ records }: Account, workoutId: string, run: Run): boolean {
+  const { startedAt } = outcomeOf(run);
+  return records.lists
+    .getState()
+    .sessions.some(
+      session =>
+        session.workoutId === workoutId && session.startedAt === startedAt,
+    );
+}
+
+function isInItsCycle({ records, now }: Account, workoutId: string): boolean {
+  const cycle = records.find('cycles', cycleIdOf(workoutId));
+  const plan =
+    cycle && selectPlanOf(records.lists.getState(), cycle, dayOf(now()));
+  return plan?.workouts.some(({ id }) => id === workoutId) ?? false;
 }
 
 function keyOf(workoutId: string): `run/${string}` {
