@@ -32,7 +32,10 @@ const ON_NODE = {
     ],
   },
   transformIgnorePatterns: ['/node_modules/(?!saxen|@exodus)'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/cleanUp.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/cleanUp.ts',
+    '<rootDir>/__tests__/support/seeding.ts',
+  ],
 };
 
 module.exports = {
@@ -67,6 +70,7 @@ module.exports = {
       setupFilesAfterEnv: [
         '<rootDir>/__tests__/support/nativeLibraries.ts',
         '<rootDir>/__tests__/support/cleanUp.ts',
+        '<rootDir>/__tests__/support/seeding.ts',
       ],
     },
   ],

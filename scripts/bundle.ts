@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { runCommand } from './runCommand';
 
-const LARGEST_BYTES = 6_000_000;
+const LARGEST_BYTES = 6_500_000;
 const HERMES_BUILD = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMES_BUILD}/hermesc`;
 

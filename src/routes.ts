@@ -31,8 +31,7 @@ export type Routes = {
 
   // Visitors and members
   PlaceDetail: { placeId: string };
-  /** With `workoutId`, the places that suit that workout come first. */
-  PlaceList: { workoutId: string } | undefined;
+  PlaceList: undefined;
   OfflineAreas: undefined;
   Search: { near?: Position } | undefined;
 

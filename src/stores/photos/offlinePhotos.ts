@@ -13,7 +13,8 @@ import { readPhotoTasks } from './photoTasks';
 
 /** Past this many, offline photos are kept at a card's size. */
 const MOST_AT_FULL_SIZE = 200;
-const RETRY_AFTER_MS = 30_000;
+const FIRST_RETRY_MS = 4000;
+const LONGEST_RETRY_MS = 10 * 60_000;
 
 /**
  * The photos of the places that stay on the phone. Unasked, mobile data carries
@@ -50,6 +51,7 @@ export function createOfflinePhotos({
 }: Sources): OfflinePhotos {
   const missing = createStore<ReadonlySet<string>>(() => new Set());
   let isOnWifi = false;
+  let retryAfterMs = FIRST_RETRY_MS;
   let round = new AbortController();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -88,18 +90,22 @@ export function createOfflinePhotos({
         retryLater(cancelled);
       }
     }
+    if (!retry) {
+      retryAfterMs = FIRST_RETRY_MS;
+    }
   }
 
   function retryLater(cancelled: AbortSignal): void {
-    if (!cancelled.aborted) {
-      clearTimeout(retry);
-      retry = setTimeout(startRound, RETRY_AFTER_MS);
+    if (!cancelled.aborted && !retry) {
+      retry = setTimeout(startRound, retryAfterMs);
+      retryAfterMs = Math.min(2 * retryAfterMs, LONGEST_RETRY_MS);
     }
   }
 
   function endRound(): void {
     round.abort();
     clearTimeout(retry);
+    retry = undefined;
   }
 
   function startRound(): void {
@@ -128,7 +134,10 @@ export function createOfflinePhotos({
       keptPhotos.subscribe(
         (now, before) => !isEqual(now, before) && startRound(),
       ),
-      server.status.subscribe(({ isOnline }) => isOnline && startRound()),
+      // A signal that carries small requests but no photo would otherwise loop.
+      server.status.subscribe(
+        ({ isOnline }) => isOnline && !retry && startRound(),
+      ),
       services.onForeground(startRound),
       services.network.watch((_hasSignal, hasWifi) => {
         if (hasWifi !== isOnWifi) {
