@@ -13,7 +13,10 @@ const READY_LINE = 'All emulators ready';
 export async function startEmulators(
   flags: string[] = [],
 ): Promise<() => Promise<void>> {
-  requireProgram('java', 'Install Java 21; the Firestore emulator needs it.');
+  requireProgram(
+    'java',
+    'Install Java 17 or later; the Firestore emulator needs it.',
+  );
   requireProgram(
     'firebase',
     'Install it with: npm install -g firebase-tools@14',
