@@ -124,7 +124,7 @@ service cloud.firestore {
     function isProfile(data) {
       return hasOnlyFields(data, ['displayName', 'birthYear', 'sports', 'goal', 'goalSport',
           'targetDate', 'units', 'createdAt', 'assistantConsentAt', 'rulesAcceptedAt', 'objective',
-          'start', 'gradeScale', 'goEasyOn', 'standingSwaps'])
+          'start', 'gradeScale', 'goEasyOn', 'standingSwaps', 'assistantConsentVersion'])
         && isText(data.displayName, 1, 60)
         && isInt(data.birthYear, 1900, request.time.year())
         && hasGoal(data)
@@ -135,6 +135,7 @@ service cloud.firestore {
         && data.units in ['metric', 'imperial']
         && isInstant(data.createdAt)
         && isInstant(data.get('assistantConsentAt', 0))
+        && isInt(data.get('assistantConsentVersion', 1), 1, 100)
         && isInstant(data.get('rulesAcceptedAt', 0));
     }
 
