@@ -44,6 +44,8 @@ export interface Profile extends ProfileDetails, ExercisePreferences {
   createdAt: Instant;
   /** When the member agreed to send training data to the language model. */
   assistantConsentAt?: Instant;
+  /** Which wording they agreed to. That of release 1.0.0 had no number. */
+  assistantConsentVersion?: number;
   /** When they accepted the community rules, with their first place. */
   rulesAcceptedAt?: Instant;
 }
