@@ -2,8 +2,7 @@ import { formatDayWithYear, formatShortDay } from '../calendar/format';
 import { describeSeconds, withLoad } from '../coach/workouts/describeDose';
 import { amountOf, setsDone } from '../coach/workouts/doneSets';
 import {
-  EXERCISES,
-  isAerobic,
+  isOnTheMove,
   type ExerciseId,
 } from '../coach/workouts/library';
 import type { Workout } from '../coach/workouts/workout';
@@ -49,7 +48,7 @@ export function exerciseHistories(
     )) {
       const { exerciseId, name } = exercise;
       const set = maxBy(setsDone(exercise), strengthOf);
-      if (!set || isAerobic(exerciseId) || EXERCISES[exerciseId].climb) {
+      if (!set || isOnTheMove(exerciseId)) {
         continue;
       }
       const attempt = { session, set };

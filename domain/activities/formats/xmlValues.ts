@@ -12,11 +12,14 @@ const UTC_OFFSET = /([+-])(\d\d):?(\d\d)$/;
 
 /** NaN if there is none. Some apps write their own language's decimal comma. */
 export function readDecimal(text = ''): number {
-  return Number(text) || parseFloat(text.replace(',', '.'));
+  return parseFloat(text.includes(',') ? text.replace(',', '.') : text);
 }
 
 /** NaN if there is none. In both formats, a time without a zone is in UTC. */
 export function readTime(text = ''): Instant {
+  if (text[10] === 'T' && text[text.length - 1] === 'Z') {
+    return Date.parse(text);
+  }
   const time = text.trim();
   const hasZone = time.endsWith('Z') || UTC_OFFSET.test(time);
   return Date.parse((hasZone ? time : `${time}Z`).replace(' ', 'T'));

@@ -17,19 +17,11 @@ export function sketchOf(way: Way): Pick<Recording, 'outline' | 'heightsM'> {
     : { outline: outlineOf(way), heightsM: profileOf(way) };
 }
 
-function outlineOf({ points, alongKm }: Way): string {
-  const { lat = 0, lng = 0 } = points[0] ?? {};
+function outlineOf(way: Way): string {
+  const { lat = 0, lng = 0 } = way.points[0] ?? {};
   const narrowing = Math.cos((lat * Math.PI) / 180);
-  const xs = resample(
-    points.map(point => wrapLng(point.lng - lng) * narrowing),
-    alongKm,
-    OUTLINE_POINTS,
-  );
-  const ys = resample(
-    points.map(point => lat - point.lat),
-    alongKm,
-    OUTLINE_POINTS,
-  );
+  const xs = resample(way, OUTLINE_POINTS, point => wrapLng(point.lng - lng) * narrowing);
+  const ys = resample(way, OUTLINE_POINTS, point => lat - point.lat);
   const extent = Math.max(rangeOf(xs), rangeOf(ys)) || 1;
   const rows = centred(ys, extent);
   return centred(xs, extent)
@@ -37,37 +29,28 @@ function outlineOf({ points, alongKm }: Way): string {
     .join(' ');
 }
 
-function profileOf({ points, alongKm }: Way): number[] | undefined {
-  const isKnown = points.map(hasHeight);
-  const heights = points.filter(hasHeight).map(point => point.heightM);
-  return heights.length < 2
+function profileOf(way: Way): number[] | undefined {
+  const isKnown = way.points.map(hasHeight);
+  const points = way.points.filter((_, index) => isKnown[index]);
+  const alongKm = way.alongKm.filter((_, index) => isKnown[index]);
+  return points.length < 2
     ? undefined
-    : resample(
-        heights,
-        alongKm.filter((_, index) => isKnown[index]),
-        PROFILE_POINTS,
-      ).map(Math.round);
+    : resample({ ...way, points, alongKm }, PROFILE_POINTS, point => point.heightM).map(Math.round);
 }
 
 /** `count` values at even steps of distance. */
-function resample(
-  values: number[],
-  alongKm: number[],
-  count: number,
-): number[] {
+function resample({ points, alongKm }: Way, count: number, valueOf: (point: Point) => number): number[] {
   const first = alongKm[0] ?? 0;
   const length = (alongKm.at(-1) ?? 0) - first;
   let next = 1;
   return Array.from({ length: count }, (_, step) => {
     const km = first + (length * step) / (count - 1);
-    while (next < values.length - 1 && (alongKm[next] ?? km) < km) {
+    while (next < points.length - 1 && (alongKm[next] ?? km) < km) {
       next += 1;
     }
     const [fromKm = km, toKm = km] = alongKm.slice(next - 1, next + 1);
-    const [from = 0, to = from] = values.slice(next - 1, next + 1);
-    return toKm > fromKm
-      ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm)
-      : from;
+    const [from = 0, to = from] = points.slice(next - 1, next + 1).map(valueOf);
+    return toKm > fromKm ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm) : from;
   });
 }
 
