@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { gpxFile, routeFile } from '../../dev/activityFiles';
-import { openAppAs, tap, type } from '../support/app';
+import { WITH_OBJECTIVES } from '../../dev/samplePlans';
+import { answer, openAppAs, tap, type } from '../support/app';
 import { storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
-import { aSession } from '../support/logbook';
+import { openPlanOf, wakeOn } from '../support/lifeWithPlan';
+import { aSession, at } from '../support/logbook';
 import { memberWith } from '../support/twoPhones';
 
 const START = Date.parse('2026-06-14T08:10+02:00');
@@ -64,6 +66,26 @@ it('draws the outline and the profile of an imported session', async () => {
   ).toBeOnTheScreen();
   expect(
     screen.getByLabelText(/^Height profile, from 1,4\d\d to 2,2\d\d m/),
+  ).toBeOnTheScreen();
+});
+
+it('counts a file as a planned workout, and says so on its session', async () => {
+  phone = await openPlanOf(WITH_OBJECTIVES.ultraRunner);
+  await wakeOn(phone, '2027-01-09', 20);
+  await tap('Progress tab');
+  await pick({
+    'run.gpx': gpxFile(
+      { startedAt: at('2027-01-09 11:00'), minutes: 110 },
+      { type: 'running' },
+    ),
+  });
+
+  await tap('Save session');
+  await answer(phone, 'Count it');
+  await tap(/North Cirque/);
+
+  expect(
+    await screen.findByText(/^Counted as week 1’s long/),
   ).toBeOnTheScreen();
 });
 

@@ -1,10 +1,7 @@
 import { formatDayWithYear, formatShortDay } from '../calendar/format';
 import { describeSeconds, withLoad } from '../coach/workouts/describeDose';
 import { amountOf, setsDone } from '../coach/workouts/doneSets';
-import {
-  isOnTheMove,
-  type ExerciseId,
-} from '../coach/workouts/library';
+import { isOnTheMove, type ExerciseId } from '../coach/workouts/library';
 import type { Workout } from '../coach/workouts/workout';
 import { mainWorkOf, type SetResult } from '../coach/workouts/workoutExercise';
 import { maxBy, sortBy } from '../lists';

@@ -1,7 +1,7 @@
 import { OUTLINE_SIZE, type Recording } from '../../logbook/session';
 import { wrapLng } from '../../places/geometry';
 import type { Way } from './measure';
-import { hasHeight } from './points';
+import { hasHeight, type Point } from './points';
 
 // Together these take about 1 KB.
 const OUTLINE_POINTS = 110;
@@ -20,7 +20,11 @@ export function sketchOf(way: Way): Pick<Recording, 'outline' | 'heightsM'> {
 function outlineOf(way: Way): string {
   const { lat = 0, lng = 0 } = way.points[0] ?? {};
   const narrowing = Math.cos((lat * Math.PI) / 180);
-  const xs = resample(way, OUTLINE_POINTS, point => wrapLng(point.lng - lng) * narrowing);
+  const xs = resample(
+    way,
+    OUTLINE_POINTS,
+    point => wrapLng(point.lng - lng) * narrowing,
+  );
   const ys = resample(way, OUTLINE_POINTS, point => lat - point.lat);
   const extent = Math.max(rangeOf(xs), rangeOf(ys)) || 1;
   const rows = centred(ys, extent);
@@ -35,11 +39,19 @@ function profileOf(way: Way): number[] | undefined {
   const alongKm = way.alongKm.filter((_, index) => isKnown[index]);
   return points.length < 2
     ? undefined
-    : resample({ ...way, points, alongKm }, PROFILE_POINTS, point => point.heightM).map(Math.round);
+    : resample(
+        { ...way, points, alongKm },
+        PROFILE_POINTS,
+        point => point.heightM,
+      ).map(Math.round);
 }
 
 /** `count` values at even steps of distance. */
-function resample({ points, alongKm }: Way, count: number, valueOf: (point: Point) => number): number[] {
+function resample(
+  { points, alongKm }: Way,
+  count: number,
+  valueOf: (point: Point) => number,
+): number[] {
   const first = alongKm[0] ?? 0;
   const length = (alongKm.at(-1) ?? 0) - first;
   let next = 1;
@@ -50,7 +62,9 @@ function resample({ points, alongKm }: Way, count: number, valueOf: (point: Poin
     }
     const [fromKm = km, toKm = km] = alongKm.slice(next - 1, next + 1);
     const [from = 0, to = from] = points.slice(next - 1, next + 1).map(valueOf);
-    return toKm > fromKm ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm) : from;
+    return toKm > fromKm
+      ? from + ((to - from) * (km - fromKm)) / (toKm - fromKm)
+      : from;
   });
 }
 
