@@ -2,12 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { gpxFile, routeFile } from '../../dev/activityFiles';
 import { WITH_OBJECTIVES } from '../../dev/samplePlans';
+import { readActivities } from '../../domain/activities/readActivities';
+import { addActivities } from '../../src/stores/imports/importFiles';
 import { answer, openAppAs, tap, type } from '../support/app';
 import { storedRecords } from '../support/backstage';
 import { eventually } from '../support/eventually';
 import { openPlanOf, wakeOn } from '../support/lifeWithPlan';
 import { aSession, at } from '../support/logbook';
-import { memberWith } from '../support/twoPhones';
+import { membersPhone } from '../support/phones';
+import { memberWith, syncInTurn } from '../support/twoPhones';
 
 const START = Date.parse('2026-06-14T08:10+02:00');
 const DAY = 86_400_000;
@@ -28,9 +31,10 @@ async function pick(files) {
 }
 
 function expectStored(sessions) {
-  return eventually(async () =>
-    expect(await storedRecords(member, 'sessions')).toMatchObject(sessions),
-  );
+  return eventually(async () => {
+    const stored = await storedRecords(member, 'sessions');
+    expect(stored.filter(record => !record.deleted)).toMatchObject(sessions);
+  });
 }
 
 it('fills in Log session from one file, and keeps what was typed', async () => {
@@ -52,6 +56,27 @@ it('fills in Log session from one file, and keeps what was typed', async () => {
       notes: 'Windy',
     },
   ]);
+});
+
+it('loses nothing of the form when another phone’s import of the outing arrives', async () => {
+  await openProgress();
+  await pick({ 'hike.gpx': HIKE });
+  await type('Notes', 'Windy');
+  await tap('Gallery');
+  await screen.findByText('1 of 4');
+  const other = await membersPhone(member);
+  const earlier = gpxFile({ startedAt: START - 40_000 }, { name: 'Theirs' });
+  addActivities(other.account, readActivities('a.gpx', earlier));
+  await syncInTurn(other);
+  phone.comeToForeground();
+  await screen.findByText('Theirs', { includeHiddenElements: true });
+
+  await tap('Save session');
+
+  await expectStored([
+    { title: 'Theirs', notes: 'Windy', photoIds: [expect.any(String)] },
+  ]);
+  expect(await screen.findByLabelText('Synced')).toBeOnTheScreen();
 });
 
 it('draws the outline and the profile of an imported session', async () => {

@@ -6,7 +6,7 @@ import {
   completeSession,
   importFiles,
 } from '../../src/stores/imports/importFiles';
-import { deleteSession } from '../../src/stores/sessions';
+import { deleteSession, saveSession } from '../../src/stores/sessions';
 import { aSession } from '../support/logbook';
 import {
   goOffline,
@@ -185,6 +185,30 @@ describe('on two phones that are apart', () => {
     await syncInTurn(other);
 
     await expectBothToHold([{ notes: 'Marmots' }]);
+  });
+
+  it('saves a form into the copy that was kept, if its own was withdrawn meanwhile', async () => {
+    await importOn(one, [GPX, SETTINGS]);
+    await importOn(other, [FIT, SETTINGS]);
+    const [opened] = sessionsOn(one);
+    await syncInTurn(other, one);
+
+    saveSession(one.account, opened, { ...opened, notes: 'Marmots', rpe: 7 });
+
+    await expectBothToHold([{ startedAt: START, notes: 'Marmots', rpe: 7 }]);
+  });
+
+  it('drops the other phone’s seconds when a form saves another duration', async () => {
+    const opened = aSession();
+    save(other, { ...opened, durationMin: 25, durationSec: 1475 });
+    await syncInTurn(other, one);
+
+    const saved = saveSession(one.account, opened, {
+      ...opened,
+      durationMin: 80,
+    });
+
+    expect([saved.durationMin, saved.durationSec]).toEqual([80, undefined]);
   });
 
   it('keeps only the typed session that the file completed', async () => {

@@ -80,7 +80,7 @@ function daysOf({ startedAt, endedAt }: Span): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
-function overlap(one: Span, other: Span): boolean {
+export function overlap(one: Span, other: Span): boolean {
   const shared =
     Math.min(one.endedAt, other.endedAt) -
     Math.max(one.startedAt, other.startedAt);

@@ -1,8 +1,10 @@
+import { overlap } from '../../domain/activities/sameOuting';
 import type { Session } from '../../domain/logbook/session';
 import {
   NO_OPTIONAL_DETAILS,
   type SessionDetails,
 } from '../../domain/logbook/sessionDetails';
+import { mergeRulesOf } from '../../domain/records/mergeRules';
 import { changedValues } from '../../domain/records/revise';
 import type { Account } from './account';
 import { forgetPlay } from './workouts';
@@ -13,7 +15,7 @@ import { forgetPlay } from './workouts';
  * are saved, so what another phone changed meanwhile stays.
  */
 export function saveSession(
-  { records }: Account,
+  account: Account,
   opened: Partial<Session> & Pick<Session, 'id' | 'photoIds'>,
   details: SessionDetails,
 ): Session {
@@ -25,10 +27,30 @@ export function saveSession(
     id,
     photoIds,
   };
-  const current = records.find('sessions', id) ?? submitted;
-  const session = { ...current, ...changedValues(opened, submitted), photoIds };
-  records.save('sessions', session);
+  const current = heldNow(account, opened) ?? submitted;
+  const session = {
+    ...current,
+    ...changedValues(opened, submitted, mergeRulesOf('sessions')),
+    photoIds: current.id === id ? photoIds : [...current.photoIds, ...photoIds],
+  };
+  account.records.save('sessions', session);
   return session;
+}
+
+/** The session as it is now or, if it was withdrawn as a duplicate, the one that was kept. */
+export function heldNow(
+  { records }: Account,
+  { id, recording }: Pick<Session, 'id' | 'recording'>,
+): Session | undefined {
+  return (
+    records.find('sessions', id) ??
+    (recording &&
+      records.lists
+        .getState()
+        .sessions.find(
+          other => other.recording && overlap(recording, other.recording),
+        ))
+  );
 }
 
 export function deleteSession(account: Account, session: Session): void {

@@ -58,12 +58,14 @@ export function Chart({
             <IconButton
               icon={ChevronLeft}
               label="Earlier"
+              isRepeatable
               isDisabled={!hasEarlier}
               onPress={() => turnTo(page + 1)}
             />
             <IconButton
               icon={ChevronRight}
               label="Later"
+              isRepeatable
               isDisabled={page === 0}
               onPress={() => turnTo(page - 1)}
             />

@@ -20,7 +20,7 @@ import { usePhotoDraft } from '../../hooks/photos/usePhotoDraft';
 import { useCountOffer } from '../../hooks/plan/useCountOffer';
 import type { ScreenProps } from '../../routes';
 import { addActivities } from '../../stores/imports/importFiles';
-import { saveSession } from '../../stores/sessions';
+import { heldNow, saveSession } from '../../stores/sessions';
 
 export function SessionForm({
   navigation,
@@ -86,12 +86,13 @@ export function SessionForm({
     if (activity) {
       addActivities(account, [activity]);
     }
+    // Queued first, so that a kill in between leaves no listed photo without its upload.
+    photos.commit((heldNow(account, opened) ?? opened).id);
     const session = saveSession(
       account,
       { ...opened, photoIds: photos.ids },
       details,
     );
-    photos.commit(session.id);
     feedback.succeeded('Session saved');
     if (edited) {
       navigation.goBack();

@@ -16,7 +16,17 @@ export function keepOutingsSingle(account: Account): Unsubscribe {
 
   function isUntouched(session: Session): boolean {
     const edits = records.revisionOf('sessions', session.id)?.editedAt ?? {};
-    return wasImported(session) && Object.keys(edits).length === 0;
+    // A session that was saved again after its deletion has lost its edit times.
+    const { notes, rpe, photoIds, placeId, workoutId, hardestGrade } = session;
+    const hasOwn = [
+      notes,
+      rpe,
+      photoIds.length,
+      placeId,
+      workoutId,
+      hardestGrade,
+    ].some(Boolean);
+    return wasImported(session) && !hasOwn && Object.keys(edits).length === 0;
   }
 
   return watchWholeRecords(account, ({ sessions: written = [] }) => {
