@@ -1,8 +1,13 @@
+import { authorKeyOf } from '../../domain/places/authorKey';
+import { eraseData } from '../../functions/src/account/deletion';
 import { deletePlacesOf } from '../../functions/src/places/authors';
 import { places, reports } from '../../functions/src/places/documents';
+import { countSaves } from '../../functions/src/places/saves';
+import { changePlace } from '../../functions/src/places/store';
 import { upgradeThese } from '../../functions/src/places/upgrade';
 import { fetchQueuePage } from '../../src/api/moderation.api';
 import { deletePlace, fetchPlacesBy } from '../../src/api/places.api';
+import { afterThisTest } from '../support/cleanUp';
 import {
   aMember,
   aModerator,
@@ -19,6 +24,7 @@ beforeEach(async () => {
     ...placeDetails(),
     authorId: author.uid,
     authorName: 'Demo member',
+    geohash: '35n7c2kq8d',
     photoIds: [],
     saves: 2,
     reportCount: 3,
@@ -31,11 +37,16 @@ beforeEach(async () => {
 });
 afterEach(() => deletePlacesOf(author.uid));
 
-it('loses nothing, however often it runs', async () => {
+it('loses nothing but its unused geohash, however often it runs', async () => {
   await upgradeThese([old.id]);
   await upgradeThese([old.id]);
 
-  expect(await storedPlace(old.id)).toMatchObject(old);
+  expect(await storedPlace(old.id)).toEqual({
+    ...old,
+    geohash: undefined,
+    authorKey: authorKeyOf(author.uid),
+    revision: 1,
+  });
 });
 
 it('leaves the place to its author, without their uid in it', async () => {
@@ -70,4 +81,28 @@ it('makes it wait if it is deleted and published again', async () => {
   const again = await publishAs(author, { lat: old.lat, lng: old.lng });
 
   expect(again.hiddenBy).toEqual(['takedown']);
+});
+
+describe('before the upgrade has run', () => {
+  it('is deleted with its author’s account', async () => {
+    await eraseData(author.uid, 'delete');
+
+    expect(await storedPlace(old.id)).toBeUndefined();
+  });
+
+  it('is anonymized if its author chose that', async () => {
+    afterThisTest(() => changePlace(old.id, () => undefined));
+
+    await eraseData(author.uid, 'anonymize');
+
+    expect(JSON.stringify(await storedPlace(old.id))).not.toContain('author');
+  });
+
+  it('stays its author’s when a trigger writes it', async () => {
+    await countSaves.run({ params: { placeId: old.id } });
+
+    expect(await fetchPlacesBy(author.server, author.uid)).toMatchObject([
+      { id: old.id, saves: 0 },
+    ]);
+  });
 });

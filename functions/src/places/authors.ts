@@ -1,4 +1,4 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import { Filter, type Query, type Transaction } from 'firebase-admin/firestore';
 import { authorKeyOf } from '../../../domain/places/authorKey';
 import { withAuthor } from '../../../domain/places/editing';
 import { isHiddenBy } from '../../../domain/places/moderation';
@@ -6,8 +6,14 @@ import { profileOf } from '../records';
 import { places } from './documents';
 import { changePlace, type Change } from './store';
 
+/** Until it is upgraded, a place of release 1.0.0 holds the uid itself. */
 export function placesOf(uid: string): Query {
-  return places.where('authorKey', '==', authorKeyOf(uid));
+  return places.where(
+    Filter.or(
+      Filter.where('authorKey', '==', authorKeyOf(uid)),
+      Filter.where('authorId', '==', uid),
+    ),
+  );
 }
 
 export async function displayNameOf(

@@ -5,6 +5,7 @@ import type {
 } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { inChunks } from '../../../domain/lists';
+import { authorKeyOf } from '../../../domain/places/authorKey';
 import type { Place, StoredPlace } from '../../../domain/places/place';
 import { queueListOf } from '../../../domain/places/queue';
 import { db } from '../firebase';
@@ -36,9 +37,16 @@ export async function readPlaces(
   );
   return inChunks(parts, 2).map(([shown, kept]) =>
     shown?.exists
-      ? ({ ...shown.data(), ...kept?.get('place') } as StoredPlace)
+      ? withAuthorKey({ ...shown.data(), ...kept?.get('place') })
       : undefined,
   );
+}
+
+/** A place of release 1.0.0 has none, and may be written before it is upgraded. */
+function withAuthorKey(place: StoredPlace): StoredPlace {
+  return place.authorId
+    ? { ...place, authorKey: authorKeyOf(place.authorId) }
+    : place;
 }
 
 /** Stores or erases the place itself. The caller updates what is derived from it. */

@@ -1,5 +1,4 @@
 import { inChunks } from '../../../domain/lists';
-import { withAuthor } from '../../../domain/places/editing';
 import {
   commonestReason,
   isTakenDown,
@@ -34,15 +33,11 @@ export function upgradeThese(ids: string[]): Promise<void> {
 }
 
 async function upgraded(place: StoredPlace): Promise<StoredPlace> {
-  const { id, authorId: uid, authorName: name } = place;
   // Revision 1 makes phones read their copies from 1.0.0 again.
-  const keyed = {
-    revision: 1,
-    ...(uid ? withAuthor(place, { uid, name }) : place),
-  };
+  const current = { revision: 1, ...place, geohash: undefined };
   if (!isTakenDown(place) || place.hiddenFor) {
-    return keyed;
+    return current;
   }
-  const made = await readAll<Report>(reports.where('placeId', '==', id));
-  return { ...keyed, hiddenFor: commonestReason(made) };
+  const made = await readAll<Report>(reports.where('placeId', '==', place.id));
+  return { ...current, hiddenFor: commonestReason(made) };
 }
