@@ -12,6 +12,8 @@ export const DAILY_LIMITS = {
   exports: 3,
   uploads: 100,
   placeEdits: 100,
+  // Above the places that one member can have, so only deleting and adding again meets it.
+  newPlaces: 600,
 };
 export type AllowanceKind = keyof typeof DAILY_LIMITS;
 
@@ -23,6 +25,7 @@ const NAMES: Record<AllowanceKind, string> = {
   exports: 'exports',
   uploads: 'photo uploads',
   placeEdits: 'changes to places',
+  newPlaces: 'new places',
 };
 
 export interface Usage {

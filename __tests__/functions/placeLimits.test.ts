@@ -1,8 +1,10 @@
 import { exhaustAllowance } from '../../dev/seed/allowance';
 import { authorKeyOf } from '../../domain/places/authorKey';
+import { readUsage } from '../../functions/src/allowance';
 import { db } from '../../functions/src/firebase';
 import { placesOf } from '../../functions/src/places/authors';
-import { setPlaceHidden } from '../../src/api/places.api';
+import { deletePlace, setPlaceHidden } from '../../src/api/places.api';
+import { setUsage } from '../support/assistant';
 import { afterThisTest } from '../support/cleanUp';
 import {
   aMember,
@@ -66,6 +68,27 @@ it('says what the limit is', async () => {
   await giveAuthorPlaces(500);
 
   await expect(publishAs(author)).rejects.toThrow('up to 500 places');
+});
+
+it('counts a new place toward the day’s limit, even if it is deleted', async () => {
+  await deletePlace(author.server, (await publishAs(author)).id);
+  await publishAs(author);
+
+  expect(await readUsage(author.uid, 'newPlaces')).toMatchObject({ used: 2 });
+});
+
+it('counts new places afresh each day', async () => {
+  await setUsage(author, 'newPlaces', { used: 600, resetsAt: 1 });
+
+  await publishAs(author);
+
+  expect(await readUsage(author.uid, 'newPlaces')).toMatchObject({ used: 1 });
+});
+
+it('refuses a new place past the day’s limit', async () => {
+  await exhaustAllowance(author.uid, 'newPlaces');
+
+  await expect(publishAs(author)).rejects.toThrow('today’s 600 new places');
 });
 
 describe('past the day’s changes', () => {

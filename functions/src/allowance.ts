@@ -2,6 +2,7 @@ import {
   FieldPath,
   FieldValue,
   type DocumentReference,
+  type DocumentSnapshot,
   type Transaction,
   type WriteBatch,
 } from 'firebase-admin/firestore';
@@ -53,7 +54,7 @@ export async function readAllowance(
   kind: AllowanceKind,
 ): Promise<Allowance> {
   const ref = ledgerOf(uid, kind);
-  const ledger = await readLedger(transaction, ref);
+  const ledger = ledgerIn(await transaction.get(ref));
   return {
     isUsedUp: isUsedUp(ledger, kind),
     spend() {
@@ -91,6 +92,24 @@ export async function holdAllowance<Result>(
   }
 }
 
+/**
+ * For work that comes in bursts, whose requests would abort each other on a lock.
+ * It takes none, so the requests of one burst may pass the limit together.
+ */
+export async function spendAfter(
+  uid: string,
+  kind: AllowanceKind,
+  work: () => Promise<void>,
+): Promise<void> {
+  const ref = ledgerOf(uid, kind);
+  const ledger = ledgerIn(await ref.get());
+  requireRoom(ledger, kind);
+  await work();
+  // The day's first request replaces yesterday's count.
+  const used = ledger.used === 0 ? 1 : FieldValue.increment(1);
+  await ref.set({ resetsAt: ledger.resetsAt, used }, { merge: true });
+}
+
 export async function readUsage(
   uid: string,
   kind: AllowanceKind,
@@ -108,7 +127,7 @@ function takeHold(
   { kind, requestId, limitSec }: SlowRequest,
 ): Promise<void> {
   return db.runTransaction(async transaction => {
-    const ledger = await readLedger(transaction, ref);
+    const ledger = ledgerIn(await transaction.get(ref));
     if (Object.hasOwn(ledger.holds, requestId)) {
       throw new HttpsError(
         'aborted',
@@ -131,11 +150,8 @@ function takeHold(
 }
 
 /** Without yesterday's counts, or the holds that have lapsed. */
-async function readLedger(
-  transaction: Transaction,
-  ref: DocumentReference,
-): Promise<Ledger> {
-  const stored: Partial<Ledger> = (await transaction.get(ref)).data() ?? {};
+function ledgerIn(document: DocumentSnapshot): Ledger {
+  const stored: Partial<Ledger> = document.data() ?? {};
   const now = Date.now();
   const resetsAt = nextReset(now);
   const { used = 0, tries = 0 } = stored.resetsAt === resetsAt ? stored : {};

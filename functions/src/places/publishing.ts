@@ -8,7 +8,7 @@ import {
   withDetails,
   withAuthor,
 } from '../../../domain/places/editing';
-import { readAllowance } from '../allowance';
+import { readAllowance, spendAfter } from '../allowance';
 import { heightAt } from '../geo/elevation';
 import { inTurn } from '../inTurn';
 import { readInput, requireMember, type Member } from '../requests';
@@ -59,7 +59,9 @@ async function publish(uid: string, details: PlaceDetails): Promise<void> {
     await publishEdit(uid, details.id, change);
   } else {
     await requireNotSuspended(uid);
-    await addWithinLimit(uid, details.id, change);
+    await spendAfter(uid, 'newPlaces', () =>
+      addWithinLimit(uid, details.id, change),
+    );
   }
 }
 
