@@ -1,6 +1,10 @@
-import { dayOf } from '../../domain/calendar/days';
+import { addDays, dayOf } from '../../domain/calendar/days';
 import { eraseData } from '../../functions/src/account/deletion';
-import { sumUpConditions } from '../../functions/src/places/conditions';
+import {
+  expireConditions,
+  sumUpConditions,
+} from '../../functions/src/places/conditions';
+import { places } from '../../functions/src/places/documents';
 import {
   aMember,
   expectPlaceToBecome,
@@ -60,6 +64,23 @@ it.each([
 
   expect(await conditions()).toEqual({});
 });
+
+it.each([
+  ['keeps', 90, ['snow']],
+  ['removes', 91, []],
+])(
+  '%s a public condition that has become %i days old',
+  async (_, age, left) => {
+    const day = addDays(dayOf(Date.now()), -age);
+    await places
+      .doc(place.id)
+      .update({ conditions: { snow: { finding: 'snow', day, members: 1 } } });
+
+    await expireConditions.run({});
+
+    expect(Object.keys((await storedPlace(place.id)).conditions)).toEqual(left);
+  },
+);
 
 describe('an answer that was counted', () => {
   beforeEach(async () => {

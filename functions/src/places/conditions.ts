@@ -1,8 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { addDays, dayOf, daysBetween } from '../../../domain/calendar/days';
 import { sortBy } from '../../../domain/lists';
 import {
+  ASPECTS,
   CURRENT_FOR_DAYS,
   isCurrent,
   sumUpVisits,
@@ -11,19 +13,40 @@ import {
 } from '../../../domain/places/conditions';
 import { db } from '../firebase';
 import { recordIn } from '../records';
+import { places } from './documents';
 import { recount } from './recount';
 
 const MOST_VISITS_READ = 200;
 
 export const sumUpConditions = onDocumentWritten(
   { document: 'users/{uid}/visits/{placeId}', retry: true },
-  ({ params }) =>
-    recount(params.placeId, conditionsAt, (place, conditions) =>
-      isDeepStrictEqual(place.conditions ?? {}, conditions)
-        ? place
-        : { ...place, conditions },
-    ),
+  ({ params }) => updateConditions(params.placeId),
 );
+
+/** No screen shows an old condition, so it should not stay public either. */
+export const expireConditions = onSchedule(
+  { schedule: 'every day 12:00', timeZone: 'UTC', timeoutSeconds: 540 },
+  async () => {
+    const oldest = addDays(dayOf(Date.now()), -CURRENT_FOR_DAYS);
+    for (const aspect of ASPECTS) {
+      const { docs } = await places
+        .where(`conditions.${aspect}.day`, '<', oldest)
+        .select()
+        .get();
+      for (const { id } of docs) {
+        await updateConditions(id);
+      }
+    }
+  },
+);
+
+function updateConditions(placeId: string): Promise<void> {
+  return recount(placeId, conditionsAt, (place, conditions) =>
+    isDeepStrictEqual(place.conditions ?? {}, conditions)
+      ? place
+      : { ...place, conditions },
+  );
+}
 
 /** A withdrawn visit is a marker without a placeId, so it is not found. */
 async function conditionsAt(placeId: string): Promise<Conditions> {

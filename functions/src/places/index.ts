@@ -1,4 +1,4 @@
-export { sumUpConditions } from './conditions';
+export { expireConditions, sumUpConditions } from './conditions';
 export { setPlaceHidden } from './hiding';
 export { dismissReportsOf, moderatePlace } from './moderation';
 export { setModerator } from './moderators';

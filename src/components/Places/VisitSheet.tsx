@@ -102,7 +102,7 @@ function VisitFields({ visit, likelyDay, onChange }: FieldsProps): ReactNode {
           {[...dayByAge].map(([age, day]) => (
             <Chip
               key={day}
-              label={age}
+              label={age.charAt(0).toUpperCase() + age.slice(1)}
               isSelected={day === visit.day}
               onPress={() => onChange({ ...visit, day })}
             />
