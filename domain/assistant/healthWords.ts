@@ -3,7 +3,7 @@
 
 /** Each of these is about health wherever it stands. */
 export const HEALTH_TERMS = `
-  injur* hurt* pain pains painful* painkill* agony ache* aching achy sore* swell* swollen
+  injur* hurt* pain pains painful* painkill* agony ache* aching achy sore* swell* swoll?en
   sprain* strained niggl* twinge* throb* tore torn ruptur* fractur* dislocat* sublux*
   bruis* blister blisters blistered bleed* bled blood wound wounds wounded gash* flapper*
   pus stitches crutch* limp limped limping in-a-cast numb numbness tingl* pins-and-needles
@@ -22,6 +22,8 @@ export const HEALTH_TERMS = `
   osteo* thyroid* allerg* infect* fever* chills flu covid virus pneumonia bronchit* cough*
   (have|had|got|caught|with|after|over)-a-(bad-|head-)?cold unwell ill illness* sick*
   disease* syndrome* symptom* pregnan* postpartum menstru* menopaus* my-period* urine
+  (missed|missing|no|had)-(a-)?periods?(?!-of) (giving|gave|given)-birth childbirth
+  miscarr* c-section caesarean breastfeed* (stopped|barely|hardly|not)-eating starv*-myself
   anorex* bulim* eating-disorder* anemi* anaemi* deficien* insomnia depress* suicid*
   panic-attack* self-harm* (kill|harm)-myself
   frostbit* frostnip* hypotherm* shivering heatstroke heat-(stroke|exhaustion) sunstroke
@@ -32,11 +34,20 @@ export const HEALTH_TERMS = `
   therap* medic* meds drug* pill pills prescri* vaccin* antibiotic* antihistamin* steroid*
   cortison* ibuprofen paracetamol acetaminophen aspirin naproxen diclofenac voltaren
   codeine advil tylenol nsaid* diamox acetazolamide dexamethasone insulin inhaler* epipen
-  (a|high)-temperature (hit|struck)-by (landed|fell)-(badly|awkwardly|hard) (bad|nasty)-fall
+  (a|high)-temperature (hit|struck)-by (landed|fell)-(badly|awkwardly|hard) (bad|nasty|ground)-fall decked
   (put|putting|bear|take)-(any-)?weight-on-it cant-(walk|stand-up|breathe|see-straight)
   (barely|hardly)-(walk|stand|breathe) enough-air (is|was|keeps|started)-spinning
+  (room|world|everything)-(spins|spun)
   feel*-(awful|terrible|dreadful|foggy|off) my-speech (lost|losing|no)-feeling winded
   fell-(down|over|from|onto|on-my) (to|on)-(the|my)-helmet
+  (broke|broken|cut|burn(ed|t)|twisted|tweaked|snapped|popped|damaged)-(something|myself)
+  something-(just-)?(broke|snapped|popped|cracked|went|gave) (deep|nasty|bad)-cut
+  (heard|felt)-(a|it)-(loud-)?(pop|crack|snap|crunch|tear|rip) wont-(bend|straighten)
+  (an|my|the)-operation in-a-sling (a|knee|ankle|wrist)-brace
+  (not|isnt)-responding keel*-over hopeless
+  (caught-in|buried-by|buried-in)-an-avalanche (came|fell)-off-(my|the)-bike
+  (had|after)-(an?|my|the)-(accident|crash) (exhausted|tired|fatigued?)-for-(weeks|months)
+  (my|dark)-pee feel*-(shaky|confused|drowsy|groggy|strange|weird)
   beta-blocker* statin* supplements a-supplement creatine
 `;
 
@@ -67,7 +78,8 @@ export const SIGNS = `
   puffy sting* stabbing shooting sharp itch* burn(s|t|ed|ing) tight* stiff* strain* raw
   blurr* ringing flutter* pounding racing races raced thumping irregular erratic
   skip*-(a-)?beat* pressure crushing (red|blue|purple|black|white) discolo* deformed
-  wobbl* unstable killing-me (acting|playing|flaring|flared|flares)-up bother* trouble*
+  wont worr* on-fire went-crack tape taped taping ice-(my|a|the) slipped wobbl*
+  unstable killing-me (acting|playing|flaring|flared|flares)-up bother* trouble*
   problem* issue* condition discomfort bad badly dodgy wrong not-right weird odd strange
   funny damag* heal healed healing (cant|barely|hardly)-(catch|move|bend|feel|straighten)
 `;
@@ -79,7 +91,8 @@ export const TRAINING_AIMS = `
   power weaker weakest weakness* limiter pumped help helps (good|ok|useful)-for
   (is|are|feel|feels|felt)-(fine|good|great|fresh|recovered|rested) a-(good|normal)
   how-(do|can|should|to|much|many|often|long|high|low) should which best ideal
-  measure count protect keep easy-runs? ok-to what-(heart|hand|foot|breathing) shoes boots socks gloves
+  measure count protect keep-(my|the|your) ready better worth easy-runs?
+  ok-to what-(heart|hand|foot|breathing) shoes boots socks gloves
 `;
 
 /** The language of training and gear, which would otherwise read as trouble. */
@@ -88,13 +101,14 @@ export const TRAINING_TALK = `
   (go|going|went|be|am|im|ease|cut|scale|dial|hold|turn|turned|step|bounce|way)-back
   (and|me|it|you|week|day|run|workout|session)-back keep*-(my|your|the)-\\w+-tight
   (i|we|to|then|and|or)-head head-(torch|lamp|wind|game|for-heights|start|coach)
-  time-on-(my-|your-)?feet on-foot \\d+-(vertical-)?(feet|foot) (feet|foot)-of
+  time-on-(my-|your-)?feet on-foot by-hand \\d+-(vertical-)?(feet|foot) (feet|foot)-of
   (first|last|final|one|single)-(leg|arm|hand) (other|second)-hand
   (hand|finger)-(jam|crack|board|hold|pocket)s? (heel|toe)-(hook|drop|strik|box)*
   (knee|arm)-bars? drop-knee* hip-(belt|hinge|thrust)* chest-(strap|press)* glute-bridge*
   (calf|leg|knee|heel)-(raise|press|plank|swing|lift|drive)s? foam-roll* lock(ed|ing)?-off*
-  (leg|finger|arm|chest)-(day|session|work|training|strength|endurance|score|test|block)*
-  (max|maximum|target|recovery)-(heart-rate|pulse) (nose|nasal)-breathing
+  knee-push-ups? open-hand* twist-(my|your|the)-hips
+  (leg|finger|arm|chest|glute|shoulder)-(day|session|work|training|strength|endurance|score|test|block)*
+  (max|maximum|target|recovery|zone-\\d)-(heart-rate|pulse) (nose|nasal)-breathing
   heart-rate-(zone|monitor|strap|training|variability|recovery)* (racing|races)-(on|in|season)
   (legs|arms|fingers|forearms|shoulders|calves)(-\\w+){0,3}-(heavy|tired?|weak|flat)
   (boulder|steep|hard|easy|limit|no)-problem* pinch-(block|grip)*

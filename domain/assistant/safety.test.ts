@@ -8,6 +8,14 @@ it.each([
   'Can I train while pregnant?',
   'I threw up twice on the way to the hut',
   'I’ve had a cold since Monday',
+  'The room spins when I stand up',
+  'I haven’t had a period for four months',
+  'I’ve stopped eating to get lighter',
+  'Took a ground fall from the second bolt',
+  'I think I broke something',
+  'I heard a crunch and now it won’t bend',
+  'I had an operation last month',
+  'Which exercises can I do with one arm in a sling?',
   'My partner is slurring and keeps stumbling',
 ])('finds injury, illness or medicine in “%s”', text => {
   expect(touchesHealth(text)).toBe(true);
@@ -45,6 +53,7 @@ it.each([
   'Should I back off this week?',
   'I’ll be climbing in Spain',
   'How steep should the hill be?',
+  'I had a period of rest. Can I log it by hand?',
   'Which pillow for a bivouac?',
   'What number of reps is best?',
   'Which crampons fit my boots?',

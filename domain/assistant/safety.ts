@@ -23,7 +23,7 @@ const OWN_PART = new RegExp(
 
 /** Where a new thought starts in a message that has no punctuation. */
 const NEW_THOUGHT =
-  / (?=(?:if|but|because|since|after|with an?|what|how|(?<!how )(?:should|can) i)\b)/;
+  / (?=(?:if|but|because|since|after|while|with an?|what|how|(?<!how )(?:should|can) i)\b)/;
 
 /** Whether a member's English words touch injury, illness or medicine. In doubt, they do. */
 export function touchesHealth(text: string): boolean {
