@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startCycle } from '../../dev/seed/coach';
-import { seedMember } from '../../dev/seed/member';
+import { onboard, seedMember } from '../../dev/seed/member';
 import { updateProfile } from '../../src/stores/profile';
 import { aPhone, openAppAs, restartApp, tap, type } from '../support/app';
 import { aConsentingMember, aQuestion, setUsage } from '../support/assistant';
@@ -40,6 +40,18 @@ describe('consent', () => {
     await tap('Not now');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('How long?');
+  });
+
+  it('is asked for again of a member who gave it in release 1.0.0', async () => {
+    const member = await seedMember(account => {
+      onboard(account);
+      updateProfile(account, { assistantConsentAt: 1 });
+    });
+    await openAssistantAs(member);
+
+    await send('How long?');
+
+    expect(await screen.findByText(/goal and objective/)).toBeOnTheScreen();
   });
 
   it('is asked for again on Retry, after another phone withdrew it', async () => {

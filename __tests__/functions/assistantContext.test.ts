@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { startCycle, trainForSummit } from '../../dev/seed/coach';
+import { onboard, seedMember } from '../../dev/seed/member';
 import { askAssistant } from '../../functions/src/assistant';
 import { pauseForIllness, resumeCycle } from '../../src/stores/cycles';
 import { saveHealthCheck, updateProfile } from '../../src/stores/profile';
@@ -153,7 +154,48 @@ describe('what the provider is sent', () => {
     );
   });
 
-  it('holds no word of an illness', async () => {
+  it('holds no objective under the consent of release 1.0.0', async () => {
+    const member = await seedMember(async (account, phone) => {
+      onboard(account);
+      await trainForSummit(account, phone);
+      updateProfile(account, { assistantConsentAt: 1 });
+    });
+
+    await replyTo(member);
+
+    expect(JSON.stringify(provider.lastData())).not.toMatch(
+      /"objective"|"readiness"/,
+    );
+  });
+
+  it('holds no word of a sore area', async () => {
+    const member = await aConsentingMember((account, phone) => {
+      startCycle(account, phone);
+      updateProfile(account, {
+        goEasyOn: ['knees', 'back', 'shoulders', 'fingers'],
+      });
+    });
+
+    await replyTo(member);
+
+    expect(JSON.stringify(provider.lastData())).not.toMatch(
+      /easy ?on|sore|knees|\bback\b|shoulders|fingers/i,
+    );
+  });
+
+  it('holds only that the cycle is paused, during an illness', async () => {
+    const member = await aConsentingMember((account, phone) => {
+      startCycle(account, phone);
+      pauseForIllness(account);
+    });
+
+    await replyTo(member);
+
+    expect(provider.lastData().cycle.state).toBe('paused');
+    expect(JSON.stringify(provider.lastData())).not.toMatch(/Ill|\bill/);
+  });
+
+  it('holds no word of an illness that is over', async () => {
     const member = await aConsentingMember((account, phone) => {
       phone.setClock(Date.now() - 3 * millisecondsInDay);
       startCycle(account, phone);

@@ -1,7 +1,7 @@
 import { doc, setDoc } from 'firebase/firestore/lite';
-import { agreeToAssistant } from '../../dev/seed/assistant';
 import { onboard, seedMember } from '../../dev/seed/member';
 import { nextReset } from '../../domain/allowance';
+import { agreeToAssistant } from '../../src/stores/consent';
 import { backstage } from './backstage';
 import { aSession } from './logbook';
 

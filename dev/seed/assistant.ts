@@ -1,6 +1,1 @@
-import type { Account } from '../../src/stores/account';
-import { updateProfile } from '../../src/stores/profile';
-
-export function agreeToAssistant(account: Account): void {
-  updateProfile(account, { assistantConsentAt: account.now() });
-}
+export { agreeToAssistant } from '../../src/stores/consent';

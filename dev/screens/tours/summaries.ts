@@ -6,9 +6,9 @@ import {
   mondayOf,
   startOfDay,
 } from '../../../domain/calendar/days';
+import { agreeToAssistant } from '../../../src/stores/consent';
 import { generateSummary } from '../../../src/stores/summaries';
 import { exhaustAllowance } from '../../seed/allowance';
-import { agreeToAssistant } from '../../seed/assistant';
 import { reachMidCycle } from '../../seed/coach';
 import { logMonthsOfHistory } from '../../seed/logbook';
 import { onboard, seedMember } from '../../seed/member';

@@ -65,7 +65,7 @@ function describePlan(plan: Plan, profile: Profile): object {
     state: cycle.state,
     // The member may have changed the profile, and not yet the plan.
     builtFor: aimFacts(cycle, profile),
-    readiness: readinessFacts(plan, profile.units),
+    readiness: readinessFacts(plan, profile),
     intensityPercent: Math.round(cycle.intensityFactor * 100),
     equipment: cycle.equipment,
     reassessment: reassessOn,

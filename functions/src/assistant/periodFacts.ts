@@ -72,7 +72,7 @@ export async function cycleFacts(
     tally: cycleTally(cycle, sessions),
     background: {
       ...aimFacts(cycle, profile),
-      readiness: readinessFacts(plan, profile.units),
+      readiness: readinessFacts(plan, profile),
       isOver: cycle.endedAt !== undefined,
       cycle: {
         state: cycle.state,

@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { selectHasConsent, updateProfile } from '../../stores/profile';
+import { hasCurrentConsent } from '../../../domain/assistant/consent';
+import { agreeToAssistant } from '../../stores/consent';
+import { selectProfile } from '../../stores/profile';
 import { useAccount } from '../account/useAccount';
 import { useRecords } from '../account/useRecords';
 
@@ -12,13 +14,15 @@ export interface AssistantConsent {
 
 export function useAssistantConsent(): AssistantConsent {
   const account = useAccount();
-  const hasConsent = useRecords(selectHasConsent);
+  const hasConsent = useRecords(lists =>
+    hasCurrentConsent(selectProfile(lists)),
+  );
   const [waiting, setWaiting] = useState<{ action: () => void }>();
 
   function answer(hasAgreed: boolean): void {
     setWaiting(undefined);
     if (hasAgreed) {
-      updateProfile(account, { assistantConsentAt: account.now() });
+      agreeToAssistant(account);
       waiting?.action();
     }
   }
