@@ -77,7 +77,7 @@ describe('left open', () => {
 it('says in Settings that a deletion waits', async () => {
   await act(async () => phone.setSignal(false));
   await tap('Progress tab');
-  await tap(/^Hike.*effort|^Hike.*1 h 30/);
+  await tap(/effort 5/);
   await tap('Delete');
   await answer(phone, 'Delete');
 

@@ -1,9 +1,9 @@
-import { agreeToAssistant } from '../../dev/seed/assistant';
 import { DEMO_RESULTS } from '../../dev/seed/coach';
 import { weekPeriod } from '../../domain/assistant/periods';
 import { dayOf, mondayOf } from '../../domain/calendar/days';
 import { saveAssessment } from '../../src/stores/assessments';
 import { awardBadge } from '../../src/stores/badges';
+import { agreeToAssistant } from '../../src/stores/consent';
 import { buildCycle } from '../../src/stores/cycles';
 import { currentPlan } from '../../src/stores/plan';
 import { generateSummary } from '../../src/stores/summaries';

@@ -1,1 +1,0 @@
-export { agreeToAssistant } from '../../src/stores/consent';
