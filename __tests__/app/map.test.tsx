@@ -12,6 +12,7 @@ import {
   openMapAsMember,
   visitMap,
 } from '../support/mapScreen';
+import { aMember, publishAs } from '../support/places';
 
 const PIN = 'Bivouac: Lake Ridge';
 const BLOCKED_KEY = 'b'.repeat(20);
@@ -158,6 +159,28 @@ it('leaves a blocked author’s places off the pins and the cards', async () => 
   await pin();
 
   expect(screen.queryAllByLabelText(/Spam/)).toEqual([]);
+});
+
+it('takes a lone pin off a wide view when its author is blocked', async () => {
+  const spots = [-68, -48, -28, 28, 48, 68].flatMap(north =>
+    [-50, 50].map(east => aPlace(kmFrom(valley, north, east))),
+  );
+  await putOnMap(...placesAround(valley, 204, 0.1), ...spots);
+  await publishAs(await aMember(), {
+    ...kmFrom(valley, 48, 5),
+    kind: 'session',
+  });
+  const phone = await openMapAsMember(aPhoneAt(valley));
+  await moveMap(valley, 7.5);
+  await tap('Session');
+
+  await tap('More actions');
+  await tap('Block its author');
+  await answer(phone, 'Block');
+  await tap('Back');
+
+  await screen.findAllByLabelText('Spot');
+  expect(screen.queryByLabelText('Session')).toBeNull();
 });
 
 it('draws the map after all when a late style arrives', async () => {

@@ -193,3 +193,19 @@ it('opens offline an area and its place as 1.0.0 stored them', async () => {
 
   expect(await screen.findByText(description)).toBeOnTheScreen();
 });
+
+it('downloads a saved place’s photos over mobile data when asked', async () => {
+  const author = await aMember();
+  const published = await publishAs(author, kmFrom(place, 60));
+  await uploadToPlace(author, published);
+  await uploadToPlace(author, published);
+  await openMapAsMember(aPhoneAt(place), account => {
+    onboard(account);
+    savePlace(account, published.id);
+  });
+  await tap('Saved places');
+
+  await tap('Download 2 photos');
+
+  await waitFor(() => expect(screen.queryByText(/^Download \d/)).toBeNull());
+});

@@ -29,7 +29,7 @@ it('finds only the places that have every word', async () => {
   expect(await idsFound(`${word} CRET`)).toEqual([place.id]);
 });
 
-it.each(['Эльбрус', '富士山', 'constructor', 'a.b/c `d` [2]'])(
+it.each(['Эльбрус', '富士山', 'constructor', 'Crack 5.10a', 'a.b/c `d` [2]'])(
   'finds a place named %s',
   async name => {
     const place = await publishAs(author, { name, tags: [word] });

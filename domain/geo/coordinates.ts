@@ -15,9 +15,20 @@ const WHOLE_TEXT_FORMS = [
   new RegExp(`^(${ANGLE}[NSEW])${BETWEEN}*(${ANGLE}[NSEW])$`),
   new RegExp(`^([NSEW] ?${ANGLE})${BETWEEN}*([NSEW] ?${ANGLE})$`),
 ];
-/** In a link or a message, only numbers with several decimals are taken for a point. */
-const INSIDE_TEXT =
-  /(?:^|[^\d.])(-?\d{1,3}\.\d{3,})(?:[ ,;/]|%2C)+(-?\d{1,3}\.\d{3,})/;
+
+// In a link or a message, only angles with minutes or several decimals count.
+const DECIMAL = '-?\\d{1,3}\\.\\d{3,}';
+const FINE_ANGLE = `(?:${DECIMAL}°?|\\d{1,3}° ?${NUMBER}'(?: ?${NUMBER}"?)?)`;
+const INSIDE_TEXT_FORMS = [
+  // A Google Maps link gives the centre of its view first, and then this, its pin.
+  new RegExp(`!3D(${DECIMAL})!4D(${DECIMAL})`),
+  new RegExp(`\\b(${FINE_ANGLE} ?[NS])${BETWEEN}*(${FINE_ANGLE} ?[EW])\\b`),
+  new RegExp(`(?:^| )([NS] ?${FINE_ANGLE})${BETWEEN}+([EW]? ?${FINE_ANGLE})`),
+  new RegExp(
+    `(?:^|[^\\d.])(${DECIMAL})(?:${BETWEEN}|%2C|&M?LON=)+(${DECIMAL}(?: ?W(?![\\w/]))?)`,
+  ),
+];
+
 /** "27 12" is more likely a date, and "45,6" one number. */
 const TWO_WHOLE_NUMBERS = /^\d+[ ,/]\d+$/;
 
@@ -25,7 +36,7 @@ const TWO_WHOLE_NUMBERS = /^\d+[ ,/]\d+$/;
 export function readCoordinates(text: string): Coordinates | undefined {
   const tidied = tidy(text);
   const [, first, second] =
-    [...WHOLE_TEXT_FORMS, INSIDE_TEXT]
+    [...WHOLE_TEXT_FORMS, ...INSIDE_TEXT_FORMS]
       .map(form => form.exec(tidied))
       .find(Boolean) ?? [];
   if (!first || !second || TWO_WHOLE_NUMBERS.test(tidied)) {
@@ -45,7 +56,7 @@ function tidy(text: string): string {
     .replace(/[″”“]|''/g, '"')
     .replace(/^\s*GEO:([^,]+,[^,;?]+)(?!.*Q=).*/, '$1')
     .replace(/^\s*LAT[A-Z]*[.:= ]*(.*)\b(?:LON|LNG)[A-Z]*[.:= ]*/, '$1 ')
-    .replace(/[\s()]+/g, ' ')
+    .replace(/[\s()[\]，\u200e]+/g, ' ')
     .trim();
 }
 

@@ -88,6 +88,13 @@ it('reads words after the name as a region or a country', () => {
   ]);
 });
 
+it.each(['Snowdon, Gwynedd', 'Mount Snowdon', 'mt. snowdon, Eryri, Cymru'])(
+  'leaves out of %j what the index does not know',
+  text => {
+    expect(namesFound([aTown('Snowdon')], text)).toEqual(['Snowdon']);
+  },
+);
+
 it('keeps the best ten, wherever they lie in the index', () => {
   const towns = [...'abcdefghijkl'].map((letter, index) =>
     aTown(`Val${letter}`, { population: 1000 * 2 ** index }),

@@ -15,6 +15,8 @@ import {
 
 /** As in "Provence-Alpes-Côte d’Azur, France". */
 const MOST_AREA_WORDS = 6;
+/** The index knows no counties ("Keswick, Cumbria"), and Snowdon has no "Mount". */
+const MAY_BE_LEFT_OUT = /,.*|^ *(?:mount|mt\.?) (?!.*,)/i;
 
 /** One way to read the text: as a name, and then perhaps the area that it lies in. */
 interface Reading {
@@ -28,6 +30,18 @@ interface Reading {
  * Its last words may be a region or a country: "Paris, Texas", "Boulder CO".
  */
 export function findLocations(
+  indexes: LocationIndex[],
+  text: string,
+  near?: Position,
+): FoundLocation[] {
+  const found = findAsTyped(indexes, text, near);
+  const shorter = text.replace(MAY_BE_LEFT_OUT, '');
+  return found.length > 0 || shorter === text
+    ? found
+    : findLocations(indexes, shorter, near);
+}
+
+function findAsTyped(
   indexes: LocationIndex[],
   text: string,
   near?: Position,

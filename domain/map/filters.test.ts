@@ -55,3 +55,12 @@ it('does not offer a bivouac’s water a second time, as a tag', () => {
     tagsToOffer([bivouac('older', undefined, ['water', 'larch'])]),
   ).toEqual(['larch']);
 });
+
+it.each(['water nearby', 'Drinking water'])(
+  'takes a bivouac tagged %j to have water',
+  tag => {
+    const place = bivouac('older', undefined, [tag]);
+
+    expect(passesFilters(place, { ...NO_FILTERS, hasWater: true })).toBe(true);
+  },
+);

@@ -37,7 +37,12 @@ export const NO_FILTERS: Filters = {
 
 const MOST_TAGS_OFFERED = 16;
 /** How a bivouac's water was told before it was a fact. */
-const WATER_TAGS = ['water'];
+export const WATER_TAGS = [
+  'water',
+  'water nearby',
+  'water source',
+  'drinking water',
+];
 
 /** Layers aside, which have toggles of their own and apply to counts too. */
 export function countFilters(filters: Filters): number {

@@ -1,5 +1,10 @@
 import { maxBy } from '../lists';
-import { contains, overlaps, type Bounds } from '../places/geometry';
+import {
+  contains,
+  distanceKm,
+  overlaps,
+  type Bounds,
+} from '../places/geometry';
 import { isNearby } from '../places/nearest';
 import { PLACE_KINDS, type PlaceKind, type Position } from '../places/place';
 import {
@@ -14,6 +19,7 @@ import type { PlaceSummary } from './summary';
 
 /** A view that more cells of one size reach into shows their counts. */
 const MOST_CELLS_IN_VIEW = 12;
+const SAME_POINT_KM = 0.001;
 
 /** Each place in view is either listed or counted. */
 export interface Survey extends Answer {
@@ -50,6 +56,11 @@ export function surveyView(
     level = goesDown ? inside.map(({ geohash }) => geohash) : [];
   }
   return survey;
+}
+
+/** A count of one is drawn as a pin, at the very point of its place. */
+export function countsOnly(counted: CellCount, place: PlaceSummary): boolean {
+  return counted.count === 1 && distanceKm(counted, place) < SAME_POINT_KM;
 }
 
 /** A place in the middle of many others, unless the map is empty. */

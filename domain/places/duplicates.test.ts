@@ -20,6 +20,8 @@ it.each([
   ['Camp 1', 'Camp 2'],
   ['Roof 7a+', 'Roof 7a'],
   ['Arête PD-', 'Arête PD+'],
+  ['Grat WS+', 'Grat WS'],
+  ['Roof7a+', 'Roof7a'],
   ['Camp ⛺', 'Camp 💧'],
   ['Эльбрус', 'Казбек'],
   ['富士山', '槍ヶ岳'],

@@ -122,6 +122,7 @@ it.each([
     bivouac('Spring', { facts: { water: 'inSeason', rule: 'duskToDawn' } }),
     bivouac('Dry', {
       facts: { water: 'none', rule: 'notAllowed', shelter: 'hut' },
+      tags: ['water'],
     }),
     bivouac('Tagged', { tags: ['water'] }),
     bivouac('Tagged dry', { tags: ['no water'] }),
@@ -145,8 +146,17 @@ it.each([
   ['6b+', ['Slab']],
   ['5.10c', ['Slab']],
   ['7a', []],
+  ['5.6', []],
 ])('finds by the grade %s the crags %j', (text, names) => {
   const facts = { easiestGrade: '6a', hardestGrade: '6c' };
 
   expect(namesFound([aPlace('Slab', { facts })], text)).toEqual(names);
+});
+
+it.each([
+  ['hike', 'hiking'],
+  ['running', 'trail run'],
+  ['crags', 'crag'],
+])('finds by %j the tag %j', (text, tag) => {
+  expect(namesFound([aPlace('Col', { tags: [tag] })], text)).toEqual(['Col']);
 });

@@ -1,5 +1,7 @@
+import { WATER_TAGS } from '../map/filters';
 import type { PlaceSummary } from '../map/summary';
 import type { BivouacRule, Facts, Shelter, WaterSupply } from '../places/facts';
+import { hasAnyTag } from '../places/tags';
 import {
   ALL_GRADES,
   formatGrade,
@@ -25,7 +27,11 @@ const DENIAL = /^(?:no|not|without)[ -]/;
 
 /** What a place is found by beside its name: its kind, tags and facts. */
 export function placeLabels(place: PlaceSummary): string[] {
-  const { kind, tags, facts = {} } = place;
+  const { kind, facts = {} } = place;
+  // The fact overrules a tag that was written before it.
+  const tags = place.tags.filter(
+    tag => facts.water !== 'none' || !hasAnyTag([tag], WATER_TAGS),
+  );
   const factWords = [facts.rule, facts.water, facts.shelter].map(
     fact => fact && FACT_WORDS[fact],
   );
@@ -33,7 +39,7 @@ export function placeLabels(place: PlaceSummary): string[] {
     label => label !== undefined,
   );
   const words = labels.map(asOneWordIfDenied);
-  const hasWater = words.some(word => /^water\b/.test(word));
+  const hasWater = words.some(word => /\bwater\b/.test(word));
   return [...words, ...(hasWater ? ['with water'] : [])];
 }
 

@@ -1,15 +1,25 @@
-const OTHER_FORMS = new Map([
-  ['hike', 'hikes hiking'],
-  ['climb', 'climbs climbing'],
-  ['boulder', 'boulders bouldering'],
-  ['run', 'runs running'],
-  ['ride', 'rides riding cycling'],
-  ['swim', 'swims swimming'],
-  ['bivouac', 'bivouacs bivvy bivy'],
-]);
+const WORD_FAMILIES = [
+  ['hike', 'hikes', 'hiking'],
+  ['walk', 'walks', 'walking'],
+  ['climb', 'climbs', 'climbing'],
+  ['boulder', 'boulders', 'bouldering'],
+  ['scramble', 'scrambles', 'scrambling'],
+  ['run', 'runs', 'running'],
+  ['ride', 'rides', 'riding', 'cycling'],
+  ['swim', 'swims', 'swimming'],
+  ['ski', 'skis', 'skiing'],
+  ['camp', 'camps', 'camping'],
+  ['bivouac', 'bivouacs', 'bivvy', 'bivy', 'bivi'],
+  ['crag', 'crags'],
+  ['spot', 'spots'],
+  ['session', 'sessions'],
+];
 
-/** A label with the other words for its activity, so that "hiking" finds a hike. */
+/** A label with the other forms of its words, so that "hiking" finds a hike. */
 export function withActivityWords(label: string): string[] {
-  const forms = OTHER_FORMS.get(label.toLowerCase());
-  return forms ? [label, forms] : [label];
+  const words = label.toLowerCase().split(' ');
+  const families = WORD_FAMILIES.filter(family =>
+    family.some(form => words.includes(form)),
+  );
+  return [label, ...families.flat()];
 }

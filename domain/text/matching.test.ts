@@ -10,6 +10,7 @@ it.each([
   ['6a+', '6a+/6b'],
   ['6a', '6a-7a'],
   ['PD−', 'pd-'],
+  ['5.10', '5.10a'],
   ['⛺', 'Camp ⛺️'],
 ])('finds by %j the name %j', (typed, name) => {
   expect(finds(typed, name)).toBe(true);
@@ -19,6 +20,9 @@ it.each([
   ['6a+', '6a'],
   ['6a', '6a+'],
   ['pd-', 'pd+'],
+  ['zs-', 'ZS+'],
+  ['5.10', '5.10+'],
+  ['5.9', 'Route 509'],
   ['⛺', '💧'],
   ['lac', 'La Combe'],
   ['saint', 'Stone hut'],

@@ -56,7 +56,7 @@ function formsOf(words: string[], position: number): string[] {
 }
 
 function patternOf(word: string, isInsideWords: boolean): string {
-  const letters = [...word].map(letter => (letter === '+' ? '\\+' : letter));
+  const letters = [...word].map(letter => letter.replace(/[+.]/, '\\$&'));
   const unbroken = letters.join('');
   const spaced = letters.join(' ?');
   const fromWordStart =

@@ -7,9 +7,9 @@ const MINUS = /[\u2010-\u2013\u2212]/g;
 /** Most text is, and then there are no accents to spend time on. */
 const IS_ASCII = /^[\n -~]*$/;
 
-/** A grade with its sign, such as 6a+ or PD-; a run of letters; or one symbol. */
+/** A grade with its sign or point, such as 6a+, PD- or 5.9; a run of letters; or one symbol. */
 const WORD =
-  /(?:[a-z]{0,2}\d+[a-d]?|[pate]?d|f|abo|[ivx]+)(?:\+|-(?![\p{L}\p{N}]))|[\p{L}\p{N}\p{M}]+|(?!°)\p{So}/gu;
+  /(?:(?:5\.|[a-z]*)\d+[a-d]?|[pate]?d|[wzsa]?s|f|abo|[ivx]+)(?:\+|-(?![\p{L}\p{N}]))|5\.\d+[a-d]?|[\p{L}\p{N}\p{M}]+|(?!°)\p{So}/gu;
 
 /** How people write these letters on a keyboard that lacks them. */
 const TWO_LETTER_FORMS: Record<string, string> = {

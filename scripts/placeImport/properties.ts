@@ -14,10 +14,12 @@ import { toStored, unitOf } from '../../domain/units/quantities';
 export type Properties = (...names: string[]) => (string | number)[];
 
 const HEIGHT =
-  /^(-?\d{1,2}[\s,'’]\d{3}|-?\d+)(?:[.,](\d+))?\s*(m|met(?:er|re)s|ft|feet|')?$/;
+  /^(-?\d{1,2}[\s,'’]\d{3}|-?\d+)(?:[.,](\d+))?\s*(m|met(?:er|re)s?|ft|feet|['′])?\.?$/;
+/** In English, German, Italian and Spanish. */
+const ABOVE_SEA_LEVEL = / ?(?:a\.?s\.?l|ü\. ?m|s\.?[ln]\.?m)\.?$/;
 /** "2.140" is 2,140 in much of Europe. */
 const MAY_BE_THOUSANDS = /^\d{1,2}\.\d{3}(?!\d)/;
-const FEET = ['ft', 'feet', "'"];
+const FEET = ['ft', 'feet', "'", '′'];
 
 // OpenStreetMap's and refuges.info's words for our facts.
 const SHELTER_WORDS: Record<Shelter, string[]> = {
@@ -62,7 +64,8 @@ export function readHeight(value: string | number): number | undefined {
 
 function metresIn(written: string): number {
   const text = written.normalize('NFKC').trim().toLowerCase().replace('−', '-');
-  const [, whole, decimals = '0', unit = 'm'] = HEIGHT.exec(text) ?? [];
+  const [, whole, decimals = '0', unit = 'm'] =
+    HEIGHT.exec(text.replace(ABOVE_SEA_LEVEL, '')) ?? [];
   if (!whole || MAY_BE_THOUSANDS.test(text)) {
     return NaN;
   }
