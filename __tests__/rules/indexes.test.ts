@@ -9,7 +9,7 @@ import { aModerator } from '../support/places';
 
 /** Firestore serves any mix of `==` filters on these with no composite index. */
 const ONLY_MATCHED =
-  /^(state|id|authorKey|authorName|terms\..*|place\.authorKey)$/;
+  /^(state|id|authorId|authorKey|authorName|terms\..*|place\.authorKey)$/;
 
 function describeIndex(collectionGroup, queryScope, fields) {
   const parts = fields.map(
