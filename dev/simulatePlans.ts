@@ -20,6 +20,7 @@ import { laterOf } from '../domain/coach/plan/slots';
 import { daysFromTarget } from '../domain/coach/plan/target';
 import { turnAfter, type Stamp } from '../domain/coach/plan/turns';
 import type { Outcome } from '../domain/coach/player/outcome';
+import { setsDone } from '../domain/coach/workouts/doneSets';
 import { isLoggedAfterwards } from '../domain/coach/workouts/longDay';
 import { sessionTypeOf } from '../domain/coach/workouts/sessionType';
 import { sessionDay } from '../domain/logbook/localTime';
@@ -45,7 +46,7 @@ export function samplePlan(sample: Sample, today = SAMPLE_START): Plan {
       daysToTarget === undefined ? undefined : addDays(today, daysToTarget),
   };
   const cycle = generateCycle({
-    stamp: { id: 'sample', at: startOfDay(today), turn: 1 },
+    stamp: { id: 'sample', at: startOfDay(today) },
     profile,
     condition: sample,
     assessment: assessedOn(addDays(today, -1), sample.results),
@@ -75,7 +76,7 @@ export function afterPlaying(
   plan: Plan,
   workout: ScheduledWorkout,
   rpe = STEADY_EFFORT,
-  outcome = outcomeAsPlanned(workout),
+  outcome = outcomeAsPlayed(workout),
 ): Plan {
   const stamp = { ...stampAfter(plan), at: Infinity };
   const { record, session } = recordsOfPlay(workout, outcome, rpe, stamp);
@@ -112,6 +113,15 @@ export function outcomeAsPlanned({
   };
 }
 
+/** With each set on record, as the player leaves it, so that later doses follow from it. */
+export function outcomeAsPlayed(workout: ScheduledWorkout): Outcome {
+  const exercises = workout.exercises.map(planned => ({
+    ...planned,
+    done: setsDone(planned),
+  }));
+  return outcomeAsPlanned({ ...workout, exercises });
+}
+
 /** Every workout before the target, across cycles. With no target, those of one cycle. */
 export function workoutsToTarget(first: Plan): ScheduledWorkout[] {
   const { targetDate } = first.cycle;
@@ -128,10 +138,10 @@ export function workoutsToTarget(first: Plan): ScheduledWorkout[] {
 }
 
 export function stampAfter({ cycle, history, today }: Plan): Stamp {
-  const turn = turnAfter([cycle, ...cycle.changes, ...history.workouts]);
+  const turn = turnAfter([...cycle.changes, ...history.workouts]);
   return { id: `turn${turn}`, at: startOfDay(today), turn };
 }
 
-function assessedOn(day: Day, results: TestResults): Assessment {
+export function assessedOn(day: Day, results: TestResults): Assessment {
   return { id: day, takenAt: startOfDay(day), ...assess(results, undefined) };
 }

@@ -41,7 +41,7 @@ import { watchWholeRecords } from './watchRecords';
 /** The cycle that "Build my cycle" would build now. */
 export function nextCycle(
   lists: RecordLists,
-  stamp: Stamp,
+  stamp: Omit<Stamp, 'turn'>,
   chosen?: Partial<TrainingWeek>,
 ): Cycle | undefined {
   const profile = selectProfile(lists);

@@ -49,6 +49,6 @@ export function nextStamp({ records, newId, now }: Account): Stamp {
   return {
     id: newId(),
     at: now(),
-    turn: turnAfter([...cycles, ...changes, ...workouts]),
+    turn: turnAfter([...changes, ...workouts]),
   };
 }

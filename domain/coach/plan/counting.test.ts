@@ -85,3 +85,11 @@ it('fills in a start that lets the outing end by now', () => {
     elevationGainM: expect.any(Number),
   });
 });
+
+it('offers a climb as the circuit of a climber with no wall', () => {
+  const climber = samplePlan(WITH_OBJECTIVES.newClimber);
+
+  expect(fitOf('2027-01-08', { type: 'climb', durationMin: 90 }, climber)).toBe(
+    '2027-01-08',
+  );
+});

@@ -12,6 +12,7 @@ import type { Session, SessionType } from '../../logbook/session';
 import type { SessionDetails } from '../../logbook/sessionDetails';
 import { sessionTypeOf } from '../workouts/sessionType';
 import { readPlan, type Plan, type ScheduledWorkout } from './plan';
+import { SPORT_SLOT } from './slots';
 
 // A logged outing can count as a planned or missed workout.
 
@@ -121,11 +122,17 @@ function canCountAs(
   );
 }
 
-/** Any day on foot can be a long day or a walk. A ride is not a strength workout. */
+/**
+ * Any day on foot can be a long day or a walk, and any climb a climbing day, even one
+ * that was written for no wall. A ride is not a strength workout.
+ */
 function isSameKind(session: Session, workout: ScheduledWorkout): boolean {
   const kind = sessionTypeOf(workout.exercises);
   if (workout.longDay || kind === 'hike') {
     return ON_FOOT.includes(session.type);
+  }
+  if (workout.day === SPORT_SLOT && session.type === 'climb') {
+    return true;
   }
   return session.type === kind && !(kind === 'training' && session.distanceKm);
 }

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
 import type { Day, Instant } from '../../calendar/days';
-import { maxBy } from '../../lists';
 import type { Assessment } from '../assessment/assessment';
 import type { TestResults } from '../assessment/scoring';
 import type { Goal } from '../objective/goal';
@@ -124,7 +123,7 @@ export function cyclesInOrder<Item extends Cycle>(
 
 /** The cycle that is active or paused. If two phones each started one, the newer. */
 export function openCycleOf(cycles: readonly Cycle[]): Cycle | undefined {
-  return maxBy(cycles.filter(isOpen), cycle => cycle.createdAt);
+  return cyclesInOrder(cycles.filter(isOpen)).at(-1);
 }
 
 export function isBuiltOn(cycle: Cycle, assessment: Assessment): boolean {

@@ -3,6 +3,7 @@ import { sessionDay, utcOffsetAt } from '../../logbook/localTime';
 import type { Session } from '../../logbook/session';
 import type { Outcome } from '../player/outcome';
 import { estimateMinutes } from '../player/steps';
+import { titleAfterSwaps } from '../workouts/outline';
 import type { Workout } from '../workouts/workout';
 import { isOpen } from './cycle';
 import type { PlanFacts } from './facts';
@@ -118,8 +119,9 @@ export function recordsOfPlay(
   const { startedAt, durationMin } = outcome;
   // The rating may come much later, even the next morning.
   const at = Math.min(stamp.at, startedAt + durationMin * 60_000);
+  const title = titleAfterSwaps(workout.title, exercises);
   return {
-    record: toPlayRecord({ ...workout, exercises }, { ...stamp, at }),
+    record: toPlayRecord({ ...workout, title, exercises }, { ...stamp, at }),
     session: {
       ...outcome,
       id: stamp.id,
@@ -128,7 +130,7 @@ export function recordsOfPlay(
       notes: '',
       photoIds: [],
       workoutId: workout.id,
-      workoutTitle: workout.title,
+      workoutTitle: title,
     },
   };
 }

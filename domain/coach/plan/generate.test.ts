@@ -1,6 +1,7 @@
 import { SAMPLES, WITH_OBJECTIVES } from '../../../dev/samplePlans';
 import { addDays, startOfDay } from '../../calendar/days';
 import { assess } from '../assessment/assessment';
+import { openCycleOf } from './cycle';
 import { generateCycle } from './generate';
 
 const TODAY = '2027-01-04';
@@ -13,7 +14,7 @@ function aCycle({
   ...request
 } = {}) {
   return generateCycle({
-    stamp: { id: 'cycle', at: startOfDay(TODAY), turn: 9 },
+    stamp: { id: 'cycle', at: startOfDay(TODAY) },
     profile: {
       goal: 'A ridge',
       sports: ['climbing'],
@@ -126,4 +127,20 @@ describe('a later cycle', () => {
 
     expect(aCycle({ earlierCycles: [released] }).longDay).toBe(5);
   });
+});
+
+it('replaces a cycle that was built with the clock a year ahead', () => {
+  const early = aCycle({
+    stamp: { id: 'early', at: startOfDay('2028-01-04') },
+  });
+
+  const next = aCycle({ earlierCycles: [early] });
+
+  expect(openCycleOf([next, early])).toBe(next);
+});
+
+it('gives way to a newer cycle from a phone that had not seen it', () => {
+  const newer = aCycle({ stamp: { id: 'newer', at: startOfDay(TODAY) + 1 } });
+
+  expect(openCycleOf([newer, aCycle()])).toBe(newer);
 });

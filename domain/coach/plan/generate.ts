@@ -1,8 +1,9 @@
 import {
   addDays,
   dayOf,
-  daysBetween,
   DAYS_IN_WEEK,
+  daysBetween,
+  weekdayOf,
   type Day,
 } from '../../calendar/days';
 import { sessionDay } from '../../logbook/localTime';
@@ -24,11 +25,11 @@ import { readPlan } from './plan';
 import { daysOf, layOut } from './schedule';
 import { laterOf, slotsOf } from './slots';
 import { firstDayForTests } from './target';
-import type { Stamp } from './turns';
+import { turnAfter, type Stamp } from './turns';
 import { cycleWeeks, WORKOUTS_IN_WEEK } from './weeks';
 
 export interface CycleRequest {
-  stamp: Stamp;
+  stamp: Omit<Stamp, 'turn'>;
   profile: Goal;
   condition: Condition;
   assessment: Assessment;
@@ -51,7 +52,8 @@ export function generateCycle(request: CycleRequest): Cycle {
   const unscheduled: Cycle = {
     ...goal,
     id: stamp.id,
-    turn: stamp.turn,
+    // Cycles take turns among themselves, so the clock decides between two phones' rivals.
+    turn: turnAfter(request.earlierCycles),
     createdAt: stamp.at,
     state: 'active',
     assessmentId: assessment.id,
@@ -83,10 +85,16 @@ function withSchedule(cycle: Cycle): Cycle {
   const schedule = layOut(cycle, slotsOf(cycle.weeks), cycle.startDate);
   const afterLast = addDays(schedule.reduce(laterOf), 1);
   const endDate = laterOf(cycle.nextReassessment, afterLast);
+  // On the way to a target, the tests must not take the place of a long day.
+  const takesLongDay =
+    cycle.targetDate !== undefined &&
+    endDate < cycle.targetDate &&
+    weekdayOf(endDate) === cycle.longDay;
+  const testDay = takesLongDay ? afterLast : endDate;
   return {
     ...cycle,
     schedule,
-    nextReassessment: firstDayForTests(cycle, endDate),
+    nextReassessment: firstDayForTests(cycle, testDay),
   };
 }
 

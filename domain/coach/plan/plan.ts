@@ -69,7 +69,9 @@ export function readPlan(
   );
   const road = readRoad(known, done, open);
   const midweekMin = road && usualWeekOf(known, road)?.midweekMin;
-  const facts = { ...known, athlete: { ...known.athlete, midweekMin } };
+  const longestMin = cycle.start?.longestMin ? road?.usual.minutes : undefined;
+  const athlete = { ...known.athlete, midweekMin, longestMin };
+  const facts = { ...known, athlete };
 
   const written = [...done];
   for (const slot of open) {

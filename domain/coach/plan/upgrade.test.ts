@@ -1,6 +1,10 @@
 import { aPlan } from '../../../__tests__/support/plans';
 import { isAdapted } from './adaptation';
-import { withoutStaleDoses, withProposedIntensities } from './upgrade';
+import {
+  withClimbersWall,
+  withoutStaleDoses,
+  withProposedIntensities,
+} from './upgrade';
 
 const workoutRevision = state => ({
   collection: 'workouts',
@@ -37,3 +41,18 @@ it('keeps the intensity that a proposal set', () => {
 
   expect(isAdapted(fields, plan.history)).toBe(true);
 });
+
+it.each([
+  ['climbing', ['bar', 'wall']],
+  ['hiking', ['bar']],
+])(
+  'gives a cycle for %s the equipment that it was using',
+  (goalSport, used) => {
+    const { fields } = withClimbersWall({
+      collection: 'cycles',
+      fields: { goalSport, equipment: ['bar'] },
+    });
+
+    expect(fields.equipment).toEqual(used);
+  },
+);

@@ -1,5 +1,5 @@
 import type { Revision } from '../../records/records';
-import type { CycleChange } from './cycle';
+import type { CycleChange, Equipment } from './cycle';
 
 // Steps from format 1 to format 2.
 
@@ -33,4 +33,13 @@ export function withProposedIntensities(old: Revision): Revision {
       : change,
   );
   return { ...old, fields: { ...old.fields, changes } };
+}
+
+/** Release 1.0.0 planned climbing for every climber, and did not list the wall as equipment. */
+export function withClimbersWall(old: Revision): Revision {
+  if (old.collection !== 'cycles' || old.fields?.goalSport !== 'climbing') {
+    return old;
+  }
+  const equipment = new Set([...(old.fields.equipment as Equipment[]), 'wall']);
+  return { ...old, fields: { ...old.fields, equipment: [...equipment] } };
 }

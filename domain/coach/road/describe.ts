@@ -9,6 +9,8 @@ import type { Readiness } from './readiness';
 const TREADMILL_M_A_MINUTE = 10;
 /** Ten floors, and a round figure in metres and in feet. */
 const SMALL_HILL_M = 30.48;
+/** A walk that climbs less than this is mostly flat. */
+const UPHILL_M_A_MINUTE = 1;
 
 /** "4 h 35 uphill, with 6 kg", or "1 h 48 on the trails" */
 export function describeLongDay(
@@ -17,7 +19,7 @@ export function describeLongDay(
 ): string {
   const ways = {
     run: ascentM > 0 ? 'on the trails' : 'of easy running',
-    walk: ascentM > 0 ? 'uphill' : 'on your feet',
+    walk: ascentM >= minutes * UPHILL_M_A_MINUTE ? 'uphill' : 'on your feet',
   };
   const pack = packKg > 0 ? `, with ${formatPack(packKg, units)}` : '';
   return `${formatMinutes(minutes)} ${ways[gait]}${pack}`;

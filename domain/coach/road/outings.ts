@@ -58,7 +58,7 @@ export function dayOnFoot({ session, record }: Logged): DaySize {
 export function outingsOf({ cycle, logged }: PlanFacts, gait: Gait): Outing[] {
   const outings = logged.flatMap(entry => {
     const { date, session, record } = entry;
-    if (!record?.longDay && !buildsOn(gait, session)) {
+    if (record?.longDay?.gait !== gait && !buildsOn(gait, session)) {
       return [];
     }
     return {

@@ -7,8 +7,9 @@ import {
   withOuting,
 } from '../../../__tests__/support/plans';
 import { WITH_OBJECTIVES } from '../../../dev/samplePlans';
-import { samplePlan } from '../../../dev/simulatePlans';
+import { samplePlan, workoutsToTarget } from '../../../dev/simulatePlans';
 import { upcomingWorkouts } from '../plan/progress';
+import { minutesOnFoot } from '../workouts/sessionType';
 import { ascentWithoutHills } from './describe';
 import { largestOf } from './outings';
 import { knownStart } from './start';
@@ -126,4 +127,41 @@ it('says how to get the ascent with no hills near', () => {
   expect(ascentWithoutHills(830, 'imperial')).toMatch(
     /^Do 28 laps of a 100 ft slope .* or walk 1 h 23 on a treadmill/,
   );
+});
+
+it('builds no long run on the long walks of an earlier goal', () => {
+  const walked = afterRating(samplePlan(summiteer), 7, 7, 7);
+
+  const racing = withCycle(walked, {
+    goalSport: 'trailRunning',
+    objective: ultraRunner.objective,
+    start: undefined,
+  });
+
+  expect(nextLongDay(racing).minutes).toBeLessThan(60);
+});
+
+it('loses no long day to a reassessment, on a road that starts on a Sunday', () => {
+  const plan = samplePlan({ ...summiteer, daysToTarget: 98 }, '2027-01-10');
+
+  expect(longDaysOf(workoutsToTarget(plan))).toHaveLength(14);
+});
+
+it('asks for a hill worth going to, however far the target is', () => {
+  const plan = samplePlan({
+    ...summiteer,
+    start: undefined,
+    daysToTarget: 365,
+  });
+
+  expect(nextLongDay(plan).ascentM).toBe(100);
+});
+
+it('starts no midweek run above the longest that the member has run', () => {
+  const { workouts } = samplePlan({
+    ...ultraRunner,
+    start: { longestMin: 20 },
+  });
+
+  expect(minutesOnFoot(workouts[1].exercises)).toBe(18);
 });

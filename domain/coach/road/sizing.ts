@@ -107,7 +107,7 @@ function towardObjective(
   return scaled(next, Math.min(1, course.cycle.intensityFactor));
 }
 
-/** Time grows by an even share, and ascent and pack by even amounts. */
+/** Time grows by an even share. Ascent and pack start with one whole step, then grow by even amounts. */
 function stepped(
   from: DaySize,
   peak: DaySize,
@@ -125,6 +125,7 @@ function stepped(
     minutes: Math.max(evenMinutes, rounded(neededMinutes, limits, Math.ceil)),
     ascentM: Math.max(
       evenAscent,
+      limits.ascent.least,
       leastBefore(peak.ascentM, steps - 1, limits.ascent),
     ),
     packKg: Math.max(evenPack, limits.pack.least),

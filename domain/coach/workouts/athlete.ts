@@ -12,6 +12,8 @@ export interface Athlete
   climbing?: ClimbingGrades;
   /** A midweek run or walk at 100%, where the member's usual week is known. */
   midweekMin?: number;
+  /** Their longest outing, where they have said it. */
+  longestMin?: number;
   pastSets?: PastSets;
 }
 

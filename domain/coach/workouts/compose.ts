@@ -13,8 +13,14 @@ import { climbingDay, WALL_DAYS } from './climbingDays';
 import { prescribe, type Block, type Load } from './dose';
 import { FOCUS_DAYS } from './focusDays';
 import { isClimbing, isHang, isHard, isSteady } from './library';
-import { longOuting, type LongDay } from './longDay';
-import { titleWith, titleWithHangs, type Outline, type Week } from './outline';
+import { isLoggedAfterwards, longOuting, type LongDay } from './longDay';
+import {
+  titleAfterSwaps,
+  titleWith,
+  titleWithHangs,
+  type Outline,
+  type Week,
+} from './outline';
 import { inPlayingOrder } from './playingOrder';
 import type { WorkoutChoices } from './preferences';
 import { rungForToday, type Caution } from './rungForToday';
@@ -37,9 +43,10 @@ type Content = Pick<Workout, 'title' | 'focus' | 'exercises'>;
 
 /** Writes one workout. The same athlete and slot always give the same one. */
 export function composeWorkout(athlete: Athlete, slot: Slot): Content {
-  return slot.longDay
+  const { title, focus, exercises } = slot.longDay
     ? composeLongDay(athlete, slot, slot.longDay)
     : composeSession(athlete, slot);
+  return { title: titleAfterSwaps(title, exercises), focus, exercises };
 }
 
 function composeLongDay(
@@ -51,9 +58,11 @@ function composeLongDay(
     (slot.isEasy || slot.phase === 'taper') && longDay.minutes < 60;
   const outing = longOuting(longDay, athlete);
   const name = isShort ? `Short ${longDay.gait}` : outing.name;
+  const exercises = withSwaps([{ ...outing, name }], athlete, slot);
+  const isDayOut = longDay.gait === 'walk' && isLoggedAfterwards({ exercises });
   return {
-    title: isShort || longDay.gait === 'run' ? name : 'Long day',
-    exercises: withSwaps([{ ...outing, name }], athlete, slot),
+    title: isDayOut ? 'Long day' : (exercises[0]?.name ?? name),
+    exercises,
   };
 }
 

@@ -51,7 +51,7 @@ function strengthDay(athlete: Athlete, { phase }: Week): Outline {
       return outline('Pull and push', pull, secondPull, push, brief(squat));
     case 'mountaineering':
       return outline(
-        phase === 'specific'
+        legs === 'slowStepDown'
           ? 'Pull and descent legs'
           : 'Pull and mountain legs',
         pull,
@@ -65,7 +65,9 @@ function strengthDay(athlete: Athlete, { phase }: Week): Outline {
     case 'hiking':
     case 'bivouac':
       return outline(
-        phase === 'specific' ? 'Descent legs and back' : 'Trail legs and back',
+        legs === 'slowStepDown'
+          ? 'Descent legs and back'
+          : 'Trail legs and back',
         legs,
         pull,
         loadedStepUp,
@@ -83,15 +85,19 @@ function runnersStrengthDay(athlete: Athlete, phase: Phase): Outline {
   const startsWithNegatives =
     phase === 'base' && pulls.includes('negativePullUp');
   const pull = startsWithNegatives ? 'negativePullUp' : pulls[0];
-  const lowering = isHardPhase(phase) ? 'slowStepDown' : stepUpFor(athlete);
+  const stepUp = stepUpFor(athlete);
+  const lowering = isHardPhase(phase)
+    ? eitherOf('slowStepDown', stepUp, athlete)
+    : stepUp;
   // Someone who runs most days keeps a short run on this one.
   const run = easyAerobicFor(athlete);
   const runsOften = usualMinutes(run, athlete) >= USUAL_RUN_FOR_A_SECOND_MIN;
+  const legs = lowering === 'slowStepDown' ? 'Downhill legs' : 'Uphill legs';
 
   return outline(
-    isHardPhase(phase) ? 'Downhill legs and a pull' : 'Uphill legs and a pull',
+    runsOften ? titleWith(legs, run) : `${legs} and a pull`,
     squatFor(athlete),
-    ...(isHardPhase(phase) ? [brief(stepUpFor(athlete))] : []),
+    ...(isHardPhase(phase) ? [brief(stepUp)] : []),
     lowering,
     'calfRaise',
     pull,

@@ -21,8 +21,8 @@ export function minutesForFitness(
 
 /**
  * A midweek run or walk. It starts from the member's usual week, if that gives
- * more than `minutes`. One that shares its day with much other work takes only a
- * `share` of the usual length.
+ * more than `minutes`, and never from more than their longest outing. One that shares
+ * its day with much other work takes only a `share` of the usual length.
  */
 export function outing(
   id: ExerciseId,
@@ -30,7 +30,8 @@ export function outing(
   athlete: Athlete,
   share = 1,
 ): Block {
-  const tested = minutesForFitness(minutes, athlete);
+  const { longestMin = Infinity } = athlete;
+  const tested = Math.min(minutesForFitness(minutes, athlete), longestMin);
   const usual = usualMinutes(id, athlete) * share;
   const most = Math.max(tested * MOST_ABOVE_TESTED, usual * MOST_ABOVE_USUAL);
   return {

@@ -2,6 +2,7 @@ import type { Axis } from '../assessment/scoring';
 import type { Phase } from '../plan/weeks';
 import type { Block } from './dose';
 import { EXERCISES, type ExerciseId } from './library';
+import { mainWorkOf, type WorkoutExercise } from './workoutExercise';
 
 /** A session's title and main work, before the doses. */
 export interface Outline {
@@ -49,4 +50,21 @@ export function titleWith(lead: string, id: ExerciseId): string {
 /** "Hangs and climbing endurance", or "Hangs, pull and push" */
 export function titleWithHangs(title: string): string {
   return `Hangs${title.includes(' and ') ? ',' : ' and'} ${title.toLowerCase()}`;
+}
+
+/** A title that names a swapped exercise takes the name of the one that replaced it. */
+export function titleAfterSwaps(
+  title: string,
+  exercises: WorkoutExercise[],
+): string {
+  let renamed = title;
+  for (const { insteadOf, name } of mainWorkOf(exercises)) {
+    if (insteadOf) {
+      const planned = nameOf(insteadOf);
+      renamed = renamed
+        .replace(planned, name)
+        .replace(`and ${planned.toLowerCase()}`, `and ${name.toLowerCase()}`);
+    }
+  }
+  return renamed;
 }

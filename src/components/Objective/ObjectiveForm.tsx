@@ -16,6 +16,7 @@ import {
   type Preset,
 } from '../../../domain/coach/objective/presets';
 import { knownStart, type KnownStart } from '../../../domain/coach/road/start';
+import { sortBy } from '../../../domain/lists';
 import type { Sport } from '../../../domain/profile/profile';
 import { useRecords } from '../../hooks/account/useRecords';
 import { useDiscardGuard } from '../../hooks/app/useDiscardGuard';
@@ -59,6 +60,10 @@ export function ObjectiveForm({
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   const gait = kind ?? kindFor(sport);
+  const ownKind = initial.kind ?? kindFor(sport);
+  const presets = sortBy(PRESETS, ({ objective }) =>
+    objective.kind === ownKind ? 0 : 1,
+  );
   const markSaved = useDiscardGuard(form.formState.isDirty || hasChosen);
 
   /** Runners and walkers start from different outings, so a start that was not typed follows. */
@@ -102,7 +107,7 @@ export function ObjectiveForm({
           Choose what is most like your goal, then adjust its figures.
         </Text>
       )}
-      <PresetChips presets={PRESETS} chosen={preset} onChoose={choose} />
+      <PresetChips presets={presets} chosen={preset} onChoose={choose} />
       {kind === 'climb' && <GradesCard control={control} />}
       {kind && kind !== 'climb' && (
         <BiggestDay key={preset?.label} form={form} gait={kind} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Preset } from '../../../domain/coach/objective/presets';
-import { Chip, ChipGroup } from '../ui';
+import { Chip } from '../ui';
+import { ChipLine } from '../ui/ChipLine';
 
 interface Props {
   presets: Preset[];
@@ -10,7 +11,7 @@ interface Props {
 
 export function PresetChips({ presets, chosen, onChoose }: Props): ReactNode {
   return (
-    <ChipGroup>
+    <ChipLine>
       {presets.map(preset => (
         <Chip
           key={preset.label}
@@ -19,6 +20,6 @@ export function PresetChips({ presets, chosen, onChoose }: Props): ReactNode {
           onPress={() => onChoose(preset)}
         />
       ))}
-    </ChipGroup>
+    </ChipLine>
   );
 }

@@ -17,8 +17,7 @@ export function useNextCycle(): [
   const lists = useRecords(all => all);
   const [chosen, setChosen] = useStoredValue(storage, 'plan/nextWeek');
   const cycle = useMemo(
-    () =>
-      nextCycle(lists, { id: 'next', at: startOfDay(today), turn: 0 }, chosen),
+    () => nextCycle(lists, { id: 'next', at: startOfDay(today) }, chosen),
     [lists, today, chosen],
   );
   return [cycle, choice => setChosen({ ...chosen, ...choice })];

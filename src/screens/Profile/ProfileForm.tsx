@@ -11,6 +11,7 @@ import {
   type Profile,
   type ProfileDetails,
 } from '../../../domain/profile/profile';
+import { mergeRulesOf } from '../../../domain/records/mergeRules';
 import { changedValues } from '../../../domain/records/revise';
 import {
   GoalField,
@@ -65,15 +66,11 @@ export function ProfileForm({
   const markSaved = useDiscardGuard(formState.isDirty);
 
   async function save(details: ProfileDetails): Promise<void> {
-    const changed = opened ? changedValues(opened, details) : details;
+    const changed = opened
+      ? changedValues(opened, details, mergeRulesOf('profile'))
+      : details;
     if (opened) {
-      // The leading sport must be one of the sports, so the two are saved as a pair.
-      const { sports, goalSport } = details;
-      const sportsChanged = Boolean(changed.sports ?? changed.goalSport);
-      updateProfile(
-        account,
-        sportsChanged ? { ...changed, sports, goalSport } : changed,
-      );
+      updateProfile(account, changed);
     } else {
       saveProfileDetails(account, details);
     }
