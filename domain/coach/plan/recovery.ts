@@ -1,5 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { daysBetween, DAYS_IN_WEEK, type Day } from '../../calendar/days';
+import {
+  addDays,
+  DAYS_IN_WEEK,
+  daysBetween,
+  type Day,
+} from '../../calendar/days';
 import { formatWeekday } from '../../calendar/format';
 import { sessionDay } from '../../logbook/localTime';
 import { formatMinutes } from '../../units/format';
@@ -85,19 +90,21 @@ export function needsFingerRest(
   logged: Logged[],
   day: Day,
 ): boolean {
-  const hardClimbs = logged.filter(
-    ({ session: { type, rpe = 0 } }) => type === 'climb' && rpe >= HARD_EFFORT,
-  );
-  const hardDays = new Set(
-    [...workouts.filter(isHardOnFingers), ...hardClimbs].map(
-      ({ date }) => date,
-    ),
-  );
-  const inLastWeek = [...hardDays]
-    .map(date => daysBetween(date, day))
-    .filter(gap => gap >= 0 && gap < DAYS_IN_WEEK);
+  const weekAgo = addDays(day, -DAYS_IN_WEEK);
+  const isRecent = ({ date }: { date: Day }): boolean =>
+    date > weekAgo && date <= day;
+  const hardWorkouts = workouts.filter(isRecent).filter(isHardOnFingers);
+  const hardClimbs = logged
+    .filter(isRecent)
+    .filter(
+      ({ session: { type, rpe = 0 } }) =>
+        type === 'climb' && rpe >= HARD_EFFORT,
+    );
+  const hardDays = [
+    ...new Set([...hardWorkouts, ...hardClimbs].map(({ date }) => date)),
+  ];
   return (
-    inLastWeek.length >= HARD_FINGER_DAYS_IN_WEEK ||
-    inLastWeek.some(gap => gap < FINGER_REST_DAYS)
+    hardDays.length >= HARD_FINGER_DAYS_IN_WEEK ||
+    hardDays.some(date => daysBetween(date, day) < FINGER_REST_DAYS)
   );
 }

@@ -48,30 +48,27 @@ function stepsOfSet(
   set: number,
 ): Step[] {
   const { interval, isPerSide } = EXERCISES[exerciseId];
-  const work = { kind: 'work', set, seconds: durationSec } as const;
+  const seconds = interval?.onSec ?? durationSec;
+
+  function work(detail: string | undefined, endsSet: boolean): Step {
+    return { kind: 'work', set, seconds, detail, endsSet };
+  }
 
   if (interval) {
     const hangs = Array.from({ length: reps }, (_, index): Step[] => [
-      {
-        ...work,
-        seconds: interval.onSec,
-        detail: `Hang ${index + 1} of ${reps}`,
-        endsSet: index + 1 === reps,
-      },
+      work(`Hang ${index + 1} of ${reps}`, index + 1 === reps),
       { kind: 'gap', set, seconds: interval.offSec, detail: 'Let go' },
     ]);
     return hangs.flat().slice(0, -1);
   }
   if (isPerSide && durationSec) {
     return [
-      { ...work, detail: 'Left side' },
+      work('Left side', false),
       { kind: 'gap', set, seconds: CHANGE_SIDES_SEC, detail: 'Change sides' },
-      { ...work, detail: 'Right side', endsSet: true },
+      work('Right side', true),
     ];
   }
-  return [
-    { ...work, detail: isPerSide ? 'Each side' : undefined, endsSet: true },
-  ];
+  return [work(isPerSide ? 'Each side' : undefined, true)];
 }
 
 /** The time spent working, without the rests. */

@@ -69,15 +69,15 @@ export function prescribe(
     isVeteran(athlete) && exercise.restSec > 0 && !isClimbing(id);
   const isFullWork = !load.isDeload && load.share >= LEAST_SHARE_FOR_MORE_LOAD;
   const { addedKg, adjustment } = addedLoadFor(id, athlete, isFullWork);
-  return {
-    ...exercise,
+  // Each read of the plan comes here for every exercise, and a copy slows it by a quarter.
+  return Object.assign(exercise, {
     restSec: exercise.restSec + (restsLonger ? VETERAN_EXTRA_REST_SEC : 0),
     paceSecPerKm: paceFor(id, athlete),
     grades: gradesFor(id, athlete.climbing),
     addedKg,
     edgeMm: standing?.lastSets.at(-1)?.edgeMm ?? EXERCISES[id].edgeMm,
     adjustment: block.adjustment ?? (ownShare < 1 ? 'lessWork' : adjustment),
-  };
+  });
 }
 
 function sizeOf(
