@@ -1,4 +1,5 @@
 import {
+  withClimbersWall,
   withoutStaleDoses,
   withProposedIntensities,
 } from '../coach/plan/upgrade';
@@ -7,7 +8,7 @@ import type { Revision } from './records';
 
 /** The first list leads from format 1 to 2. A released list is never changed. */
 const STEPS: ((old: Revision) => Revision)[][] = [
-  [withEditTimes, withoutStaleDoses, withProposedIntensities],
+  [withEditTimes, withoutStaleDoses, withProposedIntensities, withClimbersWall],
 ];
 
 export const FORMAT_VERSION = STEPS.length + 1;
