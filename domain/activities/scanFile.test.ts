@@ -94,6 +94,12 @@ describe('an archive', () => {
     expect(bytesRead).toBeLessThan(100_000);
   });
 
+  it('is known without its name', () => {
+    expect(readActivities('download', zipSync({ '1.fit': FIT }))).toHaveLength(
+      1,
+    );
+  });
+
   it('carries on after a bad file', () => {
     const zip = zipSync({ 'cut.gpx': GPX.subarray(0, 900), 'good.fit': FIT });
 

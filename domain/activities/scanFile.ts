@@ -1,11 +1,10 @@
 import type { FileContents } from './activity';
 import { fileReader } from './files/reader';
 import type { Source } from './files/source';
-import { listZip, zipEntrySource } from './files/zip';
+import { isZip, listZip, zipEntrySource } from './files/zip';
 import { FileProblem, PROBLEMS } from './problems';
 
 const MOST_NESTED_ARCHIVES = 3;
-const ARCHIVE = /\.zip$/i;
 const WORTH_OPENING = /\.((gpx|tcx|fit)(\.gz)?|zip)$/i;
 /** A Mac adds one of these to an archive for each real file. */
 const MAC_SHADOW = /(^|\/)\._/;
@@ -29,7 +28,8 @@ export function* scanFile(
     if (source.size === 0) {
       throw new FileProblem(PROBLEMS.noBytes);
     }
-    yield* ARCHIVE.test(source.name)
+    const isArchive = yield* isZip(source);
+    yield* isArchive
       ? scanArchive(source, onProgress, depth)
       : scanSingle(source, onProgress);
   } catch (error) {

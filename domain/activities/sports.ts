@@ -7,15 +7,15 @@ const RIDE: Sport = { type: 'training', sportName: 'Ride' };
 
 /** The numbers are those of Strava's older GPX files. */
 const KNOWN: [RegExp, Sport][] = [
-  [/^(?!motor|horse).*(cycl|bik|ride\b)|^1$/, RIDE],
+  [/^(?!motor|horse).*(cycl|bik|ride\b|mtb)|^1$/, RIDE],
   [/swim/, { type: 'training', sportName: 'Swim' }],
   [/run\b|running|jog|^9$/, { type: 'run' }],
-  [/hik|walk|trek|mountaineer|snowshoe|^(4|10)$/, { type: 'hike' }],
+  [/^(?!ski).*(hik|walk|trek|mountaineer|snowshoe)|^(4|10)$/, { type: 'hike' }],
   [/^(?!floor|stair).*climb|boulder/, { type: 'climb' }],
-  [/^training$/, { type: 'training' }],
+  [/^(training|[1-9]\d*)$/, { type: 'training' }],
 ];
 const UNNAMED =
-  /^(\d*|generic|other|unknown|all|track me|navigate|expedition)$/;
+  /^(0*|generic|other|unknown|undefined|all|track|track me|navigate|expedition)$/;
 
 const FASTEST_WALK_KMH = 6.5;
 const FASTEST_RUN_KMH = 15;

@@ -43,6 +43,7 @@ export function toActivity(
     return undefined;
   }
 
+  const { ascentM = NaN } = stated;
   const way = wayOf(segments);
   const distanceKm = positive(
     roundTo((positive(stated.distanceM) ?? way.lengthKm * 1000) / 1000, 3),
@@ -60,7 +61,7 @@ export function toActivity(
     durationMin: Math.max(DURATION.min, Math.round(seconds / 60)),
     durationSec: seconds,
     distanceKm,
-    elevationGainM: stated.ascentM ?? ascentOf(segments),
+    elevationGainM: ascentM >= 0 ? Math.round(ascentM) : ascentOf(segments),
     recording: { startedAt, endedAt, ...sketchOf(way) },
   });
 }

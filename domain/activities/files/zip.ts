@@ -32,6 +32,12 @@ export interface ZipEntry {
 /** Work that yields whenever its caller may pause, and then returns its result. */
 type Pausing<Result> = Generator<undefined, Result>;
 
+/** By its first bytes, since a download can lose its name. */
+export function* isZip(source: Source): Pausing<boolean> {
+  const head = yield* viewOf(source, 0, 2);
+  return strFromU8(new Uint8Array(head.buffer), true) === 'PK';
+}
+
 /** In the order in which they are stored. */
 export function* listZip(zip: Source): Pausing<ZipEntry[]> {
   const tail = yield* viewOf(

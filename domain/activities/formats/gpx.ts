@@ -15,10 +15,18 @@ interface GpxSegment extends Segment {
   stated: Stated;
 }
 
+/** What Garmin's handheld receivers counted over a whole track. */
+const GARMIN_TOTALS = new Map<string, 'seconds' | 'distanceM' | 'ascentM'>([
+  ['TimerTime', 'seconds'],
+  ['Distance', 'distanceM'],
+  ['Ascent', 'ascentM'],
+]);
+
 export function gpxFormat(): XmlFormat {
   const tracks: GpxSegment[] = [];
   const routes: GpxSegment[] = [];
   const ofFile: Stated = {};
+  const totals: Stated = {};
   let stated: Stated = {};
   let points: Segment['points'] = [];
   let point = pointAt();
@@ -61,16 +69,35 @@ export function gpxFormat(): XmlFormat {
         ofFile.title = text;
       } else if (name === 'type' && parent === 'trk') {
         stated.sport = text;
+      } else if (parent === 'TrackStatsExtension') {
+        const total = GARMIN_TOTALS.get(name);
+        if (total) {
+          totals[total] = readDecimal(text);
+        }
       }
     },
 
-    contents: () => contentsOf(tracks, routes),
+    contents: () => contentsOf(tracks, routes, totals),
   };
 }
 
-function contentsOf(tracks: GpxSegment[], routes: GpxSegment[]): FileContents {
-  const activities = outingsIn(tracks).flatMap(
-    outing => toActivity(outing, outing[0]?.stated) ?? [],
+function contentsOf(
+  tracks: GpxSegment[],
+  routes: GpxSegment[],
+  totals: Stated,
+): FileContents {
+  const sports = new Set(tracks.map(({ stated }) => stated.sport));
+  const outings = [...sports].flatMap(sport =>
+    outingsIn(tracks.filter(({ stated }) => stated.sport === sport)),
+  );
+  const isOneWholeTrack =
+    outings.length === 1 && tracks[0]?.stated === tracks.at(-1)?.stated;
+  const activities = outings.flatMap(
+    outing =>
+      toActivity(outing, {
+        ...outing[0]?.stated,
+        ...(isOneWholeTrack && totals),
+      }) ?? [],
   );
   if (activities.length > 0) {
     return { activities };

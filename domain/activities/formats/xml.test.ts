@@ -86,9 +86,63 @@ describe('GPX', () => {
     expect(readGpx([points]).distanceKm).toBeCloseTo(0.9);
   });
 
+  it('takes a height of exactly 0 for an unknown one', () => {
+    const text = gpxText([line(31)]).replace('1150.0', '0.0');
+
+    expect(read(text)[0].elevationGainM).toBe(300);
+  });
+
+  it('leaves out a first fix from where the phone was last used', () => {
+    const stale = { ...line(1)[0], lng: 7, time: START - 1000 };
+    const { distanceKm, recording } = readGpx([line(11)]);
+
+    expect(readGpx([[stale, ...line(11)]])).toMatchObject({
+      distanceKm,
+      recording: { outline: recording.outline },
+    });
+  });
+
+  it('keeps the ride to the trailhead out of the hike', () => {
+    const [hike] = gpxText([line(21, { from: START + 30 * MINUTE })]).match(
+      /<trk>.*<\/trk>/s,
+    );
+    const ride = gpxText([line(11)], { type: 'cycling' });
+
+    expect(read(ride.replace('</gpx>', `${hike}</gpx>`))).toMatchObject([
+      { sportName: 'Ride', durationMin: 10 },
+      { type: 'hike', durationMin: 20 },
+    ]);
+  });
+
+  describe('with the totals of a handheld receiver', () => {
+    function readWithTotals(points) {
+      const totals = `<extensions><x:TrackStatsExtension>
+        <x:Distance>3210</x:Distance><x:TimerTime>1500</x:TimerTime><x:Ascent>280</x:Ascent>
+      </x:TrackStatsExtension></extensions>`;
+      return read(gpxText([points]).replace('<trkseg>', `${totals}$&`));
+    }
+
+    it('takes them', () => {
+      expect(readWithTotals(line(31))).toMatchObject([
+        { durationMin: 25, distanceKm: 3.21, elevationGainM: 280 },
+      ]);
+    });
+
+    it('does not give them to each of several days', () => {
+      const nextDay = line(21, { from: START + 24 * 60 * MINUTE });
+
+      expect(readWithTotals([...line(11), ...nextDay])).toMatchObject([
+        { elevationGainM: 100 },
+        { elevationGainM: 200 },
+      ]);
+    });
+  });
+
   it.each([
     ['trail_running', { type: 'run' }],
     ['9', { type: 'run' }],
+    ['3', { type: 'training' }],
+    ['Ski mountaineering', { type: 'training' }],
     ['Walk', { type: 'hike' }],
     ['RockClimbing', { type: 'climb' }],
     ['MountainBikeRide', { type: 'training', sportName: 'Ride' }],
@@ -226,6 +280,11 @@ describe.each([
       Buffer.from(clean.replace(/<(\/?)(?=[a-z])/gi, '<$1ns0:')),
     ],
     ['decimal commas', Buffer.from(clean.replace(/(\d)\.(\d+["<])/g, '$1,$2'))],
+    ['local times', Buffer.from(clean.replace(/T06(\S{10})Z/g, 'T08$1+02:00'))],
+    [
+      'a database’s times',
+      Buffer.from(clean.replace(/T06(\S{10})Z/g, ' 08$1+02')),
+    ],
     ['times without a zone', Buffer.from(clean.replaceAll('.000Z', ''))],
   ])('reads the same with %s', (_what, bytes) => {
     expect(readActivities('outing', bytes)).toEqual(read(clean));

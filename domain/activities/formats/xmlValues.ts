@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { Instant } from '../../calendar/days';
 import type { FileContents } from '../activity';
 
@@ -8,7 +9,8 @@ export interface XmlFormat {
   contents(): FileContents;
 }
 
-const UTC_OFFSET = /([+-])(\d\d):?(\d\d)$/;
+/** "2026-06-14T08:00:00+02:00", also with a space for the T, and a shorter zone or none. */
+const TIME = /^\s*([\d-]+)[T ]([\d:.]+) ?(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?\s*$/i;
 
 /** NaN if there is none. Some apps write their own language's decimal comma. */
 export function readDecimal(text = ''): number {
@@ -20,14 +22,14 @@ export function readTime(text = ''): Instant {
   if (text[10] === 'T' && text[text.length - 1] === 'Z') {
     return Date.parse(text);
   }
-  const time = text.trim();
-  const hasZone = time.endsWith('Z') || UTC_OFFSET.test(time);
-  return Date.parse((hasZone ? time : `${time}Z`).replace(' ', 'T'));
+  const [, day, clock] = TIME.exec(text) ?? [];
+  const offsetMs = (readUtcOffset(text) ?? 0) * millisecondsInMinute;
+  return day ? Date.parse(`${day}T${clock}Z`) - offsetMs : NaN;
 }
 
 /** In minutes, if the time is written in the zone where it happened. */
 export function readUtcOffset(text: string): number | undefined {
-  const [, sign, hours, minutes] = UTC_OFFSET.exec(text.trim()) ?? [];
+  const [sign, hours, minutes = 0] = TIME.exec(text)?.slice(3) ?? [];
   return sign
     ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes))
     : undefined;

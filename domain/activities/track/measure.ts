@@ -1,9 +1,18 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { sumBy } from '../../lists';
 import { wrapLng } from '../../places/geometry';
-import { hasHeight, hasPosition, type Point, type Segment } from './points';
+import {
+  hasHeight,
+  hasPosition,
+  isRealTime,
+  type Point,
+  type Segment,
+} from './points';
 
 /** Smaller ups and downs are the noise of the receiver or the barometer. */
 const LEAST_RISE_M = 5;
+/** A faster step is a wrong fix, such as the place where the phone was last used. */
+const FASTEST_KMH = 360;
 
 /** The points that have a position, and how far along the way each one lies. */
 export interface Way {
@@ -17,13 +26,20 @@ export function wayOf(segments: Segment[]): Way {
   for (const { points } of segments) {
     let last: Point | undefined;
     for (const point of points.filter(hasPosition)) {
-      way.lengthKm += last ? stepKm(last, point) : 0;
+      way.lengthKm += last ? travelledKm(last, point) : 0;
       way.points.push(point);
       way.alongKm.push(way.lengthKm);
       last = point;
     }
   }
   return way;
+}
+
+function travelledKm(from: Point, to: Point): number {
+  const km = stepKm(from, to);
+  const hours = (to.time - from.time) / millisecondsInHour;
+  const isLeap = hours > 0 && km > hours * FASTEST_KMH && isRealTime(to.time);
+  return isLeap ? 0 : km;
 }
 
 /** By the length of a degree on the WGS 84 ellipsoid, as watches measure. For short steps only. */

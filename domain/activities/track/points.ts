@@ -34,6 +34,7 @@ export function hasPosition({ lat, lng }: Point): boolean {
   );
 }
 
+/** Many apps write exactly 0 for a height that they do not know. */
 export function hasHeight({ heightM }: Point): boolean {
-  return heightM > LOWEST_M && heightM < HIGHEST_M;
+  return heightM > LOWEST_M && heightM < HIGHEST_M && heightM !== 0;
 }

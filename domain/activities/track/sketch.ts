@@ -57,7 +57,7 @@ function resample(
   let next = 1;
   return Array.from({ length: count }, (_, step) => {
     const km = first + (length * step) / (count - 1);
-    while (next < points.length - 1 && (alongKm[next] ?? km) < km) {
+    while (next < points.length - 1 && (alongKm[next] ?? km) <= km) {
       next += 1;
     }
     const [fromKm = km, toKm = km] = alongKm.slice(next - 1, next + 1);
