@@ -70,6 +70,7 @@ it.each([
 it.each([
   ['27 dec', ['hike', 'run']],
   ['Sunday, December 27th', ['hike', 'run']],
+  ['thurs 27 dec', ['hike', 'run']],
   ['27 Dec 2025', ['run']],
   ['2026-12-27', ['hike']],
   ['run 27 dec', ['run']],

@@ -13,7 +13,8 @@ export interface TypedDay {
   otherText: string;
 }
 
-const WEEKDAY = '(?:\\b(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]*day)?,? +)?';
+const WEEKDAY =
+  '(?:\\b(?:mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)(?:[a-z]*day)?,? +)?';
 const DATE = '(\\d{1,2})(?:st|nd|rd|th)?';
 const MONTH = `((?:${MONTHS.map(name => name.slice(0, 3)).join('|')})[a-z]*)`;
 

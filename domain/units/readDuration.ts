@@ -1,9 +1,13 @@
-const AMOUNT = String.raw`(\d+(?:[.,]\d+)?|[.,]\d+)`;
-/** A number after the hours needs no unit, as in "3h30". */
+const AMOUNT = String.raw`(\d+(?:[.,]\d+)?|^[.,]\d+)`;
+/** A last number needs no unit, as in "3h30" and "24m35". */
+const SIXTIETHS = String.raw`(?:([0-5]?\d)$)?`;
 const WITH_UNITS = new RegExp(
-  `^(?:${AMOUNT}d(?:ays?)?)?(?:${AMOUNT}h(?:(?:ou)?rs?)?(?:([0-5]?\\d)$)?)?` +
-    `(?:${AMOUNT}(?:m(?:in(?:ute)?s?)?|['’]))?(?:(\\d+)(?:s(?:ec(?:ond)?s?)?|["”]))?$`,
+  `^(?:${AMOUNT}d(?:ays?)?)?(?:${AMOUNT}h(?:(?:ou)?rs?)?${SIXTIETHS})?` +
+    `(?:${AMOUNT}(?:m(?:in(?:ute)?s?)?|['’′])${SIXTIETHS})?` +
+    `(?:${AMOUNT}(?:s(?:ec(?:ond)?s?)?|["”]|['’′]{2}))?$`,
 );
+/** As in "1 hr, 30 min." and "1 hour and 30 minutes". */
+const AFTER_UNIT = /([a-z])[.,:]*(?: and\b)?/g;
 const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?$/;
 
 /**
@@ -15,6 +19,7 @@ export function durationReadings(typed: string): number[] {
     .normalize('NFKC')
     .toLowerCase()
     .trim()
+    .replace(AFTER_UNIT, '$1')
     .replace(/\s*(\D)\s*/g, '$1');
 
   const [, first, second, third] = CLOCK.exec(text) ?? [];
@@ -26,13 +31,14 @@ export function durationReadings(typed: string): number[] {
   }
 
   const [whole, ...parts] = WITH_UNITS.exec(text) ?? [];
-  const [days = 0, hours = 0, pastHour = 0, minutes = 0, seconds = 0] =
-    parts.map((part = '0') => Number(part.replace(',', '.')));
-  return whole
-    ? [
-        Math.round(
-          ((days * 24 + hours) * 60 + pastHour + minutes) * 60 + seconds,
-        ),
-      ]
-    : [];
+  const [
+    days = 0,
+    hours = 0,
+    pastHour = 0,
+    minutes = 0,
+    pastMinute = 0,
+    seconds = 0,
+  ] = parts.map((part = '0') => Number(part.replace(',', '.')));
+  const allMinutes = (days * 24 + hours) * 60 + pastHour + minutes;
+  return whole ? [Math.round(allMinutes * 60 + pastMinute + seconds)] : [];
 }
