@@ -52,16 +52,19 @@ function wordsOf(session: Session): string {
 function gatherWords(session: Session): string {
   const { title, workoutTitle, placeName, hardestGrade, notes } = session;
   const start = new Date(wallClockOf(session));
-  const labels = [
-    sportOf(session),
-    workoutTitle,
-    placeName,
-    `${MONTHS[start.getUTCMonth()]} ${start.getUTCFullYear()}`,
-    ...GRADE_SCALES.map(
-      scale => hardestGrade && formatGrade(hardestGrade, scale),
-    ),
-  ];
+  const grades = hardestGrade
+    ? GRADE_SCALES.map(scale =>
+        searchableLabel(formatGrade(hardestGrade, scale)),
+      ).join('')
+    : '';
   return (
-    labels.map(searchableLabel).join('') + searchable(title) + searchable(notes)
+    searchableLabel(sportOf(session)) +
+    searchableLabel(workoutTitle) +
+    searchableLabel(placeName) +
+    searchableLabel(MONTHS[start.getUTCMonth()]) +
+    searchableLabel(String(start.getUTCFullYear())) +
+    grades +
+    searchable(title) +
+    searchable(notes)
   );
 }
