@@ -56,6 +56,7 @@ it('narrows the list to a search', async () => {
 it('narrows the list to a type', async () => {
   await openHistory();
 
+  await tap('Filter by type');
   fireEvent.press(await screen.findByRole('radio', { name: 'Run' }));
 
   await expectMonths('May 2025');
@@ -111,6 +112,7 @@ describe('the weekly chart', () => {
   });
 
   it('follows the filter by type', async () => {
+    await tap('Filter by type');
     fireEvent.press(screen.getByRole('radio', { name: 'Run' }));
 
     expect(screen.getByLabelText('Weekly time')).toHaveAccessibilityValue({

@@ -107,7 +107,9 @@ async function monthsOfHistory(app: Driver): Promise<void> {
   await app.picture('history-bar-tapped');
   await app.tap('Distance');
   await app.tap('Months');
+  await app.tap('Filter by type');
   await app.picture('history-months');
+  await app.tap('Remove the filter');
   await app.tap('Totals and bests');
   await app.picture('bests');
   await app.tap(/^\d+ reps · /);

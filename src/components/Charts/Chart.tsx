@@ -12,6 +12,8 @@ import { Scrubber } from './Scrubber';
 /** With more points than this, only every other one has room for a label. */
 const MOST_LABELS = 4;
 const LABELS_HEIGHT = 18;
+/** Room for a caption that wraps, so that the plot stays still under a finger. */
+const HEADING_HEIGHT = 48;
 /** The plot's size is fixed, so its labels grow less than other text. */
 const LARGEST_LABEL_SCALE = 1.15;
 
@@ -45,9 +47,9 @@ export function Chart({
   }
 
   return (
-    <View style={styles.chart}>
+    <View>
       <View style={styles.heading}>
-        <View accessible aria-live="polite" style={styles.fill}>
+        <View accessible aria-live="polite" style={styles.reading}>
           <Text variant="hero">{reading}</Text>
           <Text variant="meta" color="meta">
             {note ? `${caption} · ${note}` : caption}
@@ -141,11 +143,18 @@ function summarize(name: string, points: ChartPoint[]): string {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.sm },
   heading: {
+    minHeight: HEADING_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     marginRight: -space.md,
+  },
+  reading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
   },
   fill: { flex: 1 },
   body: {

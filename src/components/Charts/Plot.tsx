@@ -5,7 +5,7 @@ import { colors } from '../../theme';
 
 /** Room above and below the lines, for a dot and for the scale's numbers. */
 const MARGIN = 8;
-const SCALE_HEIGHT = 104;
+const SCALE_HEIGHT = 84;
 export const PLOT_HEIGHT = SCALE_HEIGHT + 2 * MARGIN;
 /** The lines across the chart, from the top down, as shares of its height. */
 export const GRID = [1, 0.5, 0];

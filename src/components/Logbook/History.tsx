@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -17,7 +18,7 @@ import type { Saved } from '../../stores/records';
 import { space } from '../../theme';
 import { ProgressCharts } from '../Charts/ProgressCharts';
 import { VisitOffer } from '../Places/VisitOffer';
-import { EmptyState, SearchBox } from '../ui';
+import { EmptyState, IconButton, SearchBox } from '../ui';
 import { HistoryRow } from './HistoryRow';
 import { RefusalNotices } from './RefusalNotices';
 import { TypeFilter } from './TypeFilter';
@@ -32,6 +33,7 @@ export function History(): ReactNode {
   const hasScores = useRecords(lists => lists.assessments.length > 0);
   const [text, setText] = useState('');
   const [type, setType] = useState<SessionType>();
+  const [isFiltering, setIsFiltering] = useState(false);
   const found = useSessionSearch(text);
   const shown = useMemo(
     () => (type ? found.filter(session => session.type === type) : found),
@@ -44,6 +46,11 @@ export function History(): ReactNode {
     setText('');
     setType(undefined);
     list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function toggleFilter(): void {
+    setIsFiltering(!isFiltering);
+    setType(undefined);
   }
 
   // Saving a session arrives with new params, and no filter may hide that session.
@@ -74,12 +81,22 @@ export function History(): ReactNode {
           )}
           {hasSessions && (
             <View style={styles.filters}>
-              <SearchBox
-                placeholder="Search your sessions"
-                value={text}
-                onChangeText={setText}
-              />
-              <TypeFilter value={type} onChange={setType} />
+              <View style={styles.line}>
+                <View style={styles.search}>
+                  <SearchBox
+                    placeholder="Search your sessions"
+                    value={text}
+                    onChangeText={setText}
+                  />
+                </View>
+                <IconButton
+                  icon={SlidersHorizontal}
+                  label={isFiltering ? 'Remove the filter' : 'Filter by type'}
+                  variant={isFiltering ? 'filled' : 'plain'}
+                  onPress={toggleFilter}
+                />
+              </View>
+              {isFiltering && <TypeFilter value={type} onChange={setType} />}
             </View>
           )}
         </View>
@@ -118,6 +135,8 @@ function NoSessions(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 14, padding: space.gutter, paddingBottom: space.sm },
+  header: { gap: space.md, padding: space.gutter, paddingVertical: space.md },
   filters: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  search: { flex: 1 },
 });
