@@ -120,6 +120,7 @@ async function monthsOfHistory(app: Driver): Promise<void> {
   await app.picture('history-scores');
   await app.type('Search your sessions', 'larch');
   await app.picture('history-search');
+  await app.tap('Filter by type');
   await app.tap('Training');
   await app.picture('history-no-match');
   await app.tap('Clear search');
