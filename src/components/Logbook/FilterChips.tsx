@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../theme';
-import { Chip } from '../ui';
+import { Chip, ChipLine } from '../ui';
 
 interface Props<Option extends string> {
   /** The first chip, which chooses none of the options. */
@@ -12,7 +10,6 @@ interface Props<Option extends string> {
   onChange: (value: Option | undefined) => void;
 }
 
-/** One line of chips that scrolls sideways, out to its parent's edges. */
 export function FilterChips<Option extends string>({
   allLabel,
   options,
@@ -21,13 +18,7 @@ export function FilterChips<Option extends string>({
   onChange,
 }: Props<Option>): ReactNode {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipLine>
       {[undefined, ...options].map(option => (
         <Chip
           key={option ?? allLabel}
@@ -36,11 +27,6 @@ export function FilterChips<Option extends string>({
           onPress={() => onChange(option)}
         />
       ))}
-    </ScrollView>
+    </ChipLine>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexGrow: 0, marginHorizontal: -space.gutter },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter },
-});
