@@ -89,3 +89,13 @@ it.each([
 
   expect(paceOf(run, units)).toBe(pace);
 });
+
+it('gives no pace for a played workout', () => {
+  const played = aSession({
+    type: 'run',
+    distanceKm: 9,
+    workoutTitle: 'Grip and easy run',
+  });
+
+  expect(paceOf(played, 'metric')).toBeUndefined();
+});

@@ -55,9 +55,9 @@ export function secondsOf({
   return durationSec ?? durationMin * 60;
 }
 
-/** "4:55 /km", for a run that has a distance. */
+/** "4:55 /km", for a run that has a distance. A played workout has none, since its time holds other work. */
 export function paceOf(session: Session, units: Units): string | undefined {
-  if (session.type !== 'run' || !session.distanceKm) {
+  if (session.type !== 'run' || !session.distanceKm || session.workoutTitle) {
     return undefined;
   }
   const { size, symbol } = unitOf('distanceKm', units);
