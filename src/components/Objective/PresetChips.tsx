@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Preset } from '../../../domain/coach/objective/presets';
-import { Chip } from '../ui';
-import { ChipLine } from '../ui/ChipLine';
+import { Chip, ChipLine } from '../ui';
 
 interface Props {
   presets: Preset[];
