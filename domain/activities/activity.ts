@@ -31,5 +31,6 @@ export interface FileContents {
 /** Takes a file's bytes piece by piece. Either call may throw. */
 export interface FormatReader {
   write(piece: Uint8Array): void;
-  end(): FileContents;
+  /** It yields now and then, so that the caller can draw or stop. */
+  end(): Generator<undefined, FileContents>;
 }

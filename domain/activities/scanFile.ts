@@ -76,7 +76,7 @@ function* scanSingle(
     }
     yield;
   }
-  const { activities, route } = reader.end();
+  const { activities, route } = yield* reader.end();
   const lack = route ? PROBLEMS.route : PROBLEMS.empty;
   yield {
     name: source.name,

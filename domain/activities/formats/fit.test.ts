@@ -2,6 +2,7 @@ import { outcomesOf } from '../../../__tests__/support/activityFiles';
 import { fitFile, loopPoints } from '../../../dev/activityFiles';
 import { PROBLEMS } from '../problems';
 import { readActivities } from '../readActivities';
+import { slicesOf } from './fitSlices';
 
 const START = Date.parse('2026-06-14T06:00:00Z');
 const HOUR = 3_600_000;
@@ -33,6 +34,24 @@ it('works out the totals of a file that has none', () => {
   expect(read(fitFile({ points: POINTS }))).toMatchObject([
     { durationMin: 115, distanceKm: expect.closeTo(12, 0) },
   ]);
+});
+
+describe('a file of many hours', () => {
+  const file = fitFile({
+    points: loopPoints({ startedAt: START, minutes: 1800, count: 8000 }),
+  });
+
+  it('is given to the library in small slices', () => {
+    const sizes = [...slicesOf(file)].map(slice => slice.byteLength);
+
+    expect(Math.max(...sizes)).toBeLessThan(file.length / 3);
+  });
+
+  it('loses nothing between its slices', () => {
+    expect(read(file)).toMatchObject([
+      { durationMin: 1800, distanceKm: expect.closeTo(12, 0) },
+    ]);
+  });
 });
 
 it('counts no ascent while the timer was stopped', () => {

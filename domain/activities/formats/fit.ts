@@ -5,14 +5,14 @@ import { joinPieces } from '../files/source';
 import { checkPointCount, checkSize, MAX_FIT_MB } from '../problems';
 import { toActivity, toRoute } from '../summary';
 import type { Segment } from '../track/points';
-import { decodeFit } from './fitMessages';
+import { decodeFit, type FitMessages } from './fitMessages';
 
 type FitSession = NonNullable<ParsedFit['sessions']>[number];
 
 /** These sports say little, and their sub-sport names what was done. */
 const VAGUE_SPORTS = ['generic', 'training', 'fitness_equipment'];
 
-/** The library reads only whole files, so the pieces are gathered first. */
+/** A file's checksum is at its end, so the pieces are gathered first. */
 export function fitReader(): FormatReader {
   const pieces: Uint8Array[] = [];
   let size = 0;
@@ -22,8 +22,9 @@ export function fitReader(): FormatReader {
       checkSize(size, MAX_FIT_MB);
       pieces.push(piece);
     },
-    end() {
-      const parts = decodeFit(joinPieces(pieces).buffer).map(contentsOf);
+    *end() {
+      const decoded = yield* decodeFit(joinPieces(pieces).buffer);
+      const parts = decoded.map(contentsOf);
       return {
         activities: parts.flatMap(part => part.activities),
         route: parts[0]?.route,
@@ -32,7 +33,7 @@ export function fitReader(): FormatReader {
   };
 }
 
-function contentsOf(fit: ParsedFit): FileContents {
+function contentsOf(fit: FitMessages): FileContents {
   checkPointCount(fit.records?.length ?? 0);
   const segments = segmentsOf(fit);
   if (fit.file_ids?.[0]?.type === 'course') {
@@ -77,7 +78,7 @@ function activityOf(
 }
 
 /** The track, cut wherever the watch's timer was stopped. */
-function segmentsOf({ records = [], events = [] }: ParsedFit): Segment[] {
+function segmentsOf({ records = [], events = [] }: FitMessages): Segment[] {
   const stops = events
     .filter(
       ({ event, event_type }) =>
@@ -113,7 +114,7 @@ function sportOf({
   return VAGUE_SPORTS.includes(sport) && isNamed ? sub_sport : sport;
 }
 
-function utcOffsetOf({ activity }: Partial<ParsedFit>): number | undefined {
+function utcOffsetOf({ activity }: FitMessages): number | undefined {
   const { timestamp, local_timestamp } = activity ?? {};
   return timestamp && local_timestamp
     ? Math.round(

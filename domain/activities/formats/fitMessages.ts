@@ -1,19 +1,22 @@
 import FitParser, {
+  FitEncoder,
   type FitParserOptions,
   type ParsedFit,
 } from 'fit-file-parser';
-import { joinPieces } from '../files/source';
 import { FileProblem, PROBLEMS } from '../problems';
+import { asFitFile, CHECKSUM_BYTES, DATA_SIZE_AT, slicesOf } from './fitSlices';
 
-const DATA_SIZE_AT = 4;
-const CHECKSUM_BYTES = 2;
+export type FitMessages = Partial<ParsedFit>;
+
 /** ".FIT", eight bytes into every header. */
 const MARK = { at: 8, value: 0x5449462e, end: 12 };
 
 /** One file may be several FIT files in a row. */
-export function decodeFit(file: ArrayBuffer): ParsedFit[] {
+export function* decodeFit(
+  file: ArrayBuffer,
+): Generator<undefined, FitMessages[]> {
   const view = new DataView(file);
-  const parts: ParsedFit[] = [];
+  const parts: FitMessages[] = [];
   let start = 0;
   while (
     start + MARK.end <= file.byteLength &&
@@ -27,7 +30,7 @@ export function decodeFit(file: ArrayBuffer): ParsedFit[] {
     const part = file.slice(start, end);
     parts.push(
       end <= file.byteLength
-        ? parse(part, { force: false })
+        ? yield* parseInSlices(new Uint8Array(part))
         : totalsOfShortFile(part),
     );
     start = end;
@@ -38,11 +41,32 @@ export function decodeFit(file: ArrayBuffer): ParsedFit[] {
   return parts;
 }
 
+function* parseInSlices(part: Uint8Array): Generator<undefined, FitMessages> {
+  // Taken over a file and its own checksum, the checksum is zero.
+  if (FitEncoder.calculateCRC(part) !== 0) {
+    throw new FileProblem(PROBLEMS.damaged);
+  }
+  const slices: FitMessages[] = [];
+  for (const slice of slicesOf(part)) {
+    slices.push(parse(slice, { force: true }));
+    yield;
+  }
+  return {
+    file_ids: slices.flatMap(slice => slice.file_ids ?? []),
+    sports: slices.flatMap(slice => slice.sports ?? []),
+    sessions: slices.flatMap(slice => slice.sessions ?? []),
+    events: slices.flatMap(slice => slice.events ?? []),
+    records: slices.flatMap(slice => slice.records ?? []),
+    course: slices.find(slice => slice.course)?.course,
+    activity: slices.find(slice => slice.activity?.timestamp)?.activity,
+  };
+}
+
 /**
  * Strava's app has written files that lack some bytes of their track. The totals
  * before the gap are sound. The track is dropped, as it shows only part of the way.
  */
-function totalsOfShortFile(part: ArrayBuffer): ParsedFit {
+function totalsOfShortFile(part: ArrayBuffer): FitMessages {
   try {
     return totalsBefore(part, part.byteLength);
   } catch (error) {
@@ -54,19 +78,14 @@ function totalsOfShortFile(part: ArrayBuffer): ParsedFit {
 }
 
 /** Reads the first bytes as a file of their own. `strict` refuses half a message. */
-function totalsBefore(part: ArrayBuffer, end: number): ParsedFit {
-  const start = joinPieces([
-    new Uint8Array(part, 0, end),
-    new Uint8Array(CHECKSUM_BYTES),
-  ]).buffer;
-  const view = new DataView(start);
-  view.setUint32(DATA_SIZE_AT, end - view.getUint8(0), true);
+function totalsBefore(part: ArrayBuffer, end: number): FitMessages {
+  const start = asFitFile([new Uint8Array(part, 0, end)]);
   return { ...parse(start, { force: true, strict: true }), records: [] };
 }
 
 /** `force` leaves the checksums unchecked. The parser calls back before it returns. */
-function parse(part: ArrayBuffer, options: FitParserOptions): ParsedFit {
-  let parsed: ParsedFit | undefined;
+function parse(part: ArrayBuffer, options: FitParserOptions): FitMessages {
+  let parsed: FitMessages | undefined;
   new FitParser(options).parse(part, (_error, result) => {
     parsed = result;
   });

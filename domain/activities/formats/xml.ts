@@ -61,7 +61,7 @@ export function xmlReader(head: Uint8Array): FormatReader {
         throw new FileProblem(PROBLEMS.damaged);
       }
     },
-    end() {
+    *end() {
       parser.end();
       if (!format) {
         throw new FileProblem(PROBLEMS.damaged);
