@@ -1,7 +1,7 @@
 export * from './Button';
 export * from './Card';
 export * from './Chip';
-export { ChipLine } from './ChipLine';
+export * from './ChipLine';
 export * from './Columns';
 export * from './DateField';
 export * from './Divider';
