@@ -79,7 +79,7 @@ it('says in Settings that a deletion waits', async () => {
   await tap('Progress tab');
   await tap(/effort 5/);
   await tap('Delete');
-  await answer(phone, 'Delete');
+  await answer(phone, 'Delete session');
 
   await tap('Home tab');
   await tap('Settings');

@@ -1,68 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
-import { DEMO_FIREBASE } from '../../dev/emulators/connection';
-import { seedMember } from '../../dev/seed/member';
 import { formatTime } from '../../domain/calendar/format';
 import { fetchPhoto } from '../../src/api/photos.api';
-import { aPhone, openAppAs, restartApp, tap } from '../support/app';
-import { FIRESTORE_EMULATOR } from '../support/backstage';
-import { upgradeOntoMap } from '../support/map';
+import { tap } from '../support/app';
 import { membersPhone } from '../support/phones';
 import { searchFor } from '../support/search';
+import {
+  aSampleOf,
+  fillFirestore,
+  openFromFirestore,
+  openFromPhone,
+  openPastTheWorkout,
+} from '../support/storedSample';
 
-// What release 1.0.0 stored for a made-up member. Never edit the sample: if a
-// format changes, migrate it in the app and add a sample for the new release.
 let member, sample;
 beforeEach(async () => {
-  member = await seedMember(() => {});
-  sample = JSON.parse(
-    readFileSync('__tests__/data/stored-1.0.0.json', 'utf8').replaceAll(
-      '<uid>',
-      member.uid,
-    ),
-  );
+  sample = await aSampleOf('1.0.0');
+  member = sample.member;
 });
-
-async function openFromPhone() {
-  const phone = await openAppAs(member);
-  await screen.findByText('Your profile');
-  phone.setSignal(false);
-  phone.setClock(sample.takenAt);
-  const storage = phone.openStorage(`account-${member.uid}`);
-  storage.clearAll();
-  Object.entries(sample.phone).forEach(([key, value]) =>
-    storage.set(key, value),
-  );
-  restartApp(phone);
-  return phone;
-}
-
-async function openPastTheWorkout() {
-  await openFromPhone();
-  await tap('Close');
-  await tap('Discard this attempt');
-  await tap('Close');
-}
-
-async function fillFirestore() {
-  const documents = `projects/${DEMO_FIREBASE.projectId}/databases/(default)/documents`;
-  const writes = Object.entries(sample.firestore).map(([path, fields]) => ({
-    update: { name: `${documents}/${path}`, fields },
-  }));
-  await fetch(`${FIRESTORE_EMULATOR}/v1/${documents}:commit`, {
-    method: 'POST',
-    headers: { Authorization: 'Bearer owner' },
-    body: JSON.stringify({ writes }),
-  });
-  await upgradeOntoMap(`${member.uid}-place`, `${member.uid}-saved`);
-}
-
-async function openFromFirestore() {
-  await fillFirestore();
-  const phone = aPhone();
-  phone.setClock(sample.takenAt);
-  await openAppAs(member, phone);
-}
 
 describe.each([
   ['on the phone', openPastTheWorkout],
@@ -88,7 +42,7 @@ describe.each([
     ],
     ['the profile', ['Settings'], 'Sample member'],
   ])('shows %s', async (_what, taps, text) => {
-    await open();
+    await open(sample);
 
     for (const name of taps) {
       await tap(name);
@@ -100,13 +54,13 @@ describe.each([
 
 describe('from the phone', () => {
   it('a workout in progress resumes', async () => {
-    await openFromPhone();
+    await openFromPhone(sample);
 
     expect(await screen.findByText(/^Exercise 2 of/)).toBeOnTheScreen();
   });
 
   it('reminders keep their time', async () => {
-    const phone = await openFromPhone();
+    const phone = await openFromPhone(sample);
 
     await waitFor(() =>
       expect(formatTime(phone.notifications.pending.reminders[0].at)).toBe(
@@ -116,7 +70,7 @@ describe('from the phone', () => {
   });
 
   it('a session that was never sent is still waiting', async () => {
-    await openPastTheWorkout();
+    await openPastTheWorkout(sample);
 
     await tap('Settings');
 
@@ -124,7 +78,7 @@ describe('from the phone', () => {
   });
 
   it('a saved place is found offline', async () => {
-    await openPastTheWorkout();
+    await openPastTheWorkout(sample);
 
     await searchFor('lake');
 
@@ -134,7 +88,7 @@ describe('from the phone', () => {
 
 describe('from Firestore', () => {
   it('a place opens', async () => {
-    await openFromFirestore();
+    await openFromFirestore(sample);
 
     await tap('Settings');
     await tap('My places');
@@ -146,7 +100,7 @@ describe('from Firestore', () => {
   });
 
   it.each(['place', 'session'])('a %s’s photo is served', async kind => {
-    await fillFirestore();
+    await fillFirestore(sample);
     const { server } = await membersPhone(member);
 
     const jpeg = await fetchPhoto(
@@ -159,7 +113,7 @@ describe('from Firestore', () => {
   });
 
   it('its records can be edited', async () => {
-    await fillFirestore();
+    await fillFirestore(sample);
     const { records, sync } = (await membersPhone(member)).account;
 
     const { profile, cycles, sessions, workouts } = records.lists.getState();
