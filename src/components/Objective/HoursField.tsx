@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import {
   readHours,
@@ -7,12 +7,13 @@ import {
 import { formatClock } from '../../../domain/units/format';
 import type { Measure } from '../../../domain/units/measure';
 import { Field, InputBox, Text, type FormFieldProps } from '../ui';
+import { useTypedNumber } from '../ui/useTypedNumber';
 
 interface Props extends FormFieldProps<ObjectiveAnswers> {
   measure: Measure;
 }
 
-/** Hours and minutes, as "3:15". The form holds minutes: null when empty, NaN when unreadable. */
+/** Hours and minutes, as "3:15". The form holds minutes. */
 export function HoursField({
   control,
   name,
@@ -21,14 +22,8 @@ export function HoursField({
   measure,
 }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const [typed, setTyped] = useState('');
-  const minutes = (field.value ?? null) as number | null;
-  const valueOf = (text: string): number | null =>
-    text.trim() === '' ? null : readHours(text);
-
-  // The text stays as typed, unless the form's value came from somewhere else.
-  const isAsTyped = Object.is(valueOf(typed), minutes);
-  const given = minutes === null ? '' : formatClock(minutes);
+  const minutes = { ...field, value: field.value as number | null };
+  const box = useTypedNumber(minutes, readHours, formatClock);
   const advice = `Enter hours up to ${measure.max / 60}, such as 3 or 1:40.`;
 
   return (
@@ -44,11 +39,7 @@ export function HoursField({
         placeholder="Optional"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        value={isAsTyped ? typed : given}
-        onChangeText={text => {
-          setTyped(text);
-          field.onChange(valueOf(text));
-        }}
+        {...box}
         onBlur={field.onBlur}
         hasError={fieldState.invalid}
         trailing={<Text color="meta">h</Text>}

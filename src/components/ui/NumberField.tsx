@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import type { KeyboardTypeOptions } from 'react-native';
 import type { Measure } from '../../../domain/units/measure';
@@ -9,16 +9,14 @@ import { Field } from './Field';
 import { InputBox } from './InputBox';
 import { Text } from './Text';
 import type { FormFieldProps } from './TextField';
+import { useTypedNumber } from './useTypedNumber';
 
 interface Props<Values extends FieldValues> extends FormFieldProps<Values> {
   /** Give the form's schema the same one, through `measureSchema`. */
   measure: Measure;
 }
 
-/**
- * Shows and reads the user's units. The form holds the metric value: null when
- * the field is empty, and NaN when its text cannot be read.
- */
+/** Shows and reads the user's units. The form holds the metric value. */
 export function NumberField<Values extends FieldValues>({
   control,
   name,
@@ -30,20 +28,15 @@ export function NumberField<Values extends FieldValues>({
   const units = useUnits();
   const unit = unitOf(measure.quantity, units);
   const { field, fieldState } = useController({ control, name });
-  const [typed, setTyped] = useState('');
-
-  function valueOf(text: string): number | null {
-    if (text.trim() === '') {
-      return null;
-    }
-    const reading = readNumber(text, measure, units);
-    return 'value' in reading ? reading.value : NaN;
-  }
-
-  // The text stays as typed, unless the form's value came from somewhere else.
-  const value: number | null = field.value ?? null;
-  const text = Object.is(valueOf(typed), value) ? typed : textOf(value, unit);
-  const reading = readNumber(text, measure, units);
+  const box = useTypedNumber(
+    field,
+    text => {
+      const typed = readNumber(text, measure, units);
+      return 'value' in typed ? typed.value : NaN;
+    },
+    value => String(toShown(value, unit)),
+  );
+  const reading = readNumber(box.value, measure, units);
   const problem =
     'problem' in reading ? reading.problem : fieldState.error?.message;
 
@@ -60,23 +53,13 @@ export function NumberField<Values extends FieldValues>({
         placeholder={isOptional ? 'Optional' : undefined}
         keyboardType={keypadFor(unit, measure)}
         autoCorrect={false}
-        value={text}
-        onChangeText={next => {
-          setTyped(next);
-          field.onChange(valueOf(next));
-        }}
+        {...box}
         onBlur={field.onBlur}
         hasError={fieldState.invalid}
         trailing={<Text color="meta">{unit.symbol}</Text>}
       />
     </Field>
   );
-}
-
-function textOf(value: number | null, unit: Unit): string {
-  return value === null || Number.isNaN(value)
-    ? ''
-    : String(toShown(value, unit));
 }
 
 function keypadFor(unit: Unit, { min }: Measure): KeyboardTypeOptions {
