@@ -113,7 +113,14 @@ export async function openDriver(
     see: name => find(name).waitFor(),
     type: (label, text) =>
       page.getByRole('textbox', { name: label, exact: true }).last().fill(text),
-    setSignal: hasSignal => page.context().setOffline(!hasSignal),
+    async setSignal(hasSignal) {
+      await page.context().setOffline(!hasSignal);
+      // Not every Chromium tells the page.
+      await page.evaluate(
+        name => window.dispatchEvent(new Event(name)),
+        hasSignal ? 'online' : 'offline',
+      );
+    },
     async picture(name) {
       await page.getByRole('status').waitFor({ state: 'hidden' });
       await shoot(`${PICTURES}/${name}.png`);
