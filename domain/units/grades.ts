@@ -11,11 +11,6 @@ export const GRADE_KIND_LABELS: Record<GradeKind, string> = {
 export const GRADE_SCALES = ['french', 'american'] as const;
 export type GradeScale = (typeof GRADE_SCALES)[number];
 
-export const GRADE_SCALE_LABELS: Record<GradeScale, string> = {
-  french: 'French, Font',
-  american: 'YDS, V',
-};
-
 /** Until a member chooses a scale, it follows their units. */
 export function gradeScaleOf(
   profile: { units: Units; gradeScale?: GradeScale } | undefined,

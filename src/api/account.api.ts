@@ -24,9 +24,6 @@ export async function fetchIsDeleted(
   server: Server,
   uid: string,
 ): Promise<boolean> {
-  const { isDeleted } = await server.call<{ isDeleted: boolean }>(
-    'checkAccount',
-    { uid },
-  );
+  const { isDeleted } = await server.call('checkAccount', { uid });
   return isDeleted;
 }

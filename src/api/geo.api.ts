@@ -14,9 +14,9 @@ export async function searchLocations(
   query: string,
   near?: Position,
 ): Promise<FoundLocation[]> {
-  const { locations } = await server.call<{ locations: FoundLocation[] }>(
-    'searchLocations',
-    { query, near: near && { lat: near.lat, lng: near.lng } },
-  );
+  const { locations } = await server.call('searchLocations', {
+    query,
+    near: near && { lat: near.lat, lng: near.lng },
+  });
   return locations;
 }

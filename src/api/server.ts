@@ -2,6 +2,7 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Network, Unsubscribe } from '../services/core';
+import type { Callables } from './callables';
 import { gotNoAnswer, OfflineError } from './errors';
 import type { FirebaseConnection } from './firebase';
 
@@ -19,11 +20,11 @@ export interface Server extends FirebaseConnection {
     timeoutMs?: number,
   ): Promise<Result>;
   /** Calls one of our functions, as a `request`. */
-  call<Result>(
-    name: string,
+  call<Name extends keyof Callables>(
+    name: Name,
     input: object,
     timeoutMs?: number,
-  ): Promise<Result>;
+  ): Promise<Callables[Name]>;
   /** Follows the signal, and looks for the server while it is out of reach. */
   watch(): Unsubscribe;
 }
@@ -59,15 +60,19 @@ export function createServer(
     }
   }
 
-  async function call<Result>(
-    name: string,
+  async function call<Name extends keyof Callables>(
+    name: Name,
     input: object,
     timeoutMs = CALL_TIMEOUT_MS,
-  ): Promise<Result> {
+  ): Promise<Callables[Name]> {
     // The SDK's own limit comes later, so that ours decides.
-    const callable = httpsCallable<object, Result>(firebase.functions, name, {
-      timeout: 2 * timeoutMs,
-    });
+    const callable = httpsCallable<object, Callables[Name]>(
+      firebase.functions,
+      name,
+      {
+        timeout: 2 * timeoutMs,
+      },
+    );
     const reply = await request(() => callable(input), timeoutMs);
     return reply.data;
   }
