@@ -1,6 +1,5 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { unusedLogin } from '../../dev/seed/member';
-import { db } from '../../functions/src/firebase';
 import { visitorsPhone } from '../support/phones';
 import {
   aMember,

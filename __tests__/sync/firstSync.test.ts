@@ -3,7 +3,6 @@ import { accountOf, seedMember } from '../../dev/seed/member';
 import { coreStandIns } from '../../dev/standIns/core';
 import { COLLECTIONS } from '../../domain/records/records';
 import { db } from '../../functions/src/firebase';
-import { hasPulled } from '../../src/sync/pull';
 import { at, manySessions } from '../support/logbook';
 import { visitorsPhone } from '../support/phones';
 import { cutConnection, relayTo } from '../support/relay';
