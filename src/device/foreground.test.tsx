@@ -4,11 +4,9 @@ import { onForeground } from './foreground';
 /** Gives what happens, in order, when the app goes into this state. */
 function eventsOnBecoming(state) {
   const events = [];
-  jest
-    .spyOn(TurboModuleRegistry, 'getEnforcing')
-    .mockImplementation(name => ({
-      reset: () => events.push(`${name}.reset`),
-    }));
+  jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation(name => ({
+    reset: () => events.push(`${name}.reset`),
+  }));
   onForeground(() => events.push('listener'));
   const [, onChange] = AppState.addEventListener.mock.lastCall;
   onChange(state);

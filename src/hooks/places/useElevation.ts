@@ -21,5 +21,9 @@ export function useElevation(position: Position | undefined): {
     enabled: useIsOnline(),
     staleTime: Infinity,
   });
-  return { elevationM: data?.elevationM, isEstimate: data?.isEstimate ?? true, isLoading };
+  return {
+    elevationM: data?.elevationM,
+    isEstimate: data?.isEstimate ?? true,
+    isLoading,
+  };
 }
