@@ -2,7 +2,7 @@ import { at, main, working } from '../../../__tests__/support/runs';
 import { confirmUnseen, reopen, withdrawUnseen } from './controls';
 import { correctLastSet } from './corrections';
 import { outcomeOf } from './outcome';
-import { currentStep, startRun } from './run';
+import { currentStep, endStep, startRun } from './run';
 
 const NEXT_DAY = at(24 * 3600);
 const exercises = [main('easyRun', 1, 2400), main('plank', 2, 30)];
@@ -59,4 +59,20 @@ describe('a run that was seen to start', () => {
   it('is asked about if the app stays closed until the next day', () => {
     expect(reopen(working(...exercises), NEXT_DAY).lastSeen).toBeDefined();
   });
+});
+
+it('asks about intervals that ran on into their closing jog', () => {
+  const jog = { ...main('easyRun', 1, 300), part: 'coolDown' };
+  const run = startRun([main('hillRepeats', 4, 60), jog], 0);
+
+  expect(reopen(run, NEXT_DAY).lastSeen).toBeDefined();
+});
+
+it('keeps a run on its own day when its stretch is finished the next', () => {
+  const stretch = { ...main('plank', 1, 30), part: 'coolDown' };
+  const ran = endStep(working(main('easyRun', 1, 7200), stretch), at(7200));
+
+  const finished = endStep(endStep(ran, NEXT_DAY), NEXT_DAY + at(30));
+
+  expect(outcomeOf(finished).startedAt).toBe(0);
 });

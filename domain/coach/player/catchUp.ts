@@ -49,9 +49,12 @@ function endStepsUpTo(run: Run, now: Instant): Run {
 
 /** A phone in a pocket and a phone left on a table look the same from here. */
 function isInDoubt(seen: Run, next: Run, now: Instant): boolean {
-  const index = next.done.at(-1)?.exercise ?? seen.exercise;
+  const unseenMainSets = next.done
+    .slice(seen.done.length)
+    .filter(set => next.exercises[set.exercise]?.part === 'main');
+  const index = unseenMainSets.at(-1)?.exercise ?? -1;
   const exercise = next.exercises[index];
-  if (exercise?.part !== 'main' || !isOnTheMove(exercise.exerciseId)) {
+  if (!exercise || !isOnTheMove(exercise.exerciseId)) {
     return false;
   }
   const wasSeenUnderWay =

@@ -4,6 +4,7 @@ import type { WorkoutExercise } from '../workouts/workoutExercise';
 import { catchUp, wasLeftLongAgo } from './catchUp';
 import {
   currentStep,
+  elapsedMs,
   endStep,
   isTimedHold,
   lasting,
@@ -17,6 +18,7 @@ import {
 import { LEAD_IN_SEC, stepsOf } from './steps';
 
 const REST_CHANGE_SEC = 15;
+const LONGEST_RESTARTED_MS = 60_000;
 
 /** What one of the player's buttons does to a run. */
 export type Control = (run: Run, now: Instant) => Run;
@@ -98,8 +100,11 @@ export function endEarly(run: Run, now: Instant): Run {
   return moveTo(endSetEarly(run, now), run.exercises.length, 0, now);
 }
 
-/** Returns to the last set that was started, which then no longer counts. */
+/** Returns to the last set that was started, which then no longer counts. A run or a walk keeps its time. */
 export function backOneSet(run: Run, now: Instant): Run {
+  if (isInSteadyWork(run) && elapsedMs(run, now) > LONGEST_RESTARTED_MS) {
+    return pause(run, now);
+  }
   const set = setsBehind(run);
   if (set > 0) {
     return restartSet(run, run.exercise, set, now);
@@ -116,7 +121,7 @@ export function workLeft(
   exercise: WorkoutExercise,
   now: Instant,
 ): WorkoutExercise {
-  return isSteady(exercise.exerciseId) && currentStep(run)?.kind === 'work'
+  return isInSteadyWork(run)
     ? { ...exercise, durationSec: secondsLeft(run, now) }
     : { ...exercise, sets: exercise.sets - setsBehind(run) };
 }
@@ -141,7 +146,7 @@ export function swapExercise(
     ...run.exercises.slice(run.exercise + 1),
   ];
   const next = moveTo(left, run.exercise + kept.length, 0, now);
-  return withRestOf(run, { ...next, exercises }, now);
+  return withRestOf(run, { ...next, exercises, undone: undefined }, now);
 }
 
 /** Picks a run up after the app was killed. A hold that was cut off starts again. */
@@ -193,8 +198,29 @@ function restartSet(
       other.exercise < exercise ||
       (other.exercise === exercise && other.set < set),
   );
-  const restarted = { ...moveTo(run, exercise, step, now), done };
+  const undone = run.done.find(
+    other => other.exercise === exercise && other.set === set,
+  );
+  const restarted = { ...moveTo(run, exercise, step, now), done, undone };
+  if (isInSteadyWork(restarted) && undone?.seconds) {
+    const doneMs = undone.seconds * 1000;
+    return {
+      ...restarted,
+      stepStartedAt: now - doneMs,
+      pausedAt: now,
+      spentMs: restarted.spentMs - doneMs,
+    };
+  }
   return currentStep(restarted)?.seconds === undefined
     ? restarted
     : pause(withCountIn(restarted), now);
+}
+
+function isInSteadyWork(run: Run): boolean {
+  const exercise = run.exercises[run.exercise];
+  return (
+    exercise !== undefined &&
+    isSteady(exercise.exerciseId) &&
+    currentStep(run)?.kind === 'work'
+  );
 }

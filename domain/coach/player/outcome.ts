@@ -27,7 +27,10 @@ export function outcomeOf(run: Run): Outcome {
   }));
 
   const durationMin = Math.max(1, Math.round(run.spentMs / 60_000));
-  const unbrokenStart = (run.done.at(-1)?.endedAt ?? 0) - run.spentMs;
+  const lastWork = run.done
+    .filter(set => run.exercises[set.exercise]?.part !== 'coolDown')
+    .at(-1);
+  const unbrokenStart = (lastWork?.endedAt ?? 0) - run.spentMs;
   const wasPickedUp = unbrokenStart - run.startedAt > LONGEST_BREAK_MS;
   const startedAt = wasPickedUp ? unbrokenStart : run.startedAt;
   return { exercises, startedAt, durationMin, type: sessionTypeOf(exercises) };

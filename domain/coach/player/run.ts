@@ -32,6 +32,10 @@ export interface Run {
   extraSec: number;
   spentMs: number;
   done: DoneSet[];
+  /** The set that the member went back to. Its corrected load still holds. */
+  undone?: DoneSet;
+  /** How long the last stretch of work lasted. A two-sided set counts for its shorter side. */
+  lastWorkSec?: number;
   /** Where it stood before work that nobody saw. Kept until the member says if they did it. */
   lastSeen?: Pick<Run, 'exercise' | 'step' | 'spentMs' | 'done'>;
 }
@@ -100,7 +104,15 @@ export function moveTo(
 
 /** Ends the current step. A timed set that ends early counts for what it lasted. */
 export function endStep(run: Run, now: Instant): Run {
-  const counted = { ...run, done: [...run.done, ...setEndedBy(run, now)] };
+  const lastWorkSec =
+    currentStep(run)?.kind === 'work'
+      ? Math.round(elapsedMs(run, now) / 1000)
+      : run.lastWorkSec;
+  const counted = {
+    ...run,
+    lastWorkSec,
+    done: [...run.done, ...setEndedBy(run, now)],
+  };
   const isLastStep =
     run.step + 1 >= stepsOf(run.exercises, run.exercise).length;
   return isLastStep
@@ -137,7 +149,10 @@ export function isTimedHold(run: Run): boolean {
 
 /** A corrected load or edge holds for the exercise's later sets. */
 export function loadInUse(run: Run): Pick<SetResult, 'addedKg' | 'edgeMm'> {
-  const last = run.done.at(-1);
+  const isRedone =
+    run.undone?.exercise === run.exercise &&
+    run.undone.set === currentStep(run)?.set;
+  const last = isRedone ? run.undone : run.done.at(-1);
   const corrected = last?.exercise === run.exercise ? last : undefined;
   const planned = run.exercises[run.exercise];
   return {
@@ -170,6 +185,7 @@ function setEndedBy(run: Run, now: Instant): DoneSet[] {
   const seconds = Math.min(
     step.seconds,
     Math.round(elapsedMs(run, now) / 1000),
+    step.isSecondSide ? (run.lastWorkSec ?? Infinity) : Infinity,
   );
   return seconds >= Math.min(step.seconds, SHORTEST_COUNTED_SEC)
     ? [{ ...set, seconds }]

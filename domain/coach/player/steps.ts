@@ -19,6 +19,7 @@ export interface Step {
   detail?: string;
   /** Ending this step completes the set. */
   endsSet?: boolean;
+  isSecondSide?: boolean;
 }
 
 /** The steps of one exercise. Its lead-in is also the rest after the one before. */
@@ -65,7 +66,7 @@ function stepsOfSet(
     return [
       work('Left side', false),
       { kind: 'gap', set, seconds: CHANGE_SIDES_SEC, detail: 'Change sides' },
-      work('Right side', true),
+      { ...work('Right side', true), isSecondSide: true },
     ];
   }
   return [work(isPerSide ? 'Each side' : undefined, true)];

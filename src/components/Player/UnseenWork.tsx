@@ -47,7 +47,7 @@ export function UnseenWork({ run, lastSet, onChange }: Props): ReactNode {
             title={questionAbout(exerciseId)}
             detail="Its timer ran out while the app was closed. It counts only if you say so."
           />
-          {isSteady(exerciseId) && (
+          {lastSet.exercise.part === 'main' && isSteady(exerciseId) && (
             <SetCard
               title="If so, for how long?"
               lastSet={lastSet}
