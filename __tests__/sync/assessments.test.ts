@@ -113,3 +113,15 @@ it('keeps the swaps that two phones made apart', async () => {
 
   expect(currentPlan(one.account).athlete.standingSwaps).toHaveLength(2);
 });
+
+it('drops a deleted result from a cycle that the other phone built on it', async () => {
+  saveAssessment(one.account, { pullUps: 100 });
+  await syncInTurn(one, other);
+  goOffline(one, other);
+
+  deleteLatestAssessment(one.account);
+  buildCycle(other.account);
+  await syncInTurn(one, other);
+
+  expect(currentPlan(other.account).cycle.results).toEqual(DEMO_RESULTS);
+});

@@ -73,28 +73,46 @@ export function deleteLatestAssessment(account: Account): void {
   const lists = account.records.lists.getState();
   const [latest, previous] = selectAssessments(lists).slice(-2).reverse();
   const cycle = selectCycleOnLatest(lists);
-  if (cycle && previous) {
-    doseFrom(account, cycle, previous);
-  } else if (cycle) {
-    endCycle(account, 'abandoned');
+  if (cycle) {
+    fallBackOn(account, cycle, previous);
   }
   if (latest) {
     account.records.remove('assessments', latest.id);
   }
 }
 
-/** The open cycle follows a correction of its assessment, on whichever phone it was made. */
+/** The open cycle follows a correction or deletion of its assessment, on whichever phone it was made. */
 export function keepCycleOnItsResults(account: Account): Unsubscribe {
   return watchWholeRecords(account, ({ assessments, cycles }) => {
     const lists = account.records.lists.getState();
     const cycle = (assessments ?? cycles) && selectOpenCycle(lists);
-    const source =
-      cycle &&
-      selectAssessments(lists).find(({ id }) => id === cycle.assessmentId);
-    if (source && !isEqual(source.results, cycle.results)) {
+    if (!cycle?.assessmentId) {
+      return;
+    }
+    const wasDeleted =
+      account.records.revisionOf('assessments', cycle.assessmentId)?.fields ===
+      null;
+    const source = selectAssessments(lists).find(
+      ({ id }) => id === cycle.assessmentId,
+    );
+    if (wasDeleted) {
+      fallBackOn(account, cycle, selectLatestAssessment(lists));
+    } else if (source && !isEqual(source.results, cycle.results)) {
       doseFrom(account, cycle, source);
     }
   });
+}
+
+function fallBackOn(
+  account: Account,
+  cycle: Cycle,
+  assessment: Assessment | undefined,
+): void {
+  if (assessment) {
+    doseFrom(account, cycle, assessment);
+  } else {
+    endCycle(account, 'abandoned');
+  }
 }
 
 function doseFrom(

@@ -10,6 +10,7 @@ import type { TestKey, TestResults } from './scoring';
 /** A half-finished assessment. It outlives the screen and the app, for a week. */
 export interface AssessmentDraft {
   id: string;
+  /** The week counts from this day, which moves on with each new result. */
   startedOn: Day;
   battery: BatteryKey;
   step: number;
@@ -36,6 +37,8 @@ export function withResult(
   draft: AssessmentDraft,
   test: TestKey,
   result: number | undefined,
+  today: Day,
 ): AssessmentDraft {
-  return { ...draft, results: { ...draft.results, [test]: result } };
+  const startedOn = result === draft.results[test] ? draft.startedOn : today;
+  return { ...draft, startedOn, results: { ...draft.results, [test]: result } };
 }

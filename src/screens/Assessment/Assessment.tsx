@@ -76,11 +76,14 @@ export function Assessment({
           result={draft.results[test]}
           timerStartedAt={draft.timerStartedAt}
           onProgress={(result, timerStartedAt) =>
-            setDraft({ ...withResult(draft, test, result), timerStartedAt })
+            setDraft({
+              ...withResult(draft, test, result, today),
+              timerStartedAt,
+            })
           }
           onBack={() => goToStep(draft, draft.step - 1)}
           onNext={result =>
-            goToStep(withResult(draft, test, result), draft.step + 1)
+            goToStep(withResult(draft, test, result, today), draft.step + 1)
           }
         />
       ) : (
