@@ -1,4 +1,5 @@
 import { overlap } from '../../domain/activities/sameOuting';
+import { buildsOn, timeOnFoot } from '../../domain/coach/road/outings';
 import type { Session } from '../../domain/logbook/session';
 import {
   NO_OPTIONAL_DETAILS,
@@ -56,4 +57,15 @@ export function heldNow(
 export function deleteSession(account: Account, session: Session): void {
   account.records.remove('sessions', session.id);
   forgetPlay(account, session.id);
+}
+
+/** A session as it competes for a best. A played run or walk has only its time on foot. */
+export function asContender({ records }: Account, session: Session): Session {
+  const play =
+    session.workoutId &&
+    buildsOn('walk', session) &&
+    records.find('workouts', session.id);
+  return play
+    ? { ...session, durationMin: Math.round(timeOnFoot(session, play)) }
+    : session;
 }

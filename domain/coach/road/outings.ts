@@ -12,6 +12,7 @@ import type { PlanFacts } from '../plan/facts';
 import type { Logged } from '../plan/history';
 import { earlierOf, inDateOrder } from '../plan/slots';
 import { minutesOnFoot } from '../workouts/sessionType';
+import type { Workout } from '../workouts/workout';
 import type { DaySize } from './limits';
 
 export const RECENT_DAYS = 30;
@@ -39,16 +40,23 @@ export function buildsOn(gait: Gait, { type }: Session): boolean {
   return type === 'run' || (type === 'hike' && gait === 'walk');
 }
 
-/** A session over several days counts as one of them, and a played workout only for its time on foot. */
+/** A played workout can hold strength work as well. */
+export function timeOnFoot(
+  { durationMin }: Session,
+  record: Workout | undefined,
+): number {
+  const hasOtherWork = record && !record.isCounted && !record.longDay;
+  return hasOtherWork
+    ? Math.min(durationMin, minutesOnFoot(record.exercises))
+    : durationMin;
+}
+
+/** A session over several days counts as one of them. */
 export function dayOnFoot({ session, record }: Logged): DaySize {
   const { durationMin, elevationGainM = 0 } = session;
   const days = Math.ceil(durationMin / minutesInDay);
-  const hasOtherWork = record && !record.isCounted && !record.longDay;
-  const minutes = hasOtherWork
-    ? Math.min(durationMin, minutesOnFoot(record.exercises))
-    : durationMin;
   return {
-    minutes: Math.round(minutes / days),
+    minutes: Math.round(timeOnFoot(session, record) / days),
     ascentM: elevationGainM / days,
     packKg: 0,
   };

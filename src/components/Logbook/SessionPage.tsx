@@ -12,7 +12,7 @@ import { useFeedback } from '../../hooks/app/useFeedback';
 import { useReader } from '../../hooks/logbook/useReader';
 import { useWorkoutOf } from '../../hooks/plan/useWorkoutOf';
 import type { Saved } from '../../stores/records';
-import { saveSession } from '../../stores/sessions';
+import { asContender, saveSession } from '../../stores/sessions';
 import { HeightProfile } from '../Charts/HeightProfile';
 import { UploadNotice } from '../Photos/UploadNotice';
 import { VisitOffer } from '../Places/VisitOffer';
@@ -97,9 +97,15 @@ function Links({ session }: Props): ReactNode {
   const hasWorkout = useWorkoutOf(session) !== undefined;
   const reader = useReader();
   const sessions = useRecords(lists => lists.sessions);
+  const account = useAccount();
   const praise = useMemo(
-    () => praiseFor(session, sessions, reader),
-    [session, sessions, reader],
+    () =>
+      praiseFor(
+        asContender(account, session),
+        sessions.map(each => asContender(account, each)),
+        reader,
+      ),
+    [account, session, sessions, reader],
   );
 
   return (

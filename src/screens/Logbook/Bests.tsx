@@ -19,18 +19,27 @@ import {
   ScrollBody,
   TopBar,
 } from '../../components/ui';
+import { useAccount } from '../../hooks/account/useAccount';
 import { useReader } from '../../hooks/logbook/useReader';
 import { useSessionsOfType } from '../../hooks/logbook/useSessions';
 import type { ScreenProps } from '../../routes';
+import { asContender } from '../../stores/sessions';
 
 export function Bests({ navigation }: ScreenProps<'Bests'>): ReactNode {
+  const account = useAccount();
   const reader = useReader();
   const [type, setType] = useState<SessionType>();
   const sessions = useSessionsOfType(type);
   // A ride would outdo every day on foot, so it competes only under Training.
   const bests = useMemo(
-    () => bestsOf(type ? sessions : sessions.filter(isOuting), reader),
-    [sessions, type, reader],
+    () =>
+      bestsOf(
+        (type ? sessions : sessions.filter(isOuting)).map(session =>
+          asContender(account, session),
+        ),
+        reader,
+      ),
+    [account, sessions, type, reader],
   );
 
   return (
