@@ -28,7 +28,9 @@ beforeEach(async () => {
 });
 
 it('shows the facts of a place', async () => {
-  await visitMap(aPhoneAt(valley));
+  const phone = aPhoneAt(valley);
+  phone.setClock(Date.parse('2027-03-21T12:00Z'));
+  await visitMap(phone);
 
   await tap(PIN);
 

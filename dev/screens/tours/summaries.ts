@@ -26,6 +26,15 @@ async function withHistory(app: Driver): Promise<void> {
   const member = await seedMember((account, phone) => {
     reachMidCycle(account, phone);
     logMonthsOfHistory(account, phone);
+    // Without it, this week has no card on a Monday or a Tuesday.
+    account.records.save('sessions', {
+      id: 'today',
+      type: 'run',
+      startedAt: startOfDay(dayOf(account.now())),
+      durationMin: 50,
+      notes: '',
+      photoIds: [],
+    });
   });
   const generate = app.page.getByRole('button', { name: 'Generate summary' });
   await app.start(member);
