@@ -1,7 +1,5 @@
-import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A day on the user's own calendar, as `2027-02-24`. Days sort as text. */
@@ -20,18 +18,22 @@ export function startOfDay(day: Day): Instant {
   return parseISO(day).getTime();
 }
 
+/** Days are counted in UTC, where each has 24 hours. `Date.parse` reads a bare date so. */
+export function utcDayOf(instant: Instant): Day {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
 export function addDays(day: Day, count: number): Day {
-  return dayOf(addDaysToDate(parseISO(day), count));
+  return utcDayOf(Date.parse(day) + count * millisecondsInDay);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  // Date.parse reads a bare date as UTC, where every day has 24 hours.
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 /** 1 for Monday to 7 for Sunday. */
 export function weekdayOf(day: Day): number {
-  return getISODay(parseISO(day));
+  return new Date(day).getUTCDay() || DAYS_IN_WEEK;
 }
 
 export function mondayOf(day: Day): Day {

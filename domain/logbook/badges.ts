@@ -47,11 +47,12 @@ interface Training {
 export function dueBadges(
   { sessions, cycles, assessments, badges }: Training,
   newSessions: readonly Session[],
+  sessionsAround = sessions,
 ): BadgeKey[] {
   const rules: Partial<Record<BadgeKey, () => boolean>> = {
     firstSession: () => sessions.length > 0,
     tenSessions: () => sessions.length >= SESSIONS_GOAL,
-    elevationWeek: () => reachesWeekGain(sessions, newSessions),
+    elevationWeek: () => reachesWeekGain(sessionsAround, newSessions),
     cycleCompleted: () =>
       cycles.some(cycle => wasTrainedToItsEnd(cycle, sessions)),
     levelUp: () => hasEverLevelledUp(assessments),

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { Day, Instant } from '../calendar/days';
+import { utcDayOf, type Day, type Instant } from '../calendar/days';
 import type { Session } from './session';
 
 type Start = Pick<Session, 'startedAt' | 'utcOffsetMin'>;
@@ -18,7 +18,7 @@ export function wallClockOf({ startedAt, utcOffsetMin }: Start): number {
 
 /** The day on which the session began, where it happened. */
 export function sessionDay(session: Start): Day {
-  return new Date(wallClockOf(session)).toISOString().slice(0, 10);
+  return utcDayOf(wallClockOf(session));
 }
 
 /** "08:10", where it happened. */

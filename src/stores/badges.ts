@@ -1,4 +1,5 @@
 import { dueBadges, type BadgeKey } from '../../domain/logbook/badges';
+import { neighboursAmong } from '../../domain/logbook/neighbours';
 import type { Unsubscribe } from '../services/core';
 import { readStored, writeStored } from '../storage/stored';
 import type { Account } from './account';
@@ -19,8 +20,16 @@ export function awardBadge(
 
 /** Checks the badges' rules now and after every write. */
 export function awardBadgesAsEarned(account: Account): Unsubscribe {
+  const { records } = account;
+  const neighbours = neighboursAmong(records.lists.getState().sessions);
+
   return watchWholeRecords(account, ({ sessions = [] }) => {
-    for (const key of dueBadges(account.records.lists.getState(), sessions)) {
+    neighbours.add(sessions);
+    const around = neighbours
+      .idsAround(sessions)
+      .map(id => records.find('sessions', id))
+      .filter(session => session !== undefined);
+    for (const key of dueBadges(records.lists.getState(), sessions, around)) {
       awardBadge(account, key);
     }
   });

@@ -9,7 +9,6 @@ import {
 import { revise } from '../../domain/records/revise';
 import type { Unsubscribe } from '../services/core';
 import type { Entry, Ledger, SyncMark } from '../sync/ledger';
-import { keyOf } from '../sync/storedEntries';
 import { lastSeenOnServer } from '../sync/takeIn';
 
 interface Stamp extends SyncMark {
@@ -23,6 +22,11 @@ export type Saved<Kind> = Kind & Stamp;
 export type RecordLists = {
   [Name in Collection]: readonly Saved<Records[Name]>[];
 };
+
+type WriteListener = (
+  written: Partial<RecordLists>,
+  replaced: Partial<RecordLists>,
+) => void;
 
 export interface RecordStore {
   lists: StoreApi<RecordLists>;
@@ -49,12 +53,7 @@ export interface RecordStore {
    * Gives the records that were just written, here or by sync, and those that they
    * replaced. A deleted record is only among the replaced.
    */
-  onWritten(
-    listener: (
-      written: Partial<RecordLists>,
-      replaced: Partial<RecordLists>,
-    ) => void,
-  ): Unsubscribe;
+  onWritten(listener: WriteListener): Unsubscribe;
 }
 
 export const NO_RECORDS: RecordLists = {
@@ -79,9 +78,13 @@ export function createRecordStore(
     ...NO_RECORDS,
     ...withEntries(NO_RECORDS, ledger.all(), positions),
   }));
-  ledger.onPut(entries =>
-    lists.setState(held => withEntries(held, entries, positions)),
-  );
+  const listeners = new Set<WriteListener>();
+  ledger.onPut((entries, replacedEntries) => {
+    lists.setState(held => withEntries(held, entries, positions));
+    const written = withEntries(NO_RECORDS, entries, new Map());
+    const replaced = withEntries(NO_RECORDS, replacedEntries, new Map());
+    listeners.forEach(listener => listener(written, replaced));
+  });
 
   function toEntries(
     collection: Collection,
@@ -98,7 +101,7 @@ export function createRecordStore(
     lists,
     find(collection, id) {
       const list: RecordLists[typeof collection] = lists.getState()[collection];
-      const position = positions.get(keyOf(collection, id));
+      const position = positions.get(collection)?.get(id);
       return position === undefined ? undefined : list.at(position);
     },
     save: (collection, ...records) =>
@@ -117,28 +120,27 @@ export function createRecordStore(
       ),
     revisionOf: ledger.get,
     unsent: ledger.unsent,
-    onWritten: listener =>
-      ledger.onPut((entries, replaced) =>
-        listener(
-          withEntries(NO_RECORDS, entries, new Map()),
-          withEntries(NO_RECORDS, replaced, new Map()),
-        ),
-      ),
+    onWritten(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
 }
 
-const NOT_FIELDS = ['id', 'updatedAt', 'syncState', 'refusal'];
+const NOT_FIELDS = {
+  id: undefined,
+  updatedAt: undefined,
+  syncState: undefined,
+  refusal: undefined,
+};
 
 /** The fields as they come back from storage, without those that are undefined. */
 function fieldsOf(record: object): Fields {
-  const own = Object.entries(record).filter(
-    ([name]) => !NOT_FIELDS.includes(name),
-  );
-  return JSON.parse(JSON.stringify(Object.fromEntries(own)));
+  return JSON.parse(JSON.stringify({ ...record, ...NOT_FIELDS }));
 }
 
 /** Where each record stands in its list, so that a write need not search for it. */
-type Positions = Map<string, number>;
+type Positions = Map<Collection, Map<string, number>>;
 
 /** Gives new lists only for the collections that changed, so the others don't render. */
 function withEntries(
@@ -157,16 +159,15 @@ function withEntries(
   } of entries) {
     const list = changed.get(collection) ?? lists[collection].slice();
     changed.set(collection, list);
-    const key = keyOf(collection, id);
-    const position = positions.get(key) ?? list.length;
+    const byId = positions.get(collection) ?? new Map<string, number>();
+    positions.set(collection, byId);
+    const position = byId.get(id) ?? list.length;
     if (fields) {
       list[position] = { id, updatedAt, syncState, refusal, ...fields };
-      positions.set(key, position);
-    } else if (positions.delete(key)) {
+      byId.set(id, position);
+    } else if (byId.delete(id)) {
       list.splice(position, 1);
-      list.forEach((record, index) =>
-        positions.set(keyOf(collection, record.id), index),
-      );
+      list.forEach((record, index) => byId.set(record.id, index));
     }
   }
   return Object.fromEntries(changed);

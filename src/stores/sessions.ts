@@ -28,12 +28,15 @@ export function saveSession(
     id,
     photoIds,
   };
-  const current = heldNow(account, opened) ?? submitted;
-  const session = {
-    ...current,
-    ...changedValues(opened, submitted, mergeRulesOf('sessions')),
-    photoIds: current.id === id ? photoIds : [...current.photoIds, ...photoIds],
-  };
+  const current = heldNow(account, opened);
+  const session = current
+    ? {
+        ...current,
+        ...changedValues(opened, submitted, mergeRulesOf('sessions')),
+        photoIds:
+          current.id === id ? photoIds : [...current.photoIds, ...photoIds],
+      }
+    : submitted;
   account.records.save('sessions', session);
   return session;
 }
