@@ -1,5 +1,5 @@
 import { object, string, type ObjectSchema } from 'yup';
-import { weekdayOf } from '../calendar/days';
+import { utcDayOf, weekdayOf } from '../calendar/days';
 import { idSchema } from '../ids';
 import { formatNumber } from '../units/format';
 import { SUMMARY_SCOPES, type SummaryScope } from './summary';
@@ -50,5 +50,10 @@ export const summaryRequestSchema: ObjectSchema<SummaryRequest> = object({
 });
 
 function isMonday(text: string): boolean {
-  return /^2\d{3}-\d{2}-\d{2}$/.test(text) && weekdayOf(text) === 1;
+  return (
+    /^2\d{3}-\d{2}-\d{2}$/.test(text) &&
+    weekdayOf(text) === 1 &&
+    // 30 February would otherwise be read as a day in March.
+    utcDayOf(Date.parse(text)) === text
+  );
 }
